@@ -1,0 +1,41 @@
+import { i18n } from '@lingui/core';
+import { utcMidnight, type Day } from '@team-gantt/core/model/day';
+
+const STYLES = {
+  /** M */
+  weekdayInitial: { weekday: 'narrow' },
+  /** Monday */
+  weekday: { weekday: 'long' },
+  /** Jun */
+  month: { month: 'short' },
+  /** June 2027 */
+  monthYear: { month: 'long', year: 'numeric' },
+  /** Jun 3 */
+  short: { month: 'short', day: 'numeric' },
+  /** Jun 3, 2027 */
+  medium: { month: 'short', day: 'numeric', year: 'numeric' },
+  /** Thursday, June 3, 2027 */
+  full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
+  /** 06/03/2027 */
+  numeric: { month: '2-digit', day: '2-digit', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayStyle = keyof typeof STYLES;
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** The app's language in the device's region, so that English in Germany still puts the day first. */
+export const formatLocale = (): string => (i18n.locales as string[] | undefined)?.[0] ?? i18n.locale;
+
+export function dayFormatter(style: DayStyle): Intl.DateTimeFormat {
+  const locale = formatLocale();
+  const key = `${locale} ${style}`;
+  let formatter = formatters.get(key);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: 'UTC', calendar: 'gregory' });
+    formatters.set(key, formatter);
+  }
+  return formatter;
+}
+
+export const formatDay = (day: Day, style: DayStyle): string => dayFormatter(style).format(utcMidnight(day));

@@ -1,0 +1,50 @@
+import type { Day } from './day';
+import type { ProjectFields, TaskFields, ViewFields } from './schemas';
+
+interface Row {
+  id: string;
+  /** Milliseconds since 1970. */
+  updatedAt: number;
+  /** A deleted row keeps its content, so that undo can bring it back. */
+  deletedAt: number | null;
+}
+
+export interface Project extends Row, ProjectFields {
+  ownerId: string;
+  createdAt: number;
+}
+
+/** While a task has subtasks, its own dates and progress are unused: see `rules/rollup`. */
+export interface Task extends Row, TaskFields {
+  projectId: string;
+}
+
+/** A finish-to-start dependency: `toTaskId` depends on `fromTaskId`. */
+export interface Link extends Row {
+  projectId: string;
+  fromTaskId: string;
+  toTaskId: string;
+}
+
+/** How one user sees the project or task with this id. It is never shared. */
+export interface View extends Row, ViewFields {}
+
+export interface Tables {
+  projects: Project;
+  views: View;
+  tasks: Task;
+  links: Link;
+}
+
+export type Table = keyof Tables;
+
+/** One written row. `before` is null when the row is new. */
+export type Change = { [T in Table]: { table: T; before: Tables[T] | null; after: Tables[T] } }[Table];
+
+export interface Dates {
+  startDate: Day;
+  endDate: Day;
+}
+
+export const isLive = <T extends Row>(row: T | null | undefined): row is T & { deletedAt: null } =>
+  row?.deletedAt === null;

@@ -1,0 +1,58 @@
+import * as z from 'zod/mini';
+import { PROJECT_COLORS } from './colors';
+import { FIRST_DAY, LAST_DAY } from './day';
+import { LIMITS } from './limits';
+
+/** Why a field is invalid. It is the `message` of each zod issue, so that every caller can word it itself. */
+export type Problem = 'required' | 'too_long' | 'out_of_range' | 'end_before_start' | 'malformed';
+
+const problem = (name: Problem) => ({ error: name });
+
+// Postgres cannot store a NUL.
+const text = (limit: number) =>
+  z.string().check(
+    z.refine((value) => value.length <= limit || Array.from(value).length <= limit, problem('too_long')),
+    z.refine((value) => !value.includes('\0'), problem('malformed')),
+  );
+const name = (limit: number) => text(limit).check(z.trim(), z.minLength(1, problem('required')));
+const between = (min: number, max: number) =>
+  z.int(problem('out_of_range')).check(z.gte(min, problem('out_of_range')), z.lte(max, problem('out_of_range')));
+
+export const id = z.string().check(z.regex(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/));
+const day = between(FIRST_DAY, LAST_DAY);
+const sortIndex = z.string().check(z.regex(/^[A-Za-z][\dA-Za-z]+$/));
+
+export const projectFields = z.object({
+  name: name(LIMITS.projectName),
+  color: z.enum(PROJECT_COLORS),
+  /** An ISO country, with or without a subdivision (`GB-SCT`). Null shows no holidays. */
+  holidayRegion: z.nullable(z.string().check(z.regex(/^[A-Z]{2}(-[\p{L}\p{N}]{1,8})?$/u))),
+});
+
+export const taskFields = z.object({
+  title: name(LIMITS.taskTitle),
+  description: text(LIMITS.description),
+  parentId: z.nullable(id),
+  assigneeId: z.nullable(id),
+  startDate: day,
+  endDate: day,
+  progress: between(0, 100),
+  sortIndex,
+});
+
+export const viewFields = z.object({
+  collapsed: z.boolean(),
+  /** A project's place in the user's list. Tasks have theirs on the shared row. */
+  sortIndex: z.nullable(sortIndex),
+});
+
+/** Start and end are one field: they come together and in order. */
+export const datesAgree = z.superRefine<{ startDate?: number; endDate?: number }>(({ startDate, endDate }, context) => {
+  const report = (message: Problem) => context.addIssue({ code: 'custom', path: ['endDate'], message });
+  if ((startDate === undefined) !== (endDate === undefined)) report('required');
+  else if (startDate !== undefined && endDate !== undefined && endDate < startDate) report('end_before_start');
+});
+
+export type ProjectFields = z.infer<typeof projectFields>;
+export type TaskFields = z.infer<typeof taskFields>;
+export type ViewFields = z.infer<typeof viewFields>;

@@ -1,0 +1,34 @@
+export interface Entitlement {
+  starter: boolean;
+  proActive: boolean;
+  /** Milliseconds since 1970; null when Pro has no end. */
+  proExpiresAt: number | null;
+}
+
+export const NO_ENTITLEMENT: Entitlement = { starter: false, proActive: false, proExpiresAt: null };
+
+/** From least to most: each includes the ones before it. */
+export const TIERS = ['free', 'starter', 'pro'] as const;
+export type Tier = (typeof TIERS)[number];
+export type Product = Exclude<Tier, 'free'>;
+
+/** Live projects that a user owns, and the live tasks in them. */
+export const FREE_LIMITS = { projects: 1, tasks: 2 } as const;
+
+/** What each feature needs. */
+export const FEATURE_TIERS = {
+  moreProjects: 'starter',
+  moreTasks: 'starter',
+  descriptions: 'pro',
+  parents: 'pro',
+} as const satisfies Record<string, Product>;
+
+export type Feature = keyof typeof FEATURE_TIERS;
+
+export function tierOf({ starter, proActive, proExpiresAt }: Entitlement, now: number): Tier {
+  if (proActive && (proExpiresAt === null || proExpiresAt > now)) return 'pro';
+  return starter ? 'starter' : 'free';
+}
+
+export const allows = (tier: Tier, feature: Feature): boolean =>
+  TIERS.indexOf(tier) >= TIERS.indexOf(FEATURE_TIERS[feature]);

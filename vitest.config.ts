@@ -1,0 +1,7 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('apps/app/src', import.meta.url)) } },
+  test: { include: ['{packages,apps}/*/src/**/*.test.ts', 'scripts/**/*.test.ts'], testTimeout: 60_000 },
+});
