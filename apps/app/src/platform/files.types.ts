@@ -1,0 +1,16 @@
+export interface PickedFile {
+  name: string;
+  /** In bytes. Check it against a limit before reading. */
+  size: number;
+  /** The content as UTF-8, less its byte-order mark. Bytes that are not UTF-8 come out as U+FFFD. */
+  text(): Promise<string>;
+}
+
+export interface PickOptions {
+  /** Give both MIME types (`text/csv`) and extensions (`.csv`): phones filter by the first, browsers by either. */
+  types: readonly string[];
+  multiple?: boolean;
+}
+
+/** Opens the system's file picker, and gives no files when it is cancelled. Browsers allow it only after a press. */
+export type PickFiles = (options: PickOptions) => Promise<PickedFile[]>;

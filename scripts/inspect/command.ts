@@ -1,0 +1,36 @@
+import { readFile, stat } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { LIMITS } from '@team-gantt/core/model/limits';
+
+export interface Command {
+  /** The names of its arguments, as the usage shows them. All are required. */
+  args: readonly string[];
+  summary: string;
+  /** Returns what to print as JSON, or throws a `Refusal`. */
+  run(...args: string[]): unknown;
+}
+
+/** Bad input, not a bug: its message is printed with no stack. */
+export class Refusal extends Error {}
+
+const MEGABYTE = 1024 * 1024;
+
+const FILE_ERRORS: Record<string, string> = {
+  ENOENT: 'there is no such file',
+  EISDIR: 'it is a folder',
+  EACCES: 'permission is denied',
+};
+
+/** Reads a file as the app does: its size is checked first, then it is decoded as UTF-8. */
+export async function readInput(file: string): Promise<string> {
+  // npm runs scripts in the package's root, and keeps the user's own folder in INIT_CWD.
+  const path = resolve(process.env.INIT_CWD ?? '.', file);
+  const refuse = (error: NodeJS.ErrnoException): never => {
+    throw new Refusal(`Cannot read ${file}: ${FILE_ERRORS[error.code ?? ''] ?? error.message}.`);
+  };
+  const { size } = await stat(path).catch(refuse);
+  if (size > LIMITS.importBytes) {
+    throw new Refusal(`${file} is ${Math.ceil(size / MEGABYTE)} MB. The limit is ${LIMITS.importBytes / MEGABYTE} MB.`);
+  }
+  return new TextDecoder().decode(await readFile(path).catch(refuse));
+}

@@ -1,0 +1,31 @@
+import { Refusal, type Command } from './command';
+
+const COMMANDS: Record<string, Command> = {};
+
+const synopsis = (name: string, { args }: Command) => [name, ...args].join(' ');
+
+const USAGE = [
+  "Prints, as JSON, what the app's own readers make of a file.",
+  '',
+  'Usage: npm run -s inspect -- COMMAND',
+  ...Object.entries(COMMANDS).map(([name, command]) => `  ${synopsis(name, command).padEnd(24)}${command.summary}`),
+].join('\n');
+
+async function inspect([name, ...args]: string[]): Promise<string> {
+  if (name === '--help' || name === '-h') return USAGE;
+  if (name === undefined) throw new Refusal(USAGE);
+  const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
+  if (!command) throw new Refusal(`There is no command "${name}".\n\n${USAGE}`);
+  if (args.length !== command.args.length) {
+    throw new Refusal(`Usage: npm run -s inspect -- ${synopsis(name, command)}`);
+  }
+  return JSON.stringify(await command.run(...args), null, 2);
+}
+
+try {
+  console.log(await inspect(process.argv.slice(2)));
+} catch (error) {
+  if (!(error instanceof Refusal)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}
