@@ -1,0 +1,41 @@
+import type { FastifyInstance } from 'fastify';
+import { createServer } from '../http/server';
+import { readSettings, SetupError, type Settings } from '../settings';
+
+function explainListenError(error: unknown, { host, port }: Settings): unknown {
+  switch (error instanceof Error && 'code' in error ? error.code : undefined) {
+    case 'EADDRINUSE':
+      return new SetupError(`Port ${port} is in use. Stop the program that has it, or set PORT to another.`);
+    case 'EACCES':
+      return new SetupError(`This user may not listen on port ${port}. Set PORT to another, above 1023.`);
+    case 'EADDRNOTAVAIL':
+    case 'ENOTFOUND':
+    case 'EAI_AGAIN':
+      return new SetupError(`HOST=${host} is not an address of this machine.`);
+    default:
+      return error;
+  }
+}
+
+async function listen(app: FastifyInstance, settings: Settings): Promise<string> {
+  const address = await app.listen({ host: settings.host, port: settings.port }).catch((error: unknown) => {
+    throw explainListenError(error, settings);
+  });
+  // Browsers keep a site's data by its name, so always give the same one.
+  return settings.publicUrl ?? address.replace('//127.0.0.1:', '//localhost:');
+}
+
+/** Serves the web build in `webRoot` until the process is told to stop. */
+export async function serve(webRoot: string): Promise<void> {
+  try {
+    const settings = readSettings(process.env);
+    const app = await createServer(settings, webRoot);
+    const url = await listen(app, settings);
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void app.close());
+    console.log(`Team Gantt is running at ${url}`);
+  } catch (error) {
+    if (!(error instanceof SetupError)) throw error;
+    console.error(error.message);
+    process.exitCode = 1;
+  }
+}

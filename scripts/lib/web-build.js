@@ -1,0 +1,50 @@
+import { mkdirSync, mkdtempSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fingerprint, isCurrent, listFiles } from './files.js';
+import { APP, CACHE, ROOT, WEB_BUILD } from './paths.js';
+import { precompress } from './precompress.js';
+import { runExpo } from './run.js';
+
+const STAMP = '.sources';
+const NOT_SOURCE = /^\.|^(node_modules|dist|ios|android|tests|expo-env\.d\.ts)$|\.test\.tsx?$/;
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
+
+const sourceFiles = () => [
+  join(ROOT, 'package-lock.json'),
+  ...[APP, join(ROOT, 'packages/core'), import.meta.dirname].flatMap((folder) => listFiles(folder, NOT_SOURCE)),
+];
+
+/** The Brotli size of the scripts that the page loads before it shows anything. */
+function firstScreenKilobytes() {
+  const scripts = readFileSync(join(WEB_BUILD, 'index.html'), 'utf8').matchAll(/<script src="([^"]+)"/g);
+  const bytes = [...scripts].reduce((sum, [, path]) => sum + statSync(join(WEB_BUILD, `${path}.br`)).size, 0);
+  return Math.round(bytes / 1000);
+}
+
+/**
+ * Makes the production web build, unless it was already made from these sources.
+ * @param {import('./run.js').RunOptions} [options]
+ */
+export async function buildWeb(options) {
+  const say = options?.onOutput ?? ((text) => process.stdout.write(text));
+  const inputs = fingerprint(sourceFiles());
+  if (isCurrent(join(WEB_BUILD, STAMP), inputs)) return say('The web build is up to date.\n');
+
+  say('Building the web app. This takes about a minute.\n');
+  // Built aside and then moved, so that a failed or interrupted build leaves the last good one in place.
+  mkdirSync(CACHE, { recursive: true });
+  const draft = mkdtempSync(join(CACHE, 'web-'));
+  try {
+    const env = { ...TREE_SHAKING, NODE_ENV: 'production' };
+    await runExpo(['export', '--platform', 'web', '--output-dir', draft], { ...options, env });
+    rmSync(join(draft, 'metadata.json'));
+    say('Compressing.\n');
+    await precompress(draft);
+    writeFileSync(join(draft, STAMP), inputs);
+    rmSync(WEB_BUILD, { recursive: true, force: true });
+    renameSync(draft, WEB_BUILD);
+  } finally {
+    rmSync(draft, { recursive: true, force: true });
+  }
+  say(`Built. The first screen loads ${firstScreenKilobytes()} KB of script.\n`);
+}
