@@ -8,10 +8,14 @@ const STYLES = {
   weekday: { weekday: 'long' },
   /** Jun */
   month: { month: 'short' },
+  /** 2027 */
+  year: { year: 'numeric' },
   /** June 2027 */
   monthYear: { month: 'long', year: 'numeric' },
   /** Jun 3 */
   short: { month: 'short', day: 'numeric' },
+  /** Thu, Jun 3 */
+  withWeekday: { weekday: 'short', month: 'short', day: 'numeric' },
   /** Jun 3, 2027 */
   medium: { month: 'short', day: 'numeric', year: 'numeric' },
   /** Thursday, June 3, 2027 */

@@ -16,6 +16,17 @@ const light = {
   due: '#93500b',
   dueTint: '#fdf1dc',
   holiday: '#fdf6e7',
+  /** Sheets, menus and other things that float. */
+  raised: '#ffffff',
+  /** The edge of a control that must be found by its outline. */
+  edge: '#d9dce3',
+  hover: 'rgba(23, 26, 33, 0.05)',
+  pressed: 'rgba(23, 26, 33, 0.1)',
+  scrim: 'rgba(16, 18, 24, 0.4)',
+  /** Toasts and tooltips. */
+  inverse: '#171a21',
+  onInverse: '#ffffff',
+  accentOnInverse: '#b9b5ff',
 };
 
 const dark: typeof light = {
@@ -34,6 +45,14 @@ const dark: typeof light = {
   due: '#f5bb6a',
   dueTint: '#382b17',
   holiday: '#26221a',
+  raised: '#1c1f27',
+  edge: '#363b48',
+  hover: 'rgba(236, 238, 242, 0.07)',
+  pressed: 'rgba(236, 238, 242, 0.13)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  inverse: '#343946',
+  onInverse: '#ffffff',
+  accentOnInverse: '#c4c0ff',
 };
 
 export interface Theme {
@@ -75,3 +94,10 @@ export const THEMES: Record<Theme['scheme'], Theme> = {
 
 /** The narrowest window of each layout, in points. */
 export const BREAKPOINTS = { tablet: 700, desktop: 1100 } as const;
+
+export const RADIUS = { small: 6, control: 8, card: 12, sheet: 16, round: 999 } as const;
+
+export const SHADOW = {
+  knob: '0 1px 3px rgba(16, 18, 24, 0.2)',
+  floating: '0 8px 28px rgba(16, 18, 24, 0.16), 0 1px 4px rgba(16, 18, 24, 0.08)',
+} as const;

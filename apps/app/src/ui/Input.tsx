@@ -1,0 +1,79 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { webProps } from './keys';
+import { CONTROL, TYPE } from './metrics';
+import { makeStyles, useTheme } from './theme';
+import { RADIUS } from './tokens';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  invalid?: boolean;
+  /** Inside the box, before and after the text. */
+  before?: ReactNode;
+  after?: ReactNode;
+  boxStyle?: StyleProp<ViewStyle>;
+}
+
+/** A text box whose label is for screen readers only. Forms use `Field`. */
+export function Input({ label, invalid, before, after, boxStyle, style, onFocus, onBlur, ...props }: InputProps) {
+  const box = useBoxStyles();
+  const styles = useStyles();
+  const { color, scheme } = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[box.box, boxStyle, props.readOnly && box.readOnly, focused && box.focused, invalid && box.invalid]}>
+      {before && <View style={styles.before}>{before}</View>}
+      <TextInput
+        aria-label={label}
+        {...webProps({ 'aria-invalid': invalid })}
+        autoComplete="off"
+        placeholderTextColor={color.muted}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={2}
+        {...props}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.text, props.multiline && styles.lines, style]}
+      />
+      {after}
+    </View>
+  );
+}
+
+/** The outline that every form control shares. */
+export const useBoxStyles = makeStyles(({ color }) => ({
+  box: {
+    minHeight: CONTROL + 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: color.edge,
+    borderRadius: RADIUS.control,
+  },
+  focused: { borderColor: color.accent, boxShadow: `0 0 0 3px ${color.accentTint}` },
+  invalid: { borderColor: color.late },
+  readOnly: { borderColor: color.line, backgroundColor: color.hover },
+}));
+
+const useStyles = makeStyles(({ color }) => ({
+  before: { paddingStart: 10 },
+  text: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: 10,
+    paddingVertical: 0,
+    fontSize: TYPE.body.fontSize,
+    color: color.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  lines: { minHeight: 96, paddingVertical: 8, lineHeight: TYPE.body.lineHeight, textAlignVertical: 'top' },
+}));

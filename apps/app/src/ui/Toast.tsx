@@ -1,0 +1,51 @@
+import { Appear } from './layers/Appear';
+import { CONTROL } from './metrics';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { RADIUS, SHADOW } from './tokens';
+import { Touchable } from './Touchable';
+
+interface ToastProps {
+  message: string;
+  actions?: readonly { label: string; onPress: () => void }[];
+}
+
+/** Only the look: its host places it, times it and holds the live region. */
+export function Toast({ message, actions = [] }: ToastProps) {
+  const styles = useStyles();
+  return (
+    <Appear motion="pop" style={styles.toast}>
+      <Text tone="onInverse" variant="control" style={styles.message}>
+        {message}
+      </Text>
+      {actions.map(({ label, onPress }) => (
+        <Touchable key={label} filled onPress={onPress} style={styles.action}>
+          <Text variant="strong" tone="accentOnInverse">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Appear>
+  );
+}
+
+const useStyles = makeStyles(({ color }) => ({
+  toast: {
+    maxWidth: 560,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.card,
+    backgroundColor: color.inverse,
+    boxShadow: SHADOW.floating,
+  },
+  message: { flexShrink: 1, paddingHorizontal: 8, paddingVertical: 12, fontWeight: '400' },
+  action: {
+    minHeight: CONTROL,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.control,
+    outlineColor: color.accentOnInverse,
+  },
+}));

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface LayerProps {
+  label: string;
+  role?: 'dialog' | 'alertdialog';
+  /** Called for Escape, Android's back button and the screen reader's escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export interface AppearProps {
+  /** `fade` is for backdrops, `rise` for bottom sheets, `pop` for cards. */
+  motion: 'fade' | 'rise' | 'pop';
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
