@@ -3,8 +3,13 @@ import { PROJECT_COLORS } from './colors';
 import { FIRST_DAY, LAST_DAY } from './day';
 import { LIMITS } from './limits';
 
+const PROBLEMS = ['required', 'too_long', 'out_of_range', 'end_before_start', 'malformed'] as const;
+
 /** Why a field is invalid. It is the `message` of each zod issue, so that every caller can word it itself. */
-export type Problem = 'required' | 'too_long' | 'out_of_range' | 'end_before_start' | 'malformed';
+export type Problem = (typeof PROBLEMS)[number];
+
+export const problemOf = (message: string | undefined): Problem =>
+  PROBLEMS.find((each) => each === message) ?? 'malformed';
 
 const problem = (name: Problem) => ({ error: name });
 

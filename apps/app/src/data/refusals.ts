@@ -1,0 +1,55 @@
+import { t } from '@lingui/core/macro';
+import { FIRST_YEAR, LAST_YEAR } from '@team-gantt/core/model/day';
+import { LIMITS } from '@team-gantt/core/model/limits';
+import type { Problem } from '@team-gantt/core/model/schemas';
+import type { Refusal } from '@team-gantt/core/mutations/refusal';
+import { i18n } from '@/i18n/setup';
+
+const LENGTHS: Record<string, number> = {
+  name: LIMITS.projectName,
+  title: LIMITS.taskTitle,
+  description: LIMITS.description,
+};
+
+export function describeProblem(field: string, problem: Problem): string {
+  switch (problem) {
+    case 'required':
+      if (field === 'name') return t`Enter a name.`;
+      return field === 'title' ? t`Enter a title.` : t`Enter a date.`;
+    case 'too_long': {
+      const limit = i18n.number(LENGTHS[field] ?? 0);
+      return t`Use at most ${limit} characters.`;
+    }
+    case 'out_of_range':
+      if (field === 'progress') return t`Enter a whole number from 0 to 100.`;
+      return t`Dates must be between ${FIRST_YEAR} and ${LAST_YEAR}.`;
+    case 'end_before_start':
+      return t`The end cannot be before the start.`;
+    case 'malformed':
+      return t`This contains something that cannot be saved.`;
+  }
+}
+
+export function describeRefusal(refusal: Refusal): string {
+  switch (refusal.code) {
+    case 'invalid':
+      return describeProblem(refusal.field, refusal.problem);
+    case 'plan':
+      return t`Your plan does not include this.`;
+    case 'limit': {
+      const limit = i18n.number(LIMITS[refusal.limit]);
+      if (refusal.limit === 'parentDepth') return t`Tasks can be nested at most ${limit} levels deep.`;
+      return t`A project can hold at most ${limit} tasks.`;
+    }
+    case 'loop':
+      return t`This would create a loop`;
+    case 'own_descendant':
+      return t`A task cannot go under itself or one of its own subtasks.`;
+    case 'missing':
+      return t`That task or project no longer exists.`;
+    case 'exists':
+      return t`This has been added already.`;
+    case 'forbidden':
+      return t`You are not allowed to change this.`;
+  }
+}

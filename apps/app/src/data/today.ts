@@ -1,0 +1,30 @@
+import { localDay, type Day } from '@team-gantt/core/model/day';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+const MINUTE = 60_000;
+
+export const today = (): Day => localDay(new Date());
+
+/** Looks on every full minute: one long timer would miss midnight after sleep or a change of zone. */
+function subscribe(check: () => void) {
+  let timer: ReturnType<typeof setTimeout>;
+  const wait = () => {
+    timer = setTimeout(
+      () => {
+        check();
+        wait();
+      },
+      MINUTE - (Date.now() % MINUTE),
+    );
+  };
+  wait();
+  const foreground = AppState.addEventListener('change', check);
+  return () => {
+    clearTimeout(timer);
+    foreground.remove();
+  };
+}
+
+/** The viewer's local day. */
+export const useToday = (): Day => useSyncExternalStore(subscribe, today);

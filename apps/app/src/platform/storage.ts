@@ -1,0 +1,79 @@
+import { prefixEnd, StorageError, type KeyValueStore } from '@team-gantt/core/sync/key-value';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+const SCHEMA = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);`;
+const IN_RANGE = 'FROM entries WHERE key >= ? AND key < ? ORDER BY key';
+
+/** Open each name once: the calls on one store take turns, and nothing else may write to it. */
+export function openStore(name: string): KeyValueStore {
+  let database: SQLiteDatabase | undefined;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function withDatabase<T>(job: (db: SQLiteDatabase) => Promise<T>): Promise<T> {
+    const result = queue.then(async () => {
+      try {
+        if (!database) {
+          const opened = await openDatabaseAsync(`team-gantt-${name}.db`);
+          await opened.execAsync(SCHEMA);
+          database = opened;
+        }
+        return await job(database);
+      } catch (error) {
+        throw new StorageError(String(error).includes('disk is full') ? 'full' : 'failed', error);
+      }
+    });
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    read: (prefixes) =>
+      withDatabase(async (db) => {
+        const entries = new Map<string, string>();
+        for (const prefix of prefixes) {
+          const rows = await db.getAllAsync<{ key: string; value: string }>(
+            `SELECT key, value ${IN_RANGE}`,
+            prefix,
+            prefixEnd(prefix),
+          );
+          for (const { key, value } of rows) entries.set(key, value);
+        }
+        return entries;
+      }),
+
+    keys: (prefix) =>
+      withDatabase(async (db) => {
+        const rows = await db.getAllAsync<{ key: string }>(`SELECT key ${IN_RANGE}`, prefix, prefixEnd(prefix));
+        return rows.map((row) => row.key);
+      }),
+
+    write: (entries, expected) =>
+      withDatabase(async (db) => {
+        if (expected) {
+          const row = await db.getFirstAsync<{ value: string }>(
+            'SELECT value FROM entries WHERE key = ?',
+            expected.key,
+          );
+          if (row?.value !== expected.value) return false;
+        }
+        await db.execAsync('BEGIN');
+        try {
+          for (const [key, value] of entries) {
+            if (value === null) await db.runAsync('DELETE FROM entries WHERE key = ?', key);
+            else await db.runAsync('INSERT OR REPLACE INTO entries (key, value) VALUES (?, ?)', key, value);
+          }
+          await db.execAsync('COMMIT');
+        } catch (error) {
+          // On a full disk SQLite has rolled back already, and a second error would hide the first.
+          await db.execAsync('ROLLBACK').catch(() => undefined);
+          throw error;
+        }
+        return true;
+      }),
+
+    onOutsideWrite: () => () => undefined,
+  };
+}

@@ -1,0 +1,90 @@
+import { prefixEnd, StorageError, type KeyValueStore } from '@team-gantt/core/sync/key-value';
+import { openDB, type IDBPDatabase } from 'idb';
+import type * as Native from './storage';
+
+const ENTRIES = 'entries';
+
+type Database = IDBPDatabase<{ entries: { key: string; value: string } }>;
+
+const rangeOf = (prefix: string) => IDBKeyRange.bound(prefix, prefixEnd(prefix));
+
+export const openStore: typeof Native.openStore = (name): KeyValueStore => {
+  const fullName = `team-gantt-${name}`;
+  const tabs = new BroadcastChannel(fullName);
+  let opening: Promise<Database> | null = null;
+
+  const close = () => {
+    void opening?.then(
+      (database) => database.close(),
+      () => undefined,
+    );
+    opening = null;
+  };
+  async function withDatabase<T>(job: (database: Database) => Promise<T>): Promise<T> {
+    try {
+      opening ??= openDB(fullName, 1, {
+        upgrade: (database) => void database.createObjectStore(ENTRIES),
+        blocking: close,
+        terminated: close,
+      });
+      return await job(await opening);
+    } catch (error) {
+      // The next call starts over with a new connection, in case this one is broken.
+      close();
+      const kind = error instanceof DOMException ? error.name : '';
+      throw new StorageError(
+        kind === 'QuotaExceededError' ? 'full' : kind === 'VersionError' ? 'newer' : 'failed',
+        error,
+      );
+    }
+  }
+
+  return {
+    read: (prefixes) =>
+      withDatabase(async (database) => {
+        const { store, done } = database.transaction(ENTRIES);
+        const ranges = prefixes
+          .map(rangeOf)
+          .map((range) => Promise.all([store.getAllKeys(range), store.getAll(range)]));
+        const [found] = await Promise.all([Promise.all(ranges), done]);
+        return new Map(found.flatMap(([keys, values]) => keys.map((key, i) => [key, values[i] as string] as const)));
+      }),
+
+    keys: (prefix) => withDatabase((database) => database.getAllKeys(ENTRIES, rangeOf(prefix))),
+
+    write: (entries, expected) =>
+      withDatabase(async (database) => {
+        const transaction = database.transaction(ENTRIES, 'readwrite', { durability: 'strict' });
+        const { store, done } = transaction;
+        const put = async () => {
+          if (expected && (await store.get(expected.key)) !== expected.value) return false;
+          // A failed request aborts the transaction, and `done` then gives the reason.
+          const ignore = () => undefined;
+          try {
+            for (const [key, value] of entries)
+              (value === null ? store.delete(key) : store.put(value, key)).catch(ignore);
+          } catch (error) {
+            transaction.abort();
+            throw error;
+          }
+          // Committing now, not after the replies, lets the write finish even if the page goes away.
+          transaction.commit();
+          return true;
+        };
+        const [written] = await Promise.all([put(), done]);
+        if (written) tabs.postMessage(null);
+        return written;
+      }),
+
+    onOutsideWrite(listener) {
+      // A page that was frozen in the background may have missed messages.
+      const onVisible = () => document.visibilityState === 'visible' && listener();
+      tabs.addEventListener('message', listener);
+      document.addEventListener('visibilitychange', onVisible);
+      return () => {
+        tabs.removeEventListener('message', listener);
+        document.removeEventListener('visibilitychange', onVisible);
+      };
+    },
+  };
+};

@@ -1,0 +1,41 @@
+import * as z from 'zod/mini';
+import { isLive, type Link } from '../model/records';
+import { id } from '../model/schemas';
+import { deleted, liveTask, type Scope } from './mutation';
+import { refuse } from './refusal';
+
+export const newLink = z.object({ id, fromTaskId: id, toTaskId: id });
+export type NewLink = z.input<typeof newLink>;
+
+const pairOf = (link: NewLink) => `${link.fromTaskId} ${link.toTaskId}`;
+
+/** Writes the links, leaving out any whose two tasks are linked already. */
+export function putLinks({ draft }: Scope, projectId: string, links: readonly Link[]): void {
+  const pairs = new Set<string>();
+  for (const taskId of new Set(links.map((link) => link.toTaskId))) {
+    for (const link of draft.linksOf(projectId, taskId)) pairs.add(pairOf(link));
+  }
+  for (const link of links) {
+    const pair = pairOf(link);
+    if (!pairs.has(pair)) draft.putLink(link);
+    pairs.add(pair);
+  }
+}
+
+export function addLinks(scope: Scope, projectId: string, links: readonly NewLink[]): void {
+  if (new Set(links.map((link) => link.id)).size < links.length) refuse({ code: 'exists' });
+  const rows = links.map((link): Link => {
+    if (scope.draft.link(projectId, link.id)) refuse({ code: 'exists' });
+    const fromTaskId = liveTask(scope, projectId, link.fromTaskId).id;
+    const toTaskId = liveTask(scope, projectId, link.toTaskId).id;
+    return { id: link.id, projectId, fromTaskId, toTaskId, updatedAt: scope.stamp, deletedAt: null };
+  });
+  putLinks(scope, projectId, rows);
+}
+
+export function removeLinks({ draft, stamp }: Scope, projectId: string, ids: readonly string[]): void {
+  for (const linkId of ids) {
+    const link = draft.link(projectId, linkId);
+    if (isLive(link)) draft.putLink(deleted(link, stamp));
+  }
+}

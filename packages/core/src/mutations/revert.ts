@@ -1,0 +1,136 @@
+import * as z from 'zod/mini';
+import { isLive, type Change, type Link, type Project } from '../model/records';
+import { id, projectFields, viewFields } from '../model/schemas';
+import { putLinks, removeLinks } from './links';
+import { defineMutation, editableProject, ownProject, patched, type Scope } from './mutation';
+import { removeTasks, taskPatch } from './tasks';
+import { DEFAULT_VIEW, writeView } from './views';
+
+/** Fields that only make sense together are taken back together or not at all. */
+const FIELD_GROUPS = {
+  projects: [['name'], ['color'], ['holidayRegion']],
+  views: [['sortIndex']],
+  tasks: [
+    ['title'],
+    ['description'],
+    ['assigneeId'],
+    ['progress'],
+    ['startDate', 'endDate'],
+    ['parentId', 'sortIndex'],
+  ],
+  links: [],
+} as const;
+
+const fieldSteps = <T extends z.ZodMiniType>(fields: T) => z.array(z.object({ id, from: fields, to: fields }));
+const rowSteps = { restore: z.array(id), remove: z.array(id) };
+
+const revertArgs = z.object({
+  /** Null when only views change. */
+  projectId: z.nullable(id),
+  projects: z.object({ ...rowSteps, fields: fieldSteps(z.partial(projectFields)) }),
+  views: z.object({ fields: fieldSteps(z.partial(viewFields)) }),
+  tasks: z.object({ ...rowSteps, fields: fieldSteps(taskPatch) }),
+  links: z.object(rowSteps),
+});
+
+export type RevertArgs = z.input<typeof revertArgs>;
+
+type Fields = Record<string, unknown>;
+
+const pick = (row: object, names: readonly string[]): Fields =>
+  Object.fromEntries(names.map((name) => [name, (row as Fields)[name]]));
+
+const holds = (row: object, fields: object) =>
+  Object.entries(fields).every(([name, value]) => (row as Fields)[name] === value);
+
+/** The arguments that take an edit back, or null if it changed nothing that undo covers. */
+export function inverseOf(changes: readonly Change[]): RevertArgs | null {
+  const steps = () => ({
+    restore: [] as string[],
+    remove: [] as string[],
+    fields: [] as { id: string; from: Fields; to: Fields }[],
+  });
+  const args = { projectId: null as string | null, projects: steps(), views: steps(), tasks: steps(), links: steps() };
+  // Deleting a new project takes everything in it along.
+  const created = changes.find((change) => change.table === 'projects' && !change.before);
+
+  for (const { table, before, after } of created ? [created] : changes) {
+    if (table !== 'views') args.projectId = table === 'projects' ? after.id : after.projectId;
+    const old = before ?? (table === 'views' ? DEFAULT_VIEW : null);
+    if (table !== 'views' && isLive(before) !== isLive(after))
+      args[table][isLive(after) ? 'remove' : 'restore'].push(after.id);
+    else if (old) {
+      for (const group of FIELD_GROUPS[table]) {
+        const from = pick(after, group);
+        if (!holds(old, from)) args[table].fields.push({ id: after.id, from, to: pick(old, group) });
+      }
+    }
+  }
+  return args.projectId === null && args.views.fields.length === 0 ? null : args;
+}
+
+function revertProject(scope: Scope, projectId: string, { restore, remove, fields }: RevertArgs['projects']): void {
+  const write = (values: Partial<Project>) => {
+    const project = patched(ownProject(scope, projectId), values, scope.stamp);
+    if (project) scope.draft.putProject(project);
+  };
+  if (restore.includes(projectId)) write({ deletedAt: null });
+  editableProject(scope, projectId);
+  for (const { from, to } of fields) {
+    if (holds(ownProject(scope, projectId), from)) write(to);
+    else scope.skip();
+  }
+  if (remove.includes(projectId)) write({ deletedAt: scope.stamp });
+}
+
+function revertTasks(scope: Scope, projectId: string, { restore, fields }: RevertArgs['tasks']): void {
+  const { draft, stamp } = scope;
+  const returning = new Set(restore);
+  const canParent = (parentId: string | null | undefined) =>
+    !parentId || returning.has(parentId) || isLive(draft.task(projectId, parentId));
+  for (const taskId of restore) {
+    const task = draft.task(projectId, taskId);
+    if (!task || task.deletedAt === null) continue;
+    draft.putTask({
+      ...task,
+      parentId: canParent(task.parentId) ? task.parentId : null,
+      updatedAt: stamp,
+      deletedAt: null,
+    });
+  }
+  for (const { id: taskId, from, to } of fields) {
+    const task = draft.task(projectId, taskId);
+    const reverted = isLive(task) && holds(task, from) && canParent(to.parentId) && patched(task, to, stamp);
+    if (reverted) draft.putTask(reverted);
+    else scope.skip();
+  }
+}
+
+function restoreLinks(scope: Scope, projectId: string, ids: readonly string[]): void {
+  const { draft, stamp } = scope;
+  const links: Link[] = [];
+  for (const linkId of ids) {
+    const link = draft.link(projectId, linkId);
+    const hasEnds = link && [link.fromTaskId, link.toTaskId].every((taskId) => isLive(draft.task(projectId, taskId)));
+    if (hasEnds) links.push({ ...link, updatedAt: stamp, deletedAt: null });
+    else scope.skip();
+  }
+  putLinks(scope, projectId, links);
+}
+
+/**
+ * Undo, and redo as the undo of an undo. It is a new edit that changes only the fields still holding the value that
+ * the first edit gave them. No plan gate applies to it.
+ */
+export const revert = defineMutation(revertArgs, (scope, { projectId, projects, views, tasks, links }) => {
+  for (const { id: viewId, from, to } of views.fields) {
+    if (holds(scope.draft.view(viewId) ?? DEFAULT_VIEW, from)) writeView(scope, viewId, to);
+    else scope.skip();
+  }
+  if (projectId === null) return;
+  revertProject(scope, projectId, projects);
+  revertTasks(scope, projectId, tasks);
+  removeLinks(scope, projectId, links.remove);
+  restoreLinks(scope, projectId, links.restore);
+  removeTasks(scope, projectId, tasks.remove);
+});

@@ -1,0 +1,67 @@
+import type * as z from 'zod/mini';
+import type { Change } from '../model/records';
+import { problemOf } from '../model/schemas';
+import { allows, FEATURE_TIERS, type Feature } from '../rules/plans';
+import type { PlanReader } from '../state/reader';
+import { Draft } from './draft';
+import { importPlan } from './import-plan';
+import type { Context, Mutation, Scope } from './mutation';
+import { createProject, deleteProject, updateProject } from './projects';
+import { refuse, Refused, type Refusal } from './refusal';
+import { revert } from './revert';
+import { checkStructure } from './structure';
+import { editTasks } from './tasks';
+import { arrange } from './views';
+
+const MUTATIONS = { createProject, updateProject, deleteProject, arrange, editTasks, importPlan, revert };
+
+export type MutationName = keyof typeof MUTATIONS;
+export type ArgsOf<Name extends MutationName> = z.input<(typeof MUTATIONS)[Name]['args']>;
+
+export interface Applied {
+  refusal: null;
+  changes: readonly Change[];
+  /** How many parts were left out because newer work stood in their way. */
+  skipped: number;
+}
+
+export type Outcome = Applied | { refusal: Refusal };
+
+function parse(schema: z.ZodMiniType, args: unknown): unknown {
+  const result = schema.safeParse(args);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  return refuse({ code: 'invalid', field: String(issue?.path.at(-1) ?? ''), problem: problemOf(issue?.message) });
+}
+
+/** Works out what an edit changes, or why it is refused, without touching the state. Throws `NotLoaded`. */
+export function runMutation<Name extends MutationName>(
+  state: PlanReader,
+  name: Name,
+  args: ArgsOf<Name>,
+  context: Context,
+): Outcome {
+  const mutation: Mutation<z.ZodMiniType> = MUTATIONS[name];
+  const locked = new Set<Feature>();
+  let skipped = 0;
+  const scope: Scope = {
+    ...context,
+    draft: new Draft(state),
+    need(project, feature) {
+      if (!locked.has(feature) && !allows(context.tierOf(project.ownerId), feature)) locked.add(feature);
+    },
+    skip: () => void skipped++,
+  };
+  try {
+    mutation.run(scope, parse(mutation.args, args));
+    const changes = scope.draft.changes();
+    checkStructure(scope.draft, changes);
+    // The plan comes last and names its dearest feature, so that one unlock is sure to let the edit through.
+    const features = [...locked];
+    const feature = features.find((each) => FEATURE_TIERS[each] === 'pro') ?? features[0];
+    return feature ? { refusal: { code: 'plan', feature } } : { refusal: null, changes, skipped };
+  } catch (error) {
+    if (error instanceof Refused) return { refusal: error.refusal };
+    throw error;
+  }
+}

@@ -1,0 +1,108 @@
+import * as z from 'zod/mini';
+import { isLive, type Project, type Task } from '../model/records';
+import { datesAgree, id, taskFields, type TaskFields } from '../model/schemas';
+import { compareOrder, keysBetween } from '../rules/order';
+import { FREE_LIMITS } from '../rules/plans';
+import { addLinks, newLink, removeLinks } from './links';
+import { defineMutation, deleted, editableProject, liveTask, patched, type Scope } from './mutation';
+import { refuse } from './refusal';
+
+const newTask = z
+  .extend(z.partial(taskFields, { description: true, parentId: true, assigneeId: true, progress: true }), { id })
+  .check(datesAgree);
+export const taskPatch = z.partial(taskFields).check(datesAgree);
+const taskEdit = z.object({ id, fields: taskPatch });
+
+export type NewTask = z.input<typeof newTask>;
+export type TaskEdit = z.input<typeof taskEdit>;
+
+const NEW_TASK = { description: '', parentId: null, assigneeId: null, progress: 0 } satisfies Partial<TaskFields>;
+
+function needLockedFields(scope: Scope, project: Project, before: Pick<Task, 'description' | 'parentId'>, after: Task) {
+  if (after.description !== before.description) scope.need(project, 'descriptions');
+  if (after.parentId !== before.parentId) scope.need(project, 'parents');
+}
+
+function addTasks(scope: Scope, project: Project, tasks: readonly NewTask[]): void {
+  const { draft, stamp } = scope;
+  for (const fields of tasks) {
+    if (draft.task(project.id, fields.id)) refuse({ code: 'exists' });
+    const task: Task = {
+      id: fields.id,
+      projectId: project.id,
+      title: fields.title,
+      description: fields.description ?? NEW_TASK.description,
+      parentId: fields.parentId ?? NEW_TASK.parentId,
+      assigneeId: fields.assigneeId ?? NEW_TASK.assigneeId,
+      startDate: fields.startDate,
+      endDate: fields.endDate,
+      progress: fields.progress ?? NEW_TASK.progress,
+      sortIndex: fields.sortIndex,
+      updatedAt: stamp,
+      deletedAt: null,
+    };
+    needLockedFields(scope, project, NEW_TASK, task);
+    draft.putTask(task);
+  }
+  const owned = tasks.length > 0 ? draft.projectsOwnedBy(project.ownerId) : [];
+  if (owned.reduce((sum, each) => sum + draft.taskCount(each.id), 0) > FREE_LIMITS.tasks)
+    scope.need(project, 'moreTasks');
+}
+
+/** Deletes the tasks and their links. Subtasks that stay take the place of their deleted ancestor. */
+export function removeTasks(scope: Scope, projectId: string, ids: readonly string[]): void {
+  const { draft, stamp } = scope;
+  const tasks = ids.map((taskId) => draft.task(projectId, taskId)).filter(isLive);
+  const going = new Set(ids);
+  const survivorsBelow = (task: Task): Task[] =>
+    [...draft.subtasks(projectId, task.id)]
+      .sort(compareOrder)
+      .flatMap((child) => (going.has(child.id) ? survivorsBelow(child) : child));
+
+  for (const task of tasks) {
+    if (task.parentId !== null && going.has(task.parentId)) continue;
+    const survivors = survivorsBelow(task);
+    if (survivors.length === 0) continue;
+    // An ancestor's removal may have moved this task already.
+    const place = draft.task(projectId, task.id) ?? task;
+    keysBetween(place.sortIndex, draft.nextSortIndex(place), survivors.length).forEach((sortIndex, i) => {
+      draft.putTask({ ...(survivors[i] as Task), parentId: place.parentId, sortIndex, updatedAt: stamp });
+    });
+  }
+  for (const task of tasks) {
+    removeLinks(
+      scope,
+      projectId,
+      draft.linksOf(projectId, task.id).map((link) => link.id),
+    );
+    draft.putTask(deleted(task, stamp));
+  }
+}
+
+const listOf = <T extends z.ZodMiniType>(item: T) => z.optional(z.array(item));
+
+/** Any change to one project's tasks and links, all or nothing. */
+export const editTasks = defineMutation(
+  z.object({
+    projectId: id,
+    add: listOf(newTask),
+    update: listOf(taskEdit),
+    remove: listOf(id),
+    addLinks: listOf(newLink),
+    removeLinks: listOf(id),
+  }),
+  (scope, args) => {
+    const project = editableProject(scope, args.projectId);
+    addTasks(scope, project, args.add ?? []);
+    for (const edit of args.update ?? []) {
+      const before = liveTask(scope, project.id, edit.id);
+      const after = patched(before, edit.fields, scope.stamp);
+      if (!after) continue;
+      needLockedFields(scope, project, before, after);
+      scope.draft.putTask(after);
+    }
+    removeLinks(scope, project.id, args.removeLinks ?? []);
+    addLinks(scope, project.id, args.addLinks ?? []);
+    removeTasks(scope, project.id, args.remove ?? []);
+  },
+);
