@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { LIMITS } from '@team-gantt/core/model/limits';
 
 export interface Command {
-  /** The names of its arguments, as the usage shows them. All are required. */
+  /** The names of its arguments, as the usage shows them. Those in brackets may be left out. */
   args: readonly string[];
   summary: string;
   /** Returns what to print as JSON, or throws a `Refusal`. */

@@ -1,6 +1,7 @@
 import { Refusal, type Command } from './command';
+import { plan } from './plan';
 
-const COMMANDS: Record<string, Command> = {};
+const COMMANDS: Record<string, Command> = { plan };
 
 const synopsis = (name: string, { args }: Command) => [name, ...args].join(' ');
 
@@ -16,7 +17,8 @@ async function inspect([name, ...args]: string[]): Promise<string> {
   if (name === undefined) throw new Refusal(USAGE);
   const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
   if (!command) throw new Refusal(`There is no command "${name}".\n\n${USAGE}`);
-  if (args.length !== command.args.length) {
+  const required = command.args.filter((arg) => !arg.startsWith('['));
+  if (args.length < required.length || args.length > command.args.length) {
     throw new Refusal(`Usage: npm run -s inspect -- ${synopsis(name, command)}`);
   }
   return JSON.stringify(await command.run(...args), null, 2);

@@ -16,15 +16,19 @@ interface Point<Id> {
   leaving: boolean;
 }
 
+const entering = <Id>(task: Id): Point<Id> => ({ task, leaving: false });
+
+type Hierarchy<Id> = Pick<TaskGraph<Id>, 'parent' | 'children'>;
+
+function pointsAfter<Id>(graph: Hierarchy<Id>, linked: (task: Id) => readonly Id[], { task, leaving }: Point<Id>) {
+  const points = (leaving ? linked(task) : graph.children(task)).map(entering);
+  const left = leaving ? graph.parent(task) : task;
+  if (left !== null) points.push({ task: left, leaving: true });
+  return points;
+}
+
 /** A depth-first search that pauses after each step. */
 function* search<Id>(graph: TaskGraph<Id>, linked: (task: Id) => readonly Id[], origins: readonly Id[]) {
-  const entering = (task: Id): Point<Id> => ({ task, leaving: false });
-  const pointsAfter = ({ task, leaving }: Point<Id>): Point<Id>[] => {
-    const points = (leaving ? linked(task) : graph.children(task)).map(entering);
-    const left = leaving ? graph.parent(task) : task;
-    if (left !== null) points.push({ task: left, leaving: true });
-    return points;
-  };
   const entries = new Map<Id, 'open' | 'closed'>();
   const exits = new Map<Id, 'open' | 'closed'>();
   const marksOf = (point: Point<Id>) => (point.leaving ? exits : entries);
@@ -41,7 +45,7 @@ function* search<Id>(graph: TaskGraph<Id>, linked: (task: Id) => readonly Id[], 
     if (mark === 'open') return true;
     if (mark === 'closed') continue;
     marksOf(point).set(point.task, 'open');
-    path.push({ point, next: pointsAfter(point) });
+    path.push({ point, next: pointsAfter(graph, linked, point) });
     yield;
   }
   return false;
@@ -62,4 +66,52 @@ export function hasLoop<Id>(graph: TaskGraph<Id>, changed: readonly Id[]): boole
       if (step.done) return step.value;
     }
   }
+}
+
+interface Visit<Id> extends Point<Id> {
+  open: boolean;
+  /** The points still to follow, the next one last. */
+  next: Point<Id>[];
+}
+
+/**
+ * Links that, taken away, leave no loop. Each lies on one, and leads back towards the earlier of `tasks`.
+ * The parents must have no loop of their own. It takes one pass over the graph.
+ */
+export function linksClosingLoops<Id>(graph: Omit<TaskGraph<Id>, 'predecessors'>, tasks: Iterable<Id>) {
+  const entries = new Map<Id, Visit<Id>>();
+  const exits = new Map<Id, Visit<Id>>();
+  const successors = (task: Id) => graph.successors(task);
+  function visitOf(point: Point<Id>): Visit<Id> {
+    const visits = point.leaving ? exits : entries;
+    const known = visits.get(point.task);
+    if (known) return known;
+    const next = pointsAfter(graph, successors, point).reverse();
+    const visit = { task: point.task, leaving: point.leaving, open: false, next };
+    visits.set(point.task, visit);
+    return visit;
+  }
+
+  const closing: { from: Id; to: Id }[] = [];
+  const path: Visit<Id>[] = [];
+  const enter = (visit: Visit<Id>) => path.push(Object.assign(visit, { open: true }));
+  const leave = () => void (path.pop()!.open = false);
+  const isOnLink = ({ leaving, next }: Visit<Id>) => leaving && !next.at(-1)!.leaving;
+
+  for (const task of tasks) {
+    enter(visitOf(entering(task)));
+    for (let step = path.at(-1); step; step = path.at(-1)) {
+      const point = step.next.at(-1);
+      const visit = point && visitOf(point);
+      if (!visit) leave();
+      else if (visit.open) {
+        // The loop may close on a step between parent and child, so go back to its last link.
+        while (!isOnLink(path.at(-1)!)) leave();
+        const last = path.at(-1)!;
+        closing.push({ from: last.task, to: last.next.pop()!.task });
+      } else if (visit.next.length > 0) enter(visit);
+      else step.next.pop();
+    }
+  }
+  return closing;
 }

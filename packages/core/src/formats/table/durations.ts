@@ -1,0 +1,45 @@
+import { isWeekend, type Day } from '../../model/day';
+import { decimal, fold } from './cell-text';
+
+/** Whether a duration of 5 days skips Saturdays and Sundays. */
+export type DayCount = 'working' | 'calendar';
+
+export interface Duration {
+  days: number;
+  count: DayCount;
+}
+
+/** Each unit's length in days. Hours, weeks and months are MS Project's: 8 hours a day, 20 working days a month. */
+const UNITS: [RegExp, Record<DayCount, number>][] = [
+  [/^(|d|dys?|days?|t|tage?|j|jrs?|jours?|dias?|日間?|일|天|个?工作日|個工作日)$/, { working: 1, calendar: 1 }],
+  [/^(w|wks?|weeks?|wochen?|sem|semaines?|semanas?|週間?|周|주)$/, { working: 5, calendar: 7 }],
+  [/^(h|hrs?|hours?|std|stunden?|heures?|horas?|時間|小时|小時|시간)$/, { working: 1 / 8, calendar: 1 / 24 }],
+  [/^(mo|mons?|months?|monate?|mois|mes|meses|[かヶ个個]月|개월)$/, { working: 20, calendar: 30 }],
+];
+
+/** More than the supported years hold, in any unit. */
+const MAX_AMOUNT = 1e7;
+
+/** Reads `5`, `5 days`, `1,5 Wochen`, and MS Project's `2 wks?` (estimated) and `3 edays` (elapsed). */
+export function parseDuration(text: string, usual: DayCount): Duration | null {
+  const [, digits = '', word = ''] = /^([\d.,]+)\s*([^\d\s.,?]*)\.?\??$/.exec(fold(text)) ?? [];
+  const amount = decimal(digits);
+  const elapsed = /^e./.test(word);
+  const unit = UNITS.find(([pattern]) => pattern.test(elapsed ? word.slice(1) : word));
+  if (amount === null || amount > MAX_AMOUNT || !unit) return null;
+  const count = elapsed ? 'calendar' : usual;
+  // A milestone, or a task of a few hours, still takes its day.
+  return { days: Math.max(1, Math.ceil(amount * unit[1][count])), count };
+}
+
+/** The other end of a task that starts (`direction` 1) or ends (-1) on `day`, which counts as one of its days. */
+export function otherEnd(day: Day, { days, count }: Duration, direction: 1 | -1): Day {
+  if (count === 'calendar' || days === 1) return day + direction * (days - 1);
+  const weeks = Math.floor((days - 2) / 5);
+  let end = day + direction * weeks * 7;
+  for (let left = days - 1 - weeks * 5; left > 0;) {
+    end += direction;
+    if (!isWeekend(end)) left--;
+  }
+  return end;
+}

@@ -1,0 +1,51 @@
+import { FIRST_DAY, LAST_DAY } from '../../model/day';
+import type { Dates } from '../../model/records';
+import { badYear, refuse, type DateOrder } from '../plan/refusal';
+import type { Spot } from '../plan/warnings';
+import { isBlank } from './cell-text';
+import { readDays } from './date-order';
+import { otherEnd, parseDuration, type DayCount } from './durations';
+import type { Sheet } from './sheet';
+
+export interface DateOptions {
+  /** The answer to an `ambiguous_dates` refusal. */
+  dateOrder?: DateOrder;
+  /** Working days unless said otherwise, as in GanttProject and MS Project. */
+  dayCount?: DayCount;
+}
+
+/** Each task's dates. A duration is used only in place of a missing date. */
+export function readDates(sheet: Sheet, { dateOrder, dayCount = 'working' }: DateOptions): (Dates | null)[] {
+  const [starts = []] = sheet.columns('start');
+  const [ends = []] = sheet.columns('end');
+  const [durations = []] = sheet.columns('duration');
+
+  const spots: Spot[] = [];
+  sheet.rows.forEach((row, task) => {
+    for (const text of [starts[task], ends[task]]) if (text && !isBlank(text)) spots.push({ row, text });
+  });
+  const days = readDays(spots, dateOrder);
+
+  return sheet.rows.map((row, task) => {
+    const start = days.get(starts[task] ?? '');
+    const end = days.get(ends[task] ?? '');
+    if (start !== undefined && end !== undefined) {
+      if (end < start) refuse({ code: 'end_before_start', row, text: `${starts[task]} – ${ends[task]}` });
+      return { startDate: start, endDate: end };
+    }
+
+    const known = start ?? end;
+    if (known === undefined) return null;
+    const text = durations[task] ?? '';
+    if (isBlank(text)) {
+      sheet.warnings.add(start === undefined ? 'only_end' : 'only_start', row, sheet.titles[task]!);
+      return { startDate: known, endDate: known };
+    }
+
+    const duration = parseDuration(text, dayCount) ?? refuse({ code: 'bad_duration', row, text });
+    const other = otherEnd(known, duration, start === undefined ? -1 : 1);
+    if (other < FIRST_DAY || other > LAST_DAY) refuse(badYear({ row, text }));
+    sheet.warnings.add(`from_${duration.count}_days`, row, text);
+    return { startDate: Math.min(known, other), endDate: Math.max(known, other) };
+  });
+}

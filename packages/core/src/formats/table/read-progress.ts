@@ -1,0 +1,49 @@
+import { refuse } from '../plan/refusal';
+import { decimal, fold, isBlank } from './cell-text';
+import { isDate } from './date-text';
+import type { Sheet } from './sheet';
+
+const DONE =
+  /^(done|completed?|closed|resolved|finished|yes|true|x|✓|✔|erledigt|fertig|abgeschlossen|ja|wahr|terminee?|fait|oui|vrai|(completad|terminad|finalizad|concluid)[oa]|hecho|feito|sim?|完了|완료|已?完成)$/;
+const NOT_BEGUN = /^(no|false|not started|to ?do|open|nein|falsch|offen|non|faux|nao|未着手|未开始)$/;
+
+interface Amount {
+  value: number;
+  /** Without a percent sign, 0.5 may be a half. */
+  bare: boolean;
+}
+
+function parseAmount(cell: string): Amount | null {
+  if (isBlank(cell)) return { value: 0, bare: false };
+  const plain = decimal(cell);
+  if (plain !== null) return { value: plain, bare: true };
+  const text = fold(cell);
+  if (DONE.test(text)) return { value: 100, bare: false };
+  if (NOT_BEGUN.test(text)) return { value: 0, bare: false };
+  const value = decimal(text.replace('%', '').trim());
+  return value === null ? null : { value, bare: !text.includes('%') };
+}
+
+/** Each task's progress, from 0 to 100. A status such as "Done", or the day it was completed, stands in for a number. */
+export function readProgress(sheet: Sheet): number[] {
+  const [cells = []] = sheet.columns('progress');
+  const [statuses = []] = sheet.columns('status');
+
+  const amounts = sheet.rows.map((row, task) => {
+    const text = cells[task] ?? '';
+    const amount = parseAmount(text);
+    return amount && amount.value <= 100 ? amount : refuse({ code: 'bad_progress', row, text });
+  });
+  const noneAboveOne = amounts.every(({ value, bare }) => !bare || value <= 1);
+  const plainlyFractions = noneAboveOne && amounts.some(({ value, bare }) => bare && value > 0 && value < 1);
+
+  return amounts.map(({ value, bare }, task) => {
+    const status = statuses[task];
+    if (status && isBlank(cells[task] ?? '')) return DONE.test(fold(status)) || isDate(status) ? 100 : 0;
+    const isFraction = bare && value > 0 && (noneAboveOne || value < 1);
+    if (isFraction && !plainlyFractions) sheet.warnings.add('progress_as_fraction', sheet.rows[task]!, cells[task]!);
+    const percent = isFraction ? value * 100 : value;
+    // 99.6% is not done.
+    return percent < 100 ? Math.min(99, Math.round(percent)) : 100;
+  });
+}

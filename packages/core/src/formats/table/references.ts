@@ -1,0 +1,72 @@
+import { firstIndexWhere } from '../../rules/order';
+import { titleText } from './cell-text';
+import type { Sheet } from './sheet';
+
+/** Finds the task that a cell of task `from` refers to. */
+export type FindTask = (reference: string, from: number) => number | undefined;
+
+type Index = Map<string, number[]>;
+
+/** A spreadsheet may turn the id 6 into 6.0, and people write #6. */
+const keyOf = (text: string) => text.toLowerCase().replace(/^#?(\d+)([.,]0+)?$/, '$1');
+
+function indexOf(cells: string[]): Index {
+  const index: Index = new Map();
+  cells.forEach((cell, task) => {
+    if (cell === '') return;
+    const key = keyOf(cell);
+    const tasks = index.get(key);
+    if (tasks) tasks.push(task);
+    else index.set(key, [task]);
+  });
+  return index;
+}
+
+/** Of tasks in file order, the last one above `from`, or else the first other one. */
+function nearest(tasks: number[], from: number): number {
+  const above = firstIndexWhere(tasks, (task) => task >= from);
+  return tasks[above - 1] ?? tasks.find((task) => task !== from) ?? from;
+}
+
+/**
+ * A reference is an id or key, a title, an outline number or, in a file with no numeric ids, a task's number
+ * counted from the top.
+ */
+export function taskFinder(sheet: Sheet): FindTask {
+  const { rows, titles, warnings } = sheet;
+  const ids = sheet.columns('id');
+  const byPosition = !ids.some((cells) => cells.some((cell) => /^\d+$/.test(keyOf(cell))));
+  const outlines = sheet.columns('outline');
+  const sources = [...ids, titles, ...outlines];
+  // Built on first use: most files refer by id alone.
+  const indexes: Index[] = [];
+
+  function atPosition(key: string, from: number): number | undefined {
+    const task = byPosition && /^\d+$/.test(key) ? Number(key) - 1 : -1;
+    if (rows[task] === undefined) return undefined;
+    // MS Project numbers empty rows too, and people do not.
+    if (rows[task] - rows[0]! !== task) warnings.add('link_by_position', rows[from]!, `${key} → ${titles[task]}`);
+    return task;
+  }
+
+  // "3" may be the third task or outline number 3: only dotted references show that the file uses the outline.
+  const usesOutline =
+    outlines.length > 0 &&
+    [...sheet.columns('parent'), ...sheet.columns('dependsOn')].some((cells) =>
+      cells.some((cell) => /^\d+\.[1-9]/.test(cell)),
+    );
+
+  return (reference, from) => {
+    const key = keyOf(titleText(reference));
+    for (const [source, cells] of sources.entries()) {
+      if (source > ids.length && !usesOutline) break;
+      const tasks = (indexes[source] ??= indexOf(cells)).get(key);
+      if (!tasks) continue;
+      const task = nearest(tasks, from);
+      const others = tasks.length - (keyOf(cells[from]!) === key ? 1 : 0);
+      if (others > 1) warnings.add('repeated_name', rows[from]!, reference);
+      return task;
+    }
+    return atPosition(key, from);
+  };
+}
