@@ -1,0 +1,26 @@
+/** Packages that ship only ES modules, which Jest cannot load as they are. */
+const ES_MODULES = '@lingui|@messageformat|@formatjs|lucide-react-native|uuid|fractional-indexing|ical.js';
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [packagesToSkip, ...otherSkipped] = preset.transformIgnorePatterns;
+  const [, { caller }] = preset.transform['\\.[jt]sx?$'];
+  const babel = [
+    'babel-jest',
+    { caller, configFile: require.resolve('./babel.config.js'), plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/tests'],
+    testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel, '\\.po$': '<rootDir>/tests/support/po-transformer.js' },
+    transformIgnorePatterns: [packagesToSkip.replace('(?!(', `(?!(${ES_MODULES}|`), ...otherSkipped],
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };

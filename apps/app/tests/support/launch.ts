@@ -1,0 +1,36 @@
+import { join } from 'node:path';
+import '@testing-library/react-native';
+
+// The copy imported above has registered its hooks. A later copy may not, since it loads inside a test.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
+let running;
+
+function quit() {
+  running?.cleanup();
+  running = undefined;
+}
+
+afterEach(() => {
+  quit();
+  jest.useRealTimers();
+});
+
+/**
+ * Starts the whole app, with its real routes, as after a force quit: memory is gone and the disk stays.
+ * Calling it again within a test is a restart.
+ *
+ * Every module is loaded anew, so take `screen`, `fireEvent` and `act` from the result, and `require` app modules
+ * after this call or in `prepare`, which runs before the first render. Timers are fake from here on.
+ */
+export async function launchApp({ url = '/', now = Date.now(), prepare = async () => {} } = {}) {
+  quit();
+  jest.resetModules();
+  jest.useFakeTimers({ now });
+  const { renderRouter } = require('expo-router/testing-library');
+  running = require('@testing-library/react-native');
+  await prepare();
+  const router = renderRouter(join(__dirname, '../../src/app'), { initialUrl: url });
+  await running.act(async () => {});
+  return { ...running, getPathname: () => router.getPathname() };
+}

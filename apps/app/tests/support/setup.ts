@@ -1,0 +1,18 @@
+import { eraseDisk, loadSqlite } from './sqlite';
+
+// Only the device is faked. expo-localization brings its own stand-in: en-US, with weeks from Sunday.
+jest.mock('../../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./sqlite').nativeSqlite);
+jest.mock('../../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {},
+}));
+jest.mock('expo-crypto', () => {
+  const { webcrypto, randomUUID } = require('node:crypto');
+  return { getRandomValues: (array) => webcrypto.getRandomValues(array), randomUUID };
+});
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+beforeAll(loadSqlite);
+beforeEach(eraseDisk);

@@ -1,0 +1,90 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
+import { afterAll, describe, expect, test } from 'vitest';
+import { readSettings } from '../settings';
+import { createServer } from './server';
+
+const SCRIPT = `entry-${'0123456789abcdef'.repeat(2)}.js`;
+const PAGE = { accept: 'text/html,*/*' };
+
+const root = mkdtempSync(join(tmpdir(), 'web-'));
+const files = {
+  'index.html': 'the page',
+  'sw.js': 'the worker',
+  '.sources': 'a stamp',
+  [SCRIPT]: 'the script',
+  [`${SCRIPT}.br`]: brotliCompressSync('the script'),
+};
+for (const [name, content] of Object.entries(files)) writeFileSync(join(root, name), content);
+afterAll(() => rmSync(root, { recursive: true }));
+
+async function get(url, headers = {}, env = {}) {
+  const app = await createServer(readSettings(env), root);
+  return app.inject({ url, headers });
+}
+
+test('/health answers', async () => {
+  expect((await get('/health')).json()).toEqual({ status: 'ok' });
+});
+
+describe('files', () => {
+  test('a hashed file is cached for good, and compressed for those who accept it', async () => {
+    const packed = await get(`/${SCRIPT}`, { 'accept-encoding': 'gzip, br' });
+    expect(brotliDecompressSync(packed.rawPayload).toString()).toBe('the script');
+    expect(packed.headers).toMatchObject({
+      'content-encoding': 'br',
+      'content-type': expect.stringContaining('javascript'),
+      'cache-control': 'public, max-age=31536000, immutable',
+      vary: 'Accept-Encoding',
+    });
+    expect((await get(`/${SCRIPT}`)).body).toBe('the script');
+  });
+
+  test.each(['/', '/sw.js', '/my-page'])('%s is checked on every visit', async (url) => {
+    const { statusCode, headers } = await get(url, PAGE);
+    expect([statusCode, headers['cache-control']]).toEqual([200, 'no-cache']);
+  });
+
+  test('a navigation to any address gets the app', async () => {
+    expect((await get('/tasks/7?tab=details', PAGE)).body).toBe('the page');
+  });
+
+  test.each([`/old-${SCRIPT}`, '/holidays/XX.json', '/.sources'])('%s is a 404, not the page', async (url) => {
+    const response = await get(url, { accept: '*/*' });
+    expect([response.statusCode, response.json().code]).toEqual([404, 'not_found']);
+  });
+
+  test('a malformed address is a 400', async () => {
+    const response = await get('/%E0%A4%A');
+    expect([response.statusCode, response.json().code]).toEqual([400, 'bad_request']);
+  });
+
+  test('the page may run only its own scripts, and works over plain HTTP', async () => {
+    const { headers } = await get('/', PAGE);
+    expect(headers['content-security-policy']).toContain("default-src 'self'");
+    expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
+    expect(headers['strict-transport-security']).toBeUndefined();
+  });
+});
+
+describe('who is answered', () => {
+  test.each(['localhost:4280', '127.0.0.1:4280', '[::1]:4280'])('%s is local', async (host) => {
+    expect((await get('/health', { host, origin: `http://${host}` })).statusCode).toBe(200);
+  });
+
+  test.each([
+    { host: 'plan.example.com' },
+    { host: 'localhost.example.com' },
+    { origin: 'https://example.com' },
+    { origin: 'null' },
+    { 'x-forwarded-for': '192.0.2.1' },
+    { forwarded: 'for=192.0.2.1' },
+  ])('%o needs PUBLIC_URL', async (headers) => {
+    const refused = await get('/', headers);
+    expect(refused.statusCode).toBe(403);
+    expect(refused.json()).toEqual({ code: 'not_local', message: expect.stringContaining('PUBLIC_URL') });
+    expect((await get('/', headers, { PUBLIC_URL: 'https://plan.example.com' })).statusCode).toBe(200);
+  });
+});
