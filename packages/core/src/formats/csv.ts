@@ -10,6 +10,8 @@ const MAX_COLUMNS = 16_384; // As in Excel.
 
 /** Excel's hint, as the first line. */
 const DECLARED_DELIMITER = /^"?sep=([^\n"])[^\n]*/i;
+/** Around text that was copied from Markdown. */
+const CODE_FENCE = /^```\w*$/;
 const XML_JSON_OR_CALENDAR = /^\s*(<[?!a-z]|[[{]\s*["{]|BEGIN:V)/i;
 
 /**
@@ -45,7 +47,7 @@ function parseRows(text: string, delimiter: string): Row[] {
       row++;
       if (errors.length > 0) refuse({ code: 'unclosed_quote', row });
       if (cells.length > MAX_COLUMNS) refuse({ code: 'too_many_columns', row, limit: MAX_COLUMNS });
-      if (cells.some((cell) => cell.trim() !== '')) rows.push({ row, cells });
+      if (cells.some((cell) => cell.trim() !== '') && !CODE_FENCE.test(cells[0]!)) rows.push({ row, cells });
       if (rows.length > MAX_ROWS) parser.abort();
     },
   });

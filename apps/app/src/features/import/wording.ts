@@ -8,7 +8,7 @@ const REFUSALS: Record<PlanRefusal['code'], MessageDescriptor> = {
   binary: /* i18n */ {
     id: 'import.binary',
     message:
-      'This is not UTF-8 text. It may be a workbook, another binary file or UTF-16. Save it as “CSV UTF-8” and try again.',
+      'This is not UTF-8 text: it has NUL bytes, as workbooks, other binary files and UTF-16 do. Save it as “CSV UTF-8” and try again.',
   },
   not_a_table: /* i18n */ {
     id: 'import.not_a_table',
@@ -88,6 +88,7 @@ const WARNINGS: Record<WarningCode, MessageDescriptor> = {
       '{count, plural, one {# column has no known header, so its meaning is guessed from what it holds.} other {# columns have no known header, so their meaning is guessed from what they hold.}}',
   },
   second_table: /* i18n */ { id: 'import.second_table', message: 'Another table follows the tasks and is left out.' },
+  total_row: /* i18n */ { id: 'import.total_row', message: 'The last row holds totals and is left out.' },
   no_title: /* i18n */ {
     id: 'import.no_title',
     message:
@@ -180,12 +181,14 @@ function quote({ text }: Spot): string {
   return characters.slice(0, QUOTE_LENGTH).join('') + (characters.length > QUOTE_LENGTH ? '…' : '');
 }
 
+const say = (i18n: I18n, { id, message }: MessageDescriptor, values: object) => i18n.t(id, { ...values }, { message });
+
 export const describeRefusal = (i18n: I18n, refusal: PlanRefusal): string =>
-  i18n.t({ ...REFUSALS[refusal.code], values: 'text' in refusal ? { ...refusal, text: quote(refusal) } : refusal });
+  say(i18n, REFUSALS[refusal.code], 'text' in refusal ? { ...refusal, text: quote(refusal) } : refusal);
 
 /** What happened, and up to `shown` of the places where. */
 export function describeWarning(i18n: I18n, { code, count, examples }: PlanWarning, shown = examples.length) {
-  const places = examples.slice(0, shown).map((spot) => i18n.t({ ...EXAMPLE, values: { ...spot, text: quote(spot) } }));
-  if (count > places.length) places.push(i18n.t({ ...MORE, values: { count: count - places.length } }));
-  return { summary: i18n.t({ ...WARNINGS[code], values: { count } }), places };
+  const places = examples.slice(0, shown).map((spot) => say(i18n, EXAMPLE, { row: spot.row, text: quote(spot) }));
+  if (count > places.length) places.push(say(i18n, MORE, { count: count - places.length }));
+  return { summary: say(i18n, WARNINGS[code], { count }), places };
 }

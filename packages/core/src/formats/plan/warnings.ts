@@ -2,6 +2,7 @@
 const WARNING_CODES = [
   'columns_guessed',
   'second_table',
+  'total_row',
   'no_title',
   'extra_cells',
   'no_dates',

@@ -41,9 +41,9 @@ const holdsWords = (sample: string[]) => sample.some((text) => decimal(text) ===
 export function guessMapping(table: Table): Mapping {
   const roles = rolesFromHeaders(table.headers);
   const guessed: number[] = [];
-  const guess = (role: Role, fits: (sample: string[]) => boolean, instead: Role | null = null) => {
+  const guess = (role: Role, fits: (sample: string[], column: number) => boolean, instead: Role | null = null) => {
     if (roles.includes(role)) return;
-    const column = roles.findIndex((current, index) => current === instead && fits(sampleOf(table, index)));
+    const column = roles.findIndex((current, index) => current === instead && fits(sampleOf(table, index), index));
     if (column < 0) return;
     roles[column] = role;
     guessed.push(column);
@@ -54,11 +54,12 @@ export function guessMapping(table: Table): Mapping {
     guess('start', holdsDates);
     guess('end', holdsDates);
   }
-  // Any text has words in it: only dates show that this is a plan.
-  if (roles.includes('start') || roles.includes('end')) {
-    guess('title', holdsWords);
-    guess('title', holdsWords, 'notes');
-  }
+  // Any text has words in it: only dates show that this is a plan. Words after them are seldom the titles.
+  const firstDate = roles.findIndex((role) => role === 'start' || role === 'end');
+  const holdsTitles = (sample: string[], column: number) =>
+    (column < firstDate || firstDate === 0) && holdsWords(sample);
+  guess('title', holdsTitles);
+  guess('title', holdsTitles, 'notes');
   return { roles, guessed };
 }
 

@@ -1,10 +1,12 @@
 import { LIMITS } from '../../model/limits';
 import { refuse } from '../plan/refusal';
-import { decimal, isBlank } from './cell-text';
+import { decimal, fold, isBlank } from './cell-text';
 import type { FindTask } from './references';
 import type { Sheet } from './sheet';
 
 type Parents = (number | null)[];
+
+const nestsAnything = (parents: Parents) => parents.some((parent) => parent !== null);
 
 function fromParentColumns(sheet: Sheet, findTask: FindTask): Parents {
   const columns = sheet.columns('parent');
@@ -26,7 +28,7 @@ function fromParentColumns(sheet: Sheet, findTask: FindTask): Parents {
 function fromOutlineNumbers(sheet: Sheet): Parents {
   const [cells = []] = sheet.columns('outline');
   const paths = cells.map((cell, task) => {
-    const path = cell.split(/[.,]/);
+    const path = fold(cell).split(/[.,]/);
     while (path.length > 1 && /^0*$/.test(path.at(-1)!)) path.pop();
     if (path.length > LIMITS.parentDepth * 2)
       refuse({ code: 'too_deep', row: sheet.rows[task]!, limit: LIMITS.parentDepth });
@@ -36,7 +38,7 @@ function fromOutlineNumbers(sheet: Sheet): Parents {
   // A number can repeat, as when a spreadsheet shortens 1.10 to 1.1, so the last one above wins.
   const holders = new Map(numbers.map((number, task) => [number, task] as const).reverse());
   holders.delete('');
-  return paths.map((path, task) => {
+  const parents = paths.map((path, task) => {
     if (numbers[task] !== '') holders.set(numbers[task]!, task);
     for (let length = path.length - 1; length > 0; length--) {
       const parent = holders.get(path.slice(0, length).join('.'));
@@ -44,6 +46,12 @@ function fromOutlineNumbers(sheet: Sheet): Parents {
     }
     return null;
   });
+  if (!nestsAnything(parents)) return parents;
+  paths.forEach((path, task) => {
+    if (path.length > 1 && parents[task] === null)
+      sheet.warnings.add('unknown_parent', sheet.rows[task]!, cells[task]!);
+  });
+  return parents;
 }
 
 /** Each task goes under the last one above it whose depth is less by `step` or more. */
@@ -81,7 +89,7 @@ function fromIndentation({ titleCells }: Sheet): Parents {
 export function readParents(sheet: Sheet, findTask: FindTask): Parents {
   for (const source of [fromParentColumns, fromOutlineNumbers, fromLevels, fromIndentation]) {
     const parents = source(sheet, findTask);
-    if (parents.some((parent) => parent !== null)) return parents;
+    if (nestsAnything(parents)) return parents;
   }
   return sheet.rows.map(() => null);
 }

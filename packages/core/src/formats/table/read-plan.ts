@@ -2,15 +2,16 @@ import { checkPlan } from '../plan/check-plan';
 import type { Plan } from '../plan/plan';
 import { attempt, refuse, type Reading } from '../plan/refusal';
 import { WarningLog } from '../plan/warnings';
-import { titleText, unguarded } from './cell-text';
+import { fold, titleText, unguarded } from './cell-text';
 import type { Mapping } from './columns';
+import { isDate } from './date-text';
 import { readDates, type DateOptions } from './read-dates';
 import { readLinks } from './read-links';
 import { readParents } from './read-parents';
 import { readProgress } from './read-progress';
 import { taskFinder } from './references';
 import type { Sheet } from './sheet';
-import type { Table } from './table';
+import type { Row, Table } from './table';
 
 const summary = (cells: string[]) =>
   cells
@@ -19,6 +20,13 @@ const summary = (cells: string[]) =>
     .slice(0, 4)
     .join(', ');
 
+const TOTAL = /^((grand )?totals?|sum|summe|gesamt|somme|suma|soma|合計|合计|总计|總計|합계):?$/;
+
+function isTotalRow({ cells }: Row): boolean {
+  const label = cells.find((cell) => cell.trim() !== '') ?? '';
+  return TOTAL.test(fold(label)) && !cells.some(isDate);
+}
+
 /** Keeps the rows that are tasks, and notes the others. */
 function toSheet({ headers, rows: all, nextTable }: Table, { roles, guessed }: Mapping): Sheet {
   const titleColumn = roles.indexOf('title');
@@ -26,7 +34,11 @@ function toSheet({ headers, rows: all, nextTable }: Table, { roles, guessed }: M
   const used = roles.flatMap((role, column) => (role ? column : []));
   const warnings = new WarningLog();
 
-  const rows = all.filter(({ row, cells }) => {
+  const last = all.at(-1);
+  const totals = last && isTotalRow(last);
+  if (totals) warnings.add('total_row', last.row, summary(last.cells));
+
+  const rows = (totals ? all.slice(0, -1) : all).filter(({ row, cells }) => {
     // The decoder leaves this mark for bytes that are not UTF-8. In a column that is left out, it does no harm.
     if (used.some((column) => cells[column]?.includes('\uFFFD'))) refuse({ code: 'not_utf8', row });
     const hasTitle = Boolean(cells[titleColumn]?.trim());
