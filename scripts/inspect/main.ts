@@ -1,7 +1,9 @@
+import { calendar } from './calendar';
 import { Refusal, type Command } from './command';
+import { holidays } from './holidays';
 import { plan } from './plan';
 
-const COMMANDS: Record<string, Command> = { plan };
+const COMMANDS: Record<string, Command> = { plan, calendar, holidays };
 
 const synopsis = (name: string, { args }: Command) => [name, ...args].join(' ');
 

@@ -1,0 +1,72 @@
+import { countryOf, holidaysByDay, type HolidayRegion } from '@team-gantt/core/formats/holidays';
+import type { Day } from '@team-gantt/core/model/day';
+import { useEffect, useMemo } from 'react';
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { holidayFiles } from '@/platform/holiday-files';
+import { HOLIDAY_COUNTRIES } from '@/platform/holiday-index/countries';
+import { deviceRegion } from '@/platform/locale';
+
+export type { HolidayRegion };
+
+/** Day → the holiday's name. */
+export type RegionHolidays = ReadonlyMap<Day, string>;
+
+const RETRY_MS = 15_000;
+
+const useLoaded = create<{ days: ReadonlyMap<string, RegionHolidays>; regions: readonly HolidayRegion[] | null }>(
+  () => ({
+    days: new Map(),
+    regions: null,
+  }),
+);
+
+async function loadRegion(region: string): Promise<void> {
+  if (useLoaded.getState().days.has(region) || !HOLIDAY_COUNTRIES.includes(countryOf(region))) return;
+  const holidays = holidaysByDay(await holidayFiles.country(countryOf(region)), region);
+  const names = new Map([...holidays].map(([day, { name }]) => [day, name]));
+  useLoaded.setState((state) => (state.days.has(region) ? state : { days: new Map(state.days).set(region, names) }));
+}
+
+/** Loads now, and again every so often while it fails. Returns how to stop. */
+function keepTrying(load: () => Promise<unknown>): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let stopped = false;
+  const attempt = () => {
+    load().catch(() => {
+      if (!stopped) timer = setTimeout(attempt, RETRY_MS);
+    });
+  };
+  attempt();
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+  };
+}
+
+/**
+ * Region → day → name. A region is absent while it loads, and when it is unknown or cannot be loaded.
+ * The result keeps its identity until the regions differ or one of them arrives.
+ */
+export function useHolidays(regions: readonly string[]): ReadonlyMap<string, RegionHolidays> {
+  const key = regions.join(' ');
+  const wanted = useMemo(() => key.split(' '), [key]);
+  useEffect(() => keepTrying(() => Promise.all(wanted.map(loadRegion))), [wanted]);
+  return useLoaded(useShallow(({ days }) => new Map([...days].filter(([region]) => wanted.includes(region)))));
+}
+
+/** Every region that has holidays, sorted by name. Null while the list loads. */
+export function useHolidayRegions(): readonly HolidayRegion[] | null {
+  const regions = useLoaded((state) => state.regions);
+  useEffect(
+    () => (regions ? undefined : keepTrying(async () => useLoaded.setState({ regions: await holidayFiles.regions() }))),
+    [regions],
+  );
+  return regions;
+}
+
+/** The device's region, if it has holidays. */
+export function defaultHolidayRegion(): string | null {
+  const region = deviceRegion();
+  return region && HOLIDAY_COUNTRIES.includes(region) ? region : null;
+}
