@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { holidayFiles } from '@/platform/holiday-files';
 import { HOLIDAY_COUNTRIES } from '@/platform/holiday-index/countries';
 import { deviceRegion } from '@/platform/locale';
+import { replica, useReplica } from './replica';
 
 export type { HolidayRegion };
 
@@ -69,4 +70,14 @@ export function useHolidayRegions(): readonly HolidayRegion[] | null {
 export function defaultHolidayRegion(): string | null {
   const region = deviceRegion();
   return region && HOLIDAY_COUNTRIES.includes(region) ? region : null;
+}
+
+/** The regions of the user's projects, or the device's while there is no project. The same list until they differ. */
+export function useShownRegions(): readonly string[] {
+  const key = useReplica((state) => {
+    const regions = state.projects().map(({ holidayRegion }) => holidayRegion);
+    if (regions.length === 0 && replica.ready) regions.push(defaultHolidayRegion());
+    return [...new Set(regions)].filter(Boolean).join(' ');
+  });
+  return useMemo(() => (key ? key.split(' ') : []), [key]);
 }

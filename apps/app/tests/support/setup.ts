@@ -1,3 +1,4 @@
+import { resetDeviceCalendar } from './calendar';
 import { eraseDisk, loadSqlite } from './sqlite';
 
 // Only the device is faked. expo-localization brings its own stand-in: en-US, with weeks from Sunday.
@@ -5,6 +6,10 @@ jest.mock('../../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require
 jest.mock('../../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
   registerDatabaseForDevToolsAsync() {},
   unregisterDatabaseForDevToolsAsync() {},
+}));
+jest.mock('expo-calendar', () => require('./calendar').expoCalendar);
+jest.mock('react-native/Libraries/PermissionsAndroid/PermissionsAndroid', () => ({
+  default: require('./calendar').permissionsAndroid,
 }));
 jest.mock('expo-crypto', () => {
   const { webcrypto, randomUUID } = require('node:crypto');
@@ -16,3 +21,4 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 
 beforeAll(loadSqlite);
 beforeEach(eraseDisk);
+beforeEach(resetDeviceCalendar);

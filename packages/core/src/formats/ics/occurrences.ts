@@ -25,7 +25,11 @@ function startsBetween({ when }: Entry, from: WallTime, to: WallTime): WallTime[
  * The occurrences that touch the range as seen from `viewerZone` (an IANA name), unsorted. They come as a list
  * for each entry, so that the caller can pause in between. Keys are unique within the calendar.
  */
-export function* occurrencesByEntry(calendar: Calendar, range: DayRange, viewerZone: string): Generator<CalendarEvent[]> {
+export function* occurrencesByEntry(
+  calendar: Calendar,
+  range: DayRange,
+  viewerZone: string,
+): Generator<CalendarEvent[]> {
   for (const [index, entry] of calendar.entries.entries()) {
     const { title, allDay, length } = entry;
     const from = range.firstDay * MS_PER_DAY - length.wall - length.exact - ZONE_SLACK;

@@ -60,7 +60,10 @@ async function readParts(text: string, pause: Pause): Promise<Parts | CalendarRe
 }
 
 /** Reads an iCalendar file. An event that cannot be read in full becomes a warning, and the rest are kept. */
-export async function readCalendar(file: CalendarFile, pause: Pause = () => {}): Promise<CalendarReading | CalendarRefusal> {
+export async function readCalendar(
+  file: CalendarFile,
+  pause: Pause = () => {},
+): Promise<CalendarReading | CalendarRefusal> {
   if (file.size > LIMITS.importBytes) return 'too_large';
   const parts = await readParts(await file.text(), pause);
   if (typeof parts === 'string') return parts;
@@ -87,7 +90,8 @@ export async function readCalendar(file: CalendarFile, pause: Pause = () => {}):
     for (const entry of entriesOf(events, { zones, calendarZone })) entries.push(entry);
     await pause();
   }
-  if (entries.length === 0) return warnings.some(({ problem }) => problem === 'dates') ? 'no_readable_events' : 'no_events';
+  if (entries.length === 0)
+    return warnings.some(({ problem }) => problem === 'dates') ? 'no_readable_events' : 'no_events';
 
   const uids = [...byUid.keys()].filter((key) => typeof key === 'string');
   return { name: textOf(parts.header, 'X-WR-CALNAME'), zones: zones.defined, entries, uids, warnings };

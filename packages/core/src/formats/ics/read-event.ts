@@ -39,8 +39,7 @@ export interface EventContext {
 
 const MAX_TITLE = 500;
 
-export const titleOf = (event: Component): string =>
-  textOf(event, 'SUMMARY').slice(0, MAX_TITLE).replace(/\s+/g, ' ');
+export const titleOf = (event: Component): string => textOf(event, 'SUMMARY').slice(0, MAX_TITLE).replace(/\s+/g, ' ');
 
 function zonedTime(value: unknown, { parameters: { tzid } }: Property, context: EventContext): ZonedTime {
   const time = readTime(value);
@@ -73,7 +72,9 @@ function seriesStart(start: ZonedTime, { zones, calendarZone }: EventContext): Z
 export function readEvent(event: Component, context: EventContext): FileEvent {
   const { zones } = context;
   const timesOf = (name: string) =>
-    propertiesOf(event, name).flatMap((property) => property.values.map((value) => zonedTime(value, property, context)));
+    propertiesOf(event, name).flatMap((property) =>
+      property.values.map((value) => zonedTime(value, property, context)),
+    );
 
   const [replaced] = timesOf('RECURRENCE-ID');
   // A cancelled occurrence may say no more than which one it was.
@@ -93,7 +94,9 @@ export function readEvent(event: Component, context: EventContext): FileEvent {
     const [first, last] = [value].flat().map(String);
     const from = zonedTime(first, property, context);
     if (!last) return { start: from };
-    const own = last.includes('P') ? readDuration(last) : lengthBetween(from, zonedTime(last, property, context), zones);
+    const own = last.includes('P')
+      ? readDuration(last)
+      : lengthBetween(from, zonedTime(last, property, context), zones);
     return { start: from, length: allDay ? wholeDays(own) : own };
   };
   const readRepeats = (): Pick<FileEvent, 'rules' | 'extra' | 'except'> => {

@@ -48,7 +48,8 @@ const ascending = (values?: number[]) => values && [...new Set(values)].sort((a,
 function withImpliedDays(rule: Rule, origin: WallTime): Rule {
   if (rule.weekdays || rule.monthDays || rule.yearDays) return rule;
   const { month, day } = partsOf(dayOfWall(origin));
-  if (rule.frequency === 'WEEKLY' || rule.weekNumbers) return { ...rule, weekdays: [[weekdayOf(dayOfWall(origin)), 0]] };
+  if (rule.frequency === 'WEEKLY' || rule.weekNumbers)
+    return { ...rule, weekdays: [[weekdayOf(dayOfWall(origin)), 0]] };
   if (rule.frequency === 'MONTHLY') return { ...rule, monthDays: [day] };
   return rule.frequency === 'YEARLY' ? { ...rule, months: rule.months ?? [month], monthDays: [day] } : rule;
 }

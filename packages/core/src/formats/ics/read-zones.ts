@@ -67,7 +67,10 @@ export class FileZones {
    */
   find(tzid: string): NonNullable<ZoneRef> | undefined {
     if (!this.found.has(tzid))
-      this.found.set(tzid, ianaName(tzid) ?? this.define(tzid) ?? windowsZones.get(tzid.toLowerCase()) ?? knownToIntl(tzid));
+      this.found.set(
+        tzid,
+        ianaName(tzid) ?? this.define(tzid) ?? windowsZones.get(tzid.toLowerCase()) ?? knownToIntl(tzid),
+      );
     return this.found.get(tzid);
   }
 

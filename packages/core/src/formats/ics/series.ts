@@ -18,7 +18,8 @@ const entryOf = ({ title, allDay, zone, length }: FileEvent, when: Entry['when']
 function latestRevisions(events: readonly FileEvent[]): FileEvent[] {
   const occurrence = ({ replaces }: FileEvent) => replaces?.wall;
   const latest = new Map<WallTime | undefined, number>();
-  for (const event of events) latest.set(occurrence(event), Math.max(event.sequence, latest.get(occurrence(event)) ?? -Infinity));
+  for (const event of events)
+    latest.set(occurrence(event), Math.max(event.sequence, latest.get(occurrence(event)) ?? -Infinity));
   const current = events.filter((event) => event.sequence === latest.get(occurrence(event)));
   return [...new Map(current.map((event) => [`${occurrence(event)} ${event.start} ${event.title}`, event])).values()];
 }

@@ -26,6 +26,7 @@ export function readDuration(value: unknown): Length {
   const { weeks, days, hours, minutes, seconds, isNegative } = ICAL.Duration.fromString(String(value));
   if (isNegative) return { wall: 0, exact: 0 };
   const length = { wall: (weeks * 7 + days) * MS_PER_DAY, exact: (hours * 3600 + minutes * 60 + seconds) * 1000 };
-  if (!(length.wall >= 0 && length.exact >= 0 && length.wall + length.exact < LONGEST)) throw new Error('Not a duration');
+  if (!(length.wall >= 0 && length.exact >= 0 && length.wall + length.exact < LONGEST))
+    throw new Error('Not a duration');
   return length;
 }

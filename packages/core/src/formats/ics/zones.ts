@@ -38,7 +38,7 @@ const definedZone =
   (transitions: Transitions): Zone =>
   (instant) => {
     let low = 0;
-    for (let high = transitions.length; high - low > 1; ) {
+    for (let high = transitions.length; high - low > 1;) {
       const middle = (low + high) >> 1;
       if ((transitions[middle]?.[0] ?? Infinity) <= instant) low = middle;
       else high = middle;
