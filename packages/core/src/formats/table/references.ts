@@ -8,7 +8,7 @@ export type FindTask = (reference: string, from: number) => number | undefined;
 type Index = Map<string, number[]>;
 
 /** A spreadsheet may turn the id 6 into 6.0, and people write #6. */
-const keyOf = (text: string) => fold(text).replace(/^#?(\d+)([.,]0+)?$/, '$1');
+const keyOf = (text: string) => fold(text).replace(/^#?(\d+)(\.0+|,00+)?$/, '$1');
 
 function indexOf(cells: string[]): Index {
   const index: Index = new Map();
