@@ -1,5 +1,7 @@
 import { I18nProvider } from '@lingui/react';
 import { Stack } from 'expo-router';
+import { PaywallHost } from '@/features/paywall/PaywallHost';
+import { TourHost } from '@/features/tour/TourHost';
 import { activateLanguage, i18n } from '@/i18n/setup';
 import { deviceRegion } from '@/platform/locale';
 import { LayerHost } from '@/ui/layers/Layer';
@@ -11,6 +13,8 @@ export default function RootLayout() {
     <I18nProvider i18n={i18n}>
       <LayerHost>
         <Stack screenOptions={{ headerShown: false }} />
+        <TourHost />
+        <PaywallHost />
       </LayerHost>
     </I18nProvider>
   );

@@ -3,7 +3,7 @@ import { Input, type InputProps } from './Input';
 import { webProps } from './keys';
 import { Labelled, type LabelledProps } from './Labelled';
 
-type FieldProps = LabelledProps & Omit<InputProps, 'style' | 'invalid'>;
+export type FieldProps = LabelledProps & Omit<InputProps, 'style' | 'invalid'>;
 
 export function Field({ label, tag, hint, error, style, ...input }: FieldProps) {
   const noteId = useId();

@@ -15,16 +15,18 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   /** The keys that do the same, for the tooltip. */
   hint?: string;
   tone?: Tone;
+  /** A smaller glyph on a target of the same size. */
+  small?: boolean;
 }
 
-export function IconButton({ icon: Glyph, label, hint, tone = 'muted', style, ref, ...props }: IconButtonProps) {
+export function IconButton({ icon: Glyph, label, hint, tone = 'muted', small, style, ref, ...props }: IconButtonProps) {
   const { color } = useTheme();
   const button = useRef<View>(null);
   useImperativeHandle(ref, () => button.current as View, []);
   useTooltip(button, hint ? `${label} (${hint})` : label);
   return (
     <Touchable {...props} ref={button} aria-label={label} style={[styles.button, style]}>
-      <Glyph size={ICON + 2} color={color[tone]} />
+      <Glyph size={small ? ICON - 2 : ICON + 2} color={color[tone]} />
     </Touchable>
   );
 }

@@ -35,9 +35,10 @@ function MenuItems({ label, items, onClose }: Omit<MenuProps, 'anchor'>) {
   const styles = useStyles();
   const { color } = useTheme();
   const enabled = items.filter((item) => !item.disabled);
-  const { refAt, focus } = useRovingFocus(enabled.length);
-  const [focusFirst] = useState(() => () => void (Platform.OS === 'web' && focus(0)));
-  useEffect(focusFirst, [focusFirst]);
+  const { refAt, focus, focusFirst } = useRovingFocus(enabled.length);
+  useEffect(() => {
+    if (Platform.OS === 'web') focusFirst();
+  }, [focusFirst]);
 
   return (
     <ScrollView role="menu" aria-label={label} contentContainerStyle={styles.list}>

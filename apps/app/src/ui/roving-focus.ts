@@ -1,10 +1,11 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import type { View } from 'react-native';
 
 /** For a group that is one tab stop, and inside which the arrow keys move the focus. Indexes wrap around. */
 export function useRovingFocus(count: number) {
   const views = useRef<(View | null)[]>([]);
   return {
+    focusFirst: useCallback(() => views.current[0]?.focus(), []),
     refAt: (index: number) => (view: View | null) => {
       views.current[index] = view;
     },

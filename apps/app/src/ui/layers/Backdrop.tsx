@@ -3,7 +3,7 @@ import { useTheme } from '../theme';
 import { Appear } from './Appear';
 
 /** What lies behind a layer's card. Keyboards and screen readers have their own way out, so it is hidden from them. */
-export function Backdrop({ dim, onPress }: { dim: boolean; onPress: () => void }) {
+export function Backdrop({ dim, onPress }: { dim: boolean; onPress?: () => void }) {
   const { color } = useTheme();
   return (
     <View aria-hidden style={styles.cover} onStartShouldSetResponder={() => true} onResponderRelease={onPress}>

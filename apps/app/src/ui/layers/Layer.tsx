@@ -1,8 +1,9 @@
 import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
 import type { LayerProps } from './contract';
+import { KeyboardSpace } from './KeyboardSpace';
 
 // iOS cannot present one Modal above a sibling, so layers are plain views that one host draws in order of opening.
 const useLayers = create<ReadonlyMap<string, LayerProps>>(() => new Map());
@@ -46,9 +47,7 @@ function Layers() {
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>{children}</View>
-      </KeyboardAvoidingView>
+      <KeyboardSpace>{children}</KeyboardSpace>
     </View>
   ));
 }

@@ -1,0 +1,96 @@
+import { useLingui } from '@lingui/react/macro';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useLayoutEffect, useRef, useState, type KeyboardEvent } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { showPanel } from '@/data/panel';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { isImeKey, webProps } from '@/ui/keys';
+import { KeyboardSpace } from '@/ui/layers/KeyboardSpace';
+import { Sheet, SheetContent, type SheetContentProps } from '@/ui/Sheet';
+import { makeStyles, useLayout } from '@/ui/theme';
+import { LeaveGuard } from './LeaveGuard';
+
+const leave = () => void showPanel(null);
+
+/** Not modal, so the chart beside it stays live. */
+function SidePanel(content: SheetContentProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const frame = useRef<View>(null);
+  const [opener] = useState(() => (Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null));
+
+  useLayoutEffect(() => {
+    const element = frame.current as unknown as HTMLElement;
+    return () => {
+      if (opener && element.contains(document.activeElement)) opener.focus({ preventScroll: true });
+    };
+  }, [opener]);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      leave();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  function leaveOnEscape(event: KeyboardEvent) {
+    // React also sends the keys of pickers opened from here, which lie elsewhere in the document.
+    if (event.key !== 'Escape' || isImeKey(event.nativeEvent) || !event.currentTarget.contains(event.target as Node))
+      return;
+    event.preventDefault();
+    event.stopPropagation();
+    leave();
+  }
+
+  return (
+    <View
+      ref={frame}
+      role="dialog"
+      aria-label={content.title}
+      {...webProps({ onKeyDownCapture: leaveOnEscape })}
+      style={[styles.side, { paddingTop: insets.top + 4, paddingBottom: insets.bottom }]}
+    >
+      <KeyboardSpace>
+        <SheetContent {...content} />
+      </KeyboardSpace>
+    </View>
+  );
+}
+
+interface PanelProps extends Pick<SheetContentProps, 'title' | 'heading' | 'children'> {
+  /** Whether leaving would lose something. */
+  dirty: boolean;
+  /** What went wrong, when no single field is to blame. */
+  error?: string;
+  onSave: () => void;
+  onDelete?: () => void;
+}
+
+/** The frame of a form: beside the chart on desktop, where it belongs at the end of a row, and a sheet elsewhere. */
+export function Panel({ dirty, error, onSave, onDelete, ...content }: PanelProps) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const Frame = useLayout() === 'desktop' ? SidePanel : Sheet;
+  const footer = (
+    <>
+      {error && <Banner inset tone="error" message={error} style={styles.error} />}
+      {onDelete && <Button variant="danger" icon={Trash} label={t`Delete`} onPress={onDelete} style={styles.remove} />}
+      <Button variant="primary" label={t`Save`} onPress={onSave} />
+    </>
+  );
+  return (
+    <>
+      <Frame {...content} footer={footer} onClose={leave} />
+      {dirty && <LeaveGuard />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ color }) => ({
+  side: { width: 400, borderStartWidth: 1, borderColor: color.line, backgroundColor: color.surface },
+  error: { width: '100%' },
+  remove: { marginStart: -8, marginEnd: 'auto' },
+}));

@@ -1,0 +1,102 @@
+import { useLingui } from '@lingui/react/macro';
+import { allows, FEATURE_TIERS, TIERS, type Feature, type Tier } from '@team-gantt/core/rules/plans';
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import { View } from 'react-native';
+import { TIER_NAMES } from '@/i18n/tiers';
+import { Text } from '@/ui/Text';
+import { makeStyles, useTheme } from '@/ui/theme';
+import { RADIUS } from '@/ui/tokens';
+import { describeFeatures } from './wording';
+
+const FEATURES = Object.keys(FEATURE_TIERS) as Feature[];
+
+interface PlanTableProps {
+  current: Tier;
+  suggested: Tier;
+  /** The row to stress. */
+  wanted: Feature | null;
+}
+
+export function PlanTable({ current, suggested, wanted }: PlanTableProps) {
+  const { t, i18n } = useLingui();
+  const styles = useStyles();
+  const { color } = useTheme();
+  const words = describeFeatures();
+  const terms = { free: t`Always`, starter: t`One time`, pro: t`Monthly` };
+
+  function renderValue(feature: Feature, tier: Tier) {
+    const { limit } = words[feature];
+    const included = allows(tier, feature);
+    if (limit !== undefined) {
+      return (
+        <Text variant="label" tone={included ? 'text' : 'muted'} style={styles.centred}>
+          {included ? t`Unlimited` : i18n.number(limit)}
+        </Text>
+      );
+    }
+    return (
+      <View accessible role="img" aria-label={included ? t`Included` : t`Not included`}>
+        {included ? (
+          <Check size={18} strokeWidth={2.5} color={color.accent} />
+        ) : (
+          <Minus size={14} color={color.arrow} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View role="table" aria-label={t`Plans`}>
+      <View role="row" style={styles.row}>
+        <View role="cell" style={styles.name} />
+        {TIERS.map((tier) => (
+          <View key={tier} role="columnheader" style={[styles.cell, styles.head, tier === suggested && styles.lit]}>
+            <Text variant="label" tone={tier === suggested ? 'accent' : 'text'} style={[styles.centred, styles.bold]}>
+              {t(TIER_NAMES[tier])}
+            </Text>
+            <Text variant="caption" tone="muted" style={styles.centred}>
+              {tier === current ? t`Your plan` : terms[tier]}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {FEATURES.map((feature) => (
+        <View key={feature} role="row" style={[styles.row, styles.ruled]}>
+          <View role="rowheader" style={styles.name}>
+            <Text variant="label" style={feature === wanted ? styles.bold : styles.regular}>
+              {words[feature].name}
+            </Text>
+          </View>
+          {TIERS.map((tier) => (
+            <View
+              key={tier}
+              role="cell"
+              style={[styles.cell, tier === suggested && styles.lit, feature === FEATURES.at(-1) && styles.foot]}
+            >
+              {renderValue(feature, tier)}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ color }) => ({
+  row: { flexDirection: 'row' },
+  ruled: { borderTopWidth: 1, borderColor: color.line },
+  name: { flex: 1.15, justifyContent: 'center', paddingVertical: 4 },
+  cell: { flex: 1, minHeight: 48, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
+  head: {
+    paddingVertical: 12,
+    justifyContent: 'flex-end',
+    borderTopStartRadius: RADIUS.card,
+    borderTopEndRadius: RADIUS.card,
+  },
+  foot: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
+  lit: { backgroundColor: color.accentTint },
+  centred: { textAlign: 'center' },
+  bold: { fontWeight: '600' },
+  regular: { fontWeight: '400' },
+}));

@@ -1,0 +1,102 @@
+import { useLingui } from '@lingui/react/macro';
+import { PROJECT_COLORS } from '@team-gantt/core/model/colors';
+import { isLive } from '@team-gantt/core/model/records';
+import type { ProjectFields } from '@team-gantt/core/model/schemas';
+import type { Refusal } from '@team-gantt/core/mutations/refusal';
+import { projectKeyAt } from '@team-gantt/core/rules/placement';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { Panel } from '@/components/Panel';
+import { defaultHolidayRegion } from '@/data/holidays';
+import { mutate } from '@/data/mutate';
+import { closePanel, usePanel } from '@/data/panel';
+import { describeRefusal } from '@/data/refusals';
+import { newId, replica, useReplica } from '@/data/replica';
+import { reveal } from '@/data/reveal';
+import { Field } from '@/ui/Field';
+import { IS_TOUCH } from '@/ui/metrics';
+import { ColorField } from './ColorField';
+import { DeleteProjectDialog } from './DeleteProjectDialog';
+import { RegionField } from './RegionField';
+
+function blankProject(): ProjectFields {
+  const used = replica.state.projects().map((project) => project.color);
+  const color = PROJECT_COLORS.find((each) => !used.includes(each)) ?? 'blue';
+  return { name: '', color, holidayRegion: defaultHolidayRegion() };
+}
+
+function ProjectEdit({ projectId }: { projectId?: string }) {
+  const { t } = useLingui();
+  const [id] = useState(() => projectId ?? newId());
+  const [blank] = useState(blankProject);
+  const project = useReplica((state) => (projectId ? state.project(projectId) : undefined));
+  // Only what the user changed is held here, so the rest follows the plan.
+  const [edits, setEdits] = useState<Partial<ProjectFields>>({});
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const [deleting, setDeleting] = useState(false);
+  const nameInput = useRef<TextInput>(null);
+
+  const saved = project ?? blank;
+  const values = { ...saved, ...edits };
+  const dirty = Object.entries(edits).some(([name, value]) => value !== saved[name as keyof ProjectFields]);
+  const gone = projectId !== undefined && !isLive(project);
+  useEffect(() => {
+    if (gone && !dirty) closePanel();
+  }, [gone, dirty]);
+
+  function edit(fields: Partial<ProjectFields>) {
+    setEdits({ ...edits, ...fields });
+    setRefusal(null);
+  }
+
+  async function save() {
+    const refused = projectId
+      ? await mutate('updateProject', { id, fields: edits }, t`Project saved.`)
+      : await mutate('createProject', { ...values, id, sortIndex: projectKeyAt(replica.state) }, t`Project added.`);
+    if (refused) {
+      setRefusal(refused.code === 'plan' ? null : refused);
+      if (refused.code === 'invalid') nameInput.current?.focus();
+      return;
+    }
+    closePanel();
+    if (!projectId) reveal({ projectId: id });
+  }
+
+  const error = refusal ? describeRefusal(refusal) : undefined;
+  const aboutName = refusal?.code === 'invalid' && refusal.field === 'name';
+  return (
+    <>
+      <Panel
+        title={projectId ? t`Edit project` : t`New project`}
+        dirty={dirty}
+        error={aboutName ? undefined : error}
+        onSave={save}
+        onDelete={isLive(project) ? () => setDeleting(true) : undefined}
+      >
+        <Field
+          ref={nameInput}
+          label={t`Name`}
+          placeholder={t`Kitchen renovation`}
+          autoFocus={!projectId || !IS_TOUCH}
+          value={values.name}
+          error={aboutName ? error : undefined}
+          onChangeText={(name) => edit({ name })}
+          onSubmitEditing={save}
+          returnKeyType="done"
+          // react-native-web knows only this name, and would take the focus away from a refused name.
+          blurOnSubmit={false}
+        />
+        <ColorField value={values.color} onChange={(color) => edit({ color })} />
+        <RegionField value={values.holidayRegion} onChange={(holidayRegion) => edit({ holidayRegion })} />
+      </Panel>
+      {deleting && project && <DeleteProjectDialog project={project} onCancel={() => setDeleting(false)} />}
+    </>
+  );
+}
+
+/** Project Edit, for the project or the new project that `usePanel` names. */
+export default function ProjectPanel() {
+  const panel = usePanel();
+  if (panel?.kind === 'project') return <ProjectEdit key={panel.projectId} projectId={panel.projectId} />;
+  return panel?.kind === 'newProject' && <ProjectEdit />;
+}

@@ -1,0 +1,29 @@
+import { useLingui } from '@lingui/react/macro';
+import { Tabs } from 'expo-router/js-tabs';
+import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import type { ColorValue } from 'react-native';
+import type { Icon } from '@/ui/icon';
+import { useLayout, useTheme } from '@/ui/theme';
+import { TabBar } from './TabBar';
+
+const tab = (title: string, Glyph: Icon) => ({
+  title,
+  tabBarIcon: ({ color, size }: { color: ColorValue; size: number }) => <Glyph color={color as string} size={size} />,
+});
+
+export function Shell() {
+  const { t } = useLingui();
+  const { color } = useTheme();
+  const tabBarPosition = useLayout() === 'phone' ? 'bottom' : 'left';
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      detachInactiveScreens
+      screenOptions={{ headerShown: false, tabBarPosition, sceneStyle: { backgroundColor: color.surface } }}
+    >
+      <Tabs.Screen name="index" options={tab(t`Planner`, ChartNoAxesGantt)} />
+      <Tabs.Screen name="my-page" options={tab(t`My Page`, CircleUser)} />
+    </Tabs>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Day } from '@team-gantt/core/model/day';
+import type { ProjectTree } from '@team-gantt/core/state/project-tree';
+import { useEffect, useReducer, useState } from 'react';
+import { usePanel } from '@/data/panel';
+import { newId, replica } from '@/data/replica';
+import { today } from '@/data/today';
+import type { Saved } from './task-form';
+import { TaskDetail } from './TaskDetail';
+
+const NEW_TASK_DAYS = 3;
+
+const blankTask = (startDate: Day): Saved => ({
+  title: '',
+  description: '',
+  parentId: null,
+  startDate,
+  endDate: startDate + NEW_TASK_DAYS - 1,
+  progress: 0,
+  isNew: true,
+  isParent: false,
+});
+
+function savedTask(tree: ProjectTree, taskId: string): Saved | undefined {
+  const task = tree.task(taskId);
+  if (!task) return undefined;
+  const node = tree.node(taskId);
+  const { startDate, endDate, progress } = node?.summary ?? task;
+  return { ...task, startDate, endDate, progress, isNew: false, isParent: Boolean(node?.children.length) };
+}
+
+function LiveTask(props: { projectId: string; taskId?: string }) {
+  const [projectId, setProjectId] = useState(props.projectId);
+  const [fresh] = useState(() => ({ id: newId(), task: blankTask(today()) }));
+  // The tree changes in place, and the form reads many of its rows.
+  const [, refresh] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => replica.subscribe(refresh), []);
+
+  const tree = replica.state.tree(projectId);
+  useEffect(() => {
+    if (!tree) void replica.load([projectId]);
+  }, [tree, projectId]);
+
+  async function moveTo(id: string) {
+    if (replica.state.tree(id) || (await replica.load([id]))) setProjectId(id);
+  }
+
+  const saved = tree && (props.taskId ? savedTask(tree, props.taskId) : fresh.task);
+  if (!saved) return null;
+  return <TaskDetail target={{ projectId, taskId: props.taskId ?? fresh.id, tree, saved }} onProjectChange={moveTo} />;
+}
+
+/** Task Detail, for the task or the new task that `usePanel` names. */
+export default function TaskPanel() {
+  const panel = usePanel();
+  if (panel?.kind === 'task') return <LiveTask key={panel.taskId} projectId={panel.projectId} taskId={panel.taskId} />;
+  return panel?.kind === 'newTask' && <LiveTask key={panel.projectId} projectId={panel.projectId} />;
+}

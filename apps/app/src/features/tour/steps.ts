@@ -1,0 +1,51 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { ComponentType } from 'react';
+import { SharingPicture, WidgetsPicture } from './coming-pictures';
+import { CalendarPicture, ProjectsPicture, TasksPicture, TimelinePicture } from './planner-pictures';
+
+export interface Step {
+  title: MessageDescriptor;
+  body: MessageDescriptor;
+  Picture: ComponentType;
+  asksForCalendar?: boolean;
+  /** It shows something that this release does not have. */
+  coming?: boolean;
+}
+
+// The calendar comes second, so that the system's permission prompt is not the first thing a new user sees.
+export const STEPS: readonly Step[] = [
+  {
+    title: msg`Welcome to Team Gantt`,
+    body: msg`Every task is a bar on one timeline, so you see what is due, what is late and what comes next.`,
+    Picture: TimelinePicture,
+  },
+  {
+    title: msg`Your calendar, on the same days`,
+    body: msg`Plan around your own events and your region’s holidays. Your events never leave this device.`,
+    Picture: CalendarPicture,
+    asksForCalendar: true,
+  },
+  {
+    title: msg`Keep work in projects`,
+    body: msg`Give each project a color. Collapse one to a single bar when you only need the big picture.`,
+    Picture: ProjectsPicture,
+  },
+  {
+    title: msg`Drag tasks into place`,
+    body: msg`Drag a bar to move it, or its edge to resize it. Link tasks that wait on each other. Any change can be undone.`,
+    Picture: TasksPicture,
+  },
+  {
+    title: msg`Widgets for what is due`,
+    body: msg`A later update will put your next tasks on your phone’s home screen, and today’s count on its lock screen.`,
+    Picture: WidgetsPicture,
+    coming: true,
+  },
+  {
+    title: msg`Share with your team`,
+    body: msg`A later update will let you invite people to a project, or hand a task to a device nearby.`,
+    Picture: SharingPicture,
+    coming: true,
+  },
+];

@@ -1,0 +1,9 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { Tier } from '@team-gantt/core/rules/plans';
+
+export const TIER_NAMES: Record<Tier, MessageDescriptor> = {
+  free: msg`Free`,
+  starter: msg`Starter Pack`,
+  pro: msg`Pro`,
+};
