@@ -1,6 +1,6 @@
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import type { PickedFile, PickFiles } from './files.types';
+import type { PickedFile, PickFiles, WatchFileDrops } from './files.types';
 
 export type { PickedFile };
 
@@ -20,3 +20,6 @@ export const pickFiles: PickFiles = async ({ types, multiple = false }) => {
   const { assets } = await getDocumentAsync({ type: mimeTypes.length > 0 ? mimeTypes : '*/*', multiple });
   return (assets ?? []).map(toPickedFile);
 };
+
+/** React Native has no drop target. */
+export const watchFileDrops: WatchFileDrops = () => () => {};

@@ -14,3 +14,12 @@ export interface PickOptions {
 
 /** Opens the system's file picker, and gives no files when it is cancelled. Browsers allow it only after a press. */
 export type PickFiles = (options: PickOptions) => Promise<PickedFile[]>;
+
+export interface DropListener {
+  /** Whether files are being held over the window. */
+  onHover: (hovering: boolean) => void;
+  onDrop: (files: PickedFile[]) => void;
+}
+
+/** Takes the files that are dropped on the window, until the returned function is called. */
+export type WatchFileDrops = (listener: DropListener) => () => void;

@@ -1,4 +1,5 @@
 import type { Day } from '../../model/day';
+import type { Dates } from '../../model/records';
 import type { ArgsOf } from '../../mutations/run';
 import { keysBetween } from '../../rules/order';
 import type { Plan } from './plan';
@@ -10,37 +11,31 @@ export interface Landing {
   newId(): string;
 }
 
-/** The days that the plan's dated tasks cover, or null when none has dates. */
-export function spanOf({ tasks }: Plan): { firstDay: Day; lastDay: Day } | null {
-  let firstDay = Infinity;
-  let lastDay = -Infinity;
-  for (const { dates } of tasks) {
-    firstDay = Math.min(firstDay, dates?.startDate ?? Infinity);
-    lastDay = Math.max(lastDay, dates?.endDate ?? -Infinity);
+/** Each task's dates. One that has none gets a day: the start of its parent or of the plan, or else today. */
+export function placedDates({ tasks }: Plan, today: Day): Dates[] {
+  const earliest = tasks.reduce((day, { dates }) => Math.min(day, dates?.startDate ?? day), Infinity);
+  function startOf(index: number | null): Day {
+    if (index === null) return earliest === Infinity ? today : earliest;
+    const { dates, parent } = tasks[index]!;
+    return dates?.startDate ?? startOf(parent);
   }
-  return firstDay <= lastDay ? { firstDay, lastDay } : null;
+  return tasks.map(({ dates, parent }) => dates ?? { startDate: startOf(parent), endDate: startOf(parent) });
 }
 
 /** The last stage of an import: a plan as the `importPlan` mutation takes it. */
 export function importRows(plan: Plan, landing: Landing): Pick<ArgsOf<'importPlan'>, 'tasks' | 'links'> {
   const ids = plan.tasks.map(() => landing.newId());
+  const dates = placedDates(plan, landing.today);
   // One rising series keeps every group of siblings in file order.
   const keys = keysBetween(landing.after, null, ids.length);
-  const planStart = spanOf(plan)?.firstDay ?? landing.today;
-
-  function startOf(index: number | null): Day {
-    const task = index === null ? undefined : plan.tasks[index];
-    return task ? (task.dates?.startDate ?? startOf(task.parent)) : planStart;
-  }
-
   return {
-    tasks: plan.tasks.map(({ title, notes, parent, dates, progress }, index) => ({
+    tasks: plan.tasks.map(({ title, notes, parent, progress }, index) => ({
       id: ids[index]!,
       title,
       description: notes,
       parentId: parent === null ? null : ids[parent]!,
-      startDate: startOf(index),
-      endDate: dates?.endDate ?? startOf(index),
+      startDate: dates[index]!.startDate,
+      endDate: dates[index]!.endDate,
       progress,
       sortIndex: keys[index]!,
     })),

@@ -1,0 +1,58 @@
+import { useLingui } from '@lingui/react/macro';
+import { View } from 'react-native';
+import { describeProblem } from '@/data/refusals';
+import { useReplica } from '@/data/replica';
+import { Field } from '@/ui/Field';
+import type { Option } from '@/ui/options';
+import { Select } from '@/ui/Select';
+import { makeStyles, useTheme } from '@/ui/theme';
+import { nameProblem, type Destination } from './destination';
+
+interface DestinationFieldsProps {
+  value: Destination;
+  onChange: (value: Destination) => void;
+}
+
+export function DestinationFields({ value, onChange }: DestinationFieldsProps) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const theme = useTheme();
+  const projects = useReplica((state) => state.projects());
+  const options: Option<string>[] = [
+    { value: '', label: t`A new project` },
+    ...projects.map(({ id, name, color }) => ({
+      value: id,
+      label: name,
+      mark: <View style={[styles.dot, { backgroundColor: theme.project[color] }]} />,
+    })),
+  ];
+  const problem = nameProblem(value);
+  return (
+    <View style={styles.row}>
+      {projects.length > 0 && (
+        <Select
+          label={t`Import into`}
+          options={options}
+          value={value.projectId ?? ''}
+          onChange={(projectId) => onChange({ ...value, projectId: projectId || null })}
+          style={styles.field}
+        />
+      )}
+      {value.projectId === null && (
+        <Field
+          label={t`Project name`}
+          value={value.name}
+          onChangeText={(name) => onChange({ ...value, name })}
+          error={problem ? describeProblem('name', problem) : undefined}
+          style={styles.field}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },
+  field: { flexGrow: 1, flexBasis: 240 },
+  dot: { width: 10, height: 10, borderRadius: 3 },
+}));

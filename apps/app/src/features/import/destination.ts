@@ -1,0 +1,34 @@
+import type { Plan } from '@team-gantt/core/formats/plan/plan';
+import { LIMITS } from '@team-gantt/core/model/limits';
+import { problemOf, projectFields, type Problem } from '@team-gantt/core/model/schemas';
+import { allows, FREE_LIMITS, type Feature, type Tier } from '@team-gantt/core/rules/plans';
+import type { PlanState } from '@team-gantt/core/state/plan-state';
+
+/** A project that exists or, when `projectId` is null, a new one called `name`. */
+export interface Destination {
+  projectId: string | null;
+  name: string;
+}
+
+export function projectNameOf(fileName: string): string {
+  const stem = fileName.replace(/\.[a-z]{3}$/i, '').trim() || fileName;
+  return Array.from(stem.normalize()).slice(0, LIMITS.projectName).join('').trim();
+}
+
+export function nameProblem({ projectId, name }: Destination): Problem | null {
+  const issue = projectId === null && projectFields.shape.name.safeParse(name).error?.issues[0];
+  return issue ? problemOf(issue.message) : null;
+}
+
+/** What the import needs beyond the user's tier, the dearest first. The mutation decides; this only foretells it. */
+export function lockedFeatures({ tasks }: Plan, { projectId }: Destination, state: PlanState, tier: Tier): Feature[] {
+  const projects = state.projects();
+  const taskCount = projects.reduce((sum, { id }) => sum + state.taskCount(id), tasks.length);
+  const needs: [Feature, boolean][] = [
+    ['parents', tasks.some(({ parent }) => parent !== null)],
+    ['descriptions', tasks.some(({ notes }) => notes !== '')],
+    ['moreTasks', taskCount > FREE_LIMITS.tasks],
+    ['moreProjects', projectId === null && projects.length >= FREE_LIMITS.projects],
+  ];
+  return needs.flatMap(([feature, needed]) => (needed && !allows(tier, feature) ? feature : []));
+}

@@ -1,0 +1,39 @@
+import { placedDates } from '@team-gantt/core/formats/plan/import-args';
+import type { Plan, PlanTask } from '@team-gantt/core/formats/plan/plan';
+import type { Day } from '@team-gantt/core/model/day';
+import { Rollup, type Summary } from '@team-gantt/core/rules/rollup';
+
+export interface PreviewRow {
+  task: PlanTask;
+  depth: number;
+  isParent: boolean;
+  /** What its bar will show. */
+  summary: Summary;
+}
+
+/** The timeline's first rows after the import: subtasks under their parents, which span them. */
+export function firstRows(plan: Plan, today: Day, limit: number): PreviewRow[] {
+  const dates = placedDates(plan, today);
+  const children = new Map<number | null, number[]>();
+  plan.tasks.forEach(({ parent }, index) => {
+    if (!children.get(parent)?.push(index)) children.set(parent, [index]);
+  });
+
+  function summaryOf(index: number): Summary {
+    const parts = (children.get(index) ?? []).map((child) => ({ summary: summaryOf(child) }));
+    const rollup = new Rollup();
+    for (const { summary } of parts) rollup.add(summary);
+    return rollup.summarize(parts) ?? { ...dates[index]!, progress: plan.tasks[index]!.progress };
+  }
+
+  const rows: PreviewRow[] = [];
+  function addBelow(parent: number | null, depth: number): void {
+    for (const index of children.get(parent) ?? []) {
+      if (rows.length === limit) return;
+      rows.push({ task: plan.tasks[index]!, depth, isParent: children.has(index), summary: summaryOf(index) });
+      addBelow(index, depth + 1);
+    }
+  }
+  addBelow(null, 0);
+  return rows;
+}
