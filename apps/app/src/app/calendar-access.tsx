@@ -1,0 +1,1 @@
+export { CalendarAccess as default } from '@/features/calendar/CalendarAccess';
