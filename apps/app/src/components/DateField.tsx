@@ -59,11 +59,8 @@ export function DateField({ pickLabel, range, onPick, ...field }: DateFieldProps
         // Android's phone pad is its only number pad with separators; browsers have none.
         keyboardType={Platform.select({ ios: 'numbers-and-punctuation', android: 'phone-pad' })}
         autoCorrect={false}
-        after={
-          !field.readOnly && (
-            <IconButton small ref={anchor} icon={Calendar} label={pickLabel} onPress={() => setOpen(true)} />
-          )
-        }
+        boxRef={anchor}
+        after={!field.readOnly && <IconButton small icon={Calendar} label={pickLabel} onPress={() => setOpen(true)} />}
         {...field}
       />
       {open && (

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useEcho } from './echo';
 import { webProps } from './keys';
 import { CONTROL, TYPE } from './metrics';
 import { makeStyles, useTheme } from './theme';
@@ -12,17 +13,23 @@ export interface InputProps extends TextInputProps {
   /** Inside the box, before and after the text. */
   before?: ReactNode;
   after?: ReactNode;
+  boxRef?: Ref<View>;
   boxStyle?: StyleProp<ViewStyle>;
 }
 
 /** A text box whose label is for screen readers only. Forms use `Field`. */
-export function Input({ label, invalid, before, after, boxStyle, style, onFocus, onBlur, ...props }: InputProps) {
+export function Input(allProps: InputProps) {
+  const { label, invalid, before, after, boxRef, boxStyle, style, onFocus, onBlur, onChangeText, ...props } = allProps;
+  const [value, echo] = useEcho(props.value, allProps);
   const box = useBoxStyles();
   const styles = useStyles();
   const { color, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[box.box, boxStyle, props.readOnly && box.readOnly, focused && box.focused, invalid && box.invalid]}>
+    <View
+      ref={boxRef}
+      style={[box.box, boxStyle, props.readOnly && box.readOnly, focused && box.focused, invalid && box.invalid]}
+    >
       {before && <View style={styles.before}>{before}</View>}
       <TextInput
         aria-label={label}
@@ -32,6 +39,11 @@ export function Input({ label, invalid, before, after, boxStyle, style, onFocus,
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         {...props}
+        value={value}
+        onChangeText={(text) => {
+          if (value !== undefined) echo(text);
+          onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

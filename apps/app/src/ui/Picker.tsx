@@ -14,6 +14,8 @@ import { RADIUS } from './tokens';
 import { Touchable } from './Touchable';
 
 const MOST_FOUND = 60;
+/** A search through more options than this gets a whole sheet on phones. */
+const FEW = 6;
 
 /** A short list, or a search that yields its matches one by one and is shown with a search box. */
 export type OptionSource<T> = readonly Option<T>[] | ((query: string) => Iterable<Option<T>>);
@@ -127,9 +129,10 @@ function OptionList<T>({ label, options, value, onPick, onClose }: PickerProps<T
 export function Picker<T>(props: PickerProps<T>) {
   const { label, anchor, options, onClose } = props;
   const searchable = typeof options === 'function';
+  const [long] = useState(() => searchable && take(options(''), FEW).more);
   const size = searchable ? { width: 340, height: 360 } : { width: 200, height: options.length * CONTROL + 12 };
   return (
-    <Popover {...{ label, anchor, onClose }} {...size} tall={searchable}>
+    <Popover {...{ label, anchor, onClose }} {...size} tall={long}>
       <OptionList {...props} />
     </Popover>
   );

@@ -1,4 +1,5 @@
 import { Platform, Switch as NativeSwitch, View } from 'react-native';
+import { useEcho } from './echo';
 import { CONTROL } from './metrics';
 import { makeStyles, useTheme } from './theme';
 import { RADIUS, SHADOW } from './tokens';
@@ -12,15 +13,20 @@ interface SwitchProps {
   disabled?: boolean;
 }
 
-export function Switch({ label, value, onChange, disabled }: SwitchProps) {
+export function Switch(props: SwitchProps) {
+  const { label, value, onChange, disabled } = props;
+  const [shown, echo] = useEcho(value, props);
   const styles = useStyles();
   const { color } = useTheme();
   if (Platform.OS !== 'web') {
     return (
       <NativeSwitch
         aria-label={label}
-        value={value}
-        onValueChange={onChange}
+        value={shown}
+        onValueChange={(next) => {
+          echo(next);
+          onChange(next);
+        }}
         disabled={disabled}
         trackColor={{ true: color.accent, false: color.arrow }}
         thumbColor={color.onInverse}

@@ -16,7 +16,7 @@ export function Week({ holiday, children }: { holiday?: number; children: ReactN
   const { color } = useTheme();
   const shade = (day: number, index: number) => {
     if (index === holiday) return color.dueTint;
-    return isWeekend(day) ? color.hover : undefined;
+    return isWeekend(day) ? color.sunken : undefined;
   };
   return (
     <>

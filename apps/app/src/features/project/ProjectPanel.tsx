@@ -76,7 +76,6 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
         <Field
           ref={nameInput}
           label={t`Name`}
-          placeholder={t`Kitchen renovation`}
           autoFocus={!projectId || !IS_TOUCH}
           value={values.name}
           error={aboutName ? error : undefined}

@@ -24,11 +24,11 @@ export function TourSteps({ onReach, onFinish }: { onReach: (step: Step) => void
   const [number, total] = [index + 1, STEPS.length];
   const last = number === total;
 
-  const next = useRef<View>(null);
-  // Back goes away on the first step, and would take the focus with it.
+  const frame = useRef<View>(null);
+  // The arrow keys need the focus in here, also after Back has gone away with it.
   const first = index === 0;
   useEffect(() => {
-    if (Platform.OS === 'web' && first) next.current?.focus();
+    if (Platform.OS === 'web' && first) frame.current?.focus();
   }, [first]);
 
   function turn(by: number) {
@@ -40,8 +40,13 @@ export function TourSteps({ onReach, onFinish }: { onReach: (step: Step) => void
 
   return (
     <View
+      ref={frame}
+      tabIndex={-1}
       {...keyProps({ ArrowRight: () => turn(1), ArrowLeft: () => turn(-1) })}
-      style={phone ? [styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }] : styles.card}
+      style={[
+        styles.frame,
+        phone ? [styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }] : styles.card,
+      ]}
     >
       <View style={styles.header}>
         <Text variant="label" tone="muted">{t`Step ${number} of ${total}`}</Text>
@@ -75,12 +80,7 @@ export function TourSteps({ onReach, onFinish }: { onReach: (step: Step) => void
           ))}
         </View>
         <View style={[styles.side, styles.end]}>
-          <Button
-            ref={next}
-            variant="primary"
-            label={last ? t`Done` : t`Next`}
-            onPress={last ? onFinish : () => turn(1)}
-          />
+          <Button variant="primary" label={last ? t`Done` : t`Next`} onPress={last ? onFinish : () => turn(1)} />
         </View>
       </View>
     </View>
@@ -88,6 +88,7 @@ export function TourSteps({ onReach, onFinish }: { onReach: (step: Step) => void
 }
 
 const useStyles = makeStyles(({ color }) => ({
+  frame: { outlineStyle: 'solid', outlineWidth: 0 },
   page: { flex: 1, backgroundColor: color.surface },
   card: {
     flexShrink: 1,

@@ -21,8 +21,8 @@ export const STEPS: readonly Step[] = [
     Picture: TimelinePicture,
   },
   {
-    title: msg`Your calendar, on the same days`,
-    body: msg`Plan around your own events and your region’s holidays. Your events never leave this device.`,
+    title: msg`Plan around your days`,
+    body: msg`Your calendar and your region’s holidays sit above your tasks. Events never leave this device.`,
     Picture: CalendarPicture,
     asksForCalendar: true,
   },

@@ -57,7 +57,7 @@ export function LayerHost({ children }: { children: ReactNode }): ReactNode {
   const covered = useLayers((layers) => layers.size > 0);
   return (
     <KeyboardProvider>
-      <View aria-hidden={covered} collapsable={false} style={styles.fill}>
+      <View aria-hidden={covered} collapsable={false} style={[styles.fill, covered && styles.covered]}>
         {children}
       </View>
       <Layers />
@@ -65,4 +65,8 @@ export function LayerHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // On Android, gesture handlers would see through a clear backdrop.
+  covered: { pointerEvents: 'none' },
+});
