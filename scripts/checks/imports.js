@@ -32,7 +32,7 @@ export async function checkImports(root) {
       baseDir: root,
       validate: true,
       ruleSet: { forbidden: RULES },
-      doNotFollow: { path: 'node_modules|/generated/|\\.po$' },
+      doNotFollow: { path: 'node_modules|\\.po$' },
       exoticRequireStrings: ['importTypes'],
     },
     {

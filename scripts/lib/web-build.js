@@ -7,7 +7,6 @@ import { runExpo } from './run.js';
 
 const STAMP = '.sources';
 const NOT_SOURCE = /^\.|^(node_modules|dist|ios|android|tests|expo-env\.d\.ts)$|\.test\.tsx?$/;
-const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 
 const sourceFiles = () => [
   join(ROOT, 'package-lock.json'),
@@ -35,9 +34,10 @@ export async function buildWeb(options) {
   mkdirSync(CACHE, { recursive: true });
   const draft = mkdtempSync(join(CACHE, 'web-'));
   try {
-    const env = { ...TREE_SHAKING, NODE_ENV: 'production' };
-    await runExpo(['export', '--platform', 'web', '--output-dir', draft], { ...options, env });
+    await runExpo(['export', '--platform', 'web', '--output-dir', draft], options);
     rmSync(join(draft, 'metadata.json'));
+    const { writeServiceWorker } = await import('./service-worker.js');
+    await writeServiceWorker(draft);
     say('Compressing.\n');
     await precompress(draft);
     writeFileSync(join(draft, STAMP), inputs);

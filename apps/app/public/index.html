@@ -1,0 +1,64 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Team Gantt</title>
+    <meta name="description" content="A team planner that puts a Gantt timeline inside a calendar." />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#ffffff" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#14161b" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icons/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
+    <style>
+      /* The theme's tokens of the same names, which must show before any script has run. */
+      :root {
+        --surface: #ffffff;
+        --text: #171a21;
+        --arrow: #848c9b;
+        --accent: #4f46e5;
+      }
+      @media (prefers-color-scheme: dark) {
+        :root {
+          --surface: #14161b;
+          --text: #eceef2;
+          --arrow: #737c8d;
+          --accent: #9d97ff;
+        }
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      html {
+        background: var(--surface);
+        color: var(--text);
+        caret-color: var(--accent);
+        font-family: system-ui, sans-serif;
+        scrollbar-color: color-mix(in srgb, var(--arrow) 60%, transparent) transparent;
+        -webkit-font-smoothing: antialiased;
+        -webkit-tap-highlight-color: transparent;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+      /* No specificity, so that a component's own outline wins. Drawn inside, where no scroller clips it. */
+      :where(:focus-visible) {
+        outline: 2px solid var(--accent);
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Team Gantt needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
