@@ -87,12 +87,12 @@ prefs.use.subscribe((now, before) => {
 
 export const useCalendarStatus = (): CalendarStatus => useCalendars((state) => state.status);
 
-/** Turns the layer on, and asks the phone for access if it has none. Does nothing in a browser. */
+/** Asks the phone for access, unless the user has turned the layer off. Does nothing in a browser. */
 export async function requestCalendarAccess(): Promise<void> {
-  if (calendarSource.files) return;
+  if (calendarSource.files || !prefs.use.getState().layerOn) return;
   // Whatever came of the question, the refresh finds out.
   await calendarSource.requestAccess().catch(() => undefined);
-  await setCalendarPrefs({ layerOn: true, askedForAccess: true });
+  await setCalendarPrefs({ askedForAccess: true });
   await refreshCalendars();
 }
 

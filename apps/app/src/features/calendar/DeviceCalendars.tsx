@@ -22,7 +22,7 @@ export function DeviceCalendars() {
             label={label}
             value={status === 'connected' || status === 'denied'}
             disabled={status === 'loading'}
-            onChange={(on) => void (on ? requestCalendarAccess() : setCalendarPrefs({ layerOn: false }))}
+            onChange={(layerOn) => void setCalendarPrefs({ layerOn }).then(requestCalendarAccess)}
           />
         }
       />

@@ -50,14 +50,18 @@ export function* components(text: string): Generator<Component, boolean> {
   return open.length === 0;
 }
 
-/** Throws if the line is malformed. */
-export function parseLine(line: string): Property {
+function parseLine(line: string): Property {
   const [, parameters, , ...values] = ICAL.parse.property(line);
   return { parameters, values };
 }
 
+/** For dates, durations and rules, in whose values neither case nor spaces mean anything. Throws if malformed. */
 export const propertiesOf = (component: Component, name: string): Property[] =>
-  (component.lines.get(name) ?? []).filter((line) => !line.endsWith(':')).map(parseLine);
+  (component.lines.get(name) ?? []).flatMap((line) => {
+    const valueAt = line.lastIndexOf(':') + 1;
+    const value = line.slice(valueAt).replace(/\s/g, '').toUpperCase();
+    return value ? parseLine(line.slice(0, valueAt) + value) : [];
+  });
 
 /** The first such property as text. Empty if there is none, or if it is malformed. */
 export function textOf(component: Component, name: string): string {

@@ -51,6 +51,11 @@ test("stray lines, an alarm's fields and a missing END lose nothing", async () =
   expect(daysOf(events)).toEqual(['2026-05-01', '2026-06-01']);
 });
 
+test('spaces around and within dates are ignored', async () => {
+  const text = vcalendar(vevent('DTSTART: 2026 \r\n 0601 ', 'RDATE:20260603, 20260605'));
+  expect(daysOf(await eventsIn(text, '2026-06-01', '2026-06-30'))).toEqual(['2026-06-01', '2026-06-03', '2026-06-05']);
+});
+
 test('calendars joined end to end are one, named after the first', async () => {
   const text = vcalendar('X-WR-CALNAME:Home\\, work', GOOD) + vcalendar(vevent('SUMMARY:Later', 'DTSTART:20260701'));
   expect((await read(text)).name).toBe('Home, work');
@@ -58,7 +63,7 @@ test('calendars joined end to end are one, named after the first', async () => {
 });
 
 test('a title survives escaping, folding and any line ending', async () => {
-  const title = fc.string({ unit: fc.constantFrom(...'aZ,;:\\"<設😀'), minLength: 1 });
+  const title = fc.string({ unit: fc.constantFrom(...Array.from('aZ,;:\\"<設😀')), minLength: 1 });
   await fc.assert(
     fc.asyncProperty(title, fc.nat(), fc.constantFrom('\r\n', '\n', '\r'), async (text, at, newline) => {
       const line = `SUMMARY:${text.replace(/[\\,;]/g, '\\$&')}`;
@@ -86,7 +91,7 @@ test('a damaged file is refused or read, and never throws', async () => {
   const damage = fc.tuple(
     fc.nat(whole.length),
     fc.nat(3),
-    fc.string({ unit: fc.constantFrom(...'09-:;=,"\nTZ'), maxLength: 3 }),
+    fc.string({ unit: fc.constantFrom(...Array.from('09-:;=,"\nTZ')), maxLength: 3 }),
   );
   await fc.assert(
     fc.asyncProperty(fc.array(damage, { maxLength: 4 }), async (edits) => {

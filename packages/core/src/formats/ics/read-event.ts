@@ -87,8 +87,7 @@ export function readEvent(event: Component, context: EventContext): FileEvent {
   // Outlook writes some all-day events from midnight to midnight in the author's zone.
   const allDay =
     written.isDate || (textOf(event, 'X-MICROSOFT-CDO-ALLDAYEVENT') === 'TRUE' && written.wall % MS_PER_DAY === 0);
-  const ruleLines = (event.lines.get('RRULE') ?? []).filter((line) => !line.endsWith(':'));
-  const start = ruleLines.length > 0 && !allDay ? seriesStart(written, context) : written;
+  const start = event.lines.has('RRULE') && !allDay ? seriesStart(written, context) : written;
 
   const readExtra = (value: unknown, property: Property): FileEvent['extra'][number] => {
     const [first, last] = [value].flat().map(String);
@@ -103,7 +102,7 @@ export function readEvent(event: Component, context: EventContext): FileEvent {
     try {
       if (event.lines.has('EXRULE')) throw new Error('EXRULE is not followed');
       const wallOf = ({ wall, isUtc }: WrittenTime) => (isUtc ? zones.convert(wall, 'UTC', start.zone) : wall);
-      const rules = ruleLines.map((line) => readRule(line, start.wall, wallOf));
+      const rules = propertiesOf(event, 'RRULE').map((property) => readRule(property, start.wall, wallOf));
       return {
         rules: allDay ? rules.map((rule) => ({ ...rule, hours: [0], minutes: [0], seconds: [0] })) : rules,
         extra: propertiesOf(event, 'RDATE').flatMap((property) => property.values.map((v) => readExtra(v, property))),

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { LAST_DAY, MS_PER_DAY, partsOf, weekdayOf } from '../../model/day';
 import type { Rule, WallTime } from './calendar';
-import { parseLine } from './components';
+import type { Property } from './components';
 import { ruleStarts, timesPerDay } from './recurrence';
 import { readTime, type WrittenTime } from './times';
 import { dayOfWall } from './zones';
@@ -9,7 +9,7 @@ import { dayOfWall } from './zones';
 export const END_OF_TIME: WallTime = (LAST_DAY + 3) * MS_PER_DAY;
 
 /** Every quarter of an hour. More than that cannot be told apart on an axis of days. */
-export const MAX_TIMES_PER_DAY = 96;
+const MAX_TIMES_PER_DAY = 96;
 
 const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
@@ -64,10 +64,9 @@ function lastOfCount(rule: Rule, origin: WallTime, count: number): WallTime {
   return last;
 }
 
-/** Reads an RRULE line, or throws if it is malformed or cannot be followed. `wallOf` puts UNTIL in the series' zone. */
-export function readRule(line: string, origin: WallTime, wallOf: (time: WrittenTime) => WallTime): Rule {
-  // Exchange writes a space after each comma.
-  const parts = jcalRule.parse(parseLine(line.toUpperCase().replaceAll(' ', '')).values[0]);
+/** Reads an RRULE, or throws if it is malformed or cannot be followed. `wallOf` puts UNTIL in the series' zone. */
+export function readRule({ values }: Property, origin: WallTime, wallOf: (time: WrittenTime) => WallTime): Rule {
+  const parts = jcalRule.parse(values[0]);
   const until = parts.until ? readTime(parts.until) : null;
   const countsWeekdays = parts.freq === 'MONTHLY' || parts.freq === 'YEARLY';
   const written: Rule = {

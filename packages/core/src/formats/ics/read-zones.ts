@@ -33,8 +33,8 @@ function observanceChanges(observance: Component): { at: number; from: number; t
   const wallOf = ({ wall, isUtc }: WrittenTime) => (isUtc ? wall + from : wall);
   const origin = readTime(propertiesOf(observance, 'DTSTART')[0]?.values[0]).wall;
   const dates = propertiesOf(observance, 'RDATE').flatMap(({ values }) => values.map((date) => wallOf(readTime(date))));
-  const repeats = (observance.lines.get('RRULE') ?? []).flatMap((line) => {
-    const rule = readRule(line, origin, wallOf);
+  const repeats = propertiesOf(observance, 'RRULE').flatMap((property) => {
+    const rule = readRule(property, origin, wallOf);
     if (rule.frequency !== 'YEARLY') throw new Error('Clocks change by yearly rules');
     return [...ruleStarts(rule, origin, -366 * MS_PER_DAY, END_OF_TIME)];
   });
