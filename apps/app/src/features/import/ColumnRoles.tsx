@@ -37,7 +37,7 @@ function useRoleOptions(): Option<Role | null>[] {
     dependsOn: t`Depends on`,
     notes: t`Notes`,
   };
-  return [...ROLES.map((role) => ({ value: role, label: names[role] })), { value: null, label: t`Leave out` }];
+  return [{ value: null, label: t`Leave out` }, ...ROLES.map((role) => ({ value: role, label: names[role] }))];
 }
 
 interface ColumnRowProps {

@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ProjectDot } from '@/components/ProjectDot';
 import { describeProblem } from '@/data/refusals';
 import { useReplica } from '@/data/replica';
 import { Field } from '@/ui/Field';
 import type { Option } from '@/ui/options';
 import { Select } from '@/ui/Select';
-import { makeStyles, useTheme } from '@/ui/theme';
 import { nameProblem, type Destination } from './destination';
 
 interface DestinationFieldsProps {
@@ -15,15 +15,13 @@ interface DestinationFieldsProps {
 
 export function DestinationFields({ value, onChange }: DestinationFieldsProps) {
   const { t } = useLingui();
-  const styles = useStyles();
-  const theme = useTheme();
   const projects = useReplica((state) => state.projects());
   const options: Option<string>[] = [
     { value: '', label: t`A new project` },
     ...projects.map(({ id, name, color }) => ({
       value: id,
       label: name,
-      mark: <View style={[styles.dot, { backgroundColor: theme.project[color] }]} />,
+      mark: <ProjectDot color={color} />,
     })),
   ];
   const problem = nameProblem(value);
@@ -51,8 +49,7 @@ export function DestinationFields({ value, onChange }: DestinationFieldsProps) {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },
   field: { flexGrow: 1, flexBasis: 240 },
-  dot: { width: 10, height: 10, borderRadius: 3 },
-}));
+});

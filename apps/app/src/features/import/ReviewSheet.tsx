@@ -7,7 +7,6 @@ import { ActivityIndicator, View } from 'react-native';
 import { closePanel } from '@/data/panel';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { FieldError } from '@/ui/Labelled';
 import { Sheet } from '@/ui/Sheet';
 import { makeStyles, useLayout, useTheme } from '@/ui/theme';
 import { ColumnRoles } from './ColumnRoles';
@@ -41,6 +40,7 @@ export function ReviewSheet({ fileName, table, onChooseFile }: ReviewSheetProps)
     refusal?.code === 'no_title_column'
       ? t`Under Columns, choose the one that holds the tasks’ titles.`
       : refusal && refusal.code !== 'ambiguous_dates' && describeRefusal(i18n, refusal);
+  const message = problem || error;
   const usesDurations =
     choices.dayCount !== undefined || plan?.warnings.some(({ code }) => code === 'from_working_days');
   const count = plan?.tasks.length ?? 0;
@@ -56,11 +56,8 @@ export function ReviewSheet({ fileName, table, onChooseFile }: ReviewSheetProps)
       onClose={closePanel}
       footer={
         <>
-          {error && (
-            <View style={styles.error}>
-              <FieldError>{error}</FieldError>
-            </View>
-          )}
+          {/* Here it stays in view while the user scrolls to the columns to mend it. */}
+          {message && <Banner inset tone="error" icon={CircleAlert} message={message} style={styles.error} />}
           <Button label={t`Change file`} disabled={importing} onPress={onChooseFile} />
           <Button
             variant="primary"
@@ -73,7 +70,6 @@ export function ReviewSheet({ fileName, table, onChooseFile }: ReviewSheetProps)
         </>
       }
     >
-      {problem && <Banner inset tone="error" icon={CircleAlert} message={problem} />}
       <UnlockNotice locked={locked} />
       <DestinationFields value={destination} onChange={setDestination} />
       <View style={phone ? styles.stack : styles.panes}>
@@ -104,6 +100,6 @@ const useStyles = makeStyles(() => ({
   main: { flex: 1 },
   side: { width: 264 },
   grow: { flexGrow: 1 },
-  error: { width: '100%' },
+  error: { width: '100%', marginBottom: 4 },
   spinner: { padding: 32 },
 }));

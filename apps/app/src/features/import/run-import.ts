@@ -1,10 +1,9 @@
 import { plural } from '@lingui/core/macro';
 import { importRows } from '@team-gantt/core/formats/plan/import-args';
 import type { Plan } from '@team-gantt/core/formats/plan/plan';
-import { PROJECT_COLORS } from '@team-gantt/core/model/colors';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { projectKeyAt } from '@team-gantt/core/rules/placement';
-import { defaultHolidayRegion } from '@/data/holidays';
+import { blankProject } from '@/data/blank-project';
 import { mutate } from '@/data/mutate';
 import { newId, replica } from '@/data/replica';
 import { reveal } from '@/data/reveal';
@@ -12,12 +11,7 @@ import { today } from '@/data/today';
 import { afterPaint } from './after-paint';
 import type { Destination } from './destination';
 
-const newProjectNamed = (name: string) => ({
-  name,
-  color: PROJECT_COLORS[replica.state.projects().length % PROJECT_COLORS.length]!,
-  holidayRegion: defaultHolidayRegion(),
-  sortIndex: projectKeyAt(replica.state),
-});
+const newProjectNamed = (name: string) => ({ ...blankProject(), name, sortIndex: projectKeyAt(replica.state) });
 
 /** Adds the plan as one edit and brings it into view. Until that edit is made, `signal` can call it off. */
 export async function runImport(plan: Plan, destination: Destination, signal: AbortSignal): Promise<Refusal | null> {

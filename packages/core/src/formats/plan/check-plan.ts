@@ -28,15 +28,31 @@ function cutParentLoops(tasks: PlanTask[], warnings: WarningLog): void {
   });
 }
 
-function ancestorsOf(tasks: PlanTask[], { parent, row }: PlanTask): number[] {
-  const ancestors: number[] = [];
-  for (let above = parent; above !== null; above = tasks[above]!.parent) {
-    if (ancestors.push(above) > LIMITS.parentDepth) refuse({ code: 'too_deep', row, limit: LIMITS.parentDepth });
+function checkDepth(tasks: PlanTask[], { parent, row }: PlanTask): void {
+  for (let above = parent, depth = 1; above !== null; above = tasks[above]!.parent, depth++) {
+    if (depth > LIMITS.parentDepth) refuse({ code: 'too_deep', row, limit: LIMITS.parentDepth });
   }
-  return ancestors;
 }
 
-function cutLinkLoops(tasks: PlanTask[], ancestors: number[][], warnings: WarningLog): void {
+function isAncestor(tasks: PlanTask[], ancestor: number, task: number): boolean {
+  const { parent } = tasks[task]!;
+  return parent !== null && (parent === ancestor || isAncestor(tasks, ancestor, parent));
+}
+
+/** Whether each link leads from a task and its subtasks to others wholly further down. Then no path can come back. */
+function linksRunDown(tasks: PlanTask[]): boolean {
+  const first = new Int32Array(tasks.length).fill(tasks.length);
+  const last = new Int32Array(tasks.length);
+  tasks.forEach((_, index) => {
+    for (let task: number | null = index; task !== null; task = tasks[task]!.parent) {
+      first[task] = Math.min(first[task]!, index);
+      last[task] = index;
+    }
+  });
+  return tasks.every(({ dependsOn }, to) => dependsOn.every((from) => last[from]! < first[to]!));
+}
+
+function cutLinkLoops(tasks: PlanTask[], warnings: WarningLog): void {
   const cut = new Map<number, Set<number>>();
   const cutLink = (from: number, to: number) => cut.set(to, (cut.get(to) ?? new Set<number>()).add(from));
   const children = tasks.map((): number[] => []);
@@ -45,7 +61,7 @@ function cutLinkLoops(tasks: PlanTask[], ancestors: number[][], warnings: Warnin
     if (parent !== null) children[parent]!.push(to);
     for (const from of dependsOn) {
       // These are loops by themselves. Left in, they could have a sound link cut for them.
-      if (ancestors[to]!.includes(from) || ancestors[from]!.includes(to)) cutLink(from, to);
+      if (isAncestor(tasks, from, to) || isAncestor(tasks, to, from)) cutLink(from, to);
       else successors[from]!.push(to);
     }
   });
@@ -54,9 +70,7 @@ function cutLinkLoops(tasks: PlanTask[], ancestors: number[][], warnings: Warnin
     children: (task: number) => children[task]!,
     successors: (task: number) => successors[task]!,
   };
-  if (successors.some((linked) => linked.length > 0)) {
-    for (const { from, to } of linksClosingLoops(graph, tasks.keys())) cutLink(from, to);
-  }
+  for (const { from, to } of linksClosingLoops(graph, tasks.keys())) cutLink(from, to);
 
   tasks.forEach((task, to) => {
     const froms = cut.get(to);
@@ -70,8 +84,8 @@ function cutLinkLoops(tasks: PlanTask[], ancestors: number[][], warnings: Warnin
 export function checkPlan(tasks: PlanTask[], warnings: WarningLog): Plan {
   tasks.forEach(checkLengths);
   cutParentLoops(tasks, warnings);
-  const ancestors = tasks.map((task) => ancestorsOf(tasks, task));
-  cutLinkLoops(tasks, ancestors, warnings);
+  for (const task of tasks) checkDepth(tasks, task);
+  if (!linksRunDown(tasks)) cutLinkLoops(tasks, warnings);
 
   // A parent needs no dates: its bar spans its children.
   const parents = new Set(tasks.map(({ parent }) => parent));

@@ -32,7 +32,7 @@ it('puts a task with no dates at the start of its parent, else of the plan, else
 
 it('reads back any tasks that were written with any delimiter and line end', () => {
   const title = fc
-    .string({ unit: fc.constantFrom(...'ab ,;|"\\=é設🏠'), minLength: 1 })
+    .string({ unit: fc.constantFrom(...Array.from('ab ,;|"\\=é設🏠')), minLength: 1 })
     .filter((text) => text === text.trim());
   const task = fc.record({
     title,

@@ -67,9 +67,7 @@ function likelyOrders(cells: DateCell[], possible: DateOrder[]): DateOrder[] {
  * When the file leaves the order open and none is `chosen`, the refusal holds the question to ask.
  */
 export function readDays(spots: Spot[], chosen?: DateOrder): Map<string, Day> {
-  const byText = new Map<string, DateCell>();
-  for (const spot of spots) if (!byText.has(spot.text)) byText.set(spot.text, readCell(spot));
-  const cells = [...byText.values()];
+  const cells = spots.map(readCell);
 
   const possible = possibleOrders(cells);
   const orders = chosen && possible.includes(chosen) ? [chosen] : likelyOrders(cells, possible);

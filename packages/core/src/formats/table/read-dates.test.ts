@@ -112,9 +112,9 @@ describe('a duration', () => {
   });
 
   it('counts working days unless told otherwise, and says which', () => {
-    expect(planOf(fromThursday(3)).warnings).toEqual({ from_working_days: ['2: 3'] });
+    expect(planOf(fromThursday(3)).warnings).toEqual({ from_working_days: ['2: A (3)'] });
     const plan = planOf(fromThursday(3), { dayCount: 'calendar' });
-    expect([plan.each('end'), plan.warnings]).toEqual([['2027-06-05'], { from_calendar_days: ['2: 3'] }]);
+    expect([plan.each('end'), plan.warnings]).toEqual([['2027-06-05'], { from_calendar_days: ['2: A (3)'] }]);
   });
 
   it('counts back from an end', () => {

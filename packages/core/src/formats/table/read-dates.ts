@@ -1,7 +1,6 @@
 import { FIRST_DAY, LAST_DAY } from '../../model/day';
 import type { Dates } from '../../model/records';
 import { badYear, refuse, type DateOrder } from '../plan/refusal';
-import type { Spot } from '../plan/warnings';
 import { isBlank } from './cell-text';
 import { readDays } from './date-order';
 import { otherEnd, parseDuration, type DayCount } from './durations';
@@ -20,10 +19,14 @@ export function readDates(sheet: Sheet, { dateOrder, dayCount = 'working' }: Dat
   const [ends = []] = sheet.columns('end');
   const [durations = []] = sheet.columns('duration');
 
-  const spots: Spot[] = [];
+  // A long plan has the same dates many times over.
+  const firstRows = new Map<string, number>();
+  const note = (row: number, text = '') => firstRows.has(text) || firstRows.set(text, row);
   sheet.rows.forEach((row, task) => {
-    for (const text of [starts[task], ends[task]]) if (text && !isBlank(text)) spots.push({ row, text });
+    note(row, starts[task]);
+    note(row, ends[task]);
   });
+  const spots = Array.from(firstRows, ([text, row]) => ({ text, row })).filter(({ text }) => !isBlank(text));
   const days = readDays(spots, dateOrder);
 
   return sheet.rows.map((row, task) => {
@@ -45,7 +48,7 @@ export function readDates(sheet: Sheet, { dateOrder, dayCount = 'working' }: Dat
     const duration = parseDuration(text, dayCount) ?? refuse({ code: 'bad_duration', row, text });
     const other = otherEnd(known, duration, start === undefined ? -1 : 1);
     if (other < FIRST_DAY || other > LAST_DAY) refuse(badYear({ row, text }));
-    sheet.warnings.add(`from_${duration.count}_days`, row, text);
+    sheet.warnings.add(`from_${duration.count}_days`, row, `${sheet.titles[task]} (${text})`);
     return { startDate: Math.min(known, other), endDate: Math.max(known, other) };
   });
 }

@@ -24,32 +24,33 @@ function fromParentColumns(sheet: Sheet, findTask: FindTask): Parents {
   });
 }
 
-/** 1.2.3 goes under 1.2, or under 1 when there is no 1.2. "1.0" and "1." are 1. */
-function fromOutlineNumbers(sheet: Sheet): Parents {
-  const [cells = []] = sheet.columns('outline');
-  const paths = cells.map((cell, task) => {
-    const path = fold(cell).split(/[.,]/);
-    while (path.length > 1 && /^0*$/.test(path.at(-1)!)) path.pop();
-    if (path.length > LIMITS.parentDepth * 2)
-      refuse({ code: 'too_deep', row: sheet.rows[task]!, limit: LIMITS.parentDepth });
-    return path;
-  });
-  const numbers = paths.map((path) => path.join('.'));
-  // A number can repeat, as when a spreadsheet shortens 1.10 to 1.1, so the last one above wins.
-  const holders = new Map(numbers.map((number, task) => [number, task] as const).reverse());
-  holders.delete('');
-  const parents = paths.map((path, task) => {
-    if (numbers[task] !== '') holders.set(numbers[task]!, task);
-    for (let length = path.length - 1; length > 0; length--) {
-      const parent = holders.get(path.slice(0, length).join('.'));
+/** "1,2" is 1.2, and "1.0" and "1." are 1. */
+function outlineNumber(cell: string, row: number): string {
+  if (/^[1-9]\d*(\.[1-9]\d*){0,8}$/.test(cell)) return cell;
+  const path = fold(cell).split(/[.,]/);
+  while (path.length > 1 && /^0*$/.test(path.at(-1)!)) path.pop();
+  if (path.length > LIMITS.parentDepth + 1) refuse({ code: 'too_deep', row, limit: LIMITS.parentDepth });
+  return path.join('.');
+}
+
+/** 1.2.3 goes under 1.2, or under 1 when there is no 1.2. */
+function fromOutlineNumbers({ columns, rows, warnings }: Sheet): Parents {
+  const [cells = []] = columns('outline');
+  const numbers = cells.map((cell, task) => outlineNumber(cell, rows[task]!));
+  // A number can repeat, as when a spreadsheet shortens 1.10 to 1.1: the last one above wins, or else the first below.
+  const holders = new Map<string, number>();
+  for (let task = numbers.length - 1; task >= 0; task--) holders.set(numbers[task]!, task);
+  const parents = numbers.map((number, task) => {
+    holders.set(number, task);
+    for (let dot = number.lastIndexOf('.'); dot > 0; dot = number.lastIndexOf('.', dot - 1)) {
+      const parent = holders.get(number.slice(0, dot));
       if (parent !== undefined) return parent;
     }
     return null;
   });
   if (!nestsAnything(parents)) return parents;
-  paths.forEach((path, task) => {
-    if (path.length > 1 && parents[task] === null)
-      sheet.warnings.add('unknown_parent', sheet.rows[task]!, cells[task]!);
+  numbers.forEach((number, task) => {
+    if (parents[task] === null && number.includes('.')) warnings.add('unknown_parent', rows[task]!, cells[task]!);
   });
   return parents;
 }

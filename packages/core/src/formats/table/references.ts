@@ -8,7 +8,7 @@ export type FindTask = (reference: string, from: number) => number | undefined;
 type Index = Map<string, number[]>;
 
 /** A spreadsheet may turn the id 6 into 6.0, and people write #6. */
-const keyOf = (text: string) => fold(text).replace(/^#?(\d+)(\.0+|,00+)?$/, '$1');
+const keyOf = (text: string) => (/^\d+$/.test(text) ? text : fold(text).replace(/^#?(\d+)(\.0+|,00+)?$/, '$1'));
 
 function indexOf(cells: string[]): Index {
   const index: Index = new Map();
@@ -62,6 +62,7 @@ export function taskFinder(sheet: Sheet): FindTask {
       if (source > ids.length && !usesOutline) break;
       const tasks = (indexes[source] ??= indexOf(cells)).get(key);
       if (!tasks) continue;
+      if (tasks.length === 1) return tasks[0];
       const task = nearest(tasks, from);
       const others = tasks.length - (keyOf(cells[from]!) === key ? 1 : 0);
       if (others > 1) warnings.add('repeated_name', rows[from]!, reference);

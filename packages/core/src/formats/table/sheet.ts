@@ -8,6 +8,6 @@ export interface Sheet {
   /** The title cells as written, with their indentation. */
   titleCells: string[];
   /** The trimmed cells of each column that has the role. */
-  columns(role: Role): string[][];
+  columns: (role: Role) => string[][];
   warnings: WarningLog;
 }
