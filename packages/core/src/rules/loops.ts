@@ -51,15 +51,16 @@ function* search<Id>(graph: TaskGraph<Id>, linked: (task: Id) => readonly Id[], 
   return false;
 }
 
+const MANY_CHANGES = 10_000;
+
 /**
  * Whether a graph that had no loop has one now. `changed` lists the tasks that got a new parent or predecessor.
  * Either direction gives the answer, so both take turns and the cost is that of the shorter one.
  */
 export function hasLoop<Id>(graph: TaskGraph<Id>, changed: readonly Id[]): boolean {
-  const searches = [
-    search(graph, (task) => graph.successors(task), changed),
-    search(graph, (task) => graph.predecessors(task), changed),
-  ];
+  const searches = [search(graph, (task) => graph.successors(task), changed)];
+  // After an import both would cover most of the graph.
+  if (changed.length < MANY_CHANGES) searches.push(search(graph, (task) => graph.predecessors(task), changed));
   for (;;) {
     for (const direction of searches) {
       const step = direction.next();

@@ -8,6 +8,7 @@ import { mutate } from '@/data/mutate';
 import { newId, replica } from '@/data/replica';
 import { reveal } from '@/data/reveal';
 import { today } from '@/data/today';
+import { idSeries } from '@/platform/id-series';
 import { afterPaint } from './after-paint';
 import type { Destination } from './destination';
 
@@ -18,7 +19,7 @@ export async function runImport(plan: Plan, destination: Destination, signal: Ab
   const existing = destination.projectId;
   await Promise.all([replica.load(existing ? [existing] : []), afterPaint()]);
   const after = (existing && replica.state.tree(existing)?.roots.at(-1)?.task.sortIndex) ?? null;
-  const rows = importRows(plan, { after, today: today(), newId });
+  const rows = importRows(plan, { after, today: today(), newId: idSeries() });
   await afterPaint();
   if (signal.aborted) return null;
 
