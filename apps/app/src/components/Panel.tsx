@@ -22,9 +22,12 @@ function SidePanel(content: SheetContentProps) {
   const [opener] = useState(() => (Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null));
 
   useLayoutEffect(() => {
+    if (!opener) return undefined;
     const element = frame.current as unknown as HTMLElement;
+    // Opened by keyboard, it takes the focus. Opened by a click, it leaves the keys to the chart.
+    if (opener.matches(':focus-visible')) element.focus();
     return () => {
-      if (opener && element.contains(document.activeElement)) opener.focus({ preventScroll: true });
+      if (element.contains(document.activeElement)) opener.focus({ preventScroll: true });
     };
   }, [opener]);
   useEffect(() => {
@@ -49,6 +52,7 @@ function SidePanel(content: SheetContentProps) {
     <View
       ref={frame}
       role="dialog"
+      tabIndex={-1}
       aria-label={content.title}
       {...webProps({ onKeyDownCapture: leaveOnEscape })}
       style={[styles.side, { paddingTop: insets.top + 4, paddingBottom: insets.bottom }]}
@@ -90,7 +94,14 @@ export function Panel({ dirty, error, onSave, onDelete, ...content }: PanelProps
 }
 
 const useStyles = makeStyles(({ color }) => ({
-  side: { width: 400, borderStartWidth: 1, borderColor: color.line, backgroundColor: color.surface },
+  side: {
+    width: 400,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    borderStartWidth: 1,
+    borderColor: color.line,
+    backgroundColor: color.surface,
+  },
   error: { width: '100%' },
   remove: { marginStart: -8, marginEnd: 'auto' },
 }));

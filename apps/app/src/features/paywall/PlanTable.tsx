@@ -30,7 +30,7 @@ export function PlanTable({ current, suggested, wanted }: PlanTableProps) {
     const included = allows(tier, feature);
     if (limit !== undefined) {
       return (
-        <Text variant="label" tone={included ? 'text' : 'muted'} style={styles.centred}>
+        <Text variant="caption" tone={included ? 'text' : 'muted'} style={styles.centred}>
           {included ? t`Unlimited` : i18n.number(limit)}
         </Text>
       );
@@ -47,7 +47,8 @@ export function PlanTable({ current, suggested, wanted }: PlanTableProps) {
   }
 
   return (
-    <View role="table" aria-label={t`Plans`}>
+    // A tab stop, so that the keyboard can scroll to all of it on a short screen.
+    <View role="table" aria-label={t`Plans`} tabIndex={0}>
       <View role="row" style={styles.row}>
         <View role="cell" style={styles.name} />
         {TIERS.map((tier) => (
@@ -86,7 +87,7 @@ export function PlanTable({ current, suggested, wanted }: PlanTableProps) {
 const useStyles = makeStyles(({ color }) => ({
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1, borderColor: color.line },
-  name: { flex: 1.15, justifyContent: 'center', paddingVertical: 4 },
+  name: { flex: 1.35, justifyContent: 'center', paddingVertical: 4 },
   cell: { flex: 1, minHeight: 48, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
   head: {
     paddingVertical: 12,

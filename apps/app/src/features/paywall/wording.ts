@@ -26,6 +26,6 @@ export const describeFeatures = (): Record<Feature, FeatureWords> => ({
     }),
     limit: FREE_LIMITS.tasks,
   },
-  descriptions: { name: t`Task descriptions`, reason: t`Task descriptions come with Pro.` },
+  descriptions: { name: t`Descriptions`, reason: t`Task descriptions come with Pro.` },
   parents: { name: t`Parent tasks`, reason: t`Parent tasks and subtasks come with Pro.` },
 });
