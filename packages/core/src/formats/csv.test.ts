@@ -108,6 +108,7 @@ describe('refusals name the cause and the row', () => {
     [{ code: 'unclosed_quote', row: 2 }, ['title', '"Roof', '"Walls"']],
     [{ code: 'title_too_long', row: 3, limit: 500 }, ['title', '🏠'.repeat(500), 'x'.repeat(501)]],
     [{ code: 'notes_too_long', row: 2 }, ['title,notes', `A,${'x'.repeat(20_001)}`]],
+    [{ code: 'notes_too_long', row: 2 }, ['title,notes', `A,"${'"" '.repeat(5e6)}"`]],
     [{ code: 'too_many_columns', row: 1 }, ','.repeat(20_000)],
   ])('%j', (refusal, lines) => expect(refusalOf(lines)).toMatchObject(refusal));
 

@@ -32,7 +32,8 @@ function guessDelimiter(text: string): string {
 /** People type `a, "b, c"`, but Papa takes a quote as opening a cell only right after the delimiter. */
 function dropSpacesBeforeQuotes(text: string, delimiter: string): string {
   if (!text.includes(' "') || !DELIMITERS.includes(delimiter)) return text;
-  return text.replace(new RegExp(`(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'g'), '$1$2');
+  // The bound keeps a monstrous cell from overflowing the matcher's stack.
+  return text.replace(new RegExp(`(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*){0,20000}")`, 'g'), '$1$2');
 }
 
 function parseRows(text: string, delimiter: string): Row[] {
