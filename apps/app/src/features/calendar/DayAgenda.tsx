@@ -109,7 +109,7 @@ export default function DayAgenda({ day: openedOn, onClose }: { day: Day; onClos
 }
 
 const useStyles = makeStyles(({ color }) => ({
-  heading: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
+  heading: { flexDirection: 'row', alignItems: 'center', paddingTop: 8, paddingBottom: 4 },
   date: { flex: 1 },
   // The same height every day, so that the arrows stay under the finger.
   list: { height: 400, flexGrow: 0 },

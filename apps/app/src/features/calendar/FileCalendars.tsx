@@ -39,10 +39,7 @@ export function FileCalendars({ files }: { files: CalendarFiles }) {
       )}
       <ListSection title={t`Where to get the file`}>
         <ListRow title={t`Google Calendar`} subtitle={t`Settings › Import & export › Export, then unpack the zip`} />
-        <ListRow
-          title={t`Outlook`}
-          subtitle={t`Settings › Calendar › Shared calendars › Publish, then open the ICS link`}
-        />
+        <ListRow title={t`Outlook`} subtitle={t`In the classic Windows app, File › Save Calendar`} />
         <ListRow title={t`Apple Calendar`} subtitle={t`On a Mac, File › Export › Export`} />
       </ListSection>
       {removing && (
