@@ -15,7 +15,7 @@ async function show(name, props) {
   const { newId } = require('@/data/replica');
   const [projectId, taskId] = [newId(), newId()];
   const dates = { startDate: MEMORIAL_DAY - 3, endDate: MEMORIAL_DAY };
-  await app.act(() =>
+  await app.act(async () =>
     require('@/data/mutate').mutate('importPlan', {
       projectId,
       newProject: { name: 'Kitchen', color: 'blue', holidayRegion: 'US', sortIndex: 'a0' },
@@ -31,7 +31,7 @@ async function show(name, props) {
   const sheet = createElement(require(`../src/features/calendar/${name}`).default, { day: MEMORIAL_DAY, ...props });
   const host = createElement(require('@/ui/layers/Layer').LayerHost, null, sheet);
   const screen = app.render(createElement(require('@lingui/react').I18nProvider, require('@/i18n/setup'), host));
-  await app.act(() => jest.advanceTimersByTimeAsync(500));
+  await app.act(async () => jest.advanceTimersByTimeAsync(500));
   return {
     screen,
     press: (label) => app.act(async () => app.fireEvent.press(screen.getByRole('button', { name: label }))),
@@ -76,7 +76,7 @@ test('holidays that fail to load show none, and arrive on a later try', async ()
   await act(async () => {});
   expect(result.current.size).toBe(0);
 
-  await act(() => jest.advanceTimersByTimeAsync(20_000));
+  await act(async () => jest.advanceTimersByTimeAsync(20_000));
   const loaded = result.current;
   expect([...loaded.keys()]).toEqual(['GB-SCT']);
   expect(loaded.get('GB-SCT').get(dayOf(2027, 11, 30))).toBe('St Andrew’s Day');
