@@ -1,9 +1,12 @@
 import { I18nProvider } from '@lingui/react';
 import { Stack } from 'expo-router';
 import { PaywallHost } from '@/features/paywall/PaywallHost';
+import { NoticeHost } from '@/features/status/NoticeHost';
+import { StorageBanner } from '@/features/status/StorageBanner';
 import { TourHost } from '@/features/tour/TourHost';
 import { UpdateBanner } from '@/features/update/UpdateBanner';
 import { activateLanguage, i18n } from '@/i18n/setup';
+import { AppRoot } from '@/platform/AppRoot';
 import { deviceRegion } from '@/platform/locale';
 import { LayerHost } from '@/ui/layers/Layer';
 
@@ -12,12 +15,16 @@ activateLanguage(deviceRegion());
 export default function RootLayout() {
   return (
     <I18nProvider i18n={i18n}>
-      <LayerHost>
-        <UpdateBanner />
-        <Stack screenOptions={{ headerShown: false }} />
-        <TourHost />
-        <PaywallHost />
-      </LayerHost>
+      <AppRoot>
+        <LayerHost>
+          <StorageBanner />
+          <UpdateBanner />
+          <Stack screenOptions={{ headerShown: false }} />
+          <NoticeHost />
+          <TourHost />
+          <PaywallHost />
+        </LayerHost>
+      </AppRoot>
     </I18nProvider>
   );
 }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 export interface Notice {
   text: string;
   tone?: 'error';
-  action?: { label: string; run(): void };
+  action?: { label: string; run: () => void };
 }
 
 /** The toast on show. A new one replaces it. */

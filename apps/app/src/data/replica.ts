@@ -1,5 +1,5 @@
 import type { PlanState } from '@team-gantt/core/state/plan-state';
-import { Replica } from '@team-gantt/core/sync/replica';
+import { LOCAL_USER, Replica } from '@team-gantt/core/sync/replica';
 import { useSyncExternalStore } from 'react';
 import { newId } from '@/platform/ids';
 import { warnBeforeLeaving } from '@/platform/leaving';
@@ -8,8 +8,6 @@ import { currentTier } from './plan';
 
 export { newId };
 
-/** Owns what is made without an account. */
-const LOCAL_USER = '00000000-0000-0000-0000-000000000000';
 const IDLE_MS = 3000;
 
 export const replica = new Replica({

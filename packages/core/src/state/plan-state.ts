@@ -1,8 +1,15 @@
 import { isLive, type Change, type Link, type Project, type Task, type View } from '../model/records';
 import { compareOrder, firstIndexWhere } from '../rules/order';
+import type { TaskNode } from './nodes';
 import { ProjectTree } from './project-tree';
 import { NotLoaded, type PlanReader } from './reader';
 import { byProject, rowsOf, type Rows } from './rows';
+
+export interface Written {
+  rows: Rows;
+  /** For each project whose tasks or links were written, the nodes that changed place. */
+  moved: ReadonlyMap<string, readonly TaskNode[]>;
+}
 
 /** A user's projects in memory. Every project's own row is here; its tasks and links are, once it is loaded. */
 export class PlanState implements PlanReader {
@@ -48,27 +55,29 @@ export class PlanState implements PlanReader {
     return tree;
   }
 
-  write(rows: Rows): void {
+  write(rows: Rows): Written {
     for (const project of rows.projects) this.projectRows.set(project.id, project);
     if (rows.projects.length > 0) this.ordered = null;
     for (const view of rows.views) {
       if (view.sortIndex !== (this.viewRows.get(view.id)?.sortIndex ?? null)) this.ordered = null;
       this.viewRows.set(view.id, view);
     }
-    for (const [projectId, { tasks, links }] of byProject(rows)) this.loaded(projectId).write(tasks, links);
+    const moved = new Map<string, TaskNode[]>();
+    for (const [id, { tasks, links }] of byProject(rows)) moved.set(id, this.loaded(id).write(tasks, links));
+    return { rows, moved };
   }
 
-  /** Takes back the latest write, leaving no trace of the rows that it created. Returns the rows that did so. */
-  rollBack(changes: readonly Change[]): Rows {
+  /** Takes back the latest write, leaving no trace of the rows that it created. */
+  rollBack(changes: readonly Change[]): Written {
     const rows = rowsOf(changes, ({ before, after }) => before ?? { ...after, deletedAt: after.updatedAt });
-    this.write(rows);
+    const written = this.write(rows);
     for (const { table, before, after } of changes) {
       if (before) continue;
       if (table === 'projects') this.projectRows.delete(after.id);
       else if (table === 'views') this.viewRows.delete(after.id);
       else this.loaded(after.projectId).forget(after.id);
     }
-    return rows;
+    return written;
   }
 
   project(id: string): Project | undefined {

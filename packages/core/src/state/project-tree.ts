@@ -51,8 +51,11 @@ export class ProjectTree {
     return parent ? parent.children : this.roots;
   }
 
-  /** Takes each row at most once, in any order. Together they must leave the project valid. */
-  write(tasks: readonly Task[], links: readonly Link[]): void {
+  /**
+   * Takes each row at most once, in any order; together they must leave the project valid. Returns the nodes that
+   * left a place or arrived in one.
+   */
+  write(tasks: readonly Task[], links: readonly Link[]): TaskNode[] {
     const unsettled = new Set<TaskNode>();
     const arrivals: TaskNode[] = [];
     const leavers: TaskNode[] = [];
@@ -76,6 +79,7 @@ export class ProjectTree {
     this.attach(arrivals, unsettled);
     this.settle(unsettled);
     for (const link of links) this.writeLink(link);
+    return leavers.concat(arrivals);
   }
 
   /** Drops a deleted row altogether, as if it had never been written. */

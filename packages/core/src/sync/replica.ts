@@ -10,10 +10,13 @@ import type { Change } from '../model/records';
 import type { Context } from '../mutations/mutation';
 import type { Refusal } from '../mutations/refusal';
 import { runMutation, type ArgsOf, type MutationName, type Outcome } from '../mutations/run';
-import { PlanState } from '../state/plan-state';
+import { PlanState, type Written } from '../state/plan-state';
 import { byProject, mergeRows, rowsOf, type Rows } from '../state/rows';
 import { failureOf, type KeyValueStore, type StorageFailure } from './key-value';
 import { EMPTY_HEAD, PlanStore, type Snapshot } from './plan-store';
+
+/** Owns what is made without an account. */
+export const LOCAL_USER = '00000000-0000-0000-0000-000000000000';
 
 export interface ReplicaOptions extends Omit<Context, 'stamp'> {
   store: KeyValueStore;
@@ -22,7 +25,7 @@ export interface ReplicaOptions extends Omit<Context, 'stamp'> {
 }
 
 export type ReplicaEvent =
-  | { type: 'written'; rows: Rows }
+  | ({ type: 'written' } & Written)
   /** Projects were loaded, or `state` was replaced by a fresh one. */
   | { type: 'loaded' }
   /** `unsaved` or `failure` changed. */
@@ -115,8 +118,7 @@ export class Replica {
   }
 
   private write(rows: Rows): void {
-    this.state.write(rows);
-    this.emit({ type: 'written', rows });
+    this.emit({ type: 'written', ...this.state.write(rows) });
   }
 
   private enqueue(job: () => Promise<void>): Promise<boolean> {
@@ -174,8 +176,7 @@ export class Replica {
       this.state = new PlanState(account.counts);
       this.state.write(account.rows);
     } else {
-      for (const edit of [...replays].reverse())
-        this.emit({ type: 'written', rows: this.state.rollBack(edit.changes) });
+      for (const edit of [...replays].reverse()) this.emit({ type: 'written', ...this.state.rollBack(edit.changes) });
     }
     for (const [projectId, { tasks, links }] of projects) this.state.install(projectId, tasks, links);
     this.head = head;

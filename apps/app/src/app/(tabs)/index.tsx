@@ -1,10 +1,30 @@
-import { Trans } from '@lingui/react/macro';
-import { Text } from 'react-native';
+import { lazy, Suspense } from 'react';
+import { usePanel } from '@/data/panel';
+import { CalendarBanner } from '@/features/calendar/CalendarBanner';
+import { EmptyPlanner } from '@/features/planner-empty/EmptyPlanner';
+import { Planner } from '@/features/planner/Planner';
+
+const DayAgenda = lazy(() => import('@/features/calendar/DayAgenda'));
+const MonthCalendar = lazy(() => import('@/features/calendar/MonthCalendar'));
+const TaskPanel = lazy(() => import('@/features/task/TaskPanel'));
+const ProjectPanel = lazy(() => import('@/features/project/ProjectPanel'));
+const ImportSheet = lazy(() => import('@/features/import/ImportSheet'));
+
+const PANELS = {
+  task: TaskPanel,
+  newTask: TaskPanel,
+  project: ProjectPanel,
+  newProject: ProjectPanel,
+  import: ImportSheet,
+};
+
+function OpenPanel() {
+  const Panel = usePanel((panel) => panel && PANELS[panel.kind]);
+  return <Suspense>{Panel && <Panel />}</Suspense>;
+}
 
 export default function PlannerRoute() {
   return (
-    <Text>
-      <Trans>Planner</Trans>
-    </Text>
+    <Planner banner={<CalendarBanner />} panel={<OpenPanel />} Empty={EmptyPlanner} {...{ DayAgenda, MonthCalendar }} />
   );
 }

@@ -1,0 +1,189 @@
+import type { Day } from '@team-gantt/core/model/day';
+import type { Dates } from '@team-gantt/core/model/records';
+import { PlanState } from '@team-gantt/core/state/plan-state';
+import type { ReplicaEvent } from '@team-gantt/core/sync/replica';
+import { createStore, useStore } from 'zustand';
+import { replica } from '@/data/replica';
+import { today } from '@/data/today';
+import type { Preview } from './scene/preview';
+import { idOf, indexOf, Scene, type PlaceId, type Row, type RowId } from './scene/scene';
+import { lastPosition, rememberPosition } from './viewport/last-position';
+import { TILE_ROWS, type Metrics } from './viewport/metrics';
+import { tilePool, Viewport, type ViewportState } from './viewport/viewport';
+
+/** What a gesture draws over the rows. `x` and `y` are in pixels from day 0 and row 0. */
+export type Sketch =
+  | { kind: 'lift'; row: Row; y: number; line: { row: number; depth: number } | null }
+  | { kind: 'link'; from: Row; x: number; y: number; target: Row | null; allowed: boolean }
+  | { kind: 'span'; row: number; dates: Dates };
+
+/** A title being typed in place. */
+export type Typing = { kind: 'add'; place: PlaceId; dates: Dates } | { kind: 'rename'; id: RowId };
+
+export interface ChartState {
+  /** Rises whenever the scene changes. */
+  revision: number;
+  selected: RowId | null;
+  hovered: RowId | null;
+  preview: Preview | null;
+  sketch: Sketch | null;
+  typing: Typing | null;
+  /** The task that the keyboard is choosing a successor for. */
+  linkingFrom: RowId | null;
+  /** The day last jumped to. */
+  markedDay: Day | null;
+  /** A name column width in mid-drag. */
+  nameWidth: number | null;
+  popup: { kind: 'agenda'; day: Day } | { kind: 'month' | 'keys' } | { kind: 'menu'; x: number; y: number } | null;
+}
+
+/** The timeline's state: the scene, where the screen is on it, and what the user is doing. */
+export class Chart {
+  scene = new Scene(new PlanState());
+  readonly viewport: Viewport;
+  readonly store = createStore<ChartState>(() => ({
+    revision: 0,
+    selected: null,
+    hovered: null,
+    preview: null,
+    sketch: null,
+    typing: null,
+    linkingFrom: null,
+    markedDay: null,
+    nameWidth: null,
+    popup: null,
+  }));
+  /** Set by the shell: gives the keyboard back to the timeline. */
+  focus: (() => void) | null = null;
+  private readonly requested = new Set<string>();
+
+  constructor(metrics: Metrics) {
+    this.viewport = new Viewport(metrics, lastPosition().dayWidth ?? metrics.dayWidths.days);
+  }
+
+  get state(): ChartState {
+    return this.store.getState();
+  }
+
+  get selectedRow(): Row | undefined {
+    return this.scene.find(this.state.selected);
+  }
+
+  /** Whether the shell has measured the screen, without which nothing can be scrolled into view. */
+  get isOpen(): boolean {
+    return this.viewport.onRest !== null;
+  }
+
+  set(state: Partial<ChartState>): void {
+    this.store.setState(state);
+  }
+
+  /** Follows the replica until the returned function is called. */
+  connect(): () => void {
+    this.scene = new Scene(replica.state);
+    this.sceneChanged();
+    this.openOnce();
+    const stops = [
+      replica.subscribe((event) => this.follow(event)),
+      this.viewport.store.subscribe(() => this.loadInView()),
+    ];
+    return () => {
+      for (const stop of stops) stop();
+      this.viewport.dispose();
+    };
+  }
+
+  /** The shell reports the grid's size. */
+  resize(width: number, height: number): void {
+    this.viewport.resize(width, height);
+    this.openOnce();
+  }
+
+  select(row: Row | undefined): void {
+    this.set({ selected: row ? idOf(row) : null });
+  }
+
+  type(typing: Typing | null): void {
+    this.scene.holdOpen(typing?.kind === 'add' ? typing.place : null);
+    this.set({ typing });
+    this.sceneChanged();
+  }
+
+  goToDay(day: Day): void {
+    this.set({ markedDay: day });
+    this.viewport.travelTo(this.viewport.xForDay(day));
+  }
+
+  /** Scrolls no further than it takes to show the row. */
+  showRow(index: number): void {
+    this.viewport.moveTo(this.viewport.x.position, this.viewport.yForRow(index));
+  }
+
+  /** Also scrolls sideways, if the row's bar is out of view. */
+  showBar(row: Row): void {
+    const { viewport } = this;
+    const { x, dayWidth } = viewport;
+    const dates = row.node ? row.node.summary : row.section.tree?.summary;
+    const inView =
+      !dates ||
+      ((dates.endDate + 0.5) * dayWidth > x.position && (dates.startDate + 0.5) * dayWidth < x.position + x.screen);
+    if (inView) this.showRow(indexOf(row));
+    else viewport.travelTo((dates.startDate - 1) * dayWidth, viewport.yForRow(indexOf(row)));
+  }
+
+  /** Goes to where the chart was left, as soon as there are both rows and a screen. */
+  private openOnce(): void {
+    const { viewport } = this;
+    if (this.isOpen || viewport.x.screen === 0 || this.scene.state !== replica.state) return;
+    const { day, row = 0 } = lastPosition();
+    viewport.moveTo(
+      day === undefined ? viewport.xForDay(today()) : day * viewport.dayWidth,
+      row * viewport.metrics.rowHeight,
+    );
+    viewport.onRest = () => rememberPosition(viewport.position);
+    this.sceneChanged();
+  }
+
+  private follow(event: ReplicaEvent): void {
+    if (event.type !== 'written' && event.type !== 'loaded') return;
+    const { y, metrics } = this.viewport;
+    const topRow = Math.floor(y.position / metrics.rowHeight);
+    const [anchor] = topRow > 0 ? this.scene.sectionsIn(topRow, topRow + 1) : [];
+    const anchorTop = anchor?.top ?? 0;
+    const { sections } = this.scene;
+
+    if (event.type === 'written') this.scene.apply(event);
+    else if (this.scene.state === replica.state) this.scene.layOut();
+    else {
+      const { typing } = this.state;
+      this.scene = new Scene(replica.state);
+      this.scene.holdOpen(typing?.kind === 'add' ? typing.place : null);
+    }
+    this.sceneChanged(anchor && sections === this.scene.sections ? anchor.top - anchorTop : 0);
+  }
+
+  private sceneChanged(rowsGainedAbove = 0): void {
+    this.viewport.setRowCount(this.scene.rowCount, rowsGainedAbove);
+    this.set({ revision: this.state.revision + 1 });
+    this.loadInView();
+  }
+
+  private loadInView(): void {
+    if (!this.isOpen) return;
+    const { firstTile, frame } = this.viewport.store.getState();
+    // A screen further each way, so that scrolling finds its rows ready.
+    const rows = tilePool(frame) * TILE_ROWS;
+    const ids = this.scene
+      .sectionsIn(firstTile * TILE_ROWS - rows, firstTile * TILE_ROWS + 2 * rows)
+      .filter((section) => !section.tree && !this.requested.has(section.id))
+      .map((section) => section.id);
+    if (ids.length === 0) return;
+    for (const id of ids) this.requested.add(id);
+    void replica.load(ids).then(() => ids.forEach((id) => this.requested.delete(id)));
+  }
+}
+
+export const useChart = <T>(chart: Chart, select: (state: ChartState) => T): T => useStore(chart.store, select);
+
+export const useViewport = <T>(chart: Chart, select: (state: ViewportState) => T): T =>
+  useStore(chart.viewport.store, select);

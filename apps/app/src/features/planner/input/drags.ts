@@ -1,0 +1,157 @@
+/** Each drag previews on its own and edits once, when dropped. */
+import { clampDay, FIRST_DAY, LAST_DAY } from '@team-gantt/core/model/day';
+import { lengthOf } from '@team-gantt/core/rules/rollup';
+import { flatten } from '@team-gantt/core/state/nodes';
+import { setPrefs } from '@/data/prefs';
+import type { Chart } from '../chart';
+import { canLink, placeProject, placeTask, shiftDates } from '../edits';
+import { clamp } from '../scene/clamp';
+import { dropAt } from '../scene/drop';
+import { idOf, indexOf, type Row, type TaskRow } from '../scene/scene';
+import { NAME_WIDTHS } from '../viewport/metrics';
+import { addAtEnd, addBelow } from '../typing';
+import { onGrid, type Point } from './hit-test';
+import { linkRows } from './linking';
+
+export interface Drag {
+  /** The directions in which the chart scrolls when the pointer nears its edges. */
+  scrolls: { x?: boolean; y?: boolean };
+  move(point: Point): void;
+  drop(): void;
+}
+
+/** The row as it is now: another tab may have changed or deleted it during the drag. */
+function current(chart: Chart, row: Row): TaskRow | undefined {
+  const found = chart.scene.find(idOf(row));
+  return found?.kind === 'task' ? found : undefined;
+}
+
+function reachOf({ section, node }: TaskRow): [number, number] {
+  let [top, bottom] = [Infinity, -Infinity];
+  for (const each of flatten([node])) {
+    for (const end of [each, ...each.edges.flatMap((edge) => [edge.from, edge.to])]) {
+      top = Math.min(top, section.rowOf(end));
+      bottom = Math.max(bottom, section.rowOf(end));
+    }
+  }
+  return [top - 1, bottom + 1];
+}
+
+export function dragBar(chart: Chart, row: TaskRow, part: 'bar' | 'start' | 'end', origin: Point): Drag {
+  const dayAt = (point: Point) => onGrid(chart, point).x / chart.viewport.dayWidth;
+  const { node } = row;
+  const reach = reachOf(row);
+  const from = dayAt(origin);
+  let [startShift, endShift] = [0, 0];
+  return {
+    scrolls: { x: true },
+    move(point) {
+      const { summary } = node;
+      const slack = lengthOf(summary) - 1;
+      const least = part === 'end' ? -slack : FIRST_DAY - summary.startDate;
+      const shift = clamp(dayAt(point) - from, least, part === 'start' ? slack : LAST_DAY - summary.endDate);
+      startShift = part === 'end' ? 0 : shift;
+      endShift = part === 'start' ? 0 : shift;
+      chart.set({ preview: { node, startShift, endShift, reach } });
+    },
+    drop() {
+      const now = current(chart, row);
+      if (now) shiftDates(now, Math.round(startShift), Math.round(endShift));
+    },
+  };
+}
+
+/** `land` finds what a drop at a fractional chart row would do. */
+function dragRow(
+  chart: Chart,
+  row: Row,
+  origin: Point,
+  land: (at: number) => { row: number; depth: number; run(): void } | null,
+): Drag {
+  const { rowHeight } = chart.viewport.metrics;
+  const grip = onGrid(chart, origin).y - indexOf(row) * rowHeight;
+  let at = indexOf(row);
+  return {
+    scrolls: { y: true },
+    move(point) {
+      const y = onGrid(chart, point).y - grip;
+      at = y / rowHeight;
+      chart.set({ sketch: { kind: 'lift', row, y, line: land(at) } });
+    },
+    drop: () => land(at)?.run(),
+  };
+}
+
+export function reorderTask(chart: Chart, row: TaskRow, origin: Point): Drag {
+  return dragRow(chart, row, origin, (at) => {
+    const now = current(chart, row);
+    if (!now?.section.rows) return null;
+    // Covering most of a row takes its place: above it on the way up, below it on the way down.
+    const covered = now.section.positionAt(Math.round(at));
+    const drop = dropAt(now.section.rows, now.node, at > indexOf(now) ? covered + 1 : covered);
+    return drop && { row: now.section.rowAt(drop.position), depth: drop.depth, run: () => placeTask(now, drop.place) };
+  });
+}
+
+export function reorderProject(chart: Chart, row: Row, origin: Point): Drag {
+  return dragRow(chart, row, origin, (at) => {
+    const { sections, rowCount } = chart.scene;
+    const own = sections.findIndex((section) => section.id === row.section.id);
+    const index = clamp(Math.round(at), 0, rowCount - 1);
+    const covered = sections.indexOf(chart.scene.sectionsIn(index, index + 1)[0] ?? row.section);
+    if (own < 0 || covered === own) return null;
+    const position = covered > own ? covered + 1 : covered;
+    return { row: sections[position]?.top ?? rowCount, depth: 0, run: () => placeProject(row.section, position) };
+  });
+}
+
+export function dragLink(chart: Chart, from: TaskRow): Drag {
+  let target: TaskRow | null = null;
+  let allowed = false;
+  return {
+    scrolls: { x: true, y: true },
+    move(point) {
+      const { x, y } = onGrid(chart, point);
+      const row = chart.scene.rowAt(Math.floor(y / chart.viewport.metrics.rowHeight));
+      const over = row?.kind === 'task' && row.node !== from.node ? row : null;
+      if (over?.node !== target?.node) allowed = over !== null && canLink(from, over);
+      target = over;
+      chart.set({ sketch: { kind: 'link', from, x, y, target, allowed } });
+    },
+    drop: () => linkRows(current(chart, from), target && current(chart, target)),
+  };
+}
+
+/** Draws the dates of a new task below the row, or at the end of the last project. */
+export function dragToCreate(chart: Chart, row: Row | undefined, origin: Point): Drag {
+  const dayAt = (point: Point) => clampDay(Math.floor(onGrid(chart, point).x / chart.viewport.dayWidth));
+  const index = Math.floor(onGrid(chart, origin).y / chart.viewport.metrics.rowHeight);
+  const first = dayAt(origin);
+  let dates = { startDate: first, endDate: first };
+  return {
+    scrolls: { x: true },
+    move(point) {
+      dates = { startDate: Math.min(first, dayAt(point)), endDate: Math.max(first, dayAt(point)) };
+      chart.set({ sketch: { kind: 'span', row: index, dates } });
+    },
+    drop() {
+      const above = row && chart.scene.find(idOf(row));
+      const last = chart.scene.sections.at(-1);
+      if (above) addBelow(chart, above, dates);
+      else if (last) void addAtEnd(chart, last, dates);
+    },
+  };
+}
+
+export function dragStrip({ viewport }: Chart, origin: Point): Drag {
+  const from = viewport.x.position + origin.x;
+  return { scrolls: {}, move: (point) => viewport.moveTo(from - point.x, viewport.y.position), drop: () => undefined };
+}
+
+export function dragDivider(chart: Chart): Drag {
+  return {
+    scrolls: {},
+    move: (point) => chart.set({ nameWidth: clamp(Math.round(point.x), NAME_WIDTHS.min, NAME_WIDTHS.max) }),
+    drop: () => void setPrefs({ nameColumnWidth: chart.state.nameWidth }),
+  };
+}

@@ -1,0 +1,33 @@
+import { t } from '@lingui/core/macro';
+import { notify } from '@/data/notices';
+import type { Chart } from '../chart';
+import { link } from '../edits';
+import { idOf, type Row, type TaskRow } from '../scene/scene';
+
+/** Makes `to` depend on `from`, if it is another task. */
+export function linkRows(from: Row | undefined, to: Row | null | undefined): void {
+  if (from?.kind !== 'task' || to?.kind !== 'task' || from.node === to.node) return;
+  if (from.section === to.section) link(from, to);
+  else notify({ text: t`Only tasks of the same project can be linked.`, tone: 'error' });
+}
+
+export function stopLinking(chart: Chart): void {
+  chart.set({ linkingFrom: null });
+  notify(null);
+}
+
+/** Linking without dragging: the next task to be chosen depends on this one. */
+export function startLinking(chart: Chart, from: TaskRow): void {
+  const { title } = from.node.task;
+  chart.set({ linkingFrom: idOf(from) });
+  notify({
+    text: t`Choose the task that follows “${title}”.`,
+    action: { label: t`Cancel`, run: () => stopLinking(chart) },
+  });
+}
+
+export function finishLinking(chart: Chart): void {
+  const from = chart.scene.find(chart.state.linkingFrom);
+  stopLinking(chart);
+  linkRows(from, chart.selectedRow);
+}

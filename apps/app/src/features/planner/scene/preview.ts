@@ -1,0 +1,23 @@
+import type { Dates } from '@team-gantt/core/model/records';
+import { isWithin, type TaskNode } from '@team-gantt/core/state/nodes';
+
+/** A bar in mid-drag, with all that lies under it. The shifts are in days and need not be whole. */
+export interface Preview {
+  node: TaskNode;
+  startShift: number;
+  endShift: number;
+  /** The first and the last chart row that look different because of it. */
+  reach: readonly [number, number];
+}
+
+/** Where the node's bar is drawn. */
+export function drawnDates(node: TaskNode, preview: Preview | null): Dates {
+  const { summary } = node;
+  if (!preview || !isWithin(node, preview.node)) return summary;
+  return { startDate: summary.startDate + preview.startShift, endDate: summary.endDate + preview.endShift };
+}
+
+export const snapped = ({ startDate, endDate }: Dates): Dates => ({
+  startDate: Math.round(startDate),
+  endDate: Math.round(endDate),
+});

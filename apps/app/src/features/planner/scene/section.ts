@@ -1,0 +1,91 @@
+import type { Project } from '@team-gantt/core/model/records';
+import type { Place } from '@team-gantt/core/rules/placement';
+import type { TaskNode } from '@team-gantt/core/state/nodes';
+import type { PlanState } from '@team-gantt/core/state/plan-state';
+import type { ProjectTree } from '@team-gantt/core/state/project-tree';
+import { LinkIndex } from './link-index';
+import { RowIndex } from './row-index';
+
+/** Past this many moved tasks, indexing the project again is quicker than moving each. */
+const REINDEX = 64;
+
+/** One project's stretch of the chart: its own row, then its tasks. */
+export class Section {
+  /** The project's own row in the chart. */
+  top = 0;
+  /** The position held open for a task being typed. */
+  gap: number | null = null;
+  private rowIndex: RowIndex | null = null;
+  private linkIndex: LinkIndex | null = null;
+
+  constructor(
+    private readonly state: PlanState,
+    readonly id: string,
+  ) {}
+
+  get project(): Project {
+    return this.state.project(this.id) as Project;
+  }
+
+  /** Undefined until the project is loaded. */
+  get tree(): ProjectTree | undefined {
+    return this.state.tree(this.id);
+  }
+
+  get taskCount(): number {
+    return this.state.taskCount(this.id);
+  }
+
+  get collapsed(): boolean {
+    return this.state.isCollapsed(this.id);
+  }
+
+  isCollapsed(node: TaskNode): boolean {
+    return node.children.length > 0 && this.state.isCollapsed(node.task.id);
+  }
+
+  get rows(): RowIndex | null {
+    const tree = this.rowIndex ? undefined : this.tree;
+    if (tree) this.rowIndex = new RowIndex(tree, (id) => this.state.isCollapsed(id));
+    return this.rowIndex;
+  }
+
+  get links(): LinkIndex | null {
+    return (this.linkIndex ??= this.rows && new LinkIndex(this.rows));
+  }
+
+  /** An open project with no task has one row, which invites the first. */
+  get size(): number {
+    if (this.collapsed) return 1;
+    return 1 + Math.max(1, (this.rows?.count ?? this.taskCount) + Number(this.gap !== null));
+  }
+
+  /** The chart row of a position among the tasks. */
+  rowAt(position: number): number {
+    return this.top + 1 + position + Number(this.gap !== null && position >= this.gap);
+  }
+
+  /** The position of the task in a chart row, or of the first one below it. */
+  positionAt(row: number): number {
+    const position = row - this.top - 1;
+    return position - Number(this.gap !== null && position > this.gap);
+  }
+
+  /** The chart row that shows the node or stands for it. */
+  rowOf(node: TaskNode): number {
+    const { rows } = this;
+    return rows && !this.collapsed ? this.rowAt(rows.positionOf(rows.shownFor(node))) : this.top;
+  }
+
+  positionOfPlace({ parent, after }: Place): number {
+    const rows = this.rows as RowIndex;
+    if (after) return rows.endOf(rows.shownFor(after));
+    return parent ? rows.positionOf(rows.shownFor(parent)) + 1 : 0;
+  }
+
+  update(nodes: readonly TaskNode[], linkIds: readonly string[]): void {
+    if (nodes.length > REINDEX) this.rowIndex = this.linkIndex = null;
+    this.rowIndex?.update(nodes);
+    this.linkIndex?.update(nodes, linkIds);
+  }
+}

@@ -1,0 +1,100 @@
+/** Typing a list of tasks in place. */
+import type { Dates } from '@team-gantt/core/model/records';
+import type { Refusal } from '@team-gantt/core/mutations/refusal';
+import { fieldsAt, lastPlace, type Place } from '@team-gantt/core/rules/placement';
+import { mutate } from '@/data/mutate';
+import { newId, replica } from '@/data/replica';
+import { today } from '@/data/today';
+import type { Chart, Typing } from './chart';
+import { expandTo } from './edits';
+import { idOfPlace, indexOf, type Row } from './scene/scene';
+import type { Section } from './scene/section';
+
+/** The chart row of the title being typed. */
+export function typingRow({ scene }: Chart, typing: Typing): number | undefined {
+  if (typing.kind === 'rename') {
+    const row = scene.find(typing.id);
+    return row && indexOf(row);
+  }
+  const section = scene.section(typing.place.projectId);
+  return section && section.gap !== null && !section.collapsed ? section.top + 1 + section.gap : undefined;
+}
+
+export function showTyping(chart: Chart): void {
+  const row = chart.state.typing && typingRow(chart, chart.state.typing);
+  if (typeof row === 'number') chart.showRow(row);
+}
+
+/** A day that is on screen: today if it is. */
+function datesInView({ viewport }: Chart): Dates {
+  const fromEdge = today() * viewport.dayWidth - viewport.x.position;
+  const day = fromEdge >= 0 && fromEdge < viewport.x.screen ? today() : viewport.store.getState().focusDay;
+  return { startDate: day, endDate: day };
+}
+
+function startAdding(chart: Chart, section: Section, place: Place, dates = datesInView(chart)): void {
+  expandTo(section, place.parent);
+  chart.type({ kind: 'add', place: idOfPlace(section, place), dates });
+  showTyping(chart);
+}
+
+/** Opens a row right below this one: inside it if it is an open parent or a project. */
+export function addBelow(chart: Chart, { section, node }: Row, dates?: Dates): void {
+  const inside = !node || (node.children.length > 0 && !section.isCollapsed(node));
+  if (section.tree)
+    startAdding(
+      chart,
+      section,
+      inside ? { parent: node ?? null, after: null } : { parent: node.parent, after: node },
+      dates,
+    );
+}
+
+export async function addAtEnd(chart: Chart, section: Section, dates?: Dates): Promise<void> {
+  if (!section.tree) await replica.load([section.id]);
+  if (section.tree) startAdding(chart, section, lastPlace(section.tree), dates);
+}
+
+/** Moves the row being typed under the task above it, or out from under its parent. */
+export function nestTyping(chart: Chart, direction: 'in' | 'out'): void {
+  const { typing } = chart.state;
+  if (typing?.kind !== 'add') return;
+  const section = chart.scene.section(typing.place.projectId);
+  const place = chart.scene.place(typing.place);
+  if (!section?.tree || !place) return;
+  const { parent, after } = place;
+  if (direction === 'in' && after) startAdding(chart, section, lastPlace(section.tree, after), typing.dates);
+  if (direction === 'out' && parent)
+    startAdding(chart, section, { parent: parent.parent, after: parent }, typing.dates);
+}
+
+/** The edit that saves the typed title, and the id of its task. */
+function editFor({ scene }: Chart, typing: Typing, title: string) {
+  if (typing.kind === 'rename') {
+    const { projectId, taskId = '' } = typing.id;
+    return { taskId, args: { projectId, update: [{ id: taskId, fields: { title } }] } };
+  }
+  const { projectId } = typing.place;
+  const tree = scene.section(projectId)?.tree;
+  const place = scene.place(typing.place);
+  const taskId = newId();
+  return (
+    tree &&
+    place && { taskId, args: { projectId, add: [{ id: taskId, title, ...typing.dates, ...fieldsAt(tree, place) }] } }
+  );
+}
+
+/** Saves the title. With `goOn`, a new task's row is followed by the next. A refusal leaves the typing open. */
+export async function commitTyping(chart: Chart, title: string, goOn: boolean): Promise<Refusal | null> {
+  const { typing } = chart.state;
+  const edit = typing && editFor(chart, typing, title);
+  if (!edit) return { code: 'missing' };
+  const refusal = await mutate('editTasks', edit.args);
+  if (refusal || chart.state.typing !== typing) return refusal;
+
+  const row = chart.scene.find({ projectId: edit.args.projectId, taskId: edit.taskId });
+  chart.select(row);
+  if (row && goOn && typing.kind === 'add') addBelow(chart, row, typing.dates);
+  else chart.type(null);
+  return null;
+}

@@ -1,0 +1,48 @@
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { usePanel } from '@/data/panel';
+import { usePrefs } from '@/data/prefs';
+import { replica } from '@/data/replica';
+import { reveal, useRevealRequest, type RevealTarget } from '@/data/reveal';
+import { IS_TOUCH } from '@/ui/metrics';
+import { useLayout } from '@/ui/theme';
+import { Chart, useChart, useViewport } from './chart';
+import { expandTo } from './edits';
+import { indexOf } from './scene/scene';
+import { metricsFor } from './viewport/metrics';
+
+async function show(chart: Chart, target: RevealTarget) {
+  if ('day' in target) return chart.goToDay(target.day);
+  if (!replica.state.tree(target.projectId)) await replica.load([target.projectId]);
+  const row = chart.scene.find(target);
+  if (!row) return;
+  expandTo(row.section, row.node?.parent ?? null);
+  chart.select(row.node && row);
+  // A project goes to the top, so that its tasks show.
+  const { viewport } = chart;
+  if (!row.node) viewport.moveTo(viewport.x.position, indexOf(row) * viewport.metrics.rowHeight);
+  chart.showBar(row);
+}
+
+/** The Planner's chart, kept in step with the replica, the window and what other screens ask of it. */
+export function usePlannerChart() {
+  const layout = useLayout();
+  const chosenWidth = usePrefs((prefs) => prefs.nameColumnWidth);
+  const [chart] = useState(() => new Chart(metricsFor(layout, IS_TOUCH, chosenWidth)));
+  const nameWidth = useChart(chart, (state) => state.nameWidth) ?? chosenWidth;
+  const metrics = useMemo(() => metricsFor(layout, IS_TOUCH, nameWidth), [layout, nameWidth]);
+  useLayoutEffect(() => chart.connect(), [chart]);
+
+  const request = useRevealRequest();
+  const measured = useViewport(chart, (state) => state.frame.width > 0);
+  useEffect(() => {
+    if (!request || !measured) return;
+    reveal(null);
+    void show(chart, request);
+  }, [chart, request, measured]);
+
+  useEffect(
+    () => usePanel.subscribe((panel) => panel?.kind === 'task' && chart.select(chart.scene.find(panel))),
+    [chart],
+  );
+  return { chart, metrics };
+}

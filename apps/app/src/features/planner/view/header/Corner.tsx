@@ -1,0 +1,63 @@
+import { Trans, useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Lock from 'lucide-react-native/icons/lock';
+import { View } from 'react-native';
+import { Text } from '@/ui/Text';
+import { makeStyles, useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { HEADER_HEIGHT, LANE_HEIGHT, STRIP_HEIGHT } from '../../viewport/metrics';
+
+/** Above the name column: it names the lane, and leads to the choice of calendars. */
+export function Corner({ width }: { width: number }) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { color } = useTheme();
+  return (
+    <View style={[styles.corner, { width }]}>
+      <View style={[styles.line, { height: STRIP_HEIGHT }]}>
+        <Text variant="label" tone="muted">
+          <Trans>Projects and tasks</Trans>
+        </Text>
+      </View>
+      <Touchable
+        aria-label={t`My calendar`}
+        onPress={() => router.push('/calendar-access')}
+        style={[styles.line, styles.calendar]}
+      >
+        <Calendar size={16} color={color.muted} />
+        <Text variant="label" tone="muted" numberOfLines={1} style={styles.name}>
+          <Trans>My calendar</Trans>
+        </Text>
+        <Lock size={12} color={color.muted} />
+        {width >= 240 && (
+          <Text variant="tiny" tone="muted">
+            <Trans>Only you</Trans>
+          </Text>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ color }) => ({
+  corner: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    height: HEADER_HEIGHT,
+    borderEndWidth: 1,
+    borderColor: color.line,
+    backgroundColor: color.surface,
+  },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 12,
+    borderBottomWidth: 1,
+    borderColor: color.line,
+  },
+  calendar: { height: LANE_HEIGHT, outlineOffset: -2 },
+  name: { flex: 1, paddingStart: 4 },
+}));

@@ -1,0 +1,222 @@
+import type { ProjectColor } from '@team-gantt/core/model/colors';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { webProps } from '@/ui/keys';
+import { useTheme } from '@/ui/theme';
+import { RADIUS, SHADOW, type Theme } from '@/ui/tokens';
+import { TITLE_INSET } from '../scene/captions';
+import { LANE_HEIGHT, STRIP_HEIGHT, type Metrics } from '../viewport/metrics';
+
+export type Tone = ProjectColor | 'late';
+
+/** Opaque, so that lines behind a bar do not show through it. */
+function blend(ink: string, ground: string, share: number): string {
+  const channel = (hex: string, at: number) => parseInt(hex.slice(at, at + 2), 16);
+  return `rgb(${[1, 3, 5].map((at) => Math.round(channel(ink, at) * share + channel(ground, at) * (1 - share))).join(', ')})`;
+}
+
+function toneStyles({ color, project, scheme }: Theme, tone: Tone) {
+  const ink = tone === 'late' ? color.late : project[tone];
+  const tint = (share: number) => blend(ink, color.surface, share);
+  return StyleSheet.create({
+    bar: { backgroundColor: tint(0.16), borderColor: tone === 'late' ? ink : tint(0.45) },
+    finished: { backgroundColor: tint(0.12), borderColor: tint(0.3) },
+    progress: { backgroundColor: tint(scheme === 'dark' ? 0.4 : 0.42) },
+    track: { backgroundColor: tint(0.27) },
+    solid: { backgroundColor: ink },
+  });
+}
+
+const cursor = (name: string): ViewStyle => webProps({ cursor: name });
+
+function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: Metrics) {
+  const absolute = { position: 'absolute' } as const;
+  const line = { display: 'flex', flexDirection: 'row', alignItems: 'center' } as const;
+  const centred = { ...line, justifyContent: 'center' } as const;
+  const text = { color: color.text, fontSize: fontSize + 1, lineHeight: 20, flexShrink: 1 };
+  const caption = { ...text, fontSize, fontWeight: '500' } as const;
+  return StyleSheet.create({
+    free: absolute,
+    tile: { ...absolute, start: 0 },
+    inert: { pointerEvents: 'none' },
+    glyph: { flexShrink: 0 },
+
+    bar: {
+      ...absolute,
+      height: barHeight,
+      borderWidth: 1,
+      borderRadius: RADIUS.small,
+      overflow: 'hidden',
+      ...cursor('grab'),
+    },
+    summary: { ...absolute, borderRadius: 6, overflow: 'hidden' },
+    progress: { ...absolute, start: 0, top: 0, bottom: 0 },
+    barText: {
+      ...absolute,
+      ...line,
+      start: TITLE_INSET - 1,
+      end: 3,
+      top: 0,
+      bottom: 0,
+      gap: 6,
+      justifyContent: 'space-between',
+    },
+    barTitle: { ...caption, ...absolute, start: TITLE_INSET - 1, end: 2, lineHeight: barHeight - 2 },
+    beside: { ...absolute, ...line, height: rowHeight, gap: 8, pointerEvents: 'none' },
+    atEnd: { justifyContent: 'flex-end' },
+    caption,
+    muted: { color: color.muted },
+    badge: {
+      fontSize: fontSize - 2,
+      lineHeight: 18,
+      fontWeight: '600',
+      paddingHorizontal: 7,
+      borderRadius: 9,
+      overflow: 'hidden',
+      flexShrink: 0,
+    },
+    upcoming: { color: color.muted, backgroundColor: color.chip },
+    done: { color: color.muted, backgroundColor: color.chip },
+    dueToday: { color: color.due, backgroundColor: color.dueTint },
+    overdue: { color: color.late, backgroundColor: color.lateTint },
+    pointer: {
+      ...absolute,
+      ...line,
+      height: rowHeight,
+      gap: 2,
+      ...webProps({ pointerEvents: 'auto' }),
+      ...cursor('pointer'),
+    },
+    pointerText: { ...text, fontSize: touch ? fontSize : 12, color: color.muted },
+    rule: { ...absolute, start: 0, height: 1, backgroundColor: color.line },
+
+    row: { ...absolute, start: 0, height: rowHeight },
+    selectedRow: { backgroundColor: color.accentTint },
+    name: { ...text, ...absolute, end: 8, lineHeight: rowHeight },
+    heading: { ...absolute, ...line, gap: 8 },
+    projectName: { ...text, fontSize: fontSize + (touch ? 2 : 1), fontWeight: '600' },
+    parentName: { ...text, fontWeight: '600' },
+    count: { ...text, color: color.muted, flexShrink: 0 },
+    swatch: { width: 10, height: 10, borderRadius: 3, flexShrink: 0 },
+    button: { ...absolute, ...centred, ...webProps({ pointerEvents: 'auto' }), ...cursor('pointer') },
+    pressable: { ...webProps({ pointerEvents: 'auto' }), ...cursor('pointer') },
+    skeleton: { ...absolute, height: 10, borderRadius: 5, backgroundColor: color.chip },
+
+    column: { ...absolute, top: 0, bottom: 0 },
+    weekend: { backgroundColor: color.sunken },
+    holiday: { backgroundColor: color.holiday },
+    gridLine: { backgroundColor: color.line },
+    todayLine: { backgroundColor: blend(color.accent, color.surface, 0.6) },
+
+    dateCell: {
+      ...absolute,
+      top: 0,
+      height: STRIP_HEIGHT,
+      display: 'flex',
+      flexDirection: 'column',
+      alignItems: 'center',
+      paddingTop: 5,
+      ...cursor('pointer'),
+    },
+    periodCell: { ...absolute, top: 0, height: STRIP_HEIGHT, paddingTop: 5, paddingStart: 8, ...cursor('pointer') },
+    overline: { color: color.muted, fontSize: 11, lineHeight: 16 },
+    dayNumber: {
+      color: color.text,
+      fontSize: fontSize + 1,
+      fontWeight: '500',
+      width: 24,
+      lineHeight: 24,
+      borderRadius: 12,
+      overflow: 'hidden',
+      textAlign: 'center',
+    },
+    period: { color: color.text, fontSize, fontWeight: '500', lineHeight: 24 },
+    today: { color: color.onAccent, backgroundColor: color.accent, fontWeight: '600' },
+    marked: { color: color.accent, backgroundColor: color.accentTint },
+    current: { color: color.accent, fontWeight: '600' },
+    festive: { color: color.due },
+    lane: { ...absolute, top: STRIP_HEIGHT, height: LANE_HEIGHT, ...cursor('pointer') },
+    chip: { ...absolute, height: 20, borderRadius: 5, overflow: 'hidden' },
+    event: { backgroundColor: color.chip },
+    chipText: { color: color.text, fontSize: 11, lineHeight: 20, paddingStart: 4, paddingEnd: 1 },
+    more: { ...absolute, color: color.muted, fontSize: 11, fontWeight: '600', lineHeight: 20, textAlign: 'center' },
+
+    ring: {
+      ...absolute,
+      borderWidth: 2,
+      borderRadius: RADIUS.small + 3,
+      borderColor: color.accent,
+      pointerEvents: 'none',
+    },
+    refused: { borderColor: color.late },
+    grip: { ...absolute, ...centred, height: barHeight, ...cursor('ew-resize') },
+    gripMark: { position: 'relative', width: 2, height: 10, borderRadius: 1, backgroundColor: color.muted },
+    dotArea: { ...absolute, ...centred, width: 16, height: rowHeight, ...cursor('crosshair') },
+    dot: {
+      width: 10,
+      height: 10,
+      borderRadius: 5,
+      borderWidth: 2,
+      borderColor: color.accent,
+      backgroundColor: color.surface,
+    },
+    dates: {
+      color: color.onInverse,
+      backgroundColor: color.inverse,
+      fontSize: 12,
+      lineHeight: 22,
+      fontWeight: '500',
+      paddingHorizontal: 8,
+      borderRadius: RADIUS.small,
+      overflow: 'hidden',
+    },
+    ghost: {
+      ...absolute,
+      height: barHeight,
+      borderWidth: 1,
+      borderStyle: 'dashed',
+      borderRadius: RADIUS.small,
+      borderColor: color.accent,
+      backgroundColor: color.accentTint,
+    },
+    span: { ...absolute, top: STRIP_HEIGHT - 2, height: 3, borderRadius: 2, backgroundColor: color.accent },
+    lifted: {
+      ...absolute,
+      ...line,
+      height: rowHeight - 4,
+      paddingHorizontal: 16,
+      borderWidth: 1,
+      borderColor: color.line,
+      borderRadius: RADIUS.control,
+      backgroundColor: color.raised,
+      boxShadow: SHADOW.floating,
+      opacity: 0.94,
+    },
+    vacated: { ...absolute, start: 0, height: rowHeight, backgroundColor: color.surface, opacity: 0.7 },
+    dropLine: { ...absolute, height: 2, borderRadius: 1, backgroundColor: color.accent },
+  });
+}
+
+/** Everything that rows need of the theme, as one prop, so that no row needs a hook. */
+export interface Look {
+  color: Theme['color'];
+  styles: ReturnType<typeof sheetFor>;
+  tone(name: Tone): ReturnType<typeof toneStyles>;
+}
+
+const looks = new Map<string, Look>();
+
+export function useLook(metrics: Metrics): Look {
+  const theme = useTheme();
+  const key = `${theme.scheme} ${metrics.touch}`;
+  let look = looks.get(key);
+  if (!look) {
+    const tones: Partial<Record<Tone, ReturnType<typeof toneStyles>>> = {};
+    look = {
+      color: theme.color,
+      styles: sheetFor(theme, metrics),
+      tone: (name) => (tones[name] ??= toneStyles(theme, name)),
+    };
+    looks.set(key, look);
+  }
+  return look;
+}

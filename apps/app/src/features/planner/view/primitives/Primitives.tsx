@@ -1,0 +1,72 @@
+import { createContext, use } from 'react';
+import { Text, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import type { BoxProps, LabelProps, LinesProps, Placement } from './contract';
+
+const ACTIONS = [{ name: 'activate' }];
+
+function placed({ x, y, width, height }: Placement) {
+  // An undefined value would cancel the style sheet's own.
+  return Object.fromEntries(
+    Object.entries({ start: x, top: y, width, height }).filter(([, value]) => value !== undefined),
+  );
+}
+
+function viewProps({ testID, label, onActivate, expanded, current, children }: BoxProps) {
+  if (label === undefined) return { testID, children };
+  return {
+    testID,
+    children,
+    accessible: true,
+    role: 'button' as const,
+    'aria-label': label,
+    'aria-expanded': expanded,
+    'aria-selected': current,
+    accessibilityActions: ACTIONS,
+    onAccessibilityAction: onActivate,
+  };
+}
+
+export function Box(props: BoxProps) {
+  return <View {...viewProps(props)} style={[props.style, props.tone, placed(props)]} />;
+}
+
+/** How far the finger has dragged, scrolling included. The shell provides it. */
+export const DragOffset = createContext<SharedValue<number> | null>(null);
+
+/** The bar under the finger. It moves on the UI thread, so it ignores `offset`, which is a frame or more behind. */
+export function DraggedBox(props: BoxProps & { offset?: number }) {
+  const offset = use(DragOffset);
+  const follow = useAnimatedStyle(() => ({ transform: [{ translateX: offset?.get() ?? 0 }] }));
+  const start = (props.x ?? 0) - (props.offset ?? 0);
+  return (
+    <Animated.View {...viewProps(props)} style={[props.style, props.tone, placed({ ...props, x: start }), follow]} />
+  );
+}
+
+export function Label(props: LabelProps) {
+  return (
+    <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[props.style, props.tone, placed(props)]}>
+      {props.children}
+    </Text>
+  );
+}
+
+export function Lines(props: LinesProps) {
+  return (
+    <Svg width={props.width} height={props.height} style={[props.style, placed(props)]} pointerEvents="none">
+      {props.strokes.map(({ path, color }) => (
+        <Path
+          key={color}
+          d={path}
+          stroke={color}
+          strokeWidth={props.strokeWidth}
+          fill="none"
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      ))}
+    </Svg>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import type { TextStyle, ViewStyle } from 'react-native';
+
+/** In pixels. `x` runs from the side where time begins. */
+export interface Placement {
+  x?: number;
+  y?: number;
+  width?: number;
+  height?: number;
+}
+
+export interface BoxProps extends Placement {
+  /** Both styles must come from a style sheet; whatever varies is in the placement. */
+  style: ViewStyle;
+  tone?: ViewStyle | false;
+  testID?: string;
+  /** Makes it a button for screen readers. Pointers are handled by the timeline as a whole. */
+  label?: string;
+  onActivate?: () => void;
+  expanded?: boolean;
+  /** It is the timeline's selected row. */
+  current?: boolean;
+  children?: ReactNode;
+}
+
+/** One line of text, cut short with an ellipsis. */
+export interface LabelProps extends Placement {
+  style: TextStyle;
+  tone?: TextStyle | false;
+  children: string;
+}
+
+export interface LinesProps extends Placement {
+  style: ViewStyle;
+  width: number;
+  height: number;
+  strokes: readonly { path: string; color: string }[];
+  strokeWidth: number;
+}

@@ -1,0 +1,137 @@
+import type { ProjectColor } from '@team-gantt/core/model/colors';
+import type { Task } from '@team-gantt/core/model/records';
+import type { Summary } from '@team-gantt/core/rules/rollup';
+import { statusOf } from '@team-gantt/core/rules/status';
+import { memo } from 'react';
+import { activateById } from '../../input/taps';
+import { BAR_MARGIN, type Captions } from '../../scene/captions';
+import type { Canvas } from '../canvas';
+import { Box, DraggedBox, Label } from '../primitives/Primitives';
+import { badgeText, barLabel } from '../wording';
+import { Badge } from './Badge';
+import { summaryLine, type BarBox } from './bar-layout';
+
+const BESIDE_WIDTH = 400;
+const BEFORE_WIDTH = 240;
+
+interface TaskBarProps extends BarBox, Captions {
+  canvas: Canvas;
+  task: Task;
+  summary: Summary;
+  color: ProjectColor;
+  /** The top of its row in the tile. */
+  y: number;
+  shape: 'task' | 'parent' | 'collapsedParent';
+  selected: boolean;
+  /** How far the pointer has moved it; undefined unless it is the bar being moved. */
+  offset: number | undefined;
+}
+
+export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
+  const { canvas, task, summary, x, y, width, filled, title, badge, shape, offset } = props;
+  const { chart, frame, look, today } = canvas;
+  const { styles } = look;
+  const status = statusOf(summary, today);
+  const tone = look.tone(status === 'overdue' ? 'late' : props.color);
+  const text = badgeText(summary, today);
+  const muted = status === 'done' && styles.muted;
+  const Frame = offset === undefined ? Box : DraggedBox;
+  const bar = {
+    testID: `bar-${task.id}`,
+    label: barLabel(task.title, summary, text),
+    onActivate: () => activateById(chart, { projectId: task.projectId, taskId: task.id }, 'bar'),
+    current: props.selected,
+    x,
+    width,
+    offset,
+  };
+  const theBadge = <Badge canvas={canvas} summary={summary} text={text} />;
+
+  if (shape !== 'task') {
+    const line = summaryLine(frame, shape === 'collapsedParent');
+    return (
+      <>
+        <Frame {...bar} style={styles.summary} tone={tone.track} y={y + line.y} height={line.height}>
+          <Box style={styles.progress} tone={tone.solid} width={filled} />
+        </Frame>
+        {frame.metrics.nameWidth > 0 && badge !== 'none' && (
+          <Box style={styles.beside} x={x + width + BAR_MARGIN} y={y} width={BESIDE_WIDTH}>
+            {theBadge}
+          </Box>
+        )}
+      </>
+    );
+  }
+
+  const caption = (
+    <Label style={styles.caption} tone={muted}>
+      {task.title}
+    </Label>
+  );
+  const { rowHeight, barHeight } = frame.metrics;
+  return (
+    <>
+      <Frame {...bar} style={styles.bar} tone={muted ? tone.finished : tone.bar} y={y + (rowHeight - barHeight) / 2}>
+        <Box style={styles.progress} tone={tone.progress} width={muted ? 0 : filled} />
+        {badge === 'inside' ? (
+          <Box style={styles.barText} tone={title !== 'inside' && styles.atEnd}>
+            {title === 'inside' && caption}
+            {theBadge}
+          </Box>
+        ) : (
+          <Label style={styles.barTitle} tone={muted}>
+            {title === 'inside' ? task.title : ''}
+          </Label>
+        )}
+      </Frame>
+      <Box style={styles.beside} x={x + width + BAR_MARGIN} y={y} width={BESIDE_WIDTH}>
+        {title === 'after' && caption}
+        {badge === 'after' && theBadge}
+      </Box>
+      {title === 'before' && (
+        <Box style={styles.beside} tone={styles.atEnd} x={x - BAR_MARGIN - BEFORE_WIDTH} y={y} width={BEFORE_WIDTH}>
+          {caption}
+        </Box>
+      )}
+    </>
+  );
+});
+
+interface ProjectBarProps extends Partial<BarBox> {
+  canvas: Canvas;
+  projectId: string;
+  color: ProjectColor;
+  y: number;
+  collapsed: boolean;
+  first: boolean;
+}
+
+export const ProjectBar = memo(function ProjectBar({
+  canvas: { frame, look },
+  x,
+  y,
+  width,
+  filled,
+  ...project
+}: ProjectBarProps) {
+  const tone = look.tone(project.color);
+  const line = summaryLine(frame, project.collapsed);
+  return (
+    <>
+      {!project.first && <Box style={look.styles.rule} y={y} width={frame.contentWidth} />}
+      {width !== undefined && (
+        <Box
+          testID={`bar-${project.projectId}`}
+          style={look.styles.summary}
+          tone={tone.track}
+          x={x}
+          y={y + line.y}
+          width={width}
+          height={line.height}
+        >
+          <Box style={look.styles.progress} tone={tone.solid} width={filled} />
+        </Box>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,74 @@
+import { t } from '@lingui/core/macro';
+import type { Task } from '@team-gantt/core/model/records';
+import type { Summary } from '@team-gantt/core/rules/rollup';
+import { memo } from 'react';
+import { formatDay } from '@/i18n/dates';
+import { activateById } from '../../input/taps';
+import { TITLE_INSET, type Captions } from '../../scene/captions';
+import type { Canvas } from '../canvas';
+import { Glyph } from '../Glyph';
+import { Box, Label } from '../primitives/Primitives';
+import { Badge } from './Badge';
+
+interface EdgeCaptionsProps extends Captions {
+  canvas: Canvas;
+  task: Task;
+  summary: Summary;
+  y: number;
+  /** How wide a pinned title may be. */
+  room: number;
+}
+
+/** The captions that stay at the screen's edges while their bar runs off it. */
+export const EdgeCaptions = memo(function EdgeCaptions({
+  canvas,
+  task,
+  summary,
+  y,
+  room,
+  title,
+  badge,
+}: EdgeCaptionsProps) {
+  const { chart, frame, look } = canvas;
+  const { styles } = look;
+  const { nameWidth } = frame.metrics;
+
+  if (title === 'offStart' || title === 'offEnd') {
+    const earlier = title === 'offStart';
+    const width = nameWidth > 0 ? 110 : frame.width - 24;
+    const name = task.title;
+    return (
+      <Box
+        label={t`Scroll to ${name}`}
+        onActivate={() => activateById(chart, { projectId: task.projectId, taskId: task.id }, 'jump')}
+        style={styles.pointer}
+        tone={!earlier && styles.atEnd}
+        x={nameWidth + (earlier ? 10 : frame.width - width - 10)}
+        y={y}
+        width={width}
+      >
+        {earlier && <Glyph look={look} name="back" />}
+        <Label style={styles.pointerText}>
+          {nameWidth > 0 ? formatDay(earlier ? summary.endDate : summary.startDate, 'medium') : name}
+        </Label>
+        {!earlier && <Glyph look={look} name="forward" />}
+      </Box>
+    );
+  }
+  return (
+    <>
+      {title === 'pinned' && (
+        <Box style={styles.beside} x={nameWidth + TITLE_INSET} y={y} width={room}>
+          <Label style={styles.caption} tone={summary.progress === 100 && styles.muted}>
+            {task.title}
+          </Label>
+        </Box>
+      )}
+      {badge === 'pinned' && (
+        <Box style={styles.beside} tone={styles.atEnd} x={nameWidth} y={y} width={frame.width - TITLE_INSET}>
+          <Badge canvas={canvas} summary={summary} />
+        </Box>
+      )}
+    </>
+  );
+});

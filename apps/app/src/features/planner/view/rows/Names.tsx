@@ -1,0 +1,174 @@
+import { t } from '@lingui/core/macro';
+import type { Project, Task } from '@team-gantt/core/model/records';
+import { memo } from 'react';
+import { i18n } from '@/i18n/setup';
+import type { Part } from '../../input/hit-test';
+import { activateById } from '../../input/taps';
+import { buttonsEnd, indentOf } from '../../viewport/metrics';
+import type { Canvas } from '../canvas';
+import { Glyph } from '../Glyph';
+import { Box, Label } from '../primitives/Primitives';
+
+/** From where a row's arrow begins to where its name does. */
+export const TOGGLE_WIDTH = 24;
+
+interface NameProps {
+  canvas: Canvas;
+  y: number;
+  selected: boolean;
+}
+
+/** Without a name column a row spans the screen, and its name leaves room below for the bar. */
+function rowBox({ frame: { metrics, width }, look: { styles } }: Canvas, selected: boolean) {
+  const inColumn = metrics.nameWidth > 0;
+  return {
+    row: {
+      style: styles.row,
+      tone: inColumn ? selected && styles.selectedRow : styles.inert,
+      width: inColumn ? metrics.nameWidth - 1 : width,
+    },
+    height: inColumn ? metrics.rowHeight : metrics.rowHeight - 10,
+  };
+}
+
+export const ProjectName = memo(function ProjectName(
+  props: NameProps & { project: Project; taskCount: number; collapsed: boolean; first: boolean },
+) {
+  const { canvas, project, collapsed, selected } = props;
+  const { chart, frame, look } = canvas;
+  const { styles } = look;
+  const { buttonWidth, nameWidth } = frame.metrics;
+  const { name } = project;
+  const { row, height } = rowBox(canvas, selected);
+  const buttons = buttonsEnd(frame.metrics, frame.width) - 2 * buttonWidth;
+  const act = (part: Part) => () => activateById(chart, { projectId: project.id }, part);
+  return (
+    <Box {...row} y={props.y}>
+      {!props.first && nameWidth > 0 && <Box style={styles.rule} y={0} width={nameWidth} />}
+      <Box
+        testID={`project-${project.id}`}
+        label={name}
+        expanded={!collapsed}
+        current={selected}
+        onActivate={act('toggle')}
+        style={styles.heading}
+        tone={styles.pressable}
+        x={12}
+        y={0}
+        width={Math.min(buttons, row.width - 4) - 12}
+        height={height}
+      >
+        <Glyph look={look} name={collapsed ? 'forward' : 'down'} />
+        <Box style={styles.swatch} tone={look.tone(project.color).solid} />
+        <Label style={styles.projectName}>{name}</Label>
+        <Label style={styles.count}>{i18n.number(props.taskCount)}</Label>
+      </Box>
+      <Box
+        label={t`Add a task to ${name}`}
+        onActivate={act('add')}
+        style={styles.button}
+        x={buttons}
+        y={0}
+        width={buttonWidth}
+        height={height}
+      >
+        <Glyph look={look} name="plus" />
+      </Box>
+      <Box
+        label={t`Edit project ${name}`}
+        onActivate={act('edit')}
+        style={styles.button}
+        x={buttons + buttonWidth}
+        y={0}
+        width={buttonWidth}
+        height={height}
+      >
+        <Glyph look={look} name="more" />
+      </Box>
+    </Box>
+  );
+});
+
+interface TaskNameProps extends NameProps {
+  task: Task;
+  depth: number;
+  done: boolean;
+  /** Undefined for a task without subtasks. */
+  collapsed: boolean | undefined;
+}
+
+export const TaskName = memo(function TaskName({ canvas, task, y, depth, done, collapsed, selected }: TaskNameProps) {
+  const { chart, frame, look } = canvas;
+  const { styles } = look;
+  const { row, height } = rowBox(canvas, selected);
+  const { title } = task;
+  const indent = indentOf(frame.metrics, depth);
+  const muted = done && styles.muted;
+  return (
+    <Box {...row} testID={`row-${task.id}`} y={y}>
+      {collapsed === undefined ? (
+        frame.metrics.nameWidth > 0 && (
+          <Label style={styles.name} tone={muted} x={indent + TOGGLE_WIDTH}>
+            {title}
+          </Label>
+        )
+      ) : (
+        <>
+          <Box
+            label={t`Subtasks of ${title}`}
+            expanded={!collapsed}
+            onActivate={() => activateById(chart, { projectId: task.projectId, taskId: task.id }, 'toggle')}
+            style={styles.button}
+            x={indent}
+            y={0}
+            width={TOGGLE_WIDTH}
+            height={height}
+          >
+            <Glyph look={look} name={collapsed ? 'forward' : 'down'} />
+          </Box>
+          <Box
+            style={styles.heading}
+            x={indent + TOGGLE_WIDTH}
+            y={0}
+            width={row.width - indent - TOGGLE_WIDTH - 8}
+            height={height}
+          >
+            <Label style={styles.parentName} tone={muted}>
+              {title}
+            </Label>
+          </Box>
+        </>
+      )}
+    </Box>
+  );
+});
+
+export const FirstTaskPrompt = memo(function FirstTaskPrompt({
+  canvas,
+  projectId,
+  y,
+}: {
+  canvas: Canvas;
+  projectId: string;
+  y: number;
+}) {
+  const { chart, frame, look } = canvas;
+  const { metrics } = frame;
+  const text = t`Type the first task`;
+  const x = indentOf(metrics, 0) + 4;
+  return (
+    <Box
+      label={text}
+      onActivate={() => activateById(chart, { projectId }, 'add')}
+      style={look.styles.heading}
+      tone={look.styles.pressable}
+      x={x}
+      y={y}
+      width={(metrics.nameWidth || frame.width) - x - 8}
+      height={metrics.rowHeight}
+    >
+      <Glyph look={look} name="plus" />
+      <Label style={look.styles.count}>{text}</Label>
+    </Box>
+  );
+});

@@ -1,0 +1,49 @@
+import type { DayRange } from '@team-gantt/core/model/day';
+import type { ComponentType } from 'react';
+import { useChart, useViewport } from '../../chart';
+import type { Stretch } from '../../scene/captions';
+import type { Preview } from '../../scene/preview';
+import { indexOf } from '../../scene/scene';
+import { TILE_ROWS } from '../../viewport/metrics';
+import { tilePool } from '../../viewport/viewport';
+import { recycled, type Canvas } from '../canvas';
+
+export interface TileProps {
+  canvas: Canvas;
+  firstRow: number;
+  /** Only there to draw the tile again when the scene has changed. */
+  revision: number;
+  days: DayRange;
+  screen: Stretch | null;
+  /** Null unless it concerns this tile, and so is the next. */
+  preview: Preview | null;
+  selectedRow: number | null;
+}
+
+/** The tiles in view. Scrolling hands the views of a tile that left to the one that came. */
+export function Tiles({ canvas, Tile }: { canvas: Canvas; Tile: ComponentType<TileProps> }) {
+  const { chart, frame } = canvas;
+  const firstTile = useViewport(chart, (state) => state.firstTile);
+  const days = useViewport(chart, (state) => state.days);
+  const screen = useViewport(chart, (state) => state.screen);
+  const revision = useChart(chart, (state) => state.revision);
+  const preview = useChart(chart, (state) => state.preview);
+  const selected = chart.scene.find(useChart(chart, (state) => state.selected));
+  const selectedRow = selected ? indexOf(selected) : -1;
+  const pool = tilePool(frame);
+
+  return recycled(firstTile, Math.min(firstTile + pool, Math.ceil(chart.scene.rowCount / TILE_ROWS)), pool).map(
+    (tile) => {
+      const firstRow = tile * TILE_ROWS;
+      const touches = (top: number, bottom: number) => bottom >= firstRow && top < firstRow + TILE_ROWS;
+      return (
+        <Tile
+          key={tile % pool}
+          {...{ canvas, firstRow, revision, days, screen }}
+          preview={preview && touches(...preview.reach) ? preview : null}
+          selectedRow={touches(selectedRow, selectedRow) ? selectedRow : null}
+        />
+      );
+    },
+  );
+}

@@ -1,0 +1,136 @@
+import { useLayoutEffect, useRef, type CSSProperties } from 'react';
+import { useTheme } from '@/ui/theme';
+import { useChart, useViewport } from '../../chart';
+import { HEADER_HEIGHT, STRIP_HEIGHT } from '../../viewport/metrics';
+import { listenToKeys } from './browser-keys';
+import { listenToPointers } from './browser-pointers';
+import type * as Native from './Shell';
+
+const SCROLLER: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  overflow: 'scroll',
+  overflowAnchor: 'none',
+  overscrollBehavior: 'none',
+  touchAction: 'pan-x pan-y',
+  userSelect: 'none',
+  WebkitUserSelect: 'none',
+  WebkitTouchCallout: 'none',
+  outline: 'none',
+  contain: 'strict',
+};
+
+/** One scroller with a sticky header and name column, so that no script runs to keep them in step. */
+export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, label, header, body, pinned, editor }) => {
+  const { color } = useTheme();
+  const scroller = useRef<HTMLDivElement>(null);
+  const width = useViewport(chart, (state) => state.frame.contentWidth);
+  const screenWidth = useViewport(chart, (state) => state.frame.width);
+  const height = useViewport(chart, (state) => state.contentHeight);
+  const jumps = useViewport(chart, (state) => state.jumps);
+  const selected = useChart(
+    chart,
+    ({ selected: id }) => id && (id.taskId ? `bar-${id.taskId}` : `project-${id.projectId}`),
+  );
+
+  useLayoutEffect(() => {
+    const element = scroller.current as HTMLDivElement;
+    let hidden = false;
+    const measure = () => {
+      // While another screen is on top, this one has no size, and some browsers forget how far it was scrolled.
+      if (hidden) element.scrollTo(chart.viewport.x.offset, chart.viewport.y.offset);
+      hidden = element.clientWidth === 0;
+      if (hidden) return;
+      chart.resize(element.clientWidth - nameWidth, element.clientHeight - HEADER_HEIGHT);
+    };
+    const observer = new ResizeObserver(measure);
+    observer.observe(element);
+    measure();
+    return () => observer.disconnect();
+  }, [chart, nameWidth]);
+
+  useLayoutEffect(() => {
+    if (jumps > 0) scroller.current?.scrollTo(chart.viewport.x.offset, chart.viewport.y.offset);
+  }, [chart, jumps]);
+
+  useLayoutEffect(() => {
+    const element = scroller.current as HTMLDivElement;
+    const listening = new AbortController();
+    const still = matchMedia('(prefers-reduced-motion: reduce)');
+    chart.focus = () => element.focus({ preventScroll: true });
+    chart.viewport.glide = (left, top) => element.scrollTo({ left, top, behavior: still.matches ? 'auto' : 'smooth' });
+    const pointer = listenToPointers(chart, element, listening.signal);
+    listenToKeys(chart, pointer, element, listening.signal);
+    return () => {
+      listening.abort();
+      pointer.cancel();
+    };
+  }, [chart]);
+
+  const sticky = { position: 'sticky', flex: 'none' } as const;
+  return (
+    <div
+      ref={scroller}
+      data-testid="timeline"
+      role="group"
+      aria-label={label}
+      aria-activedescendant={selected ?? undefined}
+      tabIndex={0}
+      style={SCROLLER}
+    >
+      <div
+        style={{
+          ...sticky,
+          top: 0,
+          zIndex: 2,
+          width: nameWidth + width,
+          height: HEADER_HEIGHT,
+          background: color.surface,
+        }}
+      >
+        {/* As wide as the screen, so that its box is what the user sees; the days inside it scroll. */}
+        <div
+          data-testid="date-strip"
+          style={{
+            ...sticky,
+            insetInlineStart: nameWidth,
+            marginInlineStart: nameWidth,
+            width: screenWidth,
+            height: STRIP_HEIGHT,
+          }}
+        />
+        <div
+          style={{
+            position: 'absolute',
+            top: 0,
+            insetInlineStart: nameWidth,
+            width,
+            height: HEADER_HEIGHT,
+            contain: 'strict',
+          }}
+        >
+          {header}
+        </div>
+      </div>
+      <div style={{ display: 'flex', width: nameWidth + width, height, overflow: 'clip' }}>
+        <div
+          style={{
+            ...sticky,
+            insetInlineStart: 0,
+            zIndex: 1,
+            width: nameWidth,
+            background: color.surface,
+            boxShadow: `inset -1px 0 ${color.line}`,
+          }}
+        >
+          {pinned}
+          {editor}
+          {nameWidth > 0 && (
+            <div style={{ position: 'absolute', insetBlock: 0, insetInlineEnd: -3, width: 6, cursor: 'col-resize' }} />
+          )}
+        </div>
+        <div style={{ position: 'relative', flex: 'none', width, height, contain: 'strict' }}>{body}</div>
+      </div>
+    </div>
+  );
+};

@@ -1,0 +1,100 @@
+import type { Chart } from '../../chart';
+import { hitTest, type Point } from '../../input/hit-test';
+import { Pointer } from '../../input/pointer';
+import { idOf } from '../../scene/scene';
+
+const isField = (target: EventTarget | null) => target instanceof HTMLInputElement;
+
+/** Feeds the chart a browser's mouse, pen, touch, wheel and scroll events. */
+export function listenToPointers(chart: Chart, element: HTMLElement, signal: AbortSignal): Pointer {
+  const { viewport } = chart;
+  const pointer = new Pointer(chart);
+  const on = <Name extends keyof HTMLElementEventMap>(
+    name: Name,
+    listener: (event: HTMLElementEventMap[Name]) => void,
+    target: EventTarget = element,
+  ) => target.addEventListener(name, listener as EventListener, { signal, passive: false });
+
+  // Measuring forces a layout, so it is done as a pointer arrives, not as it moves.
+  let corner = element.getBoundingClientRect();
+  const measure = () => (corner = element.getBoundingClientRect());
+  const pointOf = ({ clientX, clientY }: { clientX: number; clientY: number }): Point => ({
+    x: clientX - corner.left,
+    y: clientY - corner.top,
+  });
+  let tap: (() => void) | null = null;
+  let byTouch = false;
+
+  on('scroll', () => {
+    viewport.scrolled(Math.abs(element.scrollLeft), element.scrollTop);
+    pointer.refresh();
+  });
+
+  on('pointerenter', measure);
+  on('pointerdown', (event) => {
+    tap = null;
+    byTouch = event.pointerType === 'touch';
+    // The scrollbars belong to the element itself.
+    if (!event.isPrimary || event.button !== 0 || event.target === element || isField(event.target))
+      return pointer.cancel();
+    measure();
+    pointer.down(pointOf(event), event.pointerType !== 'mouse');
+  });
+  on('pointermove', (event) => {
+    if (!event.isPrimary) return;
+    if (event.buttons === 0) return pointer.hover(pointOf(event));
+    pointer.move(pointOf(event));
+    if (pointer.isHolding && !element.hasPointerCapture(event.pointerId)) element.setPointerCapture(event.pointerId);
+  });
+  on('pointerup', () => (tap = pointer.up()), window);
+  on('pointercancel', () => pointer.cancel());
+  on('pointerleave', () => pointer.hover(null));
+
+  // Waiting for the click skips the touch that only stops a fling, and keeps it from landing on a sheet just opened.
+  on('click', (event) => {
+    if (event.detail > 0) tap?.();
+    tap = null;
+  });
+  on('dblclick', (event) => {
+    const hit = hitTest(chart, pointOf(event), false);
+    if (!byTouch && !isField(event.target) && hit.zone === 'row' && hit.part === 'name' && hit.row.node)
+      chart.type({ kind: 'rename', id: idOf(hit.row) });
+  });
+  on('contextmenu', (event) => {
+    if (isField(event.target)) return;
+    event.preventDefault();
+    const hit = hitTest(chart, pointOf(event), false);
+    if (byTouch || hit.zone !== 'row' || (hit.row.kind !== 'task' && hit.row.kind !== 'project')) return;
+    chart.set({ selected: idOf(hit.row), popup: { kind: 'menu', x: event.clientX, y: event.clientY } });
+  });
+
+  const zoomAt = (dayWidth: number, clientX: number) =>
+    viewport.zoomTo(dayWidth, clientX - corner.left - viewport.metrics.nameWidth);
+  on('wheel', (event) => {
+    if (!event.ctrlKey && !event.metaKey) return;
+    event.preventDefault();
+    zoomAt(viewport.dayWidth * Math.exp(-Math.max(-25, Math.min(25, event.deltaY)) / 100), event.clientX);
+  });
+
+  let spread = 0;
+  function onTouchMove(event: TouchEvent) {
+    const [first, second] = [event.touches[0], event.touches[1]];
+    if (event.cancelable && (pointer.isHolding || second)) event.preventDefault();
+    if (!first || !second) return;
+    const now = Math.hypot(first.clientX - second.clientX, first.clientY - second.clientY);
+    if (spread > 0) zoomAt((viewport.dayWidth * now) / spread, (first.clientX + second.clientX) / 2);
+    spread = now;
+  }
+  on('touchmove', onTouchMove);
+  on('touchstart', ({ target }) => {
+    spread = 0;
+    if (!(target instanceof Element)) return;
+    // A touch keeps going to the element that it began on, even after that row has left the page.
+    const relay = (event: Event) => void (target.isConnected || onTouchMove(event as TouchEvent));
+    const stop = () => target.removeEventListener('touchmove', relay);
+    target.addEventListener('touchmove', relay, { passive: false });
+    for (const name of ['touchend', 'touchcancel']) target.addEventListener(name, stop, { once: true });
+  });
+
+  return pointer;
+}

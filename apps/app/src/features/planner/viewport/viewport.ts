@@ -1,0 +1,193 @@
+import { LAST_DAY, type Day, type DayRange } from '@team-gantt/core/model/day';
+import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import type { Stretch } from '../scene/captions';
+import { clamp } from '../scene/clamp';
+import { DAY_WIDTHS, TILE_ROWS, type Metrics } from './metrics';
+import { ScrollAxis } from './scroll-axis';
+
+/** The drawn days reach this far past the screen, and move on this many pixels at a time. */
+const DAY_MARGIN = 200;
+const DAY_STEP = 470;
+/** Empty room under the last row, so that nothing floating covers it. */
+const ROOM_BELOW = 120;
+/** How far across the screen a day is put when jumping to it. */
+const FOCUS = 0.3;
+const REST_MS = 140;
+
+/** What turns days and rows into the scroller's pixels. It changes on zoom and resize, and rarely on scrolling. */
+export interface Frame {
+  metrics: Metrics;
+  dayWidth: number;
+  originX: number;
+  originY: number;
+  contentWidth: number;
+  /** The size of the grid on screen, without the header and the name column. */
+  width: number;
+  height: number;
+}
+
+export interface ViewportState {
+  frame: Frame;
+  contentHeight: number;
+  /** The days and tiles to draw. */
+  days: DayRange;
+  firstTile: number;
+  /** What the screen shows, for captions that keep clear of its edges. Null while those are not kept up. */
+  screen: Stretch | null;
+  focusDay: Day;
+  /** Rises when the scroller must be put at the axes' offsets. */
+  jumps: number;
+}
+
+/** Where the screen is, in terms that survive a change of size. */
+export interface Position {
+  day: number;
+  row: number;
+  dayWidth: number;
+}
+
+export const tilePool = ({ height, metrics }: Frame): number => Math.ceil(height / (TILE_ROWS * metrics.rowHeight)) + 3;
+
+export class Viewport {
+  readonly x = new ScrollAxis(60_000);
+  readonly y = new ScrollAxis(4_600_000);
+  readonly store;
+  /** Set by the shell: scrolls smoothly to the offsets. */
+  glide: ((x: number, y: number) => void) | null = null;
+  onRest: (() => void) | null = null;
+  private rowCount = 0;
+  private sliding = false;
+  private restTimer: ReturnType<typeof setTimeout> | null = null;
+
+  constructor(
+    public metrics: Metrics,
+    public dayWidth: number,
+  ) {
+    this.store = createStore<ViewportState>(() => this.derive(null, false));
+  }
+
+  get isMoving(): boolean {
+    return this.restTimer !== null;
+  }
+
+  get position(): Position {
+    return {
+      day: this.x.position / this.dayWidth,
+      row: this.y.position / this.metrics.rowHeight,
+      dayWidth: this.dayWidth,
+    };
+  }
+
+  resize(width: number, height: number): void {
+    this.x.screen = Math.max(0, width);
+    this.y.screen = Math.max(0, height);
+    this.moveTo(this.x.position, this.y.position);
+  }
+
+  setMetrics(metrics: Metrics): void {
+    const { row } = this.position;
+    this.metrics = metrics;
+    this.moveTo(this.x.position, row * metrics.rowHeight);
+  }
+
+  /** `shift` is how many rows came or went above the screen, which must not push its content about. */
+  setRowCount(rowCount: number, shift = 0): void {
+    if (rowCount === this.rowCount && shift === 0) return;
+    this.rowCount = rowCount;
+    this.moveTo(this.x.position, this.y.position + shift * this.metrics.rowHeight);
+  }
+
+  /** The shell reports the scroller's offsets. */
+  scrolled(offsetX: number, offsetY: number): void {
+    const movedX = Math.abs(offsetX - this.x.offset) >= 1;
+    if (!movedX && Math.abs(offsetY - this.y.offset) < 1) return;
+    this.x.position = this.x.origin + offsetX;
+    this.y.position = this.y.origin + offsetY;
+    this.sliding ||= movedX;
+    this.publish(false);
+    this.restLater(() => this.moveTo(this.x.position, this.y.position));
+  }
+
+  moveTo(x: number, y: number): void {
+    const before = [this.x.offset, this.y.offset];
+    this.x.moveTo(x, Math.round((LAST_DAY + 1) * this.dayWidth));
+    this.y.moveTo(y, Math.max(this.y.screen, this.rowCount * this.metrics.rowHeight + ROOM_BELOW));
+    this.publish(!shallow(before, [this.x.offset, this.y.offset]));
+    if (!this.isMoving) this.onRest?.();
+  }
+
+  /** Glides when the way is short, and jumps otherwise. */
+  travelTo(x: number, y = this.y.position): void {
+    const near = Math.abs(x - this.x.position) < 2 * this.x.screen && Math.abs(y - this.y.position) < 2 * this.y.screen;
+    if (near && this.glide && this.x.holds(x) && this.y.holds(y)) this.glide(x - this.x.origin, y - this.y.origin);
+    else this.moveTo(x, y);
+  }
+
+  /** The position that puts the day where the eye expects it, with whole days from the screen's edge. */
+  xForDay(day: Day): number {
+    return (day - Math.floor((this.x.screen * FOCUS) / this.dayWidth)) * this.dayWidth;
+  }
+
+  /** The nearest position from which the row can be seen. */
+  yForRow(row: number): number {
+    const { rowHeight } = this.metrics;
+    return Math.min(row * rowHeight, Math.max(this.y.position, (row + 2) * rowHeight - this.y.screen));
+  }
+
+  /** Keeps what is under `anchor`, in pixels from the grid's edge, where it is. */
+  zoomTo(dayWidth: number, anchor = this.x.screen * FOCUS): void {
+    const day = (this.x.position + anchor) / this.dayWidth;
+    this.dayWidth = clamp(dayWidth, DAY_WIDTHS.min, DAY_WIDTHS.max);
+    this.moveTo(day * this.dayWidth - anchor, this.y.position);
+  }
+
+  dispose(): void {
+    if (this.restTimer) clearTimeout(this.restTimer);
+    this.restTimer = null;
+  }
+
+  private restLater(rest: () => void): void {
+    this.dispose();
+    this.restTimer = setTimeout(() => {
+      this.restTimer = null;
+      this.sliding = false;
+      rest();
+    }, REST_MS);
+  }
+
+  private publish(jumped: boolean): void {
+    const previous = this.store.getState();
+    const next = this.derive(previous, jumped);
+    if (!shallow(previous, next)) this.store.setState(next);
+  }
+
+  private derive(previous: ViewportState | null, jumped: boolean): ViewportState {
+    const { x, y, metrics, dayWidth } = this;
+    const keep = <T>(old: T | undefined, next: T) => (shallow(old, next) ? (old as T) : next);
+    const step = Math.ceil(DAY_STEP / dayWidth / 7) * 7;
+    const firstDay = Math.max(0, Math.floor((x.position - DAY_MARGIN) / dayWidth / step) * step);
+    const dayCount = Math.ceil((x.screen + 2 * DAY_MARGIN) / dayWidth) + step;
+    // Beside a name column the titles can be read anyway, so the captions wait until sliding stops.
+    const left = this.sliding ? Math.round(x.position / 8) * 8 : x.position;
+    const screen = this.sliding && metrics.nameWidth > 0 ? null : { left, right: left + x.screen };
+    const frame = {
+      metrics,
+      dayWidth,
+      originX: x.origin,
+      originY: y.origin,
+      contentWidth: x.size,
+      width: x.screen,
+      height: y.screen,
+    };
+    return {
+      frame: keep(previous?.frame, frame),
+      contentHeight: y.size,
+      days: keep(previous?.days, { firstDay, lastDay: Math.min(LAST_DAY, firstDay + dayCount) }),
+      firstTile: Math.max(0, Math.floor(y.position / (TILE_ROWS * metrics.rowHeight)) - 1),
+      screen: keep(previous?.screen, screen),
+      focusDay: Math.floor(x.position / dayWidth + 0.5) + Math.floor((x.screen * FOCUS) / dayWidth),
+      jumps: (previous?.jumps ?? 0) + Number(jumped),
+    };
+  }
+}

@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { notify, useNotice } from '@/data/notices';
+import { useLayout } from '@/ui/theme';
+import { Toast } from '@/ui/Toast';
+
+const SHOWN_MS = 7000;
+
+/** Shows the latest notice for a few seconds. */
+export function NoticeHost() {
+  const notice = useNotice();
+  const insets = useSafeAreaInsets();
+  const phone = useLayout() === 'phone';
+  useEffect(() => {
+    if (!notice) return undefined;
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.text);
+    const timer = setTimeout(() => notify(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  const action = notice?.action;
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.host, phone && styles.besideAdd, { bottom: insets.bottom + (phone ? 72 : 24) }]}
+    >
+      {notice && <Toast message={notice.text} actions={action && [{ label: action.label, onPress: action.run }]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    start: 12,
+    end: 12,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  besideAdd: { end: 84, justifyContent: 'flex-start' },
+});
