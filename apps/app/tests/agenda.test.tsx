@@ -5,13 +5,20 @@ import { launchApp } from './support/launch';
 const MEMORIAL_DAY = dayOf(2027, 5, 31);
 const at = (day, hours) => new Date(localMidnight(day).getTime() + hours * 3_600_000).toISOString();
 
+/** Starts the app, then takes its screens away so that one part can be rendered alone. */
+async function launch() {
+  const app = await launchApp({ url: '/calendar-access', now: localMidnight(MEMORIAL_DAY - 1).getTime() });
+  await app.cleanupAsync();
+  return app;
+}
+
 /** Shows one of the calendar's sheets over a plan with an open and a finished task, both ending on Memorial Day. */
 async function show(name, props) {
   deviceCalendar.permission = 'granted';
   deviceCalendar.events = [
     { id: 'a', title: 'Night train', startDate: at(MEMORIAL_DAY, 22), endDate: at(MEMORIAL_DAY, 31) },
   ];
-  const app = await launchApp({ url: '/calendar-access', now: localMidnight(MEMORIAL_DAY - 1).getTime() });
+  const app = await launch();
   const { newId } = require('@/data/replica');
   const [projectId, taskId] = [newId(), newId()];
   const dates = { startDate: MEMORIAL_DAY - 3, endDate: MEMORIAL_DAY };
@@ -69,7 +76,7 @@ test('the month calendar says what its marks mean, and gives the day that is pic
 });
 
 test('holidays that fail to load show none, and arrive on a later try', async () => {
-  const { renderHook, act } = await launchApp({ url: '/calendar-access' });
+  const { renderHook, act } = await launch();
   jest.spyOn(require('@/platform/holiday-files').holidayFiles, 'country').mockRejectedValueOnce(new Error('Offline'));
   const { useHolidays } = require('@/data/holidays');
   const { result, rerender } = renderHook(() => useHolidays(['GB-SCT', 'XX']));
