@@ -1,5 +1,7 @@
 import { truncate, writeFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessible } from './support/accessibility';
+import { SAMPLE_PLAN } from './support/sample-plan';
+import { seed } from './support/seed';
 import { expect, test } from './support/test';
 
 const event = (uid, title, ...lines) => ['BEGIN:VEVENT', `UID:${uid}`, `SUMMARY:${title}`, ...lines, 'END:VEVENT'];
@@ -27,14 +29,73 @@ const homeSwitch = (page) => page.getByRole('switch', { name: 'Show Home' });
 
 test.beforeEach(async ({ page }) => {
   await page.clock.setFixedTime('2027-06-02T16:00:00Z');
+  await seed(page, { projects: SAMPLE_PLAN });
   await page.goto('/calendar-access');
-  await page.getByRole('button', { name: 'Skip' }).click();
+});
+
+test('the banner leads to adding a file, whose events show, outlast a reload and are never sent', async ({
+  page,
+  context,
+}) => {
+  const requests = [];
+  context.on('request', (request) => requests.push(request));
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Add calendar' }).click();
+  await add(page, HOME);
+  await expect(homeSwitch(page)).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  const chip = page.getByLabel('Zyxwv choir, Jun 2, 2027');
+  await expect(chip).toBeVisible();
+  await expect(page.getByText('No calendar is connected')).toBeHidden();
+  await page.reload();
+  await expect(chip).toBeVisible();
+
+  const sent = requests.map((request) => `${request.method()} ${request.url()}`);
+  expect(sent.length).toBeGreaterThan(0);
+  expect(sent.filter((line) => !/^GET http:\/\/localhost:\d+\/[^?]*$/.test(line) || /zyxwv/i.test(line))).toEqual([]);
+
+  await page.goto('/calendar-access');
+  await homeSwitch(page).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByLabel('Spring bank holiday, May 31, 2027')).toBeVisible();
+  await expect(chip).toBeHidden();
+});
+
+test('the month calendar marks days and jumps; the agenda lists a day and opens its task', async ({ page }) => {
+  await add(page, HOME);
+  await expect(homeSwitch(page)).toBeVisible();
+  await page.goto('/');
+  await page.getByLabel('Zyxwv choir, Jun 2, 2027').click();
+  const agenda = page.getByRole('dialog', { name: 'Wednesday, June 2, 2027' });
+  await expect(agenda.getByText(/9:00\sPM – 10:00\sPM/)).toBeVisible();
+  await expectAccessible(page);
+  await agenda.getByRole('button', { name: /Write copy/ }).click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Write copy');
+
+  await page.reload();
+  await page.getByRole('button', { name: /month calendar/ }).click();
+  const month = page.getByRole('dialog', { name: 'Go to date' });
+  await expect(month.getByLabel('Wednesday, June 2, 2027, 1 event, 1 task due')).toBeVisible();
+  await expect(month.getByLabel('Monday, May 31, 2027, Spring bank holiday')).toBeVisible();
+  await expectAccessible(page);
+  await month.getByRole('button', { name: 'Next month' }).click();
+  await month.getByLabel(/June 30, 2027/).click();
+  await expect(page.getByLabel('Zyxwv choir, Jun 30, 2027')).toBeInViewport();
+});
+
+test('the banner stays dismissed', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('status').filter({ hasText: 'No calendar is connected' }).getByLabel('Dismiss').click();
+  await page.reload();
+  await expect(page.getByTestId('timeline')).toBeVisible();
+  await expect(page.getByText('No calendar is connected')).toBeHidden();
 });
 
 test('a calendar and its switch outlast a reload, and follow in another tab', async ({ page, context }) => {
   await add(page, HOME);
   await expect(page.getByText('Added “Home”.')).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
 
   const other = await context.newPage();
   await other.goto('/calendar-access');
