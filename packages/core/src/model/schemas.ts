@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { isSortKey } from '../rules/order';
 import { PROJECT_COLORS } from './colors';
 import { FIRST_DAY, LAST_DAY } from './day';
 import { LIMITS } from './limits';
@@ -25,7 +26,7 @@ const between = (min: number, max: number) =>
 
 export const id = z.string().check(z.regex(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/));
 const day = between(FIRST_DAY, LAST_DAY);
-const sortIndex = z.string().check(z.regex(/^[A-Za-z][\dA-Za-z]+$/));
+const sortIndex = z.string().check(z.refine(isSortKey));
 
 export const projectFields = z.object({
   name: name(LIMITS.projectName),

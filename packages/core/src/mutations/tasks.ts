@@ -63,10 +63,8 @@ export function removeTasks(scope: Scope, projectId: string, ids: readonly strin
     if (task.parentId !== null && going.has(task.parentId)) continue;
     const survivors = survivorsBelow(task);
     if (survivors.length === 0) continue;
-    // An ancestor's removal may have moved this task already.
-    const place = draft.task(projectId, task.id) ?? task;
-    keysBetween(place.sortIndex, draft.nextSortIndex(place), survivors.length).forEach((sortIndex, i) => {
-      draft.putTask({ ...(survivors[i] as Task), parentId: place.parentId, sortIndex, updatedAt: stamp });
+    keysBetween(task.sortIndex, draft.nextSortIndex(task), survivors.length).forEach((sortIndex, i) => {
+      draft.putTask({ ...(survivors[i] as Task), parentId: task.parentId, sortIndex, updatedAt: stamp });
     });
   }
   for (const task of tasks) {

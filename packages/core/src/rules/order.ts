@@ -11,6 +11,16 @@ export function compareOrder(a: Ordered, b: Ordered): number {
   return a.id < b.id ? -1 : Number(a.id > b.id);
 }
 
+/** Whether other keys can be made beside this one. */
+export function isSortKey(key: string): boolean {
+  try {
+    generateKeyBetween(key, null);
+    return /^[\dA-Za-z]+$/.test(key);
+  } catch {
+    return false;
+  }
+}
+
 /** Null is the start or the end of the list. Between equal keys there is no room, so the result follows both. */
 export function keyBetween(before: string | null, after: string | null): string {
   return before !== null && before === after ? `${before}V` : generateKeyBetween(before, after);

@@ -22,16 +22,22 @@ export interface Captions {
   badge: 'after' | 'inside' | 'pinned' | 'none';
 }
 
+function emsOf(char: string): number {
+  if (char >= '\u1100') return 1;
+  if (" iljtfr.,'I".includes(char)) return 0.31;
+  return char <= 'Z' || char === 'm' || char === 'w' ? 0.7 : 0.58;
+}
+
 /** Near enough to choose a layout: measuring would cost a layout pass for every row. */
 export function estimateWidth(text: string, fontSize: number): number {
   let ems = 0;
-  for (let i = 0; i < text.length && ems < 60; i++) ems += text.charCodeAt(i) >= 0x1100 ? 1 : 0.56;
+  for (let i = 0; i < text.length && ems < 60; i++) ems += emsOf(text.charAt(i));
   return ems * fontSize;
 }
 
 /** Where a bar's title and badge go so that they can be read. Without `screen`, its edges are not considered. */
 export function placeCaptions(bar: Stretch, titleWidth: number, badgeWidth: number, screen: Stretch | null): Captions {
-  const wanted = Math.min(AMPLE, titleWidth + 2 * TITLE_INSET);
+  const wanted = Math.min(AMPLE, titleWidth + TITLE_INSET + 4);
   if (!screen) return { title: bar.right - bar.left >= wanted ? 'inside' : 'after', badge: 'after' };
   if (bar.right < screen.left + STUB) return { title: 'offStart', badge: 'none' };
   if (bar.left > screen.right - STUB) return { title: 'offEnd', badge: 'none' };
@@ -43,6 +49,6 @@ export function placeCaptions(bar: Stretch, titleWidth: number, badgeWidth: numb
     return { title: before ? 'before' : 'after', badge: 'after' };
   }
   const title = bar.left < screen.left ? 'pinned' : 'inside';
-  if (roomAfter >= badgeWidth || shown < wanted + badgeWidth) return { title, badge: 'after' };
+  if (roomAfter >= badgeWidth || shown < wanted + badgeWidth - 4) return { title, badge: 'after' };
   return { title, badge: bar.right > screen.right ? 'pinned' : 'inside' };
 }

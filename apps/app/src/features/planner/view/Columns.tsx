@@ -114,7 +114,7 @@ export function Columns({ canvas }: { canvas: Canvas }) {
           style={look.styles.column}
           tone={look.styles.todayLine}
           x={xOfDay(frame, today + 0.5) - 1}
-          width={2}
+          width={frame.metrics.nameWidth > 0 ? 2 : 1.5}
         />
       )}
     </>

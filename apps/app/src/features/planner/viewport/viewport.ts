@@ -12,7 +12,7 @@ const DAY_STEP = 470;
 /** Empty room under the last row, so that nothing floating covers it. */
 const ROOM_BELOW = 120;
 /** How far across the screen a day is put when jumping to it. */
-const FOCUS = 0.3;
+const FOCUS = 0.33;
 const REST_MS = 140;
 
 /** What turns days and rows into the scroller's pixels. It changes on zoom and resize, and rarely on scrolling. */

@@ -6,7 +6,7 @@ import { clamp } from '../../scene/clamp';
 import type { Frame } from '../../viewport/viewport';
 import { stretchOf } from '../canvas';
 
-export const BADGE_WIDTH = 100;
+export const BADGE_WIDTH = 88;
 /** A longer bar is cut to the drawn days. A shorter one is not, so that scrolling need not draw it again. */
 const LONG_BAR = 6000;
 
