@@ -3,6 +3,7 @@ import { expect } from './support/test';
 
 async function install(page) {
   await page.goto('/');
+  await page.getByRole('button', { name: 'Skip' }).click();
   await expect
     .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 40_000 })
     .toBe('activated');
@@ -20,7 +21,7 @@ test('after one visit the app starts with no server, with every chunk and the ho
   await site.stop();
 
   await page.goto('/?from=home-screen');
-  await expect(page.getByText('Planner').first()).toBeVisible();
+  await expect(page.getByRole('navigation').getByText('Planner')).toBeVisible();
   for (const path of [...site.scripts(), '/holidays/regions.json', '/holidays/KR.json'])
     expect(await statusOf(page, path), path).toBe(200);
 });
@@ -73,7 +74,7 @@ test('another tab keeps its version and its files until it reloads too', async (
   await comeBackTo(page);
   await reloadButton(page).click();
   await expect(version(page)).toHaveAttribute('data-version', '2');
-  await expect(page.getByText('Planner').first()).toBeVisible();
+  await expect(page.getByRole('navigation').getByText('Planner')).toBeVisible();
 
   await expect(banner(other)).toBeVisible();
   await expect(other.locator('body')).toHaveAttribute('data-untouched', 'yes');
