@@ -7,7 +7,7 @@ import { exportNative, prebuildNative } from './native.js';
 /** @typedef {(options: import('../lib/run.js').RunOptions, args: string[]) => Promise<unknown>} Step */
 
 const TYPED_PROJECTS = ['packages/core', 'apps/app', 'apps/app/service-worker', 'apps/server', 'scripts'];
-const UNTYPED_CODE = ['**/*.test.*', 'e2e', 'apps/app/tests', 'bench', '**/*.config.*'];
+const UNTYPED_CODE = ['**/*.test.*', 'e2e', 'apps/app/tests', 'apps/app/metro', 'bench', '**/*.config.*'];
 
 /**
  * The quick ones come first. Those that import a package do it late, since it may not be installed yet.

@@ -1,5 +1,5 @@
 import { launchApp } from './support/launch';
-import { fillDisk, freeDisk } from './support/sqlite';
+import { breakDisk, freeDisk } from './support/sqlite';
 
 // These stand in for the browser, the only place where the banner shows. e2e/pwa.spec.ts runs the real worker.
 const mockUpdates = { watch: jest.fn(), apply: jest.fn() };
@@ -10,7 +10,7 @@ beforeEach(() => jest.clearAllMocks());
 
 const skipTour = async () => require('@/data/tour').finishTour();
 
-async function addPlan(act, renames = []) {
+async function addPlan(act) {
   const { replica, newId } = require('@/data/replica');
   const projectId = newId();
   await act(async () => {
@@ -21,7 +21,6 @@ async function addPlan(act, renames = []) {
       holidayRegion: 'US',
       sortIndex: 'a0',
     });
-    for (const name of renames) replica.mutate('updateProject', { id: projectId, fields: { name } });
     await replica.saved();
   });
   return replica;
@@ -36,12 +35,8 @@ test('lasting storage is asked for once there is a plan to keep', async () => {
 
 test('Reload waits until every edit is saved', async () => {
   const { screen, fireEvent, act, waitFor } = await launchApp({ prepare: skipTour });
-  fillDisk();
-  // Enough edits to outgrow the page that the database already has.
-  const replica = await addPlan(
-    act,
-    Array.from({ length: 100 }, (_, n) => `Roof ${n}`),
-  );
+  breakDisk();
+  const replica = await addPlan(act);
   const [onReady] = mockUpdates.watch.mock.lastCall;
   act(onReady);
 

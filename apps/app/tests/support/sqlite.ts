@@ -16,8 +16,14 @@ export function fillDisk() {
   for (const database of disk.files.values()) database.exec('PRAGMA max_page_count = 1');
 }
 
+/** Every write then fails, however small. */
+export function breakDisk() {
+  for (const database of disk.files.values()) database.exec('PRAGMA query_only = 1');
+}
+
+/** Undoes `fillDisk` and `breakDisk`. */
 export function freeDisk() {
-  for (const database of disk.files.values()) database.exec('PRAGMA max_page_count = 1000000');
+  for (const database of disk.files.values()) database.exec('PRAGMA query_only = 0; PRAGMA max_page_count = 1000000');
 }
 
 class NativeStatement {

@@ -33,7 +33,7 @@ export function UpdateBanner() {
       tone={state === 'unsaved' ? 'error' : 'info'}
       message={
         state === 'unsaved'
-          ? t`Your latest edits could not be saved, so the app did not reload. Free some space and try again.`
+          ? t`Your latest edits could not be saved, so the app did not reload. Try again once they are.`
           : t`A new version of Team Gantt is ready.`
       }
       action={{ label: t`Reload`, onPress: () => void reload() }}
