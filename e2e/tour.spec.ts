@@ -1,7 +1,6 @@
 import { expectAccessible } from './support/accessibility';
+import { button } from './support/forms';
 import { expect, test } from './support/test';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('the tour has six accessible steps, shows once, and reopens from My Page', async ({ page }) => {
   await page.goto('/my-page');

@@ -19,12 +19,12 @@ export interface KeyEvent {
 export const isImeKey = ({ isComposing, keyCode }: KeyEvent['nativeEvent']): boolean =>
   isComposing === true || keyCode === 229;
 
-/** Enter, unless it confirms an input method's word. `onSubmitEditing` makes this check by itself. */
-export const isSubmitKey = (key: KeyEvent['nativeEvent']): boolean => key.key === 'Enter' && !isImeKey(key);
-
 export type KeyMap = Partial<Record<string, (event: KeyEvent) => void>>;
 
-/** A handler that runs the action named by `event.key`, and keeps that key from the browser and from outer views. */
+/**
+ * A handler that runs the action named by `event.key`, and keeps that key from the browser and from outer views.
+ * It leaves alone the Enter that confirms an input method's word, as `onSubmitEditing` does.
+ */
 export const handleKeys = (actions: KeyMap) => (event: KeyEvent) => {
   const action = actions[event.nativeEvent.key];
   if (!action || isImeKey(event.nativeEvent) || event.nativeEvent.altKey) return;
