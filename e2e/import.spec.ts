@@ -1,0 +1,135 @@
+import { existsSync, truncateSync, writeFileSync } from 'node:fs';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/test';
+
+const SAMPLE = '../shared/samples/plans/ganttproject-ko.csv';
+
+const KITCHEN = [
+  'Title,Start,End,Progress,Depends on',
+  'Kitchen,,,,',
+  '  Strip out,2027-06-01,2027-06-04,100%,',
+  '  Rewire,2027-06-07,2027-06-11,40%,Strip out',
+];
+
+const csv = (name, lines) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const sheetOf = (page) => page.getByRole('dialog', { name: /^Import/ });
+const barOf = (page, title) => page.getByTestId(/^bar-/).and(page.getByLabel(new RegExp(`^${title}`)));
+
+async function choose(page, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^(Choose a|Change) file$/ }).click();
+  await (await chooser).setFiles(file);
+}
+
+async function expectNothingImported(page) {
+  await button(sheetOf(page), 'Close').click();
+  await expect(button(page, 'Create your first project')).toBeVisible();
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'Skip').click();
+  await button(page, 'Import a plan').click();
+});
+
+test('a plan that needs an unlock says so first, comes in whole, and goes with one undo', async ({ page }) => {
+  const sheet = sheetOf(page);
+  await choose(page, csv('Our kitchen.csv', KITCHEN));
+  await expect(sheet.getByLabel('Project name')).toHaveValue('Our kitchen');
+  await expect(sheet).toContainText('This file has subtasks, which need Pro.');
+  await expect(sheet).toContainText('3 tasks · 2 nested · 1 link');
+  await expect(sheet.getByRole('listitem').last()).toHaveText(/Rewire.*Jun 7 – Jun 11, 2027 · 40% · after Strip out/);
+  await sheet.getByLabel('Project name').fill('Home');
+
+  const paywall = page.getByRole('dialog', { name: 'Upgrade' });
+  await button(sheet, 'Import 3 tasks').click();
+  await button(paywall, 'Close').click();
+  await expect(sheet.getByLabel('Project name')).toHaveValue('Home');
+  await expect(page.getByTestId(/^project-/)).toHaveCount(0);
+  await expectAccessible(page);
+
+  await button(sheet, 'Import 3 tasks').click();
+  await button(paywall, 'Unlock Pro monthly').click();
+  await expect(sheet).toBeHidden();
+  await expect(page.getByTestId(/^project-/)).toContainText('Home');
+  await expect(barOf(page, 'Kitchen')).toBeInViewport();
+  await expect(barOf(page, 'Rewire')).toHaveAccessibleName(/Jun(e)? 7.*Jun(e)? 11.*40%/);
+
+  await button(page.getByRole('status').filter({ hasText: 'Imported 3 tasks.' }), 'Undo').click();
+  await expect(button(page, 'Create your first project')).toBeVisible();
+});
+
+test('a column is reassigned and an ambiguous date is asked about', async ({ page }) => {
+  const sheet = sheetOf(page);
+  await choose(page, csv('roof.csv', ['Task;Start;End;Revised', 'Roof;03/04/2027;05/04/2027;09/04/2027']));
+  await expect(sheet.getByRole('radiogroup', { name: 'Which day is 03/04/2027?' })).toBeVisible();
+  await expect(button(sheet, 'Import')).toBeDisabled();
+
+  await sheet.getByRole('combobox', { name: 'Revised' }).click();
+  await page.getByRole('option', { name: 'End date' }).click();
+  await expect(sheet.getByRole('combobox', { name: 'End', exact: true })).toContainText('Leave out');
+  await sheet.getByRole('radio', { name: /Month first/ }).click();
+  await expect(sheet.getByRole('listitem')).toContainText('Mar 4 – Sep 4, 2027');
+  await sheet.getByRole('radio', { name: /Day first/ }).click();
+  await expect(sheet.getByRole('listitem')).toContainText('Apr 3 – Apr 9, 2027');
+
+  await button(sheet, 'Import 1 task').click();
+  await expect(barOf(page, 'Roof')).toHaveAccessibleName(/Apr(il)? 3.*Apr(il)? 9/);
+});
+
+test('a dropped file goes after the tasks of an existing project', async ({ page, isMobile }) => {
+  test.skip(isMobile, 'Phones have nothing to drop from.');
+  const sheet = sheetOf(page);
+  await choose(page, csv('House.csv', ['title,start,end', 'Walls,2027-06-01,2027-06-04']));
+  await button(sheet, 'Import 1 task').click();
+  await expect(sheet).toBeHidden();
+
+  await button(page, 'Add').click();
+  await page.getByRole('menuitem', { name: /^Import/ }).click();
+  const dataTransfer = await page.evaluateHandle(() => {
+    const data = new DataTransfer();
+    data.items.add(new File(['title,end\nRoof,2027-06-08'], 'more.csv'));
+    return data;
+  });
+  await button(sheet, 'Choose a file').dispatchEvent('drop', { dataTransfer });
+  await expect(sheet).toContainText('1 task has no start date');
+  await expect(sheet).toContainText('Another project needs the Starter Pack.');
+  await sheet.getByRole('combobox', { name: 'Import into' }).click();
+  await page.getByRole('option', { name: 'House' }).click();
+  await expect(sheet).not.toContainText('Starter Pack');
+  await button(sheet, 'Import 1 task').click();
+
+  await expect(page.getByTestId(/^row-/)).toHaveText([/Walls/, /Roof/]);
+  await expect(page.getByTestId(/^project-/)).toHaveCount(1);
+});
+
+test('a broken or oversized file gets its cause and changes nothing', async ({ page }, testInfo) => {
+  const alert = sheetOf(page).getByRole('alert');
+  const huge = testInfo.outputPath('huge.csv');
+  writeFileSync(huge, '');
+  truncateSync(huge, 101 * 1024 * 1024);
+  await choose(page, huge);
+  await expect(alert).toHaveText('Could not import huge.csv. It is 101 MB, and the limit is 100 MB.');
+
+  await choose(page, csv('open.csv', ['title', 'Walls', '"Roof']));
+  await expect(alert).toContainText('Row 3 has a quotation mark that is not closed');
+  await choose(page, csv('book.csv', ['PK\u0003\u0004\0\0']));
+  await expect(alert).toContainText('This is not UTF-8 text');
+  await choose(page, csv('leap.csv', ['title,end', 'Roof,31/02/2027']));
+  await expect(alert).toContainText('Row 2: “31/02/2027” is not a valid date.');
+  await choose(page, csv('typo.csv', ['title,end', 'Roof,20226-06-03']));
+  await expect(alert).toContainText('Row 2: “20226-06-03” falls outside the years 1970 to 2199.');
+  await expect(button(sheetOf(page), 'Import')).toBeDisabled();
+  await expectNothingImported(page);
+});
+
+test('a real GanttProject export comes in whole', async ({ page }) => {
+  test.skip(!existsSync(SAMPLE), 'The sample files are not here.');
+  await choose(page, SAMPLE);
+  await expect(sheetOf(page)).toContainText('27 tasks · 22 nested · 18 links');
+  await button(page, 'Import 27 tasks').click();
+  await button(page, 'Unlock Pro monthly').click();
+  await expect(page.getByTestId(/^project-/)).toContainText(/ganttproject-ko\s*27/);
+  await expect(barOf(page, '1차 디자인 시안')).toBeInViewport();
+});
