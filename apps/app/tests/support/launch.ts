@@ -26,9 +26,11 @@ afterEach(() => {
 export async function launchApp({ url = '/', now = Date.now(), prepare = async () => {} } = {}) {
   quit();
   jest.resetModules();
-  jest.useFakeTimers({ now });
+  // React and the testing library keep the timer functions that they find while loading, so those must be real.
+  jest.useRealTimers();
   const { renderRouter } = require('expo-router/testing-library');
   running = require('@testing-library/react-native');
+  jest.useFakeTimers({ now });
   await prepare();
   const router = renderRouter(join(__dirname, '../../src/app'), { initialUrl: url });
   await running.act(async () => {});
