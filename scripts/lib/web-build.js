@@ -1,4 +1,4 @@
-import { mkdirSync, mkdtempSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fingerprint, isCurrent, listFiles } from './files.js';
 import { APP, CACHE, ROOT, WEB_BUILD } from './paths.js';
@@ -31,8 +31,7 @@ export async function buildWeb(options) {
 
   say('Building the web app. This takes about a minute.\n');
   // Built aside and then moved, so that a failed or interrupted build leaves the last good one in place.
-  mkdirSync(CACHE, { recursive: true });
-  const draft = mkdtempSync(join(CACHE, 'web-'));
+  const draft = join(CACHE, `web-${process.pid}`);
   try {
     await runExpo(['export', '--platform', 'web', '--output-dir', draft], options);
     rmSync(join(draft, 'metadata.json'));
