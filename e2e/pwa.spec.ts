@@ -12,7 +12,7 @@ async function install(page) {
     .toBe('activated');
 }
 
-const banner = (page) => page.getByText('A new version of Team Gantt is ready.');
+const banner = (page) => page.getByText('A new version is ready.');
 const reloadButton = (page) => page.getByRole('button', { name: 'Reload' });
 const version = (page) => page.locator('html');
 const comeBackTo = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

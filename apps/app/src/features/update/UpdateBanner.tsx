@@ -34,7 +34,7 @@ export function UpdateBanner() {
       message={
         state === 'unsaved'
           ? t`Your latest edits could not be saved, so the app did not reload. Try again once they are.`
-          : t`A new version of Team Gantt is ready.`
+          : t`A new version is ready.`
       }
       action={{ label: t`Reload`, onPress: () => void reload() }}
       onDismiss={() => setState('hidden')}
