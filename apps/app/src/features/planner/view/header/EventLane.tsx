@@ -22,6 +22,7 @@ const Chip = memo(function Chip({ canvas, chip, lastDay }: { canvas: Canvas; chi
   const isEvent = chip.kind === 'event';
   return (
     <Box
+      testID={isEvent ? 'event' : undefined}
       label={`${chip.title}, ${formatDay(chip.firstDay, 'medium')}`}
       onActivate={() => openAgenda(canvas, chip.firstDay)}
       style={styles.chip}
