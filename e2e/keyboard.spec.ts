@@ -10,7 +10,9 @@ async function press(page, ...keys) {
 test('a plan is typed like a list, nested with Tab, and undone task by task', async ({ page }) => {
   const planner = await openPlanner(page, oneProject());
   await planner.press(planner.button('Type the first task'));
-  await page.keyboard.type('Design\n\tSketch\nReview\n');
+  await page.keyboard.type('Design\n');
+ await press(page, 'Tab');
+ await page.keyboard.type('Sketch\nReview\n');
   await press(page, 'Shift+Tab');
   await page.keyboard.type('Build\n\n');
   await expect(page.getByRole('textbox')).toHaveCount(0);

@@ -15,6 +15,7 @@ jest.mock('expo-crypto', () => {
   const { webcrypto, randomUUID } = require('node:crypto');
   return { getRandomValues: (array) => webcrypto.getRandomValues(array), randomUUID };
 });
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));

@@ -1,0 +1,90 @@
+import { launchApp } from './launch';
+
+export const DAY_WIDTH = 40;
+export const ROW_HEIGHT = 44;
+const SCREEN = { width: 390, height: 700 };
+const HEADER_HEIGHT = 98;
+const JUNE_2 = new Date(2027, 5, 2, 12).getTime();
+
+/** Gives a device a project, as a returning user's, with the tour seen. */
+async function setUpDevice({ tasks, tier }) {
+  await require('@/data/prefs').setPrefs({ tourSeenVersion: require('@/data/tour').TOUR_VERSION });
+  if (tier !== 'free') await require('@/data/plan').entitlements.purchase(tier);
+  const { replica } = require('@/data/replica');
+  await replica.load([]);
+  require('@team-gantt/core/testing/projects').addProject(replica, { name: 'Plan', tasks });
+  await replica.saved();
+}
+
+/** Opens the Planner on a phone on June 2, 2027. Without `tasks` it is a restart. */
+export async function openPlanner({ tasks = undefined, tier = 'pro' } = {}) {
+  const app = await launchApp({
+    now: JUNE_2,
+    async prepare() {
+      const { Dimensions } = require('react-native');
+      Dimensions.set({ window: { ...Dimensions.get('window'), ...SCREEN } });
+      if (tasks) await setUpDevice({ tasks, tier });
+    },
+  });
+  const { screen, act, fireEvent } = app;
+  const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+  fireEvent(await screen.findByTestId('timeline'), 'layout', { nativeEvent: { layout: SCREEN } });
+  await wait(500);
+
+  const { StyleSheet } = require('react-native');
+  const styleOf = (element) => StyleSheet.flatten(element.props.style);
+  const bar = (title) => screen.getByRole('button', { name: new RegExp(`^${title}, `) });
+  const titles = () => screen.getAllByTestId(/^bar-/).flatMap(({ props }) => props['aria-label']?.split(', ')[0] ?? []);
+
+  // The native side of the gesture: it delivers touches until the handler fails or ends.
+  let at;
+  let state = 'ended';
+  const manager = { begin: () => (state = 'began'), activate: () => (state = 'active'), fail: () => (state = 'failed'), end: () => (state = 'ended') };
+  async function deliver(name) {
+    const { handlers } = require('react-native-gesture-handler/jest-utils').getByGestureTestId('timeline-touch');
+    const isOver = () => state === 'failed' || state === 'ended';
+    if (name !== 'onTouchesDown' && isOver()) return;
+    await act(async () => {
+      handlers[name]({ allTouches: [at], numberOfTouches: 1 }, manager);
+      if (isOver()) handlers.onFinalize({}, state === 'ended');
+    });
+    await wait(1);
+  }
+  const finger = {
+    get state() {
+      return state;
+    },
+    /** On the middle of a bar. */
+    async press(title) {
+      const today = styleOf(screen.getByTestId('today-line')).start + 1;
+      const { start, width } = styleOf(bar(title));
+      // The chart opens with today as its fourth day.
+      at = { x: start + width / 2 - today + 3.5 * DAY_WIDTH, y: HEADER_HEIGHT + (titles().indexOf(title) + 1.5) * ROW_HEIGHT };
+      await deliver('onTouchesDown');
+    },
+    async moveBy(dx, dy) {
+      for (let step = 0; step < 4; step++) {
+        at = { x: at.x + dx / 4, y: at.y + dy / 4 };
+        await deliver('onTouchesMove');
+      }
+    },
+    async release() {
+      await deliver('onTouchesUp');
+      await wait(100);
+    },
+  };
+
+  return {
+    ...app,
+    wait,
+    bar,
+    titles,
+    styleOf,
+    finger,
+    async press(name, role = 'button') {
+      fireEvent.press(await screen.findByRole(role, { name }));
+      await wait(100);
+    },
+    writes: async () => JSON.parse((await require('@/platform/storage').openStore('plans-local').read(['head'])).get('head')).version,
+  };
+}
