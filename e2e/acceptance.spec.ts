@@ -41,7 +41,10 @@ test('4: a dependency loop is rejected', async ({ page }) => {
 });
 
 test('5: a task that ended yesterday is red and says that it is overdue', async ({ page }) => {
-  const planner = await openPlanner(page, oneProject({ title: 'Late', start: '2027-05-31', end: '2027-06-01', progress: 50 }));
+  const planner = await openPlanner(
+    page,
+    oneProject({ title: 'Late', start: '2027-05-31', end: '2027-06-01', progress: 50 }),
+  );
   await expect(planner.bar('Late')).toHaveCSS('border-top-color', 'rgb(196, 38, 27)');
   await expect(page.getByText('1 day overdue')).toBeInViewport();
 });
@@ -54,7 +57,9 @@ test('6: without a calendar there is a banner and no event, and tasks still show
 });
 
 test('a real plan, a real calendar and holidays share one axis, and a drag outlasts a reload', async ({ page }) => {
-  const [plan, calendar] = ['plans/ganttproject-ko.csv', 'calendars/outlook12-germany-allday.ics'].map((file) => `../shared/samples/${file}`);
+  const [plan, calendar] = ['plans/ganttproject-ko.csv', 'calendars/outlook12-germany-allday.ics'].map(
+    (file) => `../shared/samples/${file}`,
+  );
   test.skip(!existsSync(plan), 'The sample files are not here.');
   const planner = plannerOn(page);
   async function pick(button: string, file: string) {

@@ -37,7 +37,10 @@ test('an edge resizes its bar, down to one day', async ({ page }) => {
 });
 
 test('a parent takes its tasks along, and one undo brings them back', async ({ page }) => {
-  const planner = await openPlanner(page, oneProject(task('P'), task('A', { parent: 'P' }), task('B', { parent: 'P', end: '2027-06-05' })));
+  const planner = await openPlanner(
+    page,
+    oneProject(task('P'), task('A', { parent: 'P' }), task('B', { parent: 'P', end: '2027-06-05' })),
+  );
   await (await planner.hand()).drag(await centreOf(planner.bar('P')), planner.dayWidth);
   await planner.expectDates('A', 'Jun 2', 'Jun 4');
   await planner.expectDates('B', 'Jun 2', 'Jun 6');
@@ -73,7 +76,10 @@ test('a row is lifted and dropped elsewhere, for good', async ({ page }) => {
 });
 
 test('a project is lifted and dropped above another', async ({ page }) => {
-  const projects = [{ name: 'One', tasks: [task('A')] }, { name: 'Two', tasks: [task('B')] }];
+  const projects = [
+    { name: 'One', tasks: [task('A')] },
+    { name: 'Two', tasks: [task('B')] },
+  ];
   const planner = await openPlanner(page, { projects });
   const hand = await planner.hand();
   await hand.press(await centreOf(planner.button('Two')));
@@ -108,7 +114,11 @@ test.describe('in Sydney', () => {
   test.use({ timezoneId: 'Australia/Sydney' });
 
   test('pressing and releasing a bar never nudges it', async ({ page }) => {
-    const planner = await openPlanner(page, oneProject(task('A', { start: '2026-11-09', end: '2026-11-11' })), '2026-11-10T01:00:00Z');
+    const planner = await openPlanner(
+      page,
+      oneProject(task('A', { start: '2026-11-09', end: '2026-11-11' })),
+      '2026-11-10T01:00:00Z',
+    );
     for (let presses = 0; presses < 5; presses++) {
       await planner.press(planner.bar('A'));
       await planner.button('Close').click();
@@ -158,9 +168,13 @@ test.describe('by touch', () => {
   test('a pinch zooms', async ({ page }) => {
     const planner = await openPlanner(page, oneProject(task('A')));
     const cdp = await page.context().newCDPSession(page);
-    const fingers = (gap) => [{ x: 195 - gap, y: 500, id: 0 }, { x: 195 + gap, y: 500, id: 1 }];
+    const fingers = (gap) => [
+      { x: 195 - gap, y: 500, id: 0 },
+      { x: 195 + gap, y: 500, id: 1 },
+    ];
     await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(150) });
-    for (let gap = 140; gap >= 50; gap -= 10) await cdp.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(gap) });
+    for (let gap = 140; gap >= 50; gap -= 10)
+      await cdp.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(gap) });
     await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect.poll(async () => (await planner.bar('A').boundingBox()).width).toBeLessThan(50);
     expect(await page.evaluate(() => visualViewport.scale)).toBe(1);

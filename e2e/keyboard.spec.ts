@@ -11,8 +11,8 @@ test('a plan is typed like a list, nested with Tab, and undone task by task', as
   const planner = await openPlanner(page, oneProject());
   await planner.press(planner.button('Type the first task'));
   await page.keyboard.type('Design\n');
- await press(page, 'Tab');
- await page.keyboard.type('Sketch\nReview\n');
+  await press(page, 'Tab');
+  await page.keyboard.type('Sketch\nReview\n');
   await press(page, 'Shift+Tab');
   await page.keyboard.type('Build\n\n');
   await expect(page.getByRole('textbox')).toHaveCount(0);
@@ -38,7 +38,9 @@ test('a title typed past the free limit waits behind the Paywall, and is added a
   await expect(page.getByRole('textbox')).toBeFocused();
 });
 
-test('leaving the field keeps what was typed, and the Enter that confirms an IME word adds nothing', async ({ page }) => {
+test('leaving the field keeps what was typed, and the Enter that confirms an IME word adds nothing', async ({
+  page,
+}) => {
   const planner = await openPlanner(page, oneProject(task('A')));
   await planner.press(planner.button('Add a task to Plan'));
   await page.keyboard.insertText('設計');

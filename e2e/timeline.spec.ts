@@ -5,7 +5,12 @@ import { expect, test } from './support/test';
 
 test('the Planner is accessible, and shows each kind of badge', async ({ page }) => {
   const planner = await openPlanner(page, { projects: SAMPLE_PLAN });
-  for (const [title, badge] of [['Strip out old units', 'Done'], ['Rewire sockets', '1 day overdue'], ['Write copy', 'Due today'], ['Plaster walls', '3 days left']]) {
+  for (const [title, badge] of [
+    ['Strip out old units', 'Done'],
+    ['Rewire sockets', '1 day overdue'],
+    ['Write copy', 'Due today'],
+    ['Plaster walls', '3 days left'],
+  ]) {
     await expect(planner.bar(title)).toHaveAttribute('aria-label', new RegExp(`${badge}$`));
   }
   await expectAccessible(page);
@@ -30,7 +35,10 @@ test('a tapped date, a day of the month calendar and Today each move the chart',
 
   await planner.button('June 2027, month calendar').click();
   await page.getByRole('button', { name: 'Next month' }).click();
-  await page.getByRole('dialog').getByLabel(/July 21, 2027/).click();
+  await page
+    .getByRole('dialog')
+    .getByLabel(/July 21, 2027/)
+    .click();
   await expect.poll(() => xOf('Wednesday, July 21, 2027')).toBe(focus);
   await expect(planner.button('July 2027, month calendar')).toBeVisible();
   await planner.button('Today').click();
@@ -40,7 +48,11 @@ test('a tapped date, a day of the month calendar and Today each move the chart',
 
 test('days, weeks and months each have their scale', async ({ page }) => {
   const planner = await openPlanner(page, oneProject({ title: 'A', start: '2027-06-01', end: '2027-06-10' }));
-  for (const [level, width] of [['Weeks', 140], ['Months', 40], ['Days', 10 * planner.dayWidth]] as const) {
+  for (const [level, width] of [
+    ['Weeks', 140],
+    ['Months', 40],
+    ['Days', 10 * planner.dayWidth],
+  ] as const) {
     await (onPhone() ? planner.choose('More', level) : page.getByRole('radio', { name: level }).click());
     await expect(planner.bar('A')).toHaveCSS('width', `${width}px`);
     await expect(planner.bar('A')).toBeInViewport();
@@ -48,7 +60,10 @@ test('days, weeks and months each have their scale', async ({ page }) => {
 });
 
 test('a row whose bar is out of view points to it', async ({ page }) => {
-  const planner = await openPlanner(page, oneProject({ title: 'Far', start: '2199-12-30', end: '2199-12-31' }, { title: 'Old', start: '1970-01-01' }));
+  const planner = await openPlanner(
+    page,
+    oneProject({ title: 'Far', start: '2199-12-30', end: '2199-12-31' }, { title: 'Old', start: '1970-01-01' }),
+  );
   for (const title of ['Far', 'Old']) {
     await planner.button(`Scroll to ${title}`).click();
     await expect(planner.bar(title)).toBeInViewport({ ratio: 1 });
@@ -56,12 +71,17 @@ test('a row whose bar is out of view points to it', async ({ page }) => {
 });
 
 test('each project is shaded for its own region', async ({ page }) => {
-  const projects = [{ name: 'London', holidayRegion: 'GB-ENG', tasks: [{ title: 'A' }] }, { name: 'Tokyo', holidayRegion: 'JP', tasks: [{ title: 'B' }] }];
+  const projects = [
+    { name: 'London', holidayRegion: 'GB-ENG', tasks: [{ title: 'A' }] },
+    { name: 'Tokyo', holidayRegion: 'JP', tasks: [{ title: 'B' }] },
+  ];
   const planner = await openPlanner(page, { projects });
   const { x } = await centreOf(page.getByLabel('Monday, May 31, 2027, Spring bank holiday'));
   const shaded = async (title) => {
     const { y } = await centreOf(planner.bar(title));
-    const boxes = await page.getByTestId('holiday').evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON()));
+    const boxes = await page
+      .getByTestId('holiday')
+      .evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON()));
     return boxes.some((box) => box.left < x && x < box.right && box.top < y && y < box.bottom);
   };
   expect([await shaded('A'), await shaded('B')]).toEqual([true, false]);
@@ -73,15 +93,24 @@ test('a task of a century draws no more than a task of a week', async ({ page })
     expect((await planner.bar('A').boundingBox()).width).toBeLessThan(5000);
     const cells = await planner.timeline.getByLabel(/^\w+day, /).count();
     await page.goto('/health');
-    await page.evaluate(() => new Promise((done) => (indexedDB.deleteDatabase('team-gantt-plans-local').onsuccess = done)));
+    await page.evaluate(
+      () => new Promise((done) => (indexedDB.deleteDatabase('team-gantt-plans-local').onsuccess = done)),
+    );
     return cells;
   };
-  expect(await count({ start: '2000-01-01', end: '2099-12-31' })).toBe(await count({ start: '2027-06-01', end: '2027-06-07' }));
+  expect(await count({ start: '2000-01-01', end: '2099-12-31' })).toBe(
+    await count({ start: '2027-06-01', end: '2027-06-07' }),
+  );
 });
 
 test('the last of many rows can be reached, with few of them drawn', async ({ page }) => {
   const tasks = (from) => Array.from({ length: 2500 }, (_, i) => ({ title: `T${from + i}` }));
-  const planner = await openPlanner(page, { projects: [{ name: 'One', tasks: tasks(0) }, { name: 'Two', tasks: tasks(2500) }] });
+  const planner = await openPlanner(page, {
+    projects: [
+      { name: 'One', tasks: tasks(0) },
+      { name: 'Two', tasks: tasks(2500) },
+    ],
+  });
   await planner.timeline.evaluate((element) => element.scrollBy(0, 1e8));
   await expect(planner.bar('T4999')).toBeInViewport();
   expect((await planner.titles()).length).toBeLessThan(50);
@@ -89,7 +118,11 @@ test('the last of many rows can be reached, with few of them drawn', async ({ pa
 
 test('a task turns overdue at midnight, with no input', async ({ page }) => {
   await page.clock.install();
-  const planner = await openPlanner(page, oneProject({ title: 'A', start: '2027-06-02', progress: 50 }), '2027-06-03T03:58:00Z');
+  const planner = await openPlanner(
+    page,
+    oneProject({ title: 'A', start: '2027-06-02', progress: 50 }),
+    '2027-06-03T03:58:00Z',
+  );
   await expect(page.getByText('Due today')).toBeVisible();
   await page.clock.runFor('03:00');
   await expect(page.getByText('1 day overdue')).toBeVisible();
@@ -107,7 +140,9 @@ for (const [timezoneId, start, end, now, firstCell] of [
       const planner = await openPlanner(page, oneProject({ title: 'A', start, end }), now);
       const { x, width } = await planner.bar('A').boundingBox();
       expect(width).toBe(5 * planner.dayWidth);
-      const cells = await planner.timeline.getByLabel(/^\w+day, /).evaluateAll((all) => all.map((each) => [each.getBoundingClientRect().x, each.lastChild.textContent] as const));
+      const cells = await planner.timeline
+        .getByLabel(/^\w+day, /)
+        .evaluateAll((all) => all.map((each) => [each.getBoundingClientRect().x, each.lastChild.textContent] as const));
       const above = cells.filter(([left]) => left >= x && left < x + width).sort(([a], [b]) => a - b);
       expect(above.map(([, text]) => Number(text))).toEqual([0, 1, 2, 3, 4].map((i) => firstCell + i));
     });
@@ -126,7 +161,10 @@ test.describe('in Los Angeles', () => {
   });
 });
 
-for (const [locale, week] of [['en-DE', /^Monday, 31 May 2027/], ['en-US', /^Sunday, May 30, 2027/]] as const) {
+for (const [locale, week] of [
+  ['en-DE', /^Monday, 31 May 2027/],
+  ['en-US', /^Sunday, May 30, 2027/],
+] as const) {
   test.describe(locale, () => {
     test.use({ locale });
 

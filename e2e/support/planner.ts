@@ -19,7 +19,10 @@ async function handOf(page: Page, device: Device) {
   let at: Point;
   const send = (phase: 0 | 1 | 2) =>
     device === 'touch'
-      ? cdp.send('Input.dispatchTouchEvent', { type: (['touchStart', 'touchMove', 'touchEnd'] as const)[phase], touchPoints: phase < 2 ? [at] : [] })
+      ? cdp.send('Input.dispatchTouchEvent', {
+          type: (['touchStart', 'touchMove', 'touchEnd'] as const)[phase],
+          touchPoints: phase < 2 ? [at] : [],
+        })
       : cdp.send('Input.dispatchMouseEvent', {
           type: (['mousePressed', 'mouseMoved', 'mouseReleased'] as const)[phase],
           ...at,
@@ -41,7 +44,10 @@ async function handOf(page: Page, device: Device) {
       }
     },
     release: () => send(2),
-    cancel: () => (device === 'touch' ? cdp.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] }) : page.keyboard.press('Escape')),
+    cancel: () =>
+      device === 'touch'
+        ? cdp.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] })
+        : page.keyboard.press('Escape'),
     async drag(point: Point, dx: number, dy = 0) {
       await hand.press(point);
       await hand.moveBy(dx, dy);
@@ -72,13 +78,18 @@ export function plannerOn(page: Page) {
       await page.getByRole('button', { name: menu, exact: true }).click();
       await page.locator('[role^=menuitem]').filter({ hasText: item }).click();
     },
-    expectDates: (title: string, start: string, end: string) => expect(bar(title)).toHaveAttribute('aria-label', new RegExp(`, ${start}, \\d{4} to ${end}, `)),
+    expectDates: (title: string, start: string, end: string) =>
+      expect(bar(title)).toHaveAttribute('aria-label', new RegExp(`, ${start}, \\d{4} to ${end}, `)),
 
     /** The drawn tasks from top to bottom. */
     titles: () =>
-      timeline.locator('[data-testid^="bar-"][aria-label]').evaluateAll((bars) =>
-        bars.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top).map((each) => each.ariaLabel.split(', ')[0]),
-      ),
+      timeline
+        .locator('[data-testid^="bar-"][aria-label]')
+        .evaluateAll((bars) =>
+          bars
+            .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+            .map((each) => each.ariaLabel.split(', ')[0]),
+        ),
     scroll: () => timeline.evaluate((element) => ({ x: element.scrollLeft, y: element.scrollTop })),
 
     /** How many commits the device's plan store has had. */

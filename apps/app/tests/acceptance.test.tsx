@@ -34,7 +34,9 @@ test('3: dragging a bar two days moves its task, for good', async () => {
 });
 
 test('4: a dependency loop is rejected', async () => {
-  const { screen, finger, press, writes } = await openPlanner({ tasks: [{ title: 'A', after: ['B'] }, { title: 'B' }] });
+  const { screen, finger, press, writes } = await openPlanner({
+    tasks: [{ title: 'A', after: ['B'] }, { title: 'B' }],
+  });
   await finger.press('B');
   await finger.release();
   await press('Add a dependency');
@@ -45,7 +47,9 @@ test('4: a dependency loop is rejected', async () => {
 });
 
 test('5: a task that ended yesterday is red and says that it is overdue', async () => {
-  const { screen, bar } = await openPlanner({ tasks: [{ title: 'Late', start: '2027-05-31', end: '2027-06-01', progress: 50 }] });
+  const { screen, bar } = await openPlanner({
+    tasks: [{ title: 'Late', start: '2027-05-31', end: '2027-06-01', progress: 50 }],
+  });
   expect(bar('Late')).toHaveStyle({ borderColor: '#c4261b' });
   expect(screen.getByText('1 day overdue')).toBeOnTheScreen();
 });

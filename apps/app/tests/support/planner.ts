@@ -39,7 +39,12 @@ export async function openPlanner({ tasks = undefined, tier = 'pro' } = {}) {
   // The native side of the gesture: it delivers touches until the handler fails or ends.
   let at;
   let state = 'ended';
-  const manager = { begin: () => (state = 'began'), activate: () => (state = 'active'), fail: () => (state = 'failed'), end: () => (state = 'ended') };
+  const manager = {
+    begin: () => (state = 'began'),
+    activate: () => (state = 'active'),
+    fail: () => (state = 'failed'),
+    end: () => (state = 'ended'),
+  };
   async function deliver(name) {
     const { handlers } = require('react-native-gesture-handler/jest-utils').getByGestureTestId('timeline-touch');
     const isOver = () => state === 'failed' || state === 'ended';
@@ -59,7 +64,10 @@ export async function openPlanner({ tasks = undefined, tier = 'pro' } = {}) {
       const today = styleOf(screen.getByTestId('today-line')).start + 1;
       const { start, width } = styleOf(bar(title));
       // The chart opens with today as its fourth day.
-      at = { x: start + width / 2 - today + 3.5 * DAY_WIDTH, y: HEADER_HEIGHT + (titles().indexOf(title) + 1.5) * ROW_HEIGHT };
+      at = {
+        x: start + width / 2 - today + 3.5 * DAY_WIDTH,
+        y: HEADER_HEIGHT + (titles().indexOf(title) + 1.5) * ROW_HEIGHT,
+      };
       await deliver('onTouchesDown');
     },
     async moveBy(dx, dy) {
@@ -85,6 +93,7 @@ export async function openPlanner({ tasks = undefined, tier = 'pro' } = {}) {
       fireEvent.press(await screen.findByRole(role, { name }));
       await wait(100);
     },
-    writes: async () => JSON.parse((await require('@/platform/storage').openStore('plans-local').read(['head'])).get('head')).version,
+    writes: async () =>
+      JSON.parse((await require('@/platform/storage').openStore('plans-local').read(['head'])).get('head')).version,
   };
 }

@@ -50,7 +50,9 @@ export function runMutation<Name extends MutationName>(
     need(project, feature) {
       if (!locked.has(feature) && !allows(context.tierOf(project.ownerId), feature)) locked.add(feature);
     },
-    skip: () => void skipped++,
+    skip() {
+      skipped++;
+    },
   };
   try {
     mutation.run(scope, parse(mutation.args, args));

@@ -19,7 +19,8 @@ const PANELS = {
 };
 
 function OpenPanel() {
-  const Panel = usePanel((panel) => panel && PANELS[panel.kind]);
+  const kind = usePanel((panel) => panel?.kind);
+  const Panel = kind && PANELS[kind];
   return <Suspense>{Panel && <Panel />}</Suspense>;
 }
 

@@ -46,6 +46,7 @@ export const Box: typeof Native.Box = (props) => {
   );
 };
 
+/** @alias The same component, so that a bar keeps its element when a drag begins. */
 export const DraggedBox: typeof Native.DraggedBox = Box;
 
 export const Label: typeof Native.Label = (props) => (
