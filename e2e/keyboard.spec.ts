@@ -83,6 +83,10 @@ test.describe('with a keyboard', () => {
     await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('A');
     await press(page, 'Escape');
     await expect(planner.timeline).toBeFocused();
+    await press(page, 'Shift+PageDown');
+    await expect(planner.bar('A')).not.toBeInViewport();
+    await press(page, 'g');
+    await expect(planner.bar('A')).toBeInViewport();
     await press(page, '?');
     await expect(page.getByRole('dialog', { name: 'Keyboard shortcuts' })).toContainText('Move a day later');
   });

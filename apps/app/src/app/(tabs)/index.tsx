@@ -10,18 +10,15 @@ const TaskPanel = lazy(() => import('@/features/task/TaskPanel'));
 const ProjectPanel = lazy(() => import('@/features/project/ProjectPanel'));
 const ImportSheet = lazy(() => import('@/features/import/ImportSheet'));
 
-const PANELS = {
-  task: TaskPanel,
-  newTask: TaskPanel,
-  project: ProjectPanel,
-  newProject: ProjectPanel,
-  import: ImportSheet,
-};
-
 function OpenPanel() {
   const kind = usePanel((panel) => panel?.kind);
-  const Panel = kind && PANELS[kind];
-  return <Suspense>{Panel && <Panel />}</Suspense>;
+  return (
+    <Suspense>
+      {(kind === 'task' || kind === 'newTask') && <TaskPanel />}
+      {(kind === 'project' || kind === 'newProject') && <ProjectPanel />}
+      {kind === 'import' && <ImportSheet />}
+    </Suspense>
+  );
 }
 
 export default function PlannerRoute() {

@@ -46,12 +46,7 @@ function Popup({
       return <DayAgenda day={popup.day} onClose={onClose} />;
     case 'month':
       return (
-        <MonthCalendar
-          day={chart.viewport.store.getState().focusDay}
-          anchor={monthRef}
-          onPick={(day) => chart.goToDay(day)}
-          onClose={onClose}
-        />
+        <MonthCalendar day={chart.focusDay} anchor={monthRef} onPick={(day) => chart.goToDay(day)} onClose={onClose} />
       );
     case 'keys':
       return <KeysSheet onClose={onClose} />;

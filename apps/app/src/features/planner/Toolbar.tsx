@@ -18,7 +18,7 @@ import { makeStyles, useLayout, useTheme } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { AddButton } from './AddButton';
-import { useViewport, type Chart } from './chart';
+import { useChart, useViewport, type Chart } from './chart';
 import { COMMANDS, runCommand, type CommandName } from './input/commands';
 import { keyHint } from './input/keys';
 import { zoomOf } from './viewport/metrics';
@@ -37,8 +37,9 @@ function MonthButton({ chart, monthRef }: Omit<ToolbarProps, 'empty'>) {
   const { t } = useLingui();
   const styles = useStyles();
   const { color } = useTheme();
+  useChart(chart, (state) => state.markedDay);
   const month = formatDay(
-    useViewport(chart, (state) => startOfMonth(state.focusDay)),
+    useViewport(chart, () => startOfMonth(chart.focusDay)),
     'monthYear',
   );
   return (

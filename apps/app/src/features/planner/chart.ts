@@ -74,6 +74,13 @@ export class Chart {
     return this.viewport.onRest !== null;
   }
 
+  /** The day that the screen is about: the one jumped to, or else today, for as long as it shows. */
+  get focusDay(): Day {
+    const { viewport } = this;
+    const isShown = (day: Day | null) => day !== null && viewport.shows({ startDate: day, endDate: day });
+    return [this.state.markedDay, today()].find(isShown) ?? viewport.centralDay;
+  }
+
   set(state: Partial<ChartState>): void {
     this.store.setState(state);
   }
@@ -95,7 +102,12 @@ export class Chart {
 
   /** The shell reports the grid's size. */
   resize(width: number, height: number): void {
-    this.viewport.resize(width, height);
+    const { viewport } = this;
+    const dates = this.selectedRow?.node?.summary;
+    const wasShown = dates && viewport.shows(dates);
+    viewport.resize(width, height);
+    // The side panel must not cover the bar that opened it.
+    if (wasShown && !viewport.shows(dates)) viewport.travelTo(viewport.xForDay(dates.startDate));
     this.openOnce();
   }
 
@@ -122,13 +134,9 @@ export class Chart {
   /** Also scrolls sideways, if the row's bar is out of view. */
   showBar(row: Row): void {
     const { viewport } = this;
-    const { x, dayWidth } = viewport;
     const dates = row.node ? row.node.summary : row.section.tree?.summary;
-    const inView =
-      !dates ||
-      ((dates.endDate + 0.5) * dayWidth > x.position && (dates.startDate + 0.5) * dayWidth < x.position + x.screen);
-    if (inView) this.showRow(indexOf(row));
-    else viewport.travelTo((dates.startDate - 1) * dayWidth, viewport.yForRow(indexOf(row)));
+    if (!dates || viewport.shows(dates)) this.showRow(indexOf(row));
+    else viewport.travelTo((dates.startDate - 1) * viewport.dayWidth, viewport.yForRow(indexOf(row)));
   }
 
   /** Goes to where the chart was left, as soon as there are both rows and a screen. */

@@ -4,7 +4,6 @@ import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { fieldsAt, lastPlace, type Place } from '@team-gantt/core/rules/placement';
 import { mutate } from '@/data/mutate';
 import { newId, replica } from '@/data/replica';
-import { today } from '@/data/today';
 import type { Chart, Typing } from './chart';
 import { expandTo } from './edits';
 import { idOfPlace, indexOf, type Row } from './scene/scene';
@@ -25,14 +24,12 @@ export function showTyping(chart: Chart): void {
   if (typeof row === 'number') chart.showRow(row);
 }
 
-/** A day that is on screen: today if it is. */
-function datesInView({ viewport }: Chart): Dates {
-  const fromEdge = today() * viewport.dayWidth - viewport.x.position;
-  const day = fromEdge >= 0 && fromEdge < viewport.x.screen ? today() : viewport.store.getState().focusDay;
-  return { startDate: day, endDate: day };
-}
-
-function startAdding(chart: Chart, section: Section, place: Place, dates = datesInView(chart)): void {
+function startAdding(
+  chart: Chart,
+  section: Section,
+  place: Place,
+  dates: Dates = { startDate: chart.focusDay, endDate: chart.focusDay },
+): void {
   expandTo(section, place.parent);
   chart.type({ kind: 'add', place: idOfPlace(section, place), dates });
   showTyping(chart);

@@ -138,7 +138,7 @@ const widenNames =
   ({ viewport: { metrics } }) =>
     metrics.nameWidth > 0 && (() => void setPrefs({ nameColumnWidth: metrics.nameWidth + by }));
 const agenda: Action = (chart, row) => () =>
-  chart.set({ popup: { kind: 'agenda', day: row?.node?.summary.endDate ?? chart.viewport.store.getState().focusDay } });
+  chart.set({ popup: { kind: 'agenda', day: row?.node?.summary.endDate ?? chart.focusDay } });
 
 const command = (label: MessageDescriptor, action: Action, ...keys: string[]): Command => ({ label, action, keys });
 

@@ -24,6 +24,10 @@ function Editor({ canvas: { chart, frame }, typing }: { canvas: Canvas; typing: 
   // A phone's keyboard makes the screen shorter.
   useEffect(() => showTyping(chart), [chart, frame.height]);
 
+  useEffect(() => {
+    if (row === undefined) chart.type(null);
+  }, [chart, row]);
+
   function close() {
     busy.current = true;
     chart.type(null);
@@ -39,6 +43,8 @@ function Editor({ canvas: { chart, frame }, typing }: { canvas: Canvas; typing: 
     const refusal = await commitTyping(chart, title, goOn);
     busy.current = false;
     reportRefusal(refusal);
+    // Leaving the field and then declining the upgrade is an answer; asking again would trap the user.
+    if (refusal?.code === 'plan' && !goOn) return chart.type(null);
     if (refusal) setTitle(title);
     if (goOn && chart.state.typing) input.current?.focus();
     else if (goOn) chart.focus?.();

@@ -1,4 +1,5 @@
 import { LAST_DAY, type Day, type DayRange } from '@team-gantt/core/model/day';
+import type { Dates } from '@team-gantt/core/model/records';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Stretch } from '../scene/captions';
@@ -35,7 +36,8 @@ export interface ViewportState {
   firstTile: number;
   /** What the screen shows, for captions that keep clear of its edges. Null while those are not kept up. */
   screen: Stretch | null;
-  focusDay: Day;
+  /** The first day that the screen mostly shows. */
+  firstShownDay: Day;
   /** Rises when the scroller must be put at the axes' offsets. */
   jumps: number;
 }
@@ -77,6 +79,21 @@ export class Viewport {
       row: this.y.position / this.metrics.rowHeight,
       dayWidth: this.dayWidth,
     };
+  }
+
+  /** The day at the spot that jumps aim for. */
+  get centralDay(): Day {
+    return this.store.getState().firstShownDay + this.daysBeforeFocus;
+  }
+
+  private get daysBeforeFocus(): number {
+    return Math.floor((this.x.screen * FOCUS) / this.dayWidth);
+  }
+
+  /** Whether the screen shows at least half a day of the dates. */
+  shows({ startDate, endDate }: Dates): boolean {
+    const { position, screen } = this.x;
+    return (endDate + 0.5) * this.dayWidth > position && (startDate + 0.5) * this.dayWidth < position + screen;
   }
 
   resize(width: number, height: number): void {
@@ -126,7 +143,7 @@ export class Viewport {
 
   /** The position that puts the day where the eye expects it, with whole days from the screen's edge. */
   xForDay(day: Day): number {
-    return (day - Math.floor((this.x.screen * FOCUS) / this.dayWidth)) * this.dayWidth;
+    return (day - this.daysBeforeFocus) * this.dayWidth;
   }
 
   /** The nearest position from which the row can be seen. */
@@ -186,7 +203,8 @@ export class Viewport {
       days: keep(previous?.days, { firstDay, lastDay: Math.min(LAST_DAY, firstDay + dayCount) }),
       firstTile: Math.max(0, Math.floor(y.position / (TILE_ROWS * metrics.rowHeight)) - 1),
       screen: keep(previous?.screen, screen),
-      focusDay: Math.floor(x.position / dayWidth + 0.5) + Math.floor((x.screen * FOCUS) / dayWidth),
+      firstShownDay: Math.round(x.position / dayWidth),
+
       jumps: (previous?.jumps ?? 0) + Number(jumped),
     };
   }

@@ -75,7 +75,13 @@ export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, p
   }
 
   return (
-    <Box style={look.styles.tile} y={yOfRow(frame, firstRow)}>
+    <Box
+      style={look.styles.tile}
+      tone={metrics.nameWidth === 0 && look.styles.inert}
+      y={yOfRow(frame, firstRow)}
+      width={metrics.nameWidth || frame.width}
+      height={TILE_ROWS * metrics.rowHeight}
+    >
       {rows.map(nameOf)}
       {rows.map((row, slot) => captionsIn(row?.node, slot))}
     </Box>

@@ -23,7 +23,7 @@ export function Shell({ chart, metrics: { nameWidth }, label, header, body, pinn
   const jump = () => scrollTo(chart.viewport.x.offset, chart.viewport.y.offset, false);
 
   useLayoutEffect(() => chart.resize(size.width - nameWidth, size.height - HEADER_HEIGHT), [chart, size, nameWidth]);
-  useEffect(() => scrollTo(chart.viewport.x.offset, chart.viewport.y.offset, false), [chart, scrollTo, jumps]);
+  useLayoutEffect(() => scrollTo(chart.viewport.x.offset, chart.viewport.y.offset, false), [chart, scrollTo, jumps]);
   useEffect(() => {
     chart.viewport.glide = (x, y) => scrollTo(x, y, true);
   }, [chart, scrollTo]);

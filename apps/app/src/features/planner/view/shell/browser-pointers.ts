@@ -24,6 +24,7 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
   });
   let tap: (() => void) | null = null;
   let byTouch = false;
+  let cursor = '';
 
   on('scroll', () => {
     viewport.scrolled(Math.abs(element.scrollLeft), element.scrollTop);
@@ -38,14 +39,18 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
     if (!event.isPrimary || event.button !== 0 || event.target === element || isField(event.target))
       return pointer.cancel();
     measure();
+    cursor = getComputedStyle(event.target as Element).cursor;
     pointer.down(pointOf(event), event.pointerType !== 'mouse');
   });
   on('pointermove', (event) => {
     if (!event.isPrimary) return;
     if (event.buttons === 0) return pointer.hover(pointOf(event));
     pointer.move(pointOf(event));
-    if (pointer.isHolding && !element.hasPointerCapture(event.pointerId)) element.setPointerCapture(event.pointerId);
+    if (!pointer.isHolding || element.hasPointerCapture(event.pointerId)) return;
+    element.setPointerCapture(event.pointerId);
+    element.style.cursor = cursor.endsWith('resize') || cursor === 'crosshair' ? cursor : 'grabbing';
   });
+  on('lostpointercapture', () => element.style.removeProperty('cursor'));
   on('pointerup', () => (tap = pointer.up()), window);
   on('pointercancel', () => pointer.cancel());
   on('pointerleave', () => pointer.hover(null));

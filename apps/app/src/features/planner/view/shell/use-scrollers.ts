@@ -1,8 +1,11 @@
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import type Animated from 'react-native-reanimated';
 import { scrollTo, useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Chart } from '../../chart';
+
+/** A jump comes back as scroll events a little later, by when a pinch or a drag may have jumped further. */
+const ECHO_MS = 100;
 
 /** Props for the three scroll views. Of the two that scroll sideways, the one last touched leads the other. */
 export function useScrollers({ viewport }: Chart) {
@@ -11,9 +14,14 @@ export function useScrollers({ viewport }: Chart) {
   const rows = useAnimatedRef<Animated.ScrollView>();
   const stripLeads = useSharedValue(false);
   const offsetX = useSharedValue(0);
-  // Each reports its own axis alone: after a jump, the other's last offset may be out of date.
-  const reportX = useCallback((x: number) => viewport.scrolled(x, viewport.y.offset), [viewport]);
-  const reportY = useCallback((y: number) => viewport.scrolled(viewport.x.offset, y), [viewport]);
+  const jumpedAt = useRef(0);
+  // Each scroll view reports its own axis alone.
+  const report = useCallback(
+    (x: number | null, y: number | null) => {
+      if (Date.now() - jumpedAt.current > ECHO_MS) viewport.scrolled(x ?? viewport.x.offset, y ?? viewport.y.offset);
+    },
+    [viewport],
+  );
 
   const onStripScroll = useAnimatedScrollHandler({
     onBeginDrag: () => stripLeads.set(true),
@@ -26,14 +34,15 @@ export function useScrollers({ viewport }: Chart) {
     onScroll: ({ contentOffset: { x } }) => {
       if (!stripLeads.get()) scrollTo(strip, x, 0, false);
       offsetX.set(x);
-      scheduleOnRN(reportX, x);
+      scheduleOnRN(report, x, null);
     },
   });
-  const onRowsScroll = useAnimatedScrollHandler(({ contentOffset }) => scheduleOnRN(reportY, contentOffset.y));
+  const onRowsScroll = useAnimatedScrollHandler(({ contentOffset }) => scheduleOnRN(report, null, contentOffset.y));
 
   const scrollBoth = useCallback(
     (x: number, y: number, animated: boolean) => {
       stripLeads.set(false);
+      jumpedAt.current = animated ? 0 : Date.now();
       if (!animated) strip.current?.scrollTo({ x, animated });
       columns.current?.scrollTo({ x, animated });
       rows.current?.scrollTo({ y, animated });
