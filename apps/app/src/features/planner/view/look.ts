@@ -98,6 +98,15 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
     count: { ...text, color: color.muted, flexShrink: 0 },
     swatch: { width: 10, height: 10, borderRadius: 3, flexShrink: 0 },
     button: { ...absolute, ...centred, ...webProps({ pointerEvents: 'auto' }), ...cursor('pointer') },
+    tray: {
+      ...absolute,
+      top: 6,
+      bottom: 6,
+      borderWidth: 1,
+      borderColor: color.line,
+      borderRadius: RADIUS.control,
+      backgroundColor: color.surface,
+    },
     pressable: { ...webProps({ pointerEvents: 'auto' }), ...cursor('pointer') },
     skeleton: { ...absolute, height: 10, borderRadius: 5, backgroundColor: color.chip },
 

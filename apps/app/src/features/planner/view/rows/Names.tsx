@@ -55,7 +55,7 @@ export const ProjectName = memo(function ProjectName(
         tone={styles.pressable}
         x={12}
         y={0}
-        width={Math.min(buttons, row.width - 4) - 12}
+        width={Math.min(buttons, row.width - 8) - 12}
         height={height}
       >
         <Glyph look={look} name={collapsed ? 'forward' : 'down'} />
@@ -63,6 +63,7 @@ export const ProjectName = memo(function ProjectName(
         <Label style={styles.projectName}>{name}</Label>
         <Label style={styles.count}>{i18n.number(props.taskCount)}</Label>
       </Box>
+      {nameWidth > 0 && buttons > nameWidth && <Box style={styles.tray} x={buttons} width={2 * buttonWidth} />}
       <Box
         label={t`Add a task to ${name}`}
         onActivate={act('add')}

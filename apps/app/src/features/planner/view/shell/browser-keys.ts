@@ -25,6 +25,8 @@ export function listenToKeys(chart: Chart, pointer: Pointer, timeline: HTMLEleme
   document.addEventListener('keydown', onKeyDown, { signal });
 
   // The selection is what shows the focus, so tabbing in selects a row.
-  const onFocus = () => void (timeline.matches(':focus-visible') && !chart.selectedRow && runCommand(chart, 'next'));
+  const onFocus = () => {
+    if (timeline.matches(':focus-visible') && !chart.selectedRow) runCommand(chart, 'next');
+  };
   timeline.addEventListener('focus', onFocus, { signal });
 }

@@ -95,7 +95,9 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
     spread = 0;
     if (!(target instanceof Element)) return;
     // A touch keeps going to the element that it began on, even after that row has left the page.
-    const relay = (event: Event) => void (target.isConnected || onTouchMove(event as TouchEvent));
+    const relay = (event: Event) => {
+      if (!target.isConnected) onTouchMove(event as TouchEvent);
+    };
     const stop = () => target.removeEventListener('touchmove', relay);
     target.addEventListener('touchmove', relay, { passive: false });
     for (const name of ['touchend', 'touchcancel']) target.addEventListener(name, stop, { once: true });
