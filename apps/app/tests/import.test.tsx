@@ -1,0 +1,75 @@
+import { launchApp } from './support/launch';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const PLAN = [
+  '\uFEFFAufgabe;Anfang;Ende;Vorgänger',
+  'Küche;;;',
+  '  Abriss;03.06.2027;04.06.2027;',
+  '  設計;07.06.2027;25.06.2027;Abriss',
+].join('\r\n');
+
+/** Opens the sheet over the Planner. `choose` plays the system's picker, which hands over a copy in the cache. */
+async function launch() {
+  const app = await launchApp({
+    prepare: () => require('@/data/prefs').setPrefs({ tourSeenVersion: Number.MAX_SAFE_INTEGER }),
+  });
+  const picker = require('expo-document-picker');
+  const { File, Paths } = require('expo-file-system');
+  const settle = () => app.act(() => jest.advanceTimersByTimeAsync(500));
+  const press = async (name) => {
+    // The last is the topmost: the toast and the toolbar both have Undo.
+    app.fireEvent.press(app.screen.getAllByRole('button', { name }).at(-1));
+    await settle();
+  };
+  async function choose(name, content, details = {}) {
+    const copy = new File(Paths.cache, name);
+    copy.write(content);
+    picker.getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ name, uri: copy.uri, ...details }] });
+    await press('Choose a file');
+    await settle();
+  }
+  await settle();
+  await press('Import a plan');
+  return { ...app, picker, press, choose, state: () => require('@/data/replica').replica.state };
+}
+
+test('a picked file is previewed, unlocked, imported whole and undone in one step', async () => {
+  const { screen, picker, press, choose, state } = await launch();
+  await choose('Haus.csv', PLAN);
+  expect(picker.getDocumentAsync.mock.lastCall[0].type.every((type) => type.includes('/'))).toBe(true);
+  expect(screen.getByText('3 tasks · 2 nested · 1 link')).toBeOnTheScreen();
+  expect(screen.getByText(/subtasks, which need Pro/)).toBeOnTheScreen();
+
+  await press('Import 3 tasks');
+  expect(state().projects()).toEqual([]);
+  await press('Unlock Pro monthly');
+  const [project] = state().projects();
+  expect(project).toMatchObject({ name: 'Haus', holidayRegion: 'US' });
+  const [kitchen] = state().tree(project.id).roots;
+  expect(kitchen.children.map(({ task }) => task.title)).toEqual(['Abriss', '設計']);
+  expect(screen.queryByText('Import Haus.csv')).toBeNull();
+  expect(screen.getByText('Imported 3 tasks.')).toBeOnTheScreen();
+
+  await press('Undo');
+  expect(state().projects()).toEqual([]);
+});
+
+test('a cancelled, failed, oversized or broken pick changes nothing', async () => {
+  const { screen, picker, press, choose, state } = await launch();
+  picker.getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await press('Choose a file');
+  expect(screen.queryByText(/could not/i)).toBeNull();
+
+  picker.getDocumentAsync.mockRejectedValueOnce(new Error('Failed to read the selected document.'));
+  await press('Choose a file');
+  expect(screen.getByText(/could not be fetched/)).toBeOnTheScreen();
+
+  await choose('huge.csv', PLAN, { size: 150 * 1024 * 1024 });
+  expect(screen.getByText(/huge\.csv\. It is 150 MB, and the limit is 100 MB/)).toBeOnTheScreen();
+
+  await choose('latin.csv', new Uint8Array(Buffer.from('title\nFaçade', 'latin1')));
+  expect(screen.getByText(/Row 2 has characters that are not UTF-8/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+  expect(state().projects()).toEqual([]);
+});
