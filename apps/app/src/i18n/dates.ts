@@ -42,4 +42,15 @@ export function dayFormatter(style: DayStyle): Intl.DateTimeFormat {
   return formatter;
 }
 
-export const formatDay = (day: Day, style: DayStyle): string => dayFormatter(style).format(utcMidnight(day));
+/** The timeline asks for the same few hundred days over and over, and Intl is slow, on phones most of all. */
+const texts = new Map<string, string>();
+
+export function formatDay(day: Day, style: DayStyle): string {
+  const key = `${formatLocale()} ${style} ${day}`;
+  let text = texts.get(key);
+  if (text === undefined) {
+    if (texts.size > 5000) texts.clear();
+    texts.set(key, (text = dayFormatter(style).format(utcMidnight(day))));
+  }
+  return text;
+}

@@ -1,7 +1,25 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, Dimensions, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { BREAKPOINTS, THEMES, type Theme } from './tokens';
 
-export const useTheme = (): Theme => THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+export type Layout = 'phone' | 'tablet' | 'desktop';
+
+function readDevice(): { theme: Theme; layout: Layout } {
+  const { width } = Dimensions.get('window');
+  return {
+    theme: THEMES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'],
+    layout: width < BREAKPOINTS.tablet ? 'phone' : width < BREAKPOINTS.desktop ? 'tablet' : 'desktop',
+  };
+}
+
+// One listener for the whole app: react-native-web's own hook adds a media listener on every render of every caller.
+const useDevice = create(readDevice);
+Appearance.addChangeListener(() => useDevice.setState(readDevice()));
+Dimensions.addEventListener('change', () => useDevice.setState(readDevice()));
+
+export const useTheme = (): Theme => useDevice((device) => device.theme);
+
+export const useLayout = (): Layout => useDevice((device) => device.layout);
 
 /** Returns a hook that gives the current theme's styles. Each theme's sheet is made once, on first use. */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: Theme) => T): () => T {
@@ -10,12 +28,4 @@ export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: T
     const theme = useTheme();
     return (sheets[theme.scheme] ??= StyleSheet.create(build(theme)));
   };
-}
-
-export type Layout = 'phone' | 'tablet' | 'desktop';
-
-export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
-  if (width < BREAKPOINTS.tablet) return 'phone';
-  return width < BREAKPOINTS.desktop ? 'tablet' : 'desktop';
 }

@@ -32,7 +32,7 @@ export const projectFields = z.object({
   name: name(LIMITS.projectName),
   color: z.enum(PROJECT_COLORS),
   /** An ISO country, with or without a subdivision (`GB-SCT`). Null shows no holidays. */
-  holidayRegion: z.nullable(z.string().check(z.regex(/^[A-Z]{2}(-[\p{L}\p{N}]{1,8})?$/u))),
+  holidayRegion: z.nullable(z.string().check(z.regex(/^[A-Z]{2}(-[\p{L}\p{N}]{1,10})?$/u))),
 });
 
 export const taskFields = z.object({

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { startOfMonth } from '@team-gantt/core/model/day';
+import type { Direction } from '@team-gantt/core/sync/history';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Redo from 'lucide-react-native/icons/redo-2';
@@ -57,6 +58,20 @@ function MonthButton({ chart, monthRef }: Omit<ToolbarProps, 'empty'>) {
   );
 }
 
+function HistoryButton({ chart, direction }: { chart: Chart; direction: Direction }) {
+  const { t } = useLingui();
+  const possible = useHistory((history) => history[direction]);
+  return (
+    <IconButton
+      icon={direction === 'undo' ? Undo : Redo}
+      label={t(COMMANDS[direction].label)}
+      hint={keyHint(direction)}
+      disabled={!possible}
+      onPress={() => runCommand(chart, direction)}
+    />
+  );
+}
+
 export function Toolbar({ chart, monthRef, empty }: ToolbarProps) {
   const { t } = useLingui();
   const styles = useStyles();
@@ -64,27 +79,18 @@ export function Toolbar({ chart, monthRef, empty }: ToolbarProps) {
   const phone = layout === 'phone';
   const zoom = useViewport(chart, (state) => zoomOf(state.frame.dayWidth));
   const nameWidth = useViewport(chart, (state) => state.frame.metrics.nameWidth);
-  const history = useHistory();
+  const canRedo = useHistory((history) => phone && history.redo);
   const labelOf = (name: CommandName) => t(COMMANDS[name].label);
   const item = (name: CommandName): MenuItem => ({
     label: labelOf(name),
     hint: keyHint(name),
     onSelect: () => runCommand(chart, name),
   });
-  const historyButton = (name: 'undo' | 'redo') => (
-    <IconButton
-      icon={name === 'undo' ? Undo : Redo}
-      label={labelOf(name)}
-      hint={keyHint(name)}
-      disabled={!history[name]}
-      onPress={() => runCommand(chart, name)}
-    />
-  );
 
   const roomy = layout === 'desktop';
   const more: MenuItem[] = [
     ...(roomy || empty ? [] : ZOOMS.map((level) => ({ ...item(level), checked: level === zoom }))),
-    ...(phone ? [{ ...item('redo'), icon: Redo, disabled: !history.redo, startsGroup: !empty }] : []),
+    ...(phone ? [{ ...item('redo'), icon: Redo, disabled: !canRedo, startsGroup: !empty }] : []),
     ...(Platform.OS === 'web' && !phone && !empty ? [{ ...item('keys'), startsGroup: !roomy }] : []),
   ];
 
@@ -109,8 +115,8 @@ export function Toolbar({ chart, monthRef, empty }: ToolbarProps) {
         />
       )}
       {roomy && <View style={styles.grow} />}
-      {historyButton('undo')}
-      {!phone && historyButton('redo')}
+      <HistoryButton chart={chart} direction="undo" />
+      {!phone && <HistoryButton chart={chart} direction="redo" />}
       {more.length > 0 && (
         <MenuTrigger label={t`More`} items={more}>
           {(props) => <IconButton {...props} icon={Ellipsis} label={t`More`} />}

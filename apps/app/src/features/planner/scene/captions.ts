@@ -35,6 +35,10 @@ export function estimateWidth(text: string, fontSize: number): number {
   return ems * fontSize;
 }
 
+/** With room to spare for a wider font than the estimate's. */
+export const surelyFits = (text: string, fontSize: number, room: number): boolean =>
+  text.length < 60 && estimateWidth(text, fontSize) * 1.4 <= room;
+
 /** Where a bar's title and badge go so that they can be read. Without `screen`, its edges are not considered. */
 export function placeCaptions(bar: Stretch, titleWidth: number, badgeWidth: number, screen: Stretch | null): Captions {
   const wanted = Math.min(AMPLE, titleWidth + TITLE_INSET + 4);

@@ -1,5 +1,6 @@
 /** What is drawn over the bars: the selection, handles, and whatever a drag is sketching. */
 import type { Dates } from '@team-gantt/core/model/records';
+import { useMemo } from 'react';
 import { useChart, useViewport, type Sketch } from '../chart';
 import { clamp } from '../scene/clamp';
 import { drawnDates, snapped } from '../scene/preview';
@@ -64,6 +65,8 @@ function Handles({ canvas, row }: { canvas: Canvas; row: Row | undefined }) {
 /** Above the bar, or below it in the top row, and never off screen. */
 function DatesTip({ canvas: { chart, frame, look }, row, dates }: { canvas: Canvas; row: number; dates: Dates }) {
   const { x, y } = chart.viewport;
+  const { startDate, endDate } = snapped(dates);
+  const text = useMemo(() => spanText({ startDate, endDate }), [startDate, endDate]);
   const above = yOfRow(frame, row) - y.offset > 24;
   return (
     <Box
@@ -72,7 +75,9 @@ function DatesTip({ canvas: { chart, frame, look }, row, dates }: { canvas: Canv
       y={yOfRow(frame, row + (above ? -0.75 : 0.75))}
       width={240}
     >
-      <Label style={look.styles.dates}>{spanText(snapped(dates))}</Label>
+      <Label fits style={look.styles.dates}>
+        {text}
+      </Label>
     </Box>
   );
 }

@@ -1,5 +1,5 @@
 import type { ProjectColor } from '@team-gantt/core/model/colors';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { webProps } from '@/ui/keys';
 import { useTheme } from '@/ui/theme';
 import { RADIUS, SHADOW, type Theme } from '@/ui/tokens';
@@ -28,6 +28,9 @@ function toneStyles({ color, project, scheme }: Theme, tone: Tone) {
 
 const cursor = (name: string): ViewStyle => webProps({ cursor: name });
 
+// Phones need the clip to round a label's background. In a browser it would only slow painting.
+const ROUNDED = Platform.OS === 'web' ? {} : ({ overflow: 'hidden' } as const);
+
 function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: Metrics) {
   const absolute = { position: 'absolute' } as const;
   const line = { display: 'flex', flexDirection: 'row', alignItems: 'center' } as const;
@@ -36,7 +39,8 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
   const caption = { ...text, fontSize, fontWeight: '500' } as const;
   return StyleSheet.create({
     free: absolute,
-    tile: { ...absolute, start: 0 },
+    tile: { ...absolute, start: 0, ...webProps({ contain: 'size layout style' }) },
+
     inert: { pointerEvents: 'none' },
     glyph: { flexShrink: 0 },
 
@@ -45,11 +49,10 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
       height: barHeight,
       borderWidth: 1,
       borderRadius: RADIUS.small,
-      overflow: 'hidden',
       ...cursor('grab'),
     },
-    summary: { ...absolute, borderRadius: 6, overflow: 'hidden' },
-    progress: { ...absolute, start: 0, top: 0, bottom: 0 },
+    summary: { ...absolute, borderRadius: RADIUS.small },
+    progress: { height: '100%', maxWidth: '100%', borderTopStartRadius: 5, borderBottomStartRadius: 5 },
     barText: {
       ...absolute,
       ...line,
@@ -71,7 +74,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
       fontWeight: '600',
       paddingHorizontal: 7,
       borderRadius: 9,
-      overflow: 'hidden',
+      ...ROUNDED,
       flexShrink: 0,
     },
     upcoming: { color: color.muted, backgroundColor: color.chip },
@@ -135,7 +138,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
       width: 24,
       lineHeight: 24,
       borderRadius: 12,
-      overflow: 'hidden',
+      ...ROUNDED,
       textAlign: 'center',
     },
     period: { color: color.text, fontSize, fontWeight: '500', lineHeight: 24 },
@@ -144,7 +147,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
     current: { color: color.accent, fontWeight: '600' },
     festive: { color: color.due },
     lane: { ...absolute, top: STRIP_HEIGHT, height: LANE_HEIGHT, ...cursor('pointer') },
-    chip: { ...absolute, height: 20, borderRadius: 5, overflow: 'hidden' },
+    chip: { ...absolute, height: 20, borderRadius: 5 },
     event: { backgroundColor: color.chip },
     chipText: { color: color.text, fontSize: 11, lineHeight: 20, paddingStart: 4, paddingEnd: 1 },
     more: { ...absolute, color: color.muted, fontSize: 11, fontWeight: '600', lineHeight: 20, textAlign: 'center' },
@@ -176,7 +179,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
       fontWeight: '500',
       paddingHorizontal: 8,
       borderRadius: RADIUS.small,
-      overflow: 'hidden',
+      ...ROUNDED,
     },
     ghost: {
       ...absolute,

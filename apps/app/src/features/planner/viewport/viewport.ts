@@ -9,7 +9,7 @@ import { ScrollAxis } from './scroll-axis';
 
 /** The drawn days reach this far past the screen, and move on this many pixels at a time. */
 const DAY_MARGIN = 200;
-const DAY_STEP = 470;
+const DAY_STEP = 700;
 /** Empty room under the last row, so that nothing floating covers it. */
 const ROOM_BELOW = 120;
 /** How far across the screen a day is put when jumping to it. */
@@ -38,6 +38,8 @@ export interface ViewportState {
   screen: Stretch | null;
   /** The first day that the screen mostly shows. */
   firstShownDay: Day;
+  /** Whether the user is scrolling. */
+  moving: boolean;
   /** Rises when the scroller must be put at the axes' offsets. */
   jumps: number;
 }
@@ -122,8 +124,8 @@ export class Viewport {
     this.x.position = this.x.origin + offsetX;
     this.y.position = this.y.origin + offsetY;
     this.sliding ||= movedX;
-    this.publish(false);
     this.restLater(() => this.moveTo(this.x.position, this.y.position));
+    this.publish(false);
   }
 
   moveTo(x: number, y: number): void {
@@ -205,6 +207,7 @@ export class Viewport {
       screen: keep(previous?.screen, screen),
       firstShownDay: Math.round(x.position / dayWidth),
 
+      moving: this.isMoving,
       jumps: (previous?.jumps ?? 0) + Number(jumped),
     };
   }

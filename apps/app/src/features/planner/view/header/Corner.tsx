@@ -2,6 +2,7 @@ import { Trans, useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/ui/Text';
 import { makeStyles, useTheme } from '@/ui/theme';
@@ -9,7 +10,7 @@ import { Touchable } from '@/ui/Touchable';
 import { HEADER_HEIGHT, LANE_HEIGHT, STRIP_HEIGHT } from '../../viewport/metrics';
 
 /** Above the name column: it names the lane, and leads to the choice of calendars. */
-export function Corner({ width }: { width: number }) {
+export const Corner = memo(function Corner({ width }: { width: number }) {
   const { t } = useLingui();
   const styles = useStyles();
   const { color } = useTheme();
@@ -38,7 +39,7 @@ export function Corner({ width }: { width: number }) {
       </Touchable>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ color }) => ({
   corner: {

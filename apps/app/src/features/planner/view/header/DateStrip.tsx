@@ -37,10 +37,10 @@ const Week = memo(function Week({
         x={xOfDay(frame, day)}
         width={frame.dayWidth}
       >
-        <Label style={styles.overline} tone={number === 1 && styles.current}>
+        <Label fits style={styles.overline} tone={number === 1 && styles.current}>
           {formatDay(day, number === 1 ? 'month' : 'weekdayInitial')}
         </Label>
-        <Label style={styles.dayNumber} tone={tone}>
+        <Label fits style={styles.dayNumber} tone={tone}>
           {String(number)}
         </Label>
       </Box>

@@ -1,4 +1,4 @@
-import { plural } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import type { Day, DayRange } from '@team-gantt/core/model/day';
 import { memo, useMemo } from 'react';
 import { useEvents } from '@/data/calendar';
@@ -74,7 +74,7 @@ export function EventLane({
 
   // Each quarter is packed alone, so that no chip changes line as the days scroll.
   const lanes = useMemo(() => {
-    const items: LaneItem[] = events.map((event) => ({ ...event, kind: 'event' }));
+    const items: LaneItem[] = events.map((event) => ({ ...event, title: event.title || t`No title`, kind: 'event' }));
     for (const [day, title] of holidays) {
       if (day >= firstDay && day <= lastDay)
         items.push({ key: `holiday ${day}`, title, kind: 'holiday', firstDay: day, lastDay: day });

@@ -9,19 +9,27 @@ const resolve = StyleSheet as unknown as (styles: unknown[]) => [className: stri
 
 const base = StyleSheet.create({
   box: { boxSizing: 'border-box', borderStyle: 'solid', borderWidth: 0 },
-  label: { boxSizing: 'border-box', overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'pre' } as TextStyle,
+  label: { boxSizing: 'border-box', whiteSpace: 'pre' } as TextStyle,
+  cutShort: { boxSizing: 'border-box', whiteSpace: 'pre', overflow: 'hidden', textOverflow: 'ellipsis' } as TextStyle,
   lines: { pointerEvents: 'none' },
 });
 
-const classNames = new WeakMap<object, Map<object | false, string>>();
-
-function classOf(kind: object, style: object, tone: object | false = false): string {
-  let byTone = classNames.get(style);
-  if (!byTone) classNames.set(style, (byTone = new Map<object | false, string>()));
-  let name = byTone.get(tone);
-  if (name === undefined) byTone.set(tone, (name = resolve([kind, style, tone])[0]));
-  return name;
+/** Returns a function that gives the class names for a style and a tone on top of the base style. */
+function classesOver(baseStyle: object) {
+  const names = new WeakMap<object, Map<object | false, string>>();
+  return (style: object, tone: object | false = false): string => {
+    let byTone = names.get(style);
+    if (!byTone) names.set(style, (byTone = new Map<object | false, string>()));
+    let name = byTone.get(tone);
+    if (name === undefined) byTone.set(tone, (name = resolve([baseStyle, style, tone])[0]));
+    return name;
+  };
 }
+
+const boxClasses = classesOver(base.box);
+const labelClasses = classesOver(base.label);
+const cutShortClasses = classesOver(base.cutShort);
+const linesClasses = classesOver(base.lines);
 
 const placed = ({ x, y, width, height }: Placement) => ({ insetInlineStart: x, top: y, width, height });
 
@@ -31,7 +39,7 @@ export const Box: typeof Native.Box = (props) => {
   const onClick = onActivate && ((event: MouseEvent) => event.detail === 0 && onActivate());
   return (
     <div
-      className={classOf(base.box, props.style, props.tone)}
+      className={boxClasses(props.style, props.tone)}
       style={placed(props)}
       data-testid={testID}
       id={current ? testID : undefined}
@@ -50,13 +58,13 @@ export const Box: typeof Native.Box = (props) => {
 export const DraggedBox: typeof Native.DraggedBox = Box;
 
 export const Label: typeof Native.Label = (props) => (
-  <div className={classOf(base.label, props.style, props.tone)} style={placed(props)}>
+  <div className={(props.fits ? labelClasses : cutShortClasses)(props.style, props.tone)} style={placed(props)}>
     {props.children}
   </div>
 );
 
 export const Lines: typeof Native.Lines = (props) => (
-  <svg className={classOf(base.lines, props.style)} style={placed(props)} aria-hidden>
+  <svg className={linesClasses(props.style)} style={placed(props)} aria-hidden>
     {props.strokes.map(({ path, color }) => (
       <path
         key={color}

@@ -23,10 +23,12 @@ export interface BoxProps extends Placement {
   children?: ReactNode;
 }
 
-/** One line of text, cut short with an ellipsis. */
+/** One line of text. */
 export interface LabelProps extends Placement {
   style: TextStyle;
   tone?: TextStyle | false;
+  /** The text is known to be short enough. Any other is cut short with an ellipsis, which costs a browser time. */
+  fits?: boolean;
   children: string;
 }
 

@@ -15,7 +15,7 @@ export function Badge({
 }) {
   const status = statusOf(summary, today);
   return (
-    <Label style={look.styles.badge} tone={look.styles[status]}>
+    <Label fits style={look.styles.badge} tone={look.styles[status]}>
       {status === 'done' ? `✓ ${text}` : text}
     </Label>
   );

@@ -2,9 +2,9 @@ import type { ProjectColor } from '@team-gantt/core/model/colors';
 import type { Task } from '@team-gantt/core/model/records';
 import type { Summary } from '@team-gantt/core/rules/rollup';
 import { statusOf } from '@team-gantt/core/rules/status';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { activateById } from '../../input/taps';
-import { BAR_MARGIN, type Captions } from '../../scene/captions';
+import { BAR_MARGIN, surelyFits, type Captions } from '../../scene/captions';
 import type { Canvas } from '../canvas';
 import { Box, DraggedBox, Label } from '../primitives/Primitives';
 import { badgeText, barLabel } from '../wording';
@@ -33,12 +33,13 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
   const { styles } = look;
   const status = statusOf(summary, today);
   const tone = look.tone(status === 'overdue' ? 'late' : props.color);
-  const text = badgeText(summary, today);
+  const text = useMemo(() => badgeText(summary, today), [summary, today]);
+  const label = useMemo(() => barLabel(task.title, summary, text), [task.title, summary, text]);
   const muted = status === 'done' && styles.muted;
   const Frame = offset === undefined ? Box : DraggedBox;
   const bar = {
     testID: `bar-${task.id}`,
-    label: barLabel(task.title, summary, text),
+    label,
     onActivate: () => activateById(chart, { projectId: task.projectId, taskId: task.id }, 'bar'),
     current: props.selected,
     x,
@@ -68,7 +69,7 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
       {task.title}
     </Label>
   );
-  const { rowHeight, barHeight } = frame.metrics;
+  const { rowHeight, barHeight, fontSize } = frame.metrics;
   return (
     <>
       <Frame {...bar} style={styles.bar} tone={muted ? tone.finished : tone.bar} y={y + (rowHeight - barHeight) / 2}>
@@ -79,7 +80,11 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
             {theBadge}
           </Box>
         ) : (
-          <Label style={styles.barTitle} tone={muted}>
+          <Label
+            style={styles.barTitle}
+            tone={muted}
+            fits={title !== 'inside' || surelyFits(task.title, fontSize, width - 10)}
+          >
             {title === 'inside' ? task.title : ''}
           </Label>
         )}

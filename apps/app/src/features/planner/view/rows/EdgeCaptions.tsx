@@ -48,7 +48,7 @@ export const EdgeCaptions = memo(function EdgeCaptions({
         width={width}
       >
         {earlier && <Glyph look={look} name="back" />}
-        <Label style={styles.pointerText}>
+        <Label style={styles.pointerText} fits={nameWidth > 0}>
           {nameWidth > 0 ? formatDay(earlier ? summary.endDate : summary.startDate, 'medium') : name}
         </Label>
         {!earlier && <Glyph look={look} name="forward" />}

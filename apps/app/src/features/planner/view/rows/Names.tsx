@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { i18n } from '@/i18n/setup';
 import type { Part } from '../../input/hit-test';
 import { activateById } from '../../input/taps';
+import { surelyFits } from '../../scene/captions';
 import { buttonsEnd, indentOf } from '../../viewport/metrics';
 import type { Canvas } from '../canvas';
 import { Glyph } from '../Glyph';
@@ -109,7 +110,12 @@ export const TaskName = memo(function TaskName({ canvas, task, y, depth, done, c
     <Box {...row} testID={`row-${task.id}`} y={y}>
       {collapsed === undefined ? (
         frame.metrics.nameWidth > 0 && (
-          <Label style={styles.name} tone={muted} x={indent + TOGGLE_WIDTH}>
+          <Label
+            fits={surelyFits(title, frame.metrics.fontSize + 1, row.width - indent - TOGGLE_WIDTH - 8)}
+            style={styles.name}
+            tone={muted}
+            x={indent + TOGGLE_WIDTH}
+          >
             {title}
           </Label>
         )

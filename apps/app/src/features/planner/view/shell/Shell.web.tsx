@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, type CSSProperties } from 'react';
 import { useTheme } from '@/ui/theme';
-import { useChart, useViewport } from '../../chart';
+import { useChart, useViewport, type Chart } from '../../chart';
 import { HEADER_HEIGHT, STRIP_HEIGHT } from '../../viewport/metrics';
 import { listenToKeys } from './browser-keys';
 import { listenToPointers } from './browser-pointers';
@@ -19,6 +19,18 @@ const SCROLLER: CSSProperties = {
   outline: 'none',
   contain: 'strict',
 };
+
+/** Covers the rows while they scroll, so that the browser need not find the one under the mouse on every frame. */
+function Shield({ chart, width, height }: { chart: Chart; width: number; height: number }) {
+  const moving = useViewport(chart, (state) => state.moving);
+  const typing = useChart(chart, (state) => state.typing !== null);
+  return (
+    <div
+      hidden={!moving || typing}
+      style={{ position: 'absolute', top: 0, insetInlineStart: 0, zIndex: 3, width, height }}
+    />
+  );
+}
 
 /** One scroller with a sticky header and name column, so that no script runs to keep them in step. */
 export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, label, header, body, pinned, editor }) => {
@@ -131,6 +143,7 @@ export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, labe
         </div>
         <div style={{ position: 'relative', flex: 'none', width, height, contain: 'strict' }}>{body}</div>
       </div>
+      <Shield chart={chart} width={nameWidth + width} height={HEADER_HEIGHT + height} />
     </div>
   );
 };

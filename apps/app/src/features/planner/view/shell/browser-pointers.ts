@@ -26,7 +26,21 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
   let byTouch = false;
   let cursor = '';
 
-  on('scroll', () => {
+  // React and react-native-web would walk the whole tree of screens for each of these events, and use none of them.
+  const intercept = <Name extends keyof WindowEventMap>(
+    name: Name,
+    listener?: (event: WindowEventMap[Name]) => void,
+  ) => {
+    const handle = (event: WindowEventMap[Name]) => {
+      if (!(event.target instanceof Node) || !element.contains(event.target) || isField(event.target)) return;
+      event.stopPropagation();
+      listener?.(event);
+    };
+    addEventListener(name, handle, { signal, capture: true, passive: name !== 'wheel' });
+  };
+
+  intercept('mousemove');
+  intercept('scroll', () => {
     viewport.scrolled(Math.abs(element.scrollLeft), element.scrollTop);
     pointer.refresh();
   });
@@ -42,7 +56,7 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
     cursor = getComputedStyle(event.target as Element).cursor;
     pointer.down(pointOf(event), event.pointerType !== 'mouse');
   });
-  on('pointermove', (event) => {
+  intercept('pointermove', (event) => {
     if (!event.isPrimary) return;
     if (event.buttons === 0) return pointer.hover(pointOf(event));
     pointer.move(pointOf(event));
@@ -75,7 +89,7 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
 
   const zoomAt = (dayWidth: number, clientX: number) =>
     viewport.zoomTo(dayWidth, clientX - corner.left - viewport.metrics.nameWidth);
-  on('wheel', (event) => {
+  intercept('wheel', (event) => {
     if (!event.ctrlKey && !event.metaKey) return;
     event.preventDefault();
     zoomAt(viewport.dayWidth * Math.exp(-Math.max(-25, Math.min(25, event.deltaY)) / 100), event.clientX);
