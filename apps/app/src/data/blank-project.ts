@@ -7,5 +7,5 @@ import { replica } from './replica';
 export function blankProject(): ProjectFields {
   const used = replica.state.projects().map((project) => project.color);
   const color = PROJECT_COLORS.find((each) => !used.includes(each)) ?? 'blue';
-  return { name: '', color, holidayRegion: defaultHolidayRegion() };
+  return { name: '', color, holidayRegion: defaultHolidayRegion(), membersCanEdit: false };
 }

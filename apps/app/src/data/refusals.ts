@@ -49,6 +49,8 @@ export function describeRefusal(refusal: Refusal): string {
       return t`That task or project no longer exists.`;
     case 'exists':
       return t`This has been added already.`;
+    case 'not_assignable':
+      return t`That person is no longer a member of the project.`;
     case 'forbidden':
       return t`You are not allowed to change this.`;
   }

@@ -1,3 +1,4 @@
+import type { Entitlement } from '../rules/plans';
 import type { Day } from './day';
 import type { ProjectFields, TaskFields, ViewFields } from './schemas';
 
@@ -9,9 +10,25 @@ interface Row {
   deletedAt: number | null;
 }
 
+/** Someone who is or was in a project, or has been asked. */
+export interface Member {
+  /** The membership's own id. */
+  id: string;
+  /** Null while an invited address has no account. */
+  userId: string | null;
+  name: string;
+  email: string;
+  role: 'owner' | 'member';
+  status: 'invited' | 'accepted' | 'declined' | 'left';
+}
+
 export interface Project extends Row, ProjectFields {
   ownerId: string;
   createdAt: number;
+  /** Written by the server alone, as is the next. Empty until the project has reached one. */
+  members: readonly Member[];
+  /** So that members can apply the owner's limits offline. */
+  ownerPlan: Entitlement;
 }
 
 /** While a task has subtasks, its own dates and progress are unused: see `rules/rollup`. */

@@ -14,11 +14,11 @@ export const problemOf = (message: string | undefined): Problem =>
 
 const problem = (name: Problem) => ({ error: name });
 
-// Postgres cannot store a NUL.
+// Postgres cannot store a NUL, nor half of a surrogate pair.
 const text = (limit: number) =>
   z.string().check(
     z.refine((value) => value.length <= limit || Array.from(value).length <= limit, problem('too_long')),
-    z.refine((value) => !value.includes('\0'), problem('malformed')),
+    z.refine((value) => !value.includes('\0') && !/\p{Surrogate}/u.test(value), problem('malformed')),
   );
 const name = (limit: number) => text(limit).check(z.trim(), z.minLength(1, problem('required')));
 const between = (min: number, max: number) =>
@@ -33,6 +33,8 @@ export const projectFields = z.object({
   color: z.enum(PROJECT_COLORS),
   /** An ISO country, with or without a subdivision (`GB-SCT`). Null shows no holidays. */
   holidayRegion: z.nullable(z.string().check(z.regex(/^[A-Z]{2}(-[\p{L}\p{N}]{1,10})?$/u))),
+  /** Lets members add, edit, link, reorder and delete any task, and not only edit their own. */
+  membersCanEdit: z.boolean(),
 });
 
 export const taskFields = z.object({

@@ -1,5 +1,7 @@
 import type * as z from 'zod/mini';
-import { isLive, type Project, type Task } from '../model/records';
+import { FIELD_GROUPS } from '../model/field-groups';
+import { isLive, type Project, type Table, type Task } from '../model/records';
+import { isMember } from '../rules/access';
 import type { Feature, Tier } from '../rules/plans';
 import type { Draft } from './draft';
 import { refuse } from './refusal';
@@ -8,7 +10,13 @@ export interface Context {
   userId: string;
   /** When the edit was made, in milliseconds since 1970. */
   stamp: number;
-  tierOf(userId: string): Tier;
+  /** The plan of the project's owner. */
+  tierOf(project: Project): Tier;
+  /**
+   * Asked for each group of fields that the edit sets, changed or not: whether `stamp` is at least as late as that
+   * group's last write. Without it every write wins, as a device's own pending edits do on its screen.
+   */
+  wins?(table: Table, id: string, group: string): boolean;
 }
 
 export interface Scope extends Context {
@@ -29,20 +37,37 @@ export const defineMutation = <Args extends z.ZodMiniType>(args: Args, run: Muta
   run,
 });
 
-/** The project, deleted or not, if the user may change it. */
-export function ownProject({ draft, userId }: Scope, id: string): Project {
+/** The project, deleted or not, if the user is in it. What their role allows is checked on the changes afterwards. */
+export function joinedProject({ draft, userId }: Scope, id: string): Project {
   const project = draft.project(id) ?? refuse({ code: 'missing' });
-  return project.ownerId === userId ? project : refuse({ code: 'forbidden' });
+  return isMember(project, userId) ? project : refuse({ code: 'forbidden' });
 }
 
 export function editableProject(scope: Scope, id: string): Project {
-  const project = ownProject(scope, id);
+  const project = joinedProject(scope, id);
   return isLive(project) ? project : refuse({ code: 'missing' });
 }
 
 export function liveTask({ draft }: Scope, projectId: string, id: string): Task {
   const task = draft.task(projectId, id);
   return isLive(task) ? task : refuse({ code: 'missing' });
+}
+
+/** The fields, less those that a later edit has written already. */
+export function winning<Fields extends object>(
+  scope: Scope,
+  table: Table,
+  id: string,
+  fields: Fields,
+): Partial<Fields> {
+  const lost = new Set<string>();
+  for (const group of FIELD_GROUPS[table]) {
+    const isSet = group.some((name) => fields[name as keyof Fields] !== undefined);
+    if (isSet && scope.wins?.(table, id, group[0]) === false) for (const name of group) lost.add(name);
+  }
+  if (lost.size === 0) return fields;
+  scope.skip();
+  return Object.fromEntries(Object.entries(fields).filter(([name]) => !lost.has(name))) as Partial<Fields>;
 }
 
 /** The row with the fields written, or null if it holds them already. */

@@ -1,17 +1,26 @@
 import * as z from 'zod/mini';
 import type { Project } from '../model/records';
 import { id, projectFields, taskFields } from '../model/schemas';
-import { FREE_LIMITS } from '../rules/plans';
-import { defineMutation, deleted, editableProject, patched } from './mutation';
+import { FREE_LIMITS, NO_ENTITLEMENT } from '../rules/plans';
+import { defineMutation, deleted, editableProject, patched, winning } from './mutation';
 import { refuse } from './refusal';
 import { writeView } from './views';
 
 export const createProject = defineMutation(
-  z.extend(projectFields, { id, sortIndex: taskFields.shape.sortIndex }),
+  z.extend(z.partial(projectFields, { membersCanEdit: true }), { id, sortIndex: taskFields.shape.sortIndex }),
   (scope, { sortIndex, ...fields }) => {
     const { draft, userId, stamp } = scope;
     if (draft.project(fields.id)) refuse({ code: 'exists' });
-    const project: Project = { ...fields, ownerId: userId, createdAt: stamp, updatedAt: stamp, deletedAt: null };
+    const project: Project = {
+      ...fields,
+      membersCanEdit: fields.membersCanEdit ?? false,
+      members: [],
+      ownerPlan: NO_ENTITLEMENT,
+      ownerId: userId,
+      createdAt: stamp,
+      updatedAt: stamp,
+      deletedAt: null,
+    };
     draft.putProject(project);
     writeView(scope, project.id, { sortIndex });
     if (draft.projectsOwnedBy(userId).length > FREE_LIMITS.projects) scope.need(project, 'moreProjects');
@@ -19,7 +28,11 @@ export const createProject = defineMutation(
 );
 
 export const updateProject = defineMutation(z.object({ id, fields: z.partial(projectFields) }), (scope, args) => {
-  const project = patched(editableProject(scope, args.id), args.fields, scope.stamp);
+  const project = patched(
+    editableProject(scope, args.id),
+    winning(scope, 'projects', args.id, args.fields),
+    scope.stamp,
+  );
   if (project) scope.draft.putProject(project);
 });
 

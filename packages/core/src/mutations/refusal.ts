@@ -12,6 +12,8 @@ export type Refusal =
   | { code: 'missing' }
   /** The id of a new row is taken. */
   | { code: 'exists' }
+  /** The assignee is not a member of the project. */
+  | { code: 'not_assignable' }
   | { code: 'forbidden' };
 
 export class Refused extends Error {

@@ -1,30 +1,19 @@
 import * as z from 'zod/mini';
+import { FIELD_GROUPS } from '../model/field-groups';
 import { isLive, type Change, type Link, type Project } from '../model/records';
 import { id, projectFields, viewFields } from '../model/schemas';
+import { isMember } from '../rules/access';
 import { putLinks, removeLinks } from './links';
-import { defineMutation, editableProject, ownProject, patched, type Scope } from './mutation';
+import { defineMutation, editableProject, joinedProject, patched, winning, type Scope } from './mutation';
 import { removeTasks, taskPatch } from './tasks';
 import { DEFAULT_VIEW, writeView } from './views';
-
-/** Fields that only make sense together are taken back together or not at all. */
-const FIELD_GROUPS = {
-  projects: [['name'], ['color'], ['holidayRegion']],
-  views: [['sortIndex']],
-  tasks: [
-    ['title'],
-    ['description'],
-    ['assigneeId'],
-    ['progress'],
-    ['startDate', 'endDate'],
-    ['parentId', 'sortIndex'],
-  ],
-  links: [],
-} as const;
 
 const fieldSteps = <T extends z.ZodMiniType>(fields: T) => z.array(z.object({ id, from: fields, to: fields }));
 const rowSteps = { restore: z.array(id), remove: z.array(id) };
 
 const revertArgs = z.object({
+  /** The operation that this takes back. A server goes by its own record of that, and not by the rest. */
+  of: id,
   /** Null when only views change. */
   projectId: z.nullable(id),
   projects: z.object({ ...rowSteps, fields: fieldSteps(z.partial(projectFields)) }),
@@ -44,13 +33,20 @@ const holds = (row: object, fields: object) =>
   Object.entries(fields).every(([name, value]) => (row as Fields)[name] === value);
 
 /** The arguments that take an edit back, or null if it changed nothing that undo covers. */
-export function inverseOf(changes: readonly Change[]): RevertArgs | null {
+export function inverseOf(of: string, changes: readonly Change[]): RevertArgs | null {
   const steps = () => ({
     restore: [] as string[],
     remove: [] as string[],
     fields: [] as { id: string; from: Fields; to: Fields }[],
   });
-  const args = { projectId: null as string | null, projects: steps(), views: steps(), tasks: steps(), links: steps() };
+  const args = {
+    of,
+    projectId: null as string | null,
+    projects: steps(),
+    views: steps(),
+    tasks: steps(),
+    links: steps(),
+  };
   // Deleting a new project takes everything in it along.
   const created = changes.find((change) => change.table === 'projects' && !change.before);
 
@@ -62,7 +58,9 @@ export function inverseOf(changes: readonly Change[]): RevertArgs | null {
     else if (old) {
       for (const group of FIELD_GROUPS[table]) {
         const from = pick(after, group);
-        if (!holds(old, from)) args[table].fields.push({ id: after.id, from, to: pick(old, group) });
+        // Collapsing is a way of looking, not an edit.
+        if (group[0] !== 'collapsed' && !holds(old, from))
+          args[table].fields.push({ id: after.id, from, to: pick(old, group) });
       }
     }
   }
@@ -71,13 +69,13 @@ export function inverseOf(changes: readonly Change[]): RevertArgs | null {
 
 function revertProject(scope: Scope, projectId: string, { restore, remove, fields }: RevertArgs['projects']): void {
   const write = (values: Partial<Project>) => {
-    const project = patched(ownProject(scope, projectId), values, scope.stamp);
+    const project = patched(joinedProject(scope, projectId), values, scope.stamp);
     if (project) scope.draft.putProject(project);
   };
   if (restore.includes(projectId)) write({ deletedAt: null });
   editableProject(scope, projectId);
   for (const { from, to } of fields) {
-    if (holds(ownProject(scope, projectId), from)) write(to);
+    if (holds(joinedProject(scope, projectId), from)) write(winning(scope, 'projects', projectId, to));
     else scope.skip();
   }
   if (remove.includes(projectId)) write({ deletedAt: scope.stamp });
@@ -88,19 +86,27 @@ function revertTasks(scope: Scope, projectId: string, { restore, fields }: Rever
   const returning = new Set(restore);
   const canParent = (parentId: string | null | undefined) =>
     !parentId || returning.has(parentId) || isLive(draft.task(projectId, parentId));
+  const isAssignable = (userId: string | null | undefined) =>
+    !userId || isMember(joinedProject(scope, projectId), userId);
   for (const taskId of restore) {
     const task = draft.task(projectId, taskId);
     if (!task || task.deletedAt === null) continue;
     draft.putTask({
       ...task,
       parentId: canParent(task.parentId) ? task.parentId : null,
+      assigneeId: isAssignable(task.assigneeId) ? task.assigneeId : null,
       updatedAt: stamp,
       deletedAt: null,
     });
   }
   for (const { id: taskId, from, to } of fields) {
     const task = draft.task(projectId, taskId);
-    const reverted = isLive(task) && holds(task, from) && canParent(to.parentId) && patched(task, to, stamp);
+    const reverted =
+      isLive(task) &&
+      holds(task, from) &&
+      canParent(to.parentId) &&
+      isAssignable(to.assigneeId) &&
+      patched(task, winning(scope, 'tasks', taskId, to), stamp);
     if (reverted) draft.putTask(reverted);
     else scope.skip();
   }

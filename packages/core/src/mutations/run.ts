@@ -3,6 +3,7 @@ import type { Change } from '../model/records';
 import { problemOf } from '../model/schemas';
 import { allows, FEATURE_TIERS, type Feature } from '../rules/plans';
 import type { PlanReader } from '../state/reader';
+import { checkAccess } from './access';
 import { Draft } from './draft';
 import { importPlan } from './import-plan';
 import type { Context, Mutation, Scope } from './mutation';
@@ -16,6 +17,15 @@ import { arrange } from './views';
 const MUTATIONS = { createProject, updateProject, deleteProject, arrange, editTasks, importPlan, revert };
 
 export type MutationName = keyof typeof MUTATIONS;
+export const isMutationName = (name: string): name is MutationName => Object.hasOwn(MUTATIONS, name);
+
+/** The project that an edit's arguments name, if any. A server runs it on that project's stream alone. */
+export function projectOf(name: MutationName, args: unknown): unknown {
+  if (name === 'arrange') return null;
+  const named = args as { id?: unknown; projectId?: unknown } | null | undefined;
+  return name.endsWith('Project') ? named?.id : named?.projectId;
+}
+
 export type ArgsOf<Name extends MutationName> = z.input<(typeof MUTATIONS)[Name]['args']>;
 
 export interface Applied {
@@ -48,7 +58,7 @@ export function runMutation<Name extends MutationName>(
     ...context,
     draft: new Draft(state),
     need(project, feature) {
-      if (!locked.has(feature) && !allows(context.tierOf(project.ownerId), feature)) locked.add(feature);
+      if (!locked.has(feature) && !allows(context.tierOf(project), feature)) locked.add(feature);
     },
     skip() {
       skipped++;
@@ -57,6 +67,7 @@ export function runMutation<Name extends MutationName>(
   try {
     mutation.run(scope, parse(mutation.args, args));
     const changes = scope.draft.changes();
+    checkAccess(state, scope, changes);
     checkStructure(scope.draft, changes);
     // The plan comes last and names its dearest feature, so that one unlock is sure to let the edit through.
     const features = [...locked];

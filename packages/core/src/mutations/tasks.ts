@@ -4,7 +4,7 @@ import { datesAgree, id, taskFields, type TaskFields } from '../model/schemas';
 import { compareOrder, keysBetween } from '../rules/order';
 import { FREE_LIMITS } from '../rules/plans';
 import { addLinks, newLink, removeLinks } from './links';
-import { defineMutation, deleted, editableProject, liveTask, patched, type Scope } from './mutation';
+import { defineMutation, deleted, editableProject, liveTask, patched, winning, type Scope } from './mutation';
 import { refuse } from './refusal';
 
 const newTask = z
@@ -94,7 +94,7 @@ export const editTasks = defineMutation(
     addTasks(scope, project, args.add ?? []);
     for (const edit of args.update ?? []) {
       const before = liveTask(scope, project.id, edit.id);
-      const after = patched(before, edit.fields, scope.stamp);
+      const after = patched(before, winning(scope, 'tasks', edit.id, edit.fields), scope.stamp);
       if (!after) continue;
       needLockedFields(scope, project, before, after);
       scope.draft.putTask(after);

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { View } from '../model/records';
 import { id, viewFields, type ViewFields } from '../model/schemas';
-import { defineMutation, patched, type Scope } from './mutation';
+import { defineMutation, patched, winning, type Scope } from './mutation';
 
 export const DEFAULT_VIEW: ViewFields = { collapsed: false, sortIndex: null };
 
@@ -13,5 +13,5 @@ export function writeView({ draft, stamp }: Scope, viewId: string, fields: Parti
 
 /** Collapses a project or a parent task, or moves a project, for this user alone. */
 export const arrange = defineMutation(z.object({ id, fields: z.partial(viewFields) }), (scope, args) =>
-  writeView(scope, args.id, args.fields),
+  writeView(scope, args.id, winning(scope, 'views', args.id, args.fields)),
 );

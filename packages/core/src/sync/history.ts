@@ -1,6 +1,6 @@
 import { inverseOf, type RevertArgs } from '../mutations/revert';
-import type { Applied, Outcome } from '../mutations/run';
-import type { Replica } from './replica';
+import type { Outcome } from '../mutations/run';
+import type { Made, Replica } from './replica';
 
 const DEPTH = 200;
 
@@ -17,8 +17,12 @@ export class History {
     return this.stacks[direction].at(-1);
   }
 
+  clear(): void {
+    this.stacks.undo.length = this.stacks.redo.length = 0;
+  }
+
   /** Returns whether the edit can be undone. */
-  record(edit: Applied): boolean {
+  record(edit: Made): boolean {
     const recorded = this.push('undo', edit);
     if (recorded) this.stacks.redo.length = 0;
     return recorded;
@@ -34,8 +38,8 @@ export class History {
     return outcome;
   }
 
-  private push(direction: Direction, { changes }: Applied): boolean {
-    const inverse = inverseOf(changes);
+  private push(direction: Direction, { id, changes }: Made): boolean {
+    const inverse = inverseOf(id, changes);
     if (inverse && this.stacks[direction].push(inverse) > DEPTH) this.stacks[direction].shift();
     return inverse !== null;
   }

@@ -9,7 +9,7 @@
 import type { Change } from '../model/records';
 import type { Context } from '../mutations/mutation';
 import type { Refusal } from '../mutations/refusal';
-import { runMutation, type ArgsOf, type MutationName, type Outcome } from '../mutations/run';
+import { runMutation, type Applied, type ArgsOf, type MutationName, type Outcome } from '../mutations/run';
 import { PlanState, type Written } from '../state/plan-state';
 import { byProject, mergeRows, rowsOf, type Rows } from '../state/rows';
 import { failureOf, type KeyValueStore, type StorageFailure } from './key-value';
@@ -32,6 +32,9 @@ export type ReplicaEvent =
   | { type: 'status' }
   /** A pending edit no longer fits what another tab has done, and is gone from the state. */
   | { type: 'refused'; refusal: Refusal };
+
+/** `id` is the operation's. */
+export type Made = Applied & { id: string };
 
 interface Pending {
   run(): Outcome;
@@ -76,11 +79,11 @@ export class Replica {
   }
 
   /** Shows the edit at once and starts saving it. Throws `NotLoaded`. */
-  mutate<Name extends MutationName>(name: Name, args: ArgsOf<Name>): Outcome {
+  mutate<Name extends MutationName>(name: Name, args: ArgsOf<Name>): Made | { refusal: Refusal } {
     const stamp = (this.lastStamp = Math.max(this.options.now(), this.lastStamp + 1));
     const outcome = this.apply(() => this.check(name, args, stamp));
     if (this.pending.length > 0) void this.saved();
-    return outcome;
+    return outcome.refusal ? outcome : { ...outcome, id: this.options.newId() };
   }
 
   /** Saves what is pending. Resolves to false if the store failed; `failure` then says why. */

@@ -1,0 +1,14 @@
+/** Fields that only make sense together win, lose and are undone together. A group is named by its first field. */
+export const FIELD_GROUPS = {
+  projects: [['name'], ['color'], ['holidayRegion'], ['membersCanEdit']],
+  views: [['sortIndex'], ['collapsed']],
+  tasks: [
+    ['title'],
+    ['description'],
+    ['assigneeId'],
+    ['progress'],
+    ['startDate', 'endDate'],
+    ['sortIndex', 'parentId'],
+  ],
+  links: [],
+} as const;
