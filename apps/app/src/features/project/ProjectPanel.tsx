@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { PROJECT_COLORS } from '@team-gantt/core/model/colors';
 import { isLive } from '@team-gantt/core/model/records';
 import type { ProjectFields } from '@team-gantt/core/model/schemas';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
@@ -7,7 +6,7 @@ import { projectKeyAt } from '@team-gantt/core/rules/placement';
 import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { Panel } from '@/components/Panel';
-import { defaultHolidayRegion } from '@/data/holidays';
+import { blankProject } from '@/data/blank-project';
 import { mutate } from '@/data/mutate';
 import { closePanel, usePanel } from '@/data/panel';
 import { describeRefusal } from '@/data/refusals';
@@ -18,12 +17,6 @@ import { IS_TOUCH } from '@/ui/metrics';
 import { ColorField } from './ColorField';
 import { DeleteProjectDialog } from './DeleteProjectDialog';
 import { RegionField } from './RegionField';
-
-function blankProject(): ProjectFields {
-  const used = replica.state.projects().map((project) => project.color);
-  const color = PROJECT_COLORS.find((each) => !used.includes(each)) ?? 'blue';
-  return { name: '', color, holidayRegion: defaultHolidayRegion() };
-}
 
 function ProjectEdit({ projectId }: { projectId?: string }) {
   const { t } = useLingui();
