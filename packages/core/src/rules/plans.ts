@@ -19,6 +19,7 @@ export const FREE_LIMITS = { projects: 1, tasks: 2 } as const;
 export const FEATURE_TIERS = {
   moreProjects: 'starter',
   moreTasks: 'starter',
+  invites: 'starter',
   descriptions: 'pro',
   parents: 'pro',
 } as const satisfies Record<string, Product>;

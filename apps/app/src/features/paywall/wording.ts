@@ -26,6 +26,7 @@ export const describeFeatures = (): Record<Feature, FeatureWords> => ({
     }),
     limit: FREE_LIMITS.tasks,
   },
+  invites: { name: t`Inviting members`, reason: t`Inviting people comes with the Starter Pack.` },
   descriptions: { name: t`Descriptions`, reason: t`Task descriptions come with Pro.` },
   parents: { name: t`Parent tasks`, reason: t`Parent tasks and subtasks come with Pro.` },
 });
