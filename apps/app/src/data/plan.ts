@@ -10,6 +10,7 @@ import {
 import { StorageError } from '@team-gantt/core/sync/key-value';
 import { create } from 'zustand';
 import { persisted } from './persisted';
+import { accountKey, useSession } from './session';
 
 /** Each call resolves to what the user holds afterwards. A purchase that rejects has unlocked nothing. */
 export interface EntitlementService {
@@ -37,6 +38,16 @@ export const entitlements: EntitlementService = {
     throw new StorageError(failure);
   },
 };
+
+const cached = persisted<{ plan: { account: string; entitlement: Entitlement } | null }>('account-plan', {
+  plan: null,
+});
+
+/** Keeps what the server says the signed-in account holds, for use offline. */
+export function setAccountEntitlement(entitlement: Entitlement): void {
+  const account = accountKey(useSession.getState());
+  if (account) void cached.set({ plan: { account, entitlement } });
+}
 
 const tierNow = (entitlement: Entitlement) => tierOf(entitlement, Date.now());
 

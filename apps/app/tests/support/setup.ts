@@ -1,4 +1,5 @@
 import { resetDeviceCalendar } from './calendar';
+import { resetDevice } from './device';
 import { eraseDisk, loadSqlite } from './sqlite';
 
 // Only the device is faked. expo-localization brings its own stand-in: en-US, with weeks from Sunday.
@@ -15,6 +16,10 @@ jest.mock('expo-crypto', () => {
   const { webcrypto, randomUUID } = require('node:crypto');
   return { getRandomValues: (array) => webcrypto.getRandomValues(array), randomUUID };
 });
+jest.mock('expo-secure-store', () => require('./device').secureStore);
+jest.mock('expo-clipboard', () => require('./device').clipboard);
+jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
+jest.mock('react-native-passkeys', () => require('./device').passkeys);
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -23,3 +28,4 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 beforeAll(loadSqlite);
 beforeEach(eraseDisk);
 beforeEach(resetDeviceCalendar);
+beforeEach(resetDevice);
