@@ -1,5 +1,6 @@
 /** Past any of these comes a refusal that names it. The supported years are in `day.ts`. */
 export const LIMITS = {
+  displayName: 80,
   projectName: 80,
   taskTitle: 500,
   description: 20_000,

@@ -20,7 +20,7 @@ const text = (limit: number) =>
     z.refine((value) => value.length <= limit || Array.from(value).length <= limit, problem('too_long')),
     z.refine((value) => !value.includes('\0') && !/\p{Surrogate}/u.test(value), problem('malformed')),
   );
-const name = (limit: number) => text(limit).check(z.trim(), z.minLength(1, problem('required')));
+export const name = (limit: number) => text(limit).check(z.trim(), z.minLength(1, problem('required')));
 const between = (min: number, max: number) =>
   z.int(problem('out_of_range')).check(z.gte(min, problem('out_of_range')), z.lte(max, problem('out_of_range')));
 
