@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
+import { SERVER_PORT } from './e2e/support/server-files.js';
 import { CHROMIUM_FLAGS, findChromium } from './scripts/lib/chromium.js';
-
-const port = process.env.E2E_PORT || '4282';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -12,7 +11,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    baseURL: `http://localhost:${port}`,
+    baseURL: `http://localhost:${SERVER_PORT}`,
     locale: 'en-US',
     timezoneId: 'America/New_York',
     // Every test is a first visit, and would otherwise fill the offline cache. pwa.spec.ts allows them.
@@ -30,9 +29,9 @@ export default defineConfig({
     { name: 'desktop', use: { viewport: { width: 1440, height: 900 } } },
   ],
   webServer: {
-    command: 'node scripts/start.js',
-    env: { PORT: port, HOST: '', PUBLIC_URL: '' },
-    url: `http://127.0.0.1:${port}/health`,
+    command: 'node e2e/support/serve.js',
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+    url: `http://127.0.0.1:${SERVER_PORT}/health`,
     // It builds first if the sources changed.
     timeout: 600_000,
   },

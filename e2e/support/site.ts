@@ -1,7 +1,6 @@
 import { appendFileSync, cpSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { createServer } from '../../apps/server/src/http/server';
-import { readSettings } from '../../apps/server/src/settings';
+import { startTestServer } from '../../apps/server/src/testing/test-server';
 import { WEB_BUILD } from '../../scripts/lib/paths.js';
 import { writeServiceWorker } from '../../scripts/lib/service-worker.js';
 import { test as base } from './test';
@@ -11,14 +10,15 @@ const SCRIPTS = '/_expo/static/js/web';
 /** The real server on a copy of the build, which one test may stop or update without disturbing the others. */
 async function startSite(folder: string) {
   cpSync(WEB_BUILD, folder, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
-  const server = await createServer(readSettings({}), folder);
-  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  const server = await startTestServer({ webRoot: folder });
+  const url = await server.listen();
   const scripts = () => readdirSync(join(folder, SCRIPTS)).map((name) => `${SCRIPTS}/${name}`);
+  let stopping;
 
   return {
     url,
     scripts,
-    stop: () => server.close(),
+    stop: () => (stopping ??= server.close()),
 
     /** Replaces the build as a deployment does: the entry script gets a new name, and the old one is gone. */
     async release(version: number) {

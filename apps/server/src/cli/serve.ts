@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { createServer } from '../http/server';
-import { readSettings, SetupError, type Settings } from '../settings';
+import { closeServices, openServices } from '../services';
+import { readSettings, type Settings } from '../settings';
+import { SetupError } from '../setup-error';
 
 function explainListenError(error: unknown, { host, port }: Settings): unknown {
   switch (error instanceof Error && 'code' in error ? error.code : undefined) {
@@ -29,9 +31,15 @@ async function listen(app: FastifyInstance, settings: Settings): Promise<string>
 export async function serve(webRoot: string): Promise<void> {
   try {
     const settings = readSettings(process.env);
-    const app = await createServer(settings, webRoot);
-    const url = await listen(app, settings);
-    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void app.close());
+    const services = await openServices(settings);
+    const app = await createServer(services, { webRoot });
+    let stopping: Promise<void> | undefined;
+    const stop = () => (stopping ??= app.close().then(() => closeServices(services)));
+    const url = await listen(app, settings).catch(async (error: unknown) => {
+      await stop();
+      throw error;
+    });
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop());
     console.log(`Team Gantt is running at ${url}`);
   } catch (error) {
     if (!(error instanceof SetupError)) throw error;

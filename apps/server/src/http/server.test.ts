@@ -3,8 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
 import { afterAll, describe, expect, test } from 'vitest';
-import { readSettings } from '../settings';
-import { createServer } from './server';
+import { startTestServer } from '../testing/test-server';
 
 const SCRIPT = `entry-${'0123456789abcdef'.repeat(2)}.js`;
 const PAGE = { accept: 'text/html,*/*' };
@@ -18,11 +17,17 @@ const files = {
   [`${SCRIPT}.br`]: brotliCompressSync('the script'),
 };
 for (const [name, content] of Object.entries(files)) writeFileSync(join(root, name), content);
-afterAll(() => rmSync(root, { recursive: true }));
+const server = await startTestServer({ webRoot: root });
+afterAll(async () => {
+  await server.close();
+  rmSync(root, { recursive: true });
+});
+
+const PUBLIC = { PUBLIC_URL: 'https://plan.example.com', BILLING: 'free', SIGNUP: 'open' };
 
 async function get(url, headers = {}, env = {}) {
-  const app = await createServer(readSettings(env), root);
-  return app.inject({ url, headers });
+  await server.restart(env);
+  return server.app.inject({ url, headers });
 }
 
 test('/health answers', async () => {
@@ -85,6 +90,6 @@ describe('who is answered', () => {
     const refused = await get('/', headers);
     expect(refused.statusCode).toBe(403);
     expect(refused.json()).toEqual({ code: 'not_local', message: expect.stringContaining('PUBLIC_URL') });
-    expect((await get('/', headers, { PUBLIC_URL: 'https://plan.example.com' })).statusCode).toBe(200);
+    expect((await get('/', headers, PUBLIC)).statusCode).toBe(200);
   });
 });

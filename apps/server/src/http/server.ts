@@ -1,42 +1,54 @@
-import helmet from '@fastify/helmet';
-import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
-import type { Settings } from '../settings';
+import Fastify, { type FastifyInstance, type RouteOptions } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { requireSessions } from '../auth/guard';
+import type { Services } from '../services';
+import type { Api } from './api';
+import { BODY_LIMIT_MB, sendError } from './errors';
 import { refuseOutsiders } from './local-only';
+import { serveOpenApi } from './openapi';
+import { limitRates } from './rate-limit';
+import { ROUTES } from './routes';
+import { addSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
-function sendError(error: FastifyError, _request: unknown, reply: FastifyReply): void {
-  const status = error.statusCode ?? 500;
-  if (status < 500) return void reply.code(status).send({ code: 'bad_request', message: error.message });
-  console.error(error);
-  void reply.code(500).send({ code: 'internal', message: 'The server failed. Its log has the cause.' });
+interface ServerOptions {
+  /** The web build. Without it, only the API is served. */
+  webRoot?: string;
+  /** Hears of each route of the API. */
+  onRoute?: (route: RouteOptions) => void;
 }
 
-export async function createServer({ publicUrl }: Settings, webRoot: string): Promise<FastifyInstance> {
-  // Browsers hold connections open ahead of need, which would otherwise stall a shutdown.
-  const app = Fastify({ forceCloseConnections: true, frameworkErrors: sendError });
-  app.setErrorHandler(sendError);
+async function serveApi(api: Api, services: Services): Promise<void> {
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  await limitRates(api, services.settings);
+  requireSessions(api, services);
+  await serveOpenApi(api);
+  for (const addRoutes of ROUTES) await addRoutes(api, services);
+}
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      // Helmet's defaults upgrade requests to HTTPS, which breaks plain HTTP on a LAN.
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // React Native Web writes its styles into the page.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-    frameguard: { action: 'deny' },
-    strictTransportSecurity: publicUrl?.startsWith('https:') ? { includeSubDomains: false } : false,
+/** Closing the server leaves its services open. */
+export async function createServer(
+  services: Services,
+  { webRoot, onRoute }: ServerOptions = {},
+): Promise<FastifyInstance> {
+  const { settings } = services;
+  const app = Fastify({
+    // Browsers hold connections open ahead of need, which would otherwise stall a shutdown.
+    forceCloseConnections: true,
+    frameworkErrors: sendError,
+    bodyLimit: BODY_LIMIT_MB * 1024 * 1024,
+    trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
   });
-  if (!publicUrl) app.addHook('onRequest', refuseOutsiders);
+  app.setErrorHandler(sendError);
+  await addSecurityHeaders(app, settings);
+  if (!settings.publicUrl) app.addHook('onRequest', refuseOutsiders);
 
-  app.get('/health', (_request, reply) => reply.header('cache-control', 'no-store').send({ status: 'ok' }));
+  await app.register(async (api: Api) => {
+    if (onRoute) api.addHook('onRoute', onRoute);
+    await serveApi(api, services);
+  });
   await serveWebApp(app, webRoot);
   return app;
 }

@@ -9,20 +9,24 @@ const isNavigation = ({ method, headers }: FastifyRequest) =>
   (method === 'GET' || method === 'HEAD') && headers.accept?.includes('text/html') === true;
 
 /** Serves the web build in `root`. The app routes in the browser, so every other page address gets its index. */
-export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
-  await app.register(fastifyStatic, {
-    root,
-    preCompressed: true,
-    dotfiles: 'ignore',
-    cacheControl: false,
-    setHeaders(response, path) {
-      response.setHeader('cache-control', HASHED_FILE.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache');
-      response.setHeader('vary', 'Accept-Encoding');
-    },
-  });
+export async function serveWebApp(app: FastifyInstance, root: string | undefined): Promise<void> {
+  if (root)
+    await app.register(fastifyStatic, {
+      root,
+      preCompressed: true,
+      dotfiles: 'ignore',
+      cacheControl: false,
+      setHeaders(response, path) {
+        response.setHeader(
+          'cache-control',
+          HASHED_FILE.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        );
+        response.setHeader('vary', 'Accept-Encoding');
+      },
+    });
 
   app.setNotFoundHandler((request, reply) => {
-    if (isNavigation(request)) return reply.code(200).sendFile('index.html');
+    if (root && isNavigation(request)) return reply.code(200).sendFile('index.html');
     return reply.code(404).send({ code: 'not_found', message: 'There is nothing at this address.' });
   });
 }

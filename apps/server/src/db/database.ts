@@ -1,0 +1,12 @@
+import type { Kysely } from 'kysely';
+import type { AuthTables } from '../auth/tables';
+import type { BillingTables } from '../billing/tables';
+
+/** Columns are snake_case. A time is an int8 of milliseconds, read as a number; a DATE is read as its text. */
+export type Database = AuthTables & BillingTables;
+
+/**
+ * The database, or a transaction on it. Inside a transaction, query only through that transaction: the embedded
+ * database has one connection, so anything else would wait for ever.
+ */
+export type Db = Kysely<Database>;

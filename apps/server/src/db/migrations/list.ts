@@ -1,0 +1,6 @@
+import { accounts } from './001-accounts';
+
+/** Each is a list of SQL statements. They run in the order of their names, and never change once released. */
+export const MIGRATIONS: Record<string, readonly string[]> = {
+  '001-accounts': accounts,
+};

@@ -1,0 +1,36 @@
+/** Says only what has changed. Listeners read the rest from the database. */
+export interface ServerEvent {
+  /** A `session` event means that the session has ended. */
+  kind: 'project' | 'user' | 'session';
+  id: string;
+}
+
+export interface Events {
+  /** Call it after the commit. This node's listeners hear at once; other nodes' soon, with repeats merged. */
+  publish(this: void, event: ServerEvent): void;
+  /** Returns the function that ends the subscription. */
+  subscribe(this: void, listener: (event: ServerEvent) => void): () => void;
+  close(this: void): Promise<void>;
+}
+
+/** The bus of a single node. */
+export function localEvents(): Events {
+  const listeners = new Set<(event: ServerEvent) => void>();
+  return {
+    publish(event) {
+      for (const listener of listeners) {
+        try {
+          listener(event);
+        } catch (error) {
+          // The publisher has committed, and must still say so.
+          console.error(error);
+        }
+      }
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: async () => listeners.clear(),
+  };
+}

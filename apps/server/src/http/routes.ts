@@ -1,0 +1,12 @@
+import { codeRoutes } from '../auth/code-routes';
+import { billingRoutes } from '../billing/routes';
+import type { Services } from '../services';
+import type { Api } from './api';
+import { statusRoutes } from './status-routes';
+
+/** Each adds its routes to the API. They need a session unless they say `config: { public: true }`. */
+export const ROUTES: ((app: Api, services: Services) => void | Promise<void>)[] = [
+  statusRoutes,
+  codeRoutes,
+  billingRoutes,
+];
