@@ -1,9 +1,10 @@
 import type { Kysely } from 'kysely';
 import type { AuthTables } from '../auth/tables';
 import type { BillingTables } from '../billing/tables';
+import type { PlanTables } from '../sync/tables';
 
 /** Columns are snake_case. A time is an int8 of milliseconds, read as a number; a DATE is read as its text. */
-export type Database = AuthTables & BillingTables;
+export type Database = AuthTables & BillingTables & PlanTables;
 
 /**
  * The database, or a transaction on it. Inside a transaction, query only through that transaction: the embedded

@@ -1,6 +1,8 @@
 import { accounts } from './001-accounts';
+import { plans } from './002-plans';
 
 /** Each is a list of SQL statements. They run in the order of their names, and never change once released. */
 export const MIGRATIONS: Record<string, readonly string[]> = {
   '001-accounts': accounts,
+  '002-plans': plans,
 };

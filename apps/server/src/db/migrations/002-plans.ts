@@ -1,0 +1,97 @@
+export const plans = [
+  `create table projects (
+    id uuid primary key,
+    owner_id uuid not null references users on delete cascade,
+    epoch uuid not null,
+    seq int8 not null,
+    name text not null,
+    color text not null,
+    holiday_region text,
+    members_can_edit boolean not null,
+    task_count int not null,
+    created_at int8 not null,
+    updated_at int8 not null,
+    deleted_at int8,
+    stamps jsonb not null
+  )`,
+  `create index on projects (owner_id)`,
+  `create table memberships (
+    id uuid primary key,
+    project_id uuid not null references projects on delete cascade,
+    user_id uuid references users on delete cascade,
+    email text not null,
+    role text not null check (role in ('owner', 'member')),
+    status text not null check (status in ('invited', 'accepted', 'declined', 'left')),
+    updated_at int8 not null,
+    unique (project_id, email),
+    unique (user_id, project_id)
+  )`,
+  `create index on memberships (email)`,
+  `create table tasks (
+    project_id uuid not null references projects on delete cascade,
+    id uuid not null,
+    seq int8 not null,
+    title text not null,
+    description text not null,
+    parent_id uuid,
+    assignee_id uuid,
+    start_day int not null,
+    end_day int not null check (end_day >= start_day),
+    progress int not null,
+    sort_index text collate "C" not null,
+    updated_at int8 not null,
+    deleted_at int8,
+    stamps jsonb not null,
+    primary key (project_id, id)
+  )`,
+  `create index on tasks (project_id, seq, id)`,
+  `create table links (
+    project_id uuid not null references projects on delete cascade,
+    id uuid not null,
+    seq int8 not null,
+    from_task_id uuid not null,
+    to_task_id uuid not null,
+    updated_at int8 not null,
+    deleted_at int8,
+    stamps jsonb not null,
+    primary key (project_id, id)
+  )`,
+  `create index on links (project_id, seq, id)`,
+  `create table view_streams (
+    user_id uuid primary key references users on delete cascade,
+    epoch uuid not null,
+    seq int8 not null
+  )`,
+  `create table views (
+    user_id uuid not null references users on delete cascade,
+    id uuid not null,
+    seq int8 not null,
+    collapsed boolean not null,
+    sort_index text collate "C",
+    updated_at int8 not null,
+    stamps jsonb not null,
+    primary key (user_id, id)
+  )`,
+  `create index on views (user_id, seq)`,
+  `create table operations (
+    user_id uuid not null references users on delete cascade,
+    stream_id uuid not null,
+    id uuid not null,
+    refusal jsonb,
+    stamp int8 not null,
+    inverse text,
+    created_at int8 not null,
+    primary key (user_id, stream_id, id)
+  )`,
+  `create index on operations (created_at) where inverse is not null`,
+  `create table operation_parts (
+    user_id uuid not null references users on delete cascade,
+    project_id uuid not null,
+    operation_id uuid not null,
+    n int not null,
+    json text not null,
+    length int not null,
+    created_at int8 not null,
+    primary key (user_id, project_id, operation_id, n)
+  )`,
+];

@@ -1,0 +1,32 @@
+import type { Member } from '@team-gantt/core/model/records';
+import type { Db } from '../db/database';
+import { HttpError } from '../http/errors';
+
+export const notMember = () => new HttpError(403, 'not_member', 'You are not a member of this project.');
+
+/** Refuses anyone who has not accepted, or has left. An unknown project gets the same answer. */
+export async function requireMember(
+  db: Db,
+  projectId: string,
+  userId: string,
+): Promise<{ role: Member['role']; deleted: boolean }> {
+  const found = await db
+    .selectFrom('memberships')
+    .innerJoin('projects', 'projects.id', 'project_id')
+    .select(['role', 'deleted_at'])
+    .where('project_id', '=', projectId)
+    .where('user_id', '=', userId)
+    .where('status', '=', 'accepted')
+    .executeTakeFirst();
+  if (!found) throw notMember();
+  return { role: found.role, deleted: found.deleted_at !== null };
+}
+
+/** The memberships of addresses that have an account, whether or not they had one when invited. */
+export const membersWithAccounts = (db: Db, projectId: string) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.email', 'memberships.email')
+    .select(['users.id as userId', 'status'])
+    .where('project_id', '=', projectId)
+    .execute();

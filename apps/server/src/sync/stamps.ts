@@ -1,0 +1,52 @@
+import type { Table } from '@team-gantt/core/model/records';
+
+/** When each group of a row's fields was last set, by the group's name. `created` stands for the groups not named. */
+export type Stamps = Readonly<Record<string, number>>;
+
+export type Stamped<Row> = Row & { stamps: Stamps };
+
+export interface Win {
+  table: Table;
+  id: string;
+  group: string;
+  stamp: number;
+}
+
+/** Last write wins, for the rows of one stream. */
+export class StampBook {
+  private readonly tables: Record<Table, Map<string, Stamps>> = {
+    projects: new Map(),
+    views: new Map(),
+    tasks: new Map(),
+    links: new Map(),
+  };
+
+  get size(): number {
+    return Object.values(this.tables).reduce((sum, rows) => sum + rows.size, 0);
+  }
+
+  of(table: Table, id: string): Stamps {
+    return this.tables[table].get(id) ?? {};
+  }
+
+  /** Takes the stamps off stored rows. */
+  load<Row extends { id: string }>(table: Table, rows: readonly Stamped<Row>[]): Omit<Stamped<Row>, 'stamps'>[] {
+    return rows.map((stamped) => {
+      const { stamps, ...row } = stamped;
+      this.tables[table].set(stamped.id, stamps);
+      return row;
+    });
+  }
+
+  /** Whether the write wins, as it does a tie. If so it joins `wins`, to be recorded unless its edit is refused. */
+  contest(write: Win, wins: Win[]): boolean {
+    const stamps = this.of(write.table, write.id);
+    const won = write.stamp >= (stamps[write.group] ?? stamps.created ?? 0);
+    if (won) wins.push(write);
+    return won;
+  }
+
+  record({ table, id, group, stamp }: Win): void {
+    this.tables[table].set(id, { ...this.of(table, id), [group]: stamp });
+  }
+}
