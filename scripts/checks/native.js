@@ -23,7 +23,7 @@ export async function prebuildNative(options) {
   const copy = join(CACHE, 'prebuild');
   rmSync(copy, { recursive: true, force: true });
   mkdirSync(copy, { recursive: true });
-  for (const name of ['app.json', 'package.json', 'assets'])
+  for (const name of ['app.json', 'app.config.js', 'package.json', 'assets'])
     cpSync(join(APP, name), join(copy, name), { recursive: true });
   await runExpo(['prebuild', '--no-install'], { ...options, cwd: copy, env: { EXPO_NO_GIT_STATUS: '1' } });
   rmSync(copy, { recursive: true });

@@ -1,59 +1,13 @@
-import {
-  allows,
-  NO_ENTITLEMENT,
-  tierOf,
-  type Entitlement,
-  type Feature,
-  type Product,
-  type Tier,
-} from '@team-gantt/core/rules/plans';
-import { StorageError } from '@team-gantt/core/sync/key-value';
+import { allows, tierOf, type Feature, type Tier } from '@team-gantt/core/rules/plans';
+import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
-import { persisted } from './persisted';
-import { accountKey, useSession } from './session';
+import { heldEntitlement, watchEntitlement } from './entitlements';
 
-/** Each call resolves to what the user holds afterwards. A purchase that rejects has unlocked nothing. */
-export interface EntitlementService {
-  getEntitlements(): Promise<Entitlement>;
-  purchase(product: Product): Promise<Entitlement>;
-  restore(): Promise<Entitlement>;
-}
+export { entitlements, setAccountEntitlement } from './entitlements';
 
-const held = persisted('entitlement', NO_ENTITLEMENT);
+export const currentTier = (): Tier => tierOf(heldEntitlement(), Date.now());
 
-async function getEntitlements() {
-  await held.loaded;
-  return held.use.getState();
-}
-
-/** The local service: there is no charge, and an unlock is kept on this device. */
-export const entitlements: EntitlementService = {
-  getEntitlements,
-  restore: getEntitlements,
-  async purchase(product) {
-    const before = await getEntitlements();
-    const failure = await held.set(product === 'pro' ? { proActive: true, proExpiresAt: null } : { starter: true });
-    if (!failure) return held.use.getState();
-    await held.set(before);
-    throw new StorageError(failure);
-  },
-};
-
-const cached = persisted<{ plan: { account: string; entitlement: Entitlement } | null }>('account-plan', {
-  plan: null,
-});
-
-/** Keeps what the server says the signed-in account holds, for use offline. */
-export function setAccountEntitlement(entitlement: Entitlement): void {
-  const account = accountKey(useSession.getState());
-  if (account) void cached.set({ plan: { account, entitlement } });
-}
-
-const tierNow = (entitlement: Entitlement) => tierOf(entitlement, Date.now());
-
-export const currentTier = (): Tier => tierNow(held.use.getState());
-
-export const useTier = (): Tier => held.use(tierNow);
+export const useTier = (): Tier => useSyncExternalStore(watchEntitlement, currentTier);
 
 export interface PaywallRequest {
   /** What led here; null when the user just asked to see the plans. */

@@ -1,17 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
 import { allows, FEATURE_TIERS, TIERS, type Product } from '@team-gantt/core/rules/plans';
-import { failureOf } from '@team-gantt/core/sync/key-value';
-import { useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { notify } from '@/data/notices';
 import { currentTier, entitlements, useTier, type PaywallRequest } from '@/data/plan';
+import { billing, checkServer, watchServer } from '@/data/server';
+import { useSession } from '@/data/session';
+import { requireSignIn } from '@/data/sign-in';
 import { TIER_NAMES } from '@/i18n/tiers';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { PlanTable } from './PlanTable';
-import { describeFeatures } from './wording';
+import { describeFailure, describeFeatures } from './wording';
 
 type Action = Product | 'restore';
 
@@ -22,7 +24,11 @@ export default function Paywall({ request }: { request: PaywallRequest }) {
   const [busy, setBusy] = useState<Action | null>(null);
   const [note, setNote] = useState<{ message: string; tone: 'info' | 'error' } | null>(null);
   const suggested = feature ? FEATURE_TIERS[feature] : 'pro';
-  const offers = TIERS.slice(TIERS.indexOf(tier) + 1) as Product[];
+  const hasAccount = useSession((session) => session !== null);
+  const paid = useSyncExternalStore(watchServer, billing) === 'store';
+  const offers = paid ? [] : (TIERS.slice(TIERS.indexOf(tier) + 1) as Product[]);
+
+  useEffect(() => void checkServer().catch(() => undefined), []);
 
   function conclude() {
     const held = currentTier();
@@ -35,18 +41,14 @@ export default function Paywall({ request }: { request: PaywallRequest }) {
   }
 
   async function run(action: Action) {
-    if (busy) return;
+    if (busy || ((paid || hasAccount) && !(await requireSignIn()))) return;
     setBusy(action);
     setNote(null);
     try {
       await (action === 'restore' ? entitlements.restore() : entitlements.purchase(action));
       conclude();
     } catch (error) {
-      const message =
-        failureOf(error) === 'full'
-          ? t`Nothing was unlocked, because this device’s storage is full. Free some space and try again.`
-          : t`That did not go through, and nothing was unlocked. Try again.`;
-      setNote({ tone: 'error', message });
+      setNote({ tone: 'error', message: describeFailure(error) });
     }
     setBusy(null);
   }
@@ -72,11 +74,15 @@ export default function Paywall({ request }: { request: PaywallRequest }) {
   );
 
   const invitation = tier === 'pro' ? t`You have everything.` : t`Make room for every plan.`;
+  const freeTerms = hasAccount
+    ? t`There is no charge. An upgrade unlocks at once, for your account.`
+    : t`There is no charge. An upgrade unlocks at once, on this device.`;
+  const paidTerms = t`Upgrades on this server are paid, and cannot be bought in this version of the app. Whoever runs the server can add one to your account, and Restore purchases then brings it here.`;
   return (
     <Sheet title={t`Upgrade`} onClose={() => request.close()} footer={footer}>
       <View style={styles.intro}>
         <Text variant="title">{feature ? describeFeatures()[feature].reason : invitation}</Text>
-        <Text tone="muted">{t`There is no charge. An upgrade unlocks at once, on this device.`}</Text>
+        <Text tone="muted">{paid ? paidTerms : freeTerms}</Text>
       </View>
       <PlanTable current={tier} suggested={suggested} wanted={feature} />
     </Sheet>

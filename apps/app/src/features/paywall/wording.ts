@@ -1,5 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { FREE_LIMITS, type Feature } from '@team-gantt/core/rules/plans';
+import { failureOf } from '@team-gantt/core/sync/key-value';
+import { ApiError } from '@/data/api';
 
 interface FeatureWords {
   name: string;
@@ -30,3 +32,14 @@ export const describeFeatures = (): Record<Feature, FeatureWords> => ({
   descriptions: { name: t`Descriptions`, reason: t`Task descriptions come with Pro.` },
   parents: { name: t`Parent tasks`, reason: t`Parent tasks and subtasks come with Pro.` },
 });
+
+export function describeFailure(error: unknown): string {
+  if (failureOf(error) === 'full')
+    return t`Nothing was unlocked, because this device’s storage is full. Free some space and try again.`;
+  const status = error instanceof ApiError ? error.status : null;
+  if (status === 0)
+    return t`Nothing was unlocked, because the server cannot be reached. Try again once you are online.`;
+  if (status === 401) return t`Nothing was unlocked, because your session has ended. Try again to sign in.`;
+  if (status === 402) return t`Nothing was unlocked, because this server accepts only purchases from an app store.`;
+  return t`That did not go through, and nothing was unlocked. Try again.`;
+}
