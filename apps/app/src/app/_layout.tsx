@@ -1,5 +1,7 @@
 import { I18nProvider } from '@lingui/react';
 import { Stack } from 'expo-router';
+import '@/data/sync';
+import '@/data/upload';
 import { PaywallHost } from '@/features/paywall/PaywallHost';
 import { NoticeHost } from '@/features/status/NoticeHost';
 import { StorageBanner } from '@/features/status/StorageBanner';

@@ -1,13 +1,16 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
-import type { ArgsOf, MutationName } from '@team-gantt/core/mutations/run';
+import { projectOf, type ArgsOf, type MutationName } from '@team-gantt/core/mutations/run';
+import { isOwner } from '@team-gantt/core/rules/access';
+import type { Feature } from '@team-gantt/core/rules/plans';
 import { NotLoaded } from '@team-gantt/core/state/reader';
 import { History, type Direction } from '@team-gantt/core/sync/history';
+import type { Made } from '@team-gantt/core/sync/replica';
 import { create } from 'zustand';
 import { notify } from './notices';
 import { requirePlan } from './plan';
 import { describeRefusal } from './refusals';
-import { replica } from './replica';
+import { replica, useOpenAccount } from './replica';
 
 const history = new History(replica);
 
@@ -25,32 +28,45 @@ replica.subscribe((event) => {
   if (event.type === 'refused') notify({ text: describeRefusal(event.refusal), tone: 'error' });
 });
 
+useOpenAccount.subscribe(() => {
+  history.clear();
+  publishHistory();
+});
+
+/** Resolves to whether the edit is worth trying again. Only an owner can unlock a project's features. */
+async function unlock(feature: Feature, projectId: unknown): Promise<boolean> {
+  const project = typeof projectId === 'string' ? replica.state.project(projectId) : undefined;
+  if (!project || isOwner(project, replica.userId)) return requirePlan(feature);
+  notify({ text: describeRefusal({ code: 'plan', feature }), tone: 'error' });
+  return false;
+}
+
+async function run<Name extends MutationName>(name: Name, args: ArgsOf<Name>, onMade: (edit: Made) => void): Promise<Refusal | null> {
+  try {
+    const outcome = replica.mutate(name, args);
+    if (!outcome.refusal) onMade(outcome);
+    else if (outcome.refusal.code === 'plan' && (await unlock(outcome.refusal.feature, projectOf(name, args)))) return await run(name, args, onMade);
+    return outcome.refusal;
+  } catch (error) {
+    if (!(error instanceof NotLoaded)) throw error;
+    return (await replica.load([error.projectId])) ? run(name, args, onMade) : { code: 'missing' };
+  }
+}
+
 /**
  * The one way to edit. The edit shows before this returns, unless a project must be loaded or a plan unlocked first.
  * `notice` is the toast, which offers Undo. Resolves to the refusal, if any, for the caller to show.
  */
-export async function mutate<Name extends MutationName>(
-  name: Name,
-  args: ArgsOf<Name>,
-  notice?: string,
-): Promise<Refusal | null> {
-  try {
-    const outcome = replica.mutate(name, args);
-    if (outcome.refusal) {
-      const unlocked = outcome.refusal.code === 'plan' && (await requirePlan(outcome.refusal.feature));
-      return unlocked ? await mutate(name, args, notice) : outcome.refusal;
-    }
-    if (history.record(outcome)) {
-      publishHistory();
-      // An older toast's Undo would now take back this edit instead of its own.
-      notify(notice ? { text: notice, action: { label: t`Undo`, run: () => stepHistory('undo') } } : null);
-    }
-    return null;
-  } catch (error) {
-    if (!(error instanceof NotLoaded)) throw error;
-    return (await replica.load([error.projectId])) ? mutate(name, args, notice) : { code: 'missing' };
-  }
-}
+export const mutate = <Name extends MutationName>(name: Name, args: ArgsOf<Name>, notice?: string): Promise<Refusal | null> =>
+  run(name, args, (edit) => {
+    if (!history.record(edit)) return;
+    publishHistory();
+    // An older toast's Undo would now take back this edit instead of its own.
+    notify(notice ? { text: notice, action: { label: t`Undo`, run: () => stepHistory('undo') } } : null);
+  });
+
+/** As `mutate`, for what undo must not take back. */
+export const mutateUnrecorded = <Name extends MutationName>(name: Name, args: ArgsOf<Name>): Promise<Refusal | null> => run(name, args, () => undefined);
 
 /** The projects that the history touches stay loaded, so this never has to wait. */
 export function stepHistory(direction: Direction): void {

@@ -35,7 +35,7 @@ export function describeRefusal(refusal: Refusal): string {
     case 'invalid':
       return describeProblem(refusal.field, refusal.problem);
     case 'plan':
-      return t`Your plan does not include this.`;
+      return t`The plan of the project’s owner does not include this.`;
     case 'limit': {
       const limit = i18n.number(LIMITS[refusal.limit]);
       if (refusal.limit === 'parentDepth') return t`Tasks can be nested at most ${limit} levels deep.`;

@@ -1,24 +1,50 @@
+import type { Project } from '@team-gantt/core/model/records';
+import { isOwner } from '@team-gantt/core/rules/access';
+import { tierOf, type Tier } from '@team-gantt/core/rules/plans';
 import type { PlanState } from '@team-gantt/core/state/plan-state';
 import { LOCAL_USER, Replica } from '@team-gantt/core/sync/replica';
 import { useSyncExternalStore } from 'react';
+import { create } from 'zustand';
 import { newId } from '@/platform/ids';
 import { warnBeforeLeaving } from '@/platform/leaving';
-import { openStore } from '@/platform/storage';
+import { closePanel } from './panel';
 import { currentTier } from './plan';
+import { planStoreOf } from './plan-stores';
+import { accountKey, sessionLoaded, useSession } from './session';
 
 export { newId };
 
 const IDLE_MS = 3000;
 
-export const replica = new Replica({
-  store: openStore('plans-local'),
-  userId: LOCAL_USER,
-  tierOf: currentTier,
-  now: Date.now,
-  newId,
-});
+/** The plan that a project's limits follow: its owner's. */
+export const tierOfProject = (project: Project): Tier => (isOwner(project, replica.userId) ? currentTier() : tierOf(project.ownerPlan, Date.now()));
 
-void replica.load([]);
+/** The plans of whoever is signed in, or else those made without an account. */
+export const replica: Replica = new Replica({ tierOf: tierOfProject, now: () => Date.now(), newId });
+
+/** The `accountKey` whose store the replica has taken up. Undefined at the start, and while it changes over. */
+export const useOpenAccount = create<string | null | undefined>(() => undefined);
+
+let following: { account: string | null; opened: Promise<void> } | undefined;
+
+/** Resolves once the replica has the plans of the present session. */
+export async function followSession(): Promise<void> {
+  await sessionLoaded;
+  const session = useSession.getState();
+  const account = accountKey(session);
+  if (following?.account !== account) {
+    if (following) closePanel();
+    useOpenAccount.setState(undefined, true);
+    const opened = replica.open(planStoreOf(account), session?.userId ?? LOCAL_USER).then(() => {
+      if (following?.opened === opened) useOpenAccount.setState(account, true);
+    });
+    following = { account, opened };
+  }
+  await following.opened;
+}
+
+void followSession();
+useSession.subscribe(() => void followSession());
 warnBeforeLeaving(() => replica.unsaved > 0);
 
 let idleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -36,4 +62,13 @@ const subscribe = (listener: () => void) => replica.subscribe(listener);
  */
 export function useReplica<T>(select: (state: PlanState) => T): T {
   return useSyncExternalStore(subscribe, () => select(replica.state));
+}
+
+export const useUserId = (): string => useReplica(() => replica.userId);
+
+/** Removes an account's plans and unsent edits from the device. Call it after `endSession`, with the key from before. */
+export async function eraseAccountData(account: string): Promise<void> {
+  await followSession();
+  const store = planStoreOf(account);
+  await store.write(new Map((await store.keys('')).map((key) => [key, null])));
 }

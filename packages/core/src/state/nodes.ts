@@ -3,7 +3,7 @@ import { compareOrder, firstIndexWhere } from '../rules/order';
 import type { Summary } from '../rules/rollup';
 
 export interface TaskNode {
-  /** Small and never reused within a tree, so that views can keep their own data in typed arrays. */
+  /** Small and its own within a tree, so that views can keep their own data in typed arrays. */
   readonly index: number;
   task: Task;
   parent: TaskNode | null;

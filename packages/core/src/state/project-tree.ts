@@ -19,6 +19,8 @@ export class ProjectTree {
   private readonly liveNodes = new Map<string, TaskNode>();
   private readonly liveEdges = new Map<string, Edge>();
   private readonly deletedTasks = new Map<string, Task>();
+  /** A task that comes back gets its old node, so that a drag outlasts the replaying of pending edits. */
+  private readonly formerNodes = new Map<string, TaskNode>();
   private readonly deletedLinks = new Map<string, Link>();
   /** The project's own is under null. */
   private readonly rollups = new Map<TaskNode | null, Rollup>();
@@ -68,6 +70,7 @@ export class ProjectTree {
     for (const task of tasks) {
       const node = this.liveNodes.get(task.id);
       if (!isLive(task)) {
+        if (node) this.formerNodes.set(task.id, node);
         this.liveNodes.delete(task.id);
         this.deletedTasks.set(task.id, task);
       } else if (node) {
@@ -89,8 +92,14 @@ export class ProjectTree {
   }
 
   private createNode(task: Task): TaskNode {
-    const node: TaskNode = { index: this.nodes.length, task, parent: null, children: NONE, edges: NONE, summary: task };
-    this.nodes.push(node);
+    let node = this.formerNodes.get(task.id);
+    if (node) {
+      node.task = node.summary = task;
+      this.formerNodes.delete(task.id);
+    } else {
+      node = { index: this.nodes.length, task, parent: null, children: NONE, edges: NONE, summary: task };
+      this.nodes.push(node);
+    }
     this.liveNodes.set(task.id, node);
     this.deletedTasks.delete(task.id);
     return node;

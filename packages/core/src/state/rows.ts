@@ -24,8 +24,15 @@ export function latestById<T extends { id: string }>(rows: readonly T[]): T[] {
 
 export function mergeRows(batches: readonly Rows[]): Rows {
   if (batches.length < 2) return batches[0] ?? noRows();
-  const merge = <T extends Table>(table: T) => latestById(batches.flatMap((batch): Tables[T][] => batch[table]));
-  return { projects: merge('projects'), views: merge('views'), tasks: merge('tasks'), links: merge('links') };
+  const all = <T extends Table>(table: T) => batches.flatMap((batch): Tables[T][] => batch[table]);
+  // The ids of tasks and links are chosen by their authors, and are unique only within a project.
+  const projects = [...byProject({ ...noRows(), tasks: all('tasks'), links: all('links') }).values()];
+  return {
+    projects: latestById(all('projects')),
+    views: latestById(all('views')),
+    tasks: projects.flatMap(({ tasks }) => latestById(tasks)),
+    links: projects.flatMap(({ links }) => latestById(links)),
+  };
 }
 
 /** The tasks and links, sorted into their projects. */

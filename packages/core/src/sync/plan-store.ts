@@ -2,9 +2,12 @@
  * How plans lie in a key-value store. Values are JSON.
  *
  *   head                             { format, generation, version, folded }
- *   log/VERSION                      the rows that one commit wrote, for versions above `folded`
+ *   log/VERSION                      one commit, for versions above `folded`
  *   account/TABLE/FIRST_ID           a chunk of projects or views
  *   account/counts                   live tasks in the chunks of each project
+ *   account/outbox/ID                { version, index, operation }, in the order of those two numbers
+ *   account/not-sent/ID              a refused operation
+ *   account/stream/STREAM            a stream's cursor
  *   project/ID/TABLE/FIRST_ID        a chunk of one project's tasks or links
  *
  * Every write replaces `head` and goes through only if `head` is as the writer last saw it.
@@ -12,6 +15,7 @@
 import type { Table, Tables } from '../model/records';
 import { byProject, countRows, mergeRows, noRows, TABLES, type Rows } from '../state/rows';
 import { rewriteChunks } from './chunks';
+import type { Commit, NotSent, Operation, StreamState } from './commit';
 import { StorageError, type KeyValueStore } from './key-value';
 
 const FORMAT = 1;
@@ -19,8 +23,11 @@ const HEAD = 'head';
 const LOG = 'log/';
 const ACCOUNT = 'account/';
 const COUNTS = `${ACCOUNT}counts`;
-/** A commit with more rows than this goes straight into the chunks. */
-const LARGE_COMMIT = 2000;
+const OUTBOX = `${ACCOUNT}outbox/`;
+const NOT_SENT = `${ACCOUNT}not-sent/`;
+const STREAM = `${ACCOUNT}stream/`;
+/** A commit with more rows or text than this goes straight into the chunks, so that the log stays quick to read. */
+const LARGE = { rows: 2000, text: 1_000_000 };
 
 export interface Head {
   format: number;
@@ -32,16 +39,63 @@ export interface Head {
 
 export const EMPTY_HEAD: Head = { format: FORMAT, generation: '', version: 0, folded: 0 };
 
+interface Logged {
+  version: number;
+  commit: Commit;
+}
+
+interface Queued {
+  version: number;
+  index: number;
+  operation: Operation;
+}
+
 export interface Snapshot {
   head: Head;
-  log: { version: number; rows: Rows }[];
-  /** Only when asked for. */
-  account: { rows: Rows; counts: Record<string, number> } | null;
+  log: Logged[];
+  /** Only when asked for: all that has been folded, other than tasks and links, as one commit. */
+  account: { commit: Commit; counts: Record<string, number> } | null;
   projects: Map<string, Rows>;
 }
 
+type Entries = ReadonlyMap<string, string>;
+
 const projectPrefix = (projectId: string) => `project/${projectId}/`;
 const logKey = (version: number) => LOG + String(version).padStart(12, '0');
+
+/** The entries under a prefix, by the rest of their keys. */
+function under<T>(entries: Entries, prefix: string): [string, T][] {
+  const found: [string, T][] = [];
+  for (const [key, json] of entries)
+    if (key.startsWith(prefix)) found.push([key.slice(prefix.length), JSON.parse(json) as T]);
+  return found;
+}
+
+const logIn = (entries: Entries): Logged[] =>
+  under<Commit>(entries, LOG).map(([version, commit]) => ({ version: Number(version), commit }));
+
+const countsIn = (entries: Entries) => JSON.parse(entries.get(COUNTS) ?? '{}') as Record<string, number>;
+
+function accountIn(entries: Entries): Commit {
+  const outbox = under<Queued>(entries, OUTBOX).map(([, queued]) => queued);
+  return {
+    rows: noRows(),
+    queued: outbox.sort((a, b) => a.version - b.version || a.index - b.index).map(({ operation }) => operation),
+    parked: under<NotSent>(entries, NOT_SENT).map(([, item]) => item),
+    streams: Object.fromEntries(under<StreamState>(entries, STREAM)),
+  };
+}
+
+/** The entries that stand for all of a commit but its rows. */
+function foldBookkeeping({ version, commit }: Logged, entries: Map<string, string | null>): void {
+  const put = (key: string, value: unknown) => entries.set(key, JSON.stringify(value));
+  commit.queued?.forEach((operation, index) => put(OUTBOX + operation.id, { version, index, operation }));
+  for (const id of commit.settled ?? []) entries.set(OUTBOX + id, null);
+  for (const item of commit.parked ?? []) put(NOT_SENT + item.operation.id, item);
+  for (const id of commit.discarded ?? []) entries.set(NOT_SENT + id, null);
+  for (const [stream, state] of Object.entries(commit.streams ?? {})) put(STREAM + stream, state);
+  if (commit.erased) entries.set(STREAM + commit.erased, null);
+}
 
 export class PlanStore {
   constructor(
@@ -56,53 +110,58 @@ export class PlanStore {
       ...(withAccount ? [ACCOUNT] : []),
       ...projectIds.map(projectPrefix),
     ]);
-    const parse = <T>(key: string, otherwise: T) =>
-      entries.has(key) ? (JSON.parse(entries.get(key) as string) as T) : otherwise;
-    const head = parse(HEAD, EMPTY_HEAD);
+    const head = entries.has(HEAD) ? (JSON.parse(entries.get(HEAD) as string) as Head) : EMPTY_HEAD;
     if (head.format > FORMAT) throw new StorageError('newer');
 
-    const account = withAccount ? { rows: noRows(), counts: parse(COUNTS, {}) } : null;
-    const snapshot: Snapshot = { head, log: [], account, projects: new Map(projectIds.map((id) => [id, noRows()])) };
-    for (const key of entries.keys()) {
+    const account = withAccount ? { commit: accountIn(entries), counts: countsIn(entries) } : null;
+    const projects = new Map(projectIds.map((id) => [id, noRows()]));
+    for (const [key, json] of entries) {
       const [area, second = '', third] = key.split('/');
-      if (area === 'log') snapshot.log.push({ version: Number(second), rows: parse(key, noRows()) });
-      const rows = area === 'project' ? snapshot.projects.get(second) : account?.rows;
+      const rows = area === 'project' ? projects.get(second) : account?.commit.rows;
       const table = TABLES.find((name) => name === (area === 'project' ? third : second));
-      if (rows && table) (rows[table] as Tables[Table][]).push(...parse(key, []));
+      if (rows && table) (rows[table] as Tables[Table][]).push(...(JSON.parse(json) as Tables[Table][]));
     }
-    return snapshot;
+    return { head, log: logIn(entries), account, projects };
   }
 
   /** Resolves to the new head, or to null if someone else has written since `head`. */
-  commit(head: Head, rows: Rows): Promise<Head | null> {
+  commit(head: Head, commit: Commit): Promise<Head | null> {
     const next = { ...head, generation: head.generation || this.newId(), version: head.version + 1 };
-    if (countRows(rows) > LARGE_COMMIT) return this.foldInto(head, next, [rows]);
-    return this.swap(head, next, new Map([[logKey(next.version), JSON.stringify(rows)]]));
+    const json = commit.erased || countRows(commit.rows) > LARGE.rows ? null : JSON.stringify(commit);
+    if (json === null || json.length > LARGE.text) return this.foldInto(head, next, commit);
+    return this.swap(head, next, new Map([[logKey(next.version), json]]));
   }
 
   /** Moves the log into the chunks. Resolves as `commit` does. */
   fold(head: Head): Promise<Head | null> {
-    return this.foldInto(head, head, []);
+    return this.foldInto(head, head, null);
   }
 
-  private async foldInto(head: Head, next: Head, newest: Rows[]): Promise<Head | null> {
+  private async foldInto(head: Head, next: Head, newest: Commit | null): Promise<Head | null> {
     const stored = await this.store.read([LOG, COUNTS]);
-    const counts = JSON.parse(stored.get(COUNTS) ?? '{}') as Record<string, number>;
-    stored.delete(COUNTS);
-    const rows = mergeRows([...[...stored.values()].map((json) => JSON.parse(json) as Rows), ...newest]);
+    const counts = countsIn(stored);
+    const log = logIn(stored);
+    const entries = new Map<string, string | null>(log.map(({ version }) => [logKey(version), null]));
+    if (newest) log.push({ version: next.version, commit: newest });
+    for (const logged of log) foldBookkeeping(logged, entries);
 
-    const entries = new Map<string, string | null>([...stored.keys()].map((key) => [key, null]));
     const rewrite = async (prefix: string, table: Table, source: Rows) => {
       if (source[table].length === 0) return 0;
       const chunks = await rewriteChunks(this.store, `${prefix}${table}/`, source[table]);
       for (const [key, value] of chunks.entries) entries.set(key, value);
       return chunks.gained;
     };
+    const rows = mergeRows(log.map(({ commit }) => commit.rows));
     await rewrite(ACCOUNT, 'projects', rows);
     await rewrite(ACCOUNT, 'views', rows);
     for (const [projectId, own] of byProject(rows)) {
+      if (projectId === newest?.erased) continue;
       counts[projectId] = (counts[projectId] ?? 0) + (await rewrite(projectPrefix(projectId), 'tasks', own));
       await rewrite(projectPrefix(projectId), 'links', own);
+    }
+    if (newest?.erased) {
+      for (const key of await this.store.keys(projectPrefix(newest.erased))) entries.set(key, null);
+      delete counts[newest.erased];
     }
     return this.swap(head, { ...next, folded: next.version }, entries.set(COUNTS, JSON.stringify(counts)));
   }

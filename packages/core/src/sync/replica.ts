@@ -1,71 +1,87 @@
 /**
  * The device's copy of a user's plans.
  *
- * 1. `state` is always the stored rows with this tab's pending edits on top.
- * 2. An edit counts as saved only once the store has it. Until then it stays pending, through failures too.
- * 3. When another tab has written first, pending edits are run again on top of its work, so every rule still holds.
- * 4. Every project that the store's log touches is loaded; the others load when asked for.
+ * 1. `state` is always the confirmed rows with the pending edits on top.
+ * 2. An edit counts as saved only once the store has it: in the outbox, or without an account as confirmed rows.
+ *    Until then it stays in memory, through failures too.
+ * 3. When another tab or the server has written first, pending edits are run again on top, so every rule still holds.
+ * 4. Every project that the store's log or outbox touches is loaded; the others load when asked for.
  */
-import type { Change } from '../model/records';
 import type { Context } from '../mutations/mutation';
 import type { Refusal } from '../mutations/refusal';
 import { runMutation, type Applied, type ArgsOf, type MutationName, type Outcome } from '../mutations/run';
-import { PlanState, type Written } from '../state/plan-state';
-import { byProject, mergeRows, rowsOf, type Rows } from '../state/rows';
+import type { PlanState, Written } from '../state/plan-state';
+import { mergeRows, noRows, rowsOf } from '../state/rows';
+import { ACCOUNT_STREAM, type Commit, type NotSent, type Operation, type StreamState } from './commit';
 import { failureOf, type KeyValueStore, type StorageFailure } from './key-value';
+import { splitEdit } from './operations';
 import { EMPTY_HEAD, PlanStore, type Snapshot } from './plan-store';
+import { streamsOf, WorkingCopy } from './working-copy';
 
-/** Owns what is made without an account. */
+/** Owns what is made without an account. That user's device confirms its own edits. */
 export const LOCAL_USER = '00000000-0000-0000-0000-000000000000';
 
-export interface ReplicaOptions extends Omit<Context, 'stamp'> {
-  store: KeyValueStore;
-  now(): number;
-  newId(): string;
+export interface ReplicaOptions extends Pick<Context, 'tierOf'> {
+  now: () => number;
+  newId: () => string;
 }
 
 export type ReplicaEvent =
   | ({ type: 'written' } & Written)
   /** Projects were loaded, or `state` was replaced by a fresh one. */
   | { type: 'loaded' }
-  /** `unsaved` or `failure` changed. */
+  /** A store job has ended: `unsaved`, `unsent`, `notSent` or `failure` may have changed. */
   | { type: 'status' }
-  /** A pending edit no longer fits what another tab has done, and is gone from the state. */
+  /** This tab has put operations of the streams in the outbox. */
+  | { type: 'queued'; streams: readonly string[] }
+  /** An unsaved edit no longer fits newer work, and is gone from the state. */
   | { type: 'refused'; refusal: Refusal };
 
 /** `id` is the operation's. */
 export type Made = Applied & { id: string };
 
-interface Pending {
-  run(): Outcome;
-  changes: readonly Change[];
-}
-
 export class Replica {
-  state = new PlanState();
+  userId = LOCAL_USER;
   /** False until the store has been read. */
   ready = false;
   /** Why the last attempt to read or save failed. */
   failure: StorageFailure | null = null;
+  private copy = this.newCopy();
+  private store: PlanStore | null = null;
+  private stopWatching: (() => void) | null = null;
   private head = EMPTY_HEAD;
-  private pending: Pending[] = [];
   private lastStamp = 0;
   private queue: Promise<unknown> = Promise.resolve();
   private readonly listeners = new Set<(event: ReplicaEvent) => void>();
-  private readonly store: PlanStore;
 
-  constructor(private readonly options: ReplicaOptions) {
-    this.store = new PlanStore(options.store, () => options.newId());
-    options.store.onOutsideWrite(() => void this.load([]));
+  constructor(private readonly options: ReplicaOptions) {}
+
+  get state(): PlanState {
+    return this.copy.state;
   }
 
+  /** Edits that the device's store does not have yet. */
   get unsaved(): number {
-    return this.pending.length;
+    return this.copy.pending.filter((edit) => !edit.stored).length;
   }
 
-  /** Commits that `compact` would fold. */
-  get logLength(): number {
-    return this.head.version - this.head.folded;
+  /** Edits to projects that the server has not answered yet. */
+  get unsent(): number {
+    return this.userId === LOCAL_USER
+      ? 0
+      : this.copy.pending.filter(({ operation }) => operation.stream !== ACCOUNT_STREAM).length;
+  }
+
+  get outbox(): Operation[] {
+    return this.copy.pending.filter((edit) => edit.stored).map((edit) => edit.operation);
+  }
+
+  get notSent(): readonly NotSent[] {
+    return this.copy.notSent;
+  }
+
+  get streams(): Readonly<Record<string, StreamState>> {
+    return this.copy.streams;
   }
 
   subscribe(listener: (event: ReplicaEvent) => void): () => void {
@@ -73,20 +89,43 @@ export class Replica {
     return () => this.listeners.delete(listener);
   }
 
+  /** Takes up a user's store, leaving nothing in memory of the one before. Resolves as `saved` does. */
+  open(store: KeyValueStore, userId: string): Promise<boolean> {
+    return this.enqueue(async () => {
+      await this.flush().catch(() => undefined);
+      this.stopWatching?.();
+      this.stopWatching = store.onOutsideWrite(() => void this.load([]));
+      this.store = new PlanStore(store, this.options.newId);
+      this.userId = userId;
+      this.head = EMPTY_HEAD;
+      this.ready = false;
+      this.copy = this.newCopy();
+      this.emit({ type: 'loaded' });
+      await this.refresh([]);
+    });
+  }
+
   /** What the edit would do, without doing it. Throws `NotLoaded`. */
   check<Name extends MutationName>(name: Name, args: ArgsOf<Name>, stamp = this.lastStamp): Outcome {
-    return runMutation(this.state, name, args, { ...this.options, stamp });
+    return runMutation(this.state, name, args, { ...this.options, userId: this.userId, stamp });
   }
 
   /** Shows the edit at once and starts saving it. Throws `NotLoaded`. */
   mutate<Name extends MutationName>(name: Name, args: ArgsOf<Name>): Made | { refusal: Refusal } {
-    const stamp = (this.lastStamp = Math.max(this.options.now(), this.lastStamp + 1));
-    const outcome = this.apply(() => this.check(name, args, stamp));
-    if (this.pending.length > 0) void this.saved();
-    return outcome.refusal ? outcome : { ...outcome, id: this.options.newId() };
+    const { now, newId } = this.options;
+    const stamp = (this.lastStamp = now());
+    const outcome = this.check(name, args, stamp);
+    if (outcome.refusal) return outcome;
+    const id = newId();
+    if (outcome.changes.length > 0) {
+      const seenIn = (stream: string) => this.streams[stream]?.cursor?.at ?? 0;
+      this.copy.add(splitEdit(this.state, { id, name, args, stamp }, outcome.changes, seenIn, newId));
+      void this.saved();
+    }
+    return { ...outcome, id };
   }
 
-  /** Saves what is pending. Resolves to false if the store failed; `failure` then says why. */
+  /** Saves what is unsaved. Resolves to false if the store failed; `failure` then says why. */
   saved(): Promise<boolean> {
     return this.enqueue(() => this.flush());
   }
@@ -100,10 +139,27 @@ export class Replica {
     return this.load(this.state.projects().map((project) => project.id));
   }
 
+  /** Stores the commit and then shows it. `build` runs again if another tab has written first. Resolves as `saved` does. */
+  record(build: () => Commit | null): Promise<boolean> {
+    return this.enqueue(async () => {
+      for (let commit = build(); commit && this.store; commit = build()) {
+        const unloaded = streamsOf(commit).filter((stream) => stream !== ACCOUNT_STREAM && !this.state.tree(stream));
+        const head = this.ready && unloaded.length === 0 ? await this.store.commit(this.head, commit) : null;
+        if (!head) await this.refresh(unloaded);
+        else if (commit.erased) return this.refresh([]);
+        else {
+          this.head = head;
+          return this.copy.absorb([commit]);
+        }
+      }
+    });
+  }
+
   /** Folds the store's log into its chunks. Meant for idle moments; if it fails, the log still has everything. */
   compact(): Promise<boolean> {
     return this.enqueue(async () => {
-      if (this.logLength > 0) this.head = (await this.store.fold(this.head).catch(() => null)) ?? this.head;
+      if (this.head.version > this.head.folded)
+        this.head = (await this.store?.fold(this.head).catch(() => null)) ?? this.head;
     });
   }
 
@@ -111,24 +167,19 @@ export class Replica {
     for (const listener of this.listeners) listener(event);
   }
 
-  private apply(run: () => Outcome): Outcome {
-    const outcome = run();
-    if (!outcome.refusal && outcome.changes.length > 0) {
-      this.pending.push({ run, changes: outcome.changes });
-      this.write(rowsOf(outcome.changes));
-    }
-    return outcome;
-  }
-
-  private write(rows: Rows): void {
-    this.emit({ type: 'written', ...this.state.write(rows) });
+  private newCopy(storedCounts?: Record<string, number>): WorkingCopy {
+    const observer = {
+      written: (written: Written) => this.ready && this.emit({ type: 'written', ...written }),
+      refused: (refusal: Refusal) => this.emit({ type: 'refused', refusal }),
+    };
+    return new WorkingCopy(this.userId, observer, storedCounts);
   }
 
   private enqueue(job: () => Promise<void>): Promise<boolean> {
     const done = this.queue.then(async () => {
       try {
         await job();
-        if (this.ready && this.pending.length === 0) this.failure = null;
+        if (this.ready && this.unsaved === 0) this.failure = null;
         return true;
       } catch (error) {
         this.failure = failureOf(error);
@@ -142,53 +193,60 @@ export class Replica {
   }
 
   private async flush(): Promise<void> {
-    while (this.pending.length > 0) {
-      const batch = this.pending.map((edit) => rowsOf(edit.changes));
-      const head = await this.store.commit(this.head, mergeRows(batch));
-      if (head) {
-        this.head = head;
-        this.pending = this.pending.slice(batch.length);
-      } else await this.refresh([]);
+    while (this.store && this.unsaved > 0) {
+      const edits = this.copy.pending.filter((edit) => !edit.stored);
+      const queued = edits.map((edit) => edit.operation);
+      const isLocal = this.userId === LOCAL_USER;
+      const commit = isLocal
+        ? { rows: mergeRows(edits.map((edit) => rowsOf(edit.changes))) }
+        : { rows: noRows(), queued };
+      const head = await this.store.commit(this.head, commit);
+      if (!head) {
+        await this.refresh([]);
+        continue;
+      }
+      this.head = head;
+      for (const edit of edits) edit.stored = true;
+      if (isLocal) this.copy.pending = this.copy.pending.filter((edit) => !edit.stored);
+      else this.emit({ type: 'queued', streams: queued.map((operation) => operation.stream) });
     }
   }
 
   private async refresh(wanted: readonly string[]): Promise<void> {
     let fromScratch = !this.ready;
-    const isLoaded = (projectId: string) => !fromScratch && this.state.tree(projectId) !== undefined;
-    for (const needed = new Set(wanted); ;) {
+    const isLoaded = (stream: string) =>
+      stream === ACCOUNT_STREAM || (!fromScratch && this.state.tree(stream) !== undefined);
+    for (const needed = new Set(wanted); this.store;) {
       const snapshot = await this.store.read(
         [...needed].filter((id) => !isLoaded(id)),
         fromScratch,
       );
-      const { head, log } = snapshot;
-      const missedWrites =
+      const { head, log, account } = snapshot;
+      fromScratch ||=
         head.folded > this.head.version || (this.head.version > 0 && head.generation !== this.head.generation);
-      fromScratch ||= missedWrites;
       if (fromScratch) for (const id of this.state.loadedProjectIds()) needed.add(id);
-      for (const entry of log) for (const id of byProject(entry.rows).keys()) needed.add(id);
+      for (const { commit } of log) for (const stream of streamsOf(commit)) needed.add(stream);
+      for (const { stream } of account?.commit.queued ?? []) needed.add(stream);
 
       const complete = [...needed].every((id) => isLoaded(id) || snapshot.projects.has(id));
-      if (complete && (snapshot.account || !fromScratch)) return this.adopt(snapshot);
+      if (complete && (account || !fromScratch)) return this.adopt(snapshot);
     }
   }
 
   private adopt({ head, log, account, projects }: Snapshot): void {
-    const news = log.filter((entry) => account || entry.version > this.head.version).map((entry) => entry.rows);
-    const replays = account || news.length > 0 ? this.pending.splice(0) : [];
+    const news = log.filter(({ version }) => account || version > this.head.version).map(({ commit }) => commit);
+    const unsaved = account ? this.copy.pending.filter((edit) => !edit.stored) : [];
     if (account) {
-      this.state = new PlanState(account.counts);
-      this.state.write(account.rows);
-    } else {
-      for (const edit of [...replays].reverse()) this.emit({ type: 'written', ...this.state.rollBack(edit.changes) });
+      // Nobody hears of the new copy until it is whole.
+      this.ready = false;
+      this.copy = this.newCopy(account.counts);
+      news.unshift(account.commit);
     }
     for (const [projectId, { tasks, links }] of projects) this.state.install(projectId, tasks, links);
     this.head = head;
+    if (!account && projects.size > 0) this.emit({ type: 'loaded' });
+    this.copy.absorb(news, unsaved);
     this.ready = true;
-    if (account || projects.size > 0) this.emit({ type: 'loaded' });
-    if (news.length > 0) this.write(mergeRows(news));
-    for (const edit of replays) {
-      const { refusal } = this.apply(() => edit.run());
-      if (refusal) this.emit({ type: 'refused', refusal });
-    }
+    if (account) this.emit({ type: 'loaded' });
   }
 }

@@ -18,8 +18,8 @@ export async function openReplica(
   store: KeyValueStore = memoryDevice().open(),
   plan: { tier: Tier } = { tier: 'pro' },
 ): Promise<Replica> {
-  const replica = new Replica({ store, userId: LOCAL_USER, tierOf: () => plan.tier, now: () => 1, newId: nextId });
-  await replica.load([]);
+  const replica = new Replica({ tierOf: () => plan.tier, now: () => 1, newId: nextId });
+  await replica.open(store, LOCAL_USER);
   return replica;
 }
 

@@ -4,6 +4,8 @@ import { CalendarBanner } from '@/features/calendar/CalendarBanner';
 import { EmptyPlanner } from '@/features/planner-empty/EmptyPlanner';
 import { Planner } from '@/features/planner/Planner';
 
+import { SyncIndicator } from '@/features/sync/SyncIndicator';
+
 const DayAgenda = lazy(() => import('@/features/calendar/DayAgenda'));
 const MonthCalendar = lazy(() => import('@/features/calendar/MonthCalendar'));
 const TaskPanel = lazy(() => import('@/features/task/TaskPanel'));
@@ -23,6 +25,6 @@ function OpenPanel() {
 
 export default function PlannerRoute() {
   return (
-    <Planner banner={<CalendarBanner />} panel={<OpenPanel />} Empty={EmptyPlanner} {...{ DayAgenda, MonthCalendar }} />
+    <Planner banner={<CalendarBanner />} status={<SyncIndicator />} panel={<OpenPanel />} Empty={EmptyPlanner} {...{ DayAgenda, MonthCalendar }} />
   );
 }

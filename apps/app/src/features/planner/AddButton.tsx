@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
+import { canEditAll } from '@team-gantt/core/rules/access';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { showPanel } from '@/data/panel';
-import { useReplica } from '@/data/replica';
+import { replica, useReplica } from '@/data/replica';
 import { Button } from '@/ui/Button';
 import { MenuTrigger } from '@/ui/Menu';
 import { makeStyles, useTheme } from '@/ui/theme';
@@ -19,13 +20,13 @@ export function AddButton({ chart, floating }: { chart: Chart; floating?: boolea
   const { t } = useLingui();
   const styles = useStyles();
   const { color } = useTheme();
-  const empty = useReplica((state) => state.projects().length === 0);
+  const nowhere = useReplica((state) => !state.projects().some((project) => canEditAll(project, replica.userId)));
   const items = [
     {
       label: t`New task`,
       icon: ListPlus,
       hint: keyHint('newTask'),
-      disabled: empty,
+      disabled: nowhere,
       onSelect: () => void newTask(chart),
     },
     { label: t`New project`, icon: FolderPlus, onSelect: () => void newProject() },

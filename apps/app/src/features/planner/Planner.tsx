@@ -21,6 +21,8 @@ const KeysSheet = lazy(() => import('./KeysSheet'));
 /** What other features bring to this screen. */
 interface PlannerProps {
   banner: ReactNode;
+  /** In the toolbar. */
+  status: ReactNode;
   /** Beside the timeline, or over it as a sheet. */
   panel: ReactNode;
   Empty: ComponentType<{ onCreate: () => void; onImport: () => void }>;
@@ -69,7 +71,7 @@ function LoadedPlanner(props: PlannerProps) {
   const monthRef = useRef<View>(null);
   return (
     <View role="main" style={[styles.fill, { paddingTop: insets.top, paddingRight: insets.right }]}>
-      <Toolbar chart={chart} monthRef={monthRef} empty={empty} />
+      <Toolbar chart={chart} monthRef={monthRef} empty={empty} status={props.status} />
       {props.banner}
       <View style={styles.row}>
         <View style={styles.fill}>

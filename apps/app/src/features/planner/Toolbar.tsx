@@ -5,7 +5,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Platform, View } from 'react-native';
 import { useHistory } from '@/data/mutate';
 import { formatDay } from '@/i18n/dates';
@@ -32,9 +32,10 @@ interface ToolbarProps {
   monthRef: Ref<View>;
   /** Without a project there is no timeline to steer. */
   empty: boolean;
+  status: ReactNode;
 }
 
-function MonthButton({ chart, monthRef }: Omit<ToolbarProps, 'empty'>) {
+function MonthButton({ chart, monthRef }: Omit<ToolbarProps, 'empty' | 'status'>) {
   const { t } = useLingui();
   const styles = useStyles();
   const { color } = useTheme();
@@ -72,7 +73,7 @@ function HistoryButton({ chart, direction }: { chart: Chart; direction: Directio
   );
 }
 
-export function Toolbar({ chart, monthRef, empty }: ToolbarProps) {
+export function Toolbar({ chart, monthRef, empty, status }: ToolbarProps) {
   const { t } = useLingui();
   const styles = useStyles();
   const layout = useLayout();
@@ -115,7 +116,8 @@ export function Toolbar({ chart, monthRef, empty }: ToolbarProps) {
         />
       )}
       {roomy && <View style={styles.grow} />}
-      <HistoryButton chart={chart} direction="undo" />
+      {status}
+<HistoryButton chart={chart} direction="undo" />
       {!phone && <HistoryButton chart={chart} direction="redo" />}
       {more.length > 0 && (
         <MenuTrigger label={t`More`} items={more}>

@@ -1,5 +1,6 @@
 import type { Day } from '@team-gantt/core/model/day';
 import type { Dates } from '@team-gantt/core/model/records';
+import { isWithin } from '@team-gantt/core/state/nodes';
 import { PlanState } from '@team-gantt/core/state/plan-state';
 import type { ReplicaEvent } from '@team-gantt/core/sync/replica';
 import { createStore, useStore } from 'zustand';
@@ -77,6 +78,7 @@ export class Chart {
   /** The day that the screen is about: the one jumped to, or else today, for as long as it shows. */
   get focusDay(): Day {
     const { viewport } = this;
+    if (!this.isOpen) return today();
     const isShown = (day: Day | null) => day !== null && viewport.shows({ startDate: day, endDate: day });
     return [this.state.markedDay, today()].find(isShown) ?? viewport.centralDay;
   }
@@ -152,13 +154,16 @@ export class Chart {
     this.sceneChanged();
   }
 
+  /** The row that stays put on screen when others come or go above it: the one being dragged, or else the top one. */
+  private anchorRow(): Row | undefined {
+    const top = Math.floor(this.viewport.position.row);
+    return this.state.preview ? this.selectedRow : top > 0 ? this.scene.rowAt(top) : undefined;
+  }
+
   private follow(event: ReplicaEvent): void {
     if (event.type !== 'written' && event.type !== 'loaded') return;
-    const { y, metrics } = this.viewport;
-    const topRow = Math.floor(y.position / metrics.rowHeight);
-    const [anchor] = topRow > 0 ? this.scene.sectionsIn(topRow, topRow + 1) : [];
-    const anchorTop = anchor?.top ?? 0;
-    const { sections } = this.scene;
+    const anchor = this.anchorRow();
+    const before = anchor && indexOf(anchor);
 
     if (event.type === 'written') this.scene.apply(event);
     else if (this.scene.state === replica.state) this.scene.layOut();
@@ -167,7 +172,10 @@ export class Chart {
       this.scene = new Scene(replica.state);
       this.scene.holdOpen(typing?.kind === 'add' ? typing.place : null);
     }
-    this.sceneChanged(anchor && sections === this.scene.sections ? anchor.top - anchorTop : 0);
+    const after = anchor && this.scene.find(idOf(anchor));
+    // The screen does not go along with a row that was itself moved or collapsed.
+    const leftItsPlace = event.type === 'written' && (event.rows.views.length > 0 || (after?.node && event.moved.get(after.section.id)?.some((node) => isWithin(after.node, node))));
+    this.sceneChanged(after && before !== undefined && !leftItsPlace ? indexOf(after) - before : 0);
   }
 
   private sceneChanged(rowsGainedAbove = 0): void {

@@ -1,23 +1,26 @@
+import { isOwner } from '@team-gantt/core/rules/access';
 import { FREE_LIMITS } from '@team-gantt/core/rules/plans';
 import { showPanel } from '@/data/panel';
 import { requirePlan } from '@/data/plan';
 import { replica } from '@/data/replica';
 import type { Chart } from './chart';
+import { mayArrange } from './rights';
 
 // Both ask for the plan before the form is filled in. The mutation checks it again on saving.
 
+const ownProjects = () => replica.state.projectsOwnedBy(replica.userId);
+
 export async function newProject(): Promise<void> {
-  if (replica.state.projects().length >= FREE_LIMITS.projects && !(await requirePlan('moreProjects'))) return;
+  if (ownProjects().length >= FREE_LIMITS.projects && !(await requirePlan('moreProjects'))) return;
   await showPanel({ kind: 'newProject' });
 }
 
-/** In the selected row's project, or else the one at the top of the screen. */
-export async function newTask(chart: Chart): Promise<void> {
-  const { sections } = chart.scene;
-  const section =
-    (chart.selectedRow ?? chart.scene.rowAt(Math.floor(chart.viewport.position.row)))?.section ?? sections[0];
+/** In the selected row's project, or else the one at the top of the screen, or else any that takes the user's tasks. */
+export async function newTask({ scene, selectedRow, viewport }: Chart): Promise<void> {
+  const rows = [selectedRow, scene.rowAt(Math.floor(viewport.position.row))];
+  const section = [...rows.flatMap((row) => row?.section ?? []), ...scene.sections].find(mayArrange);
   if (!section) return newProject();
-  const taskCount = sections.reduce((sum, each) => sum + each.taskCount, 0);
-  if (taskCount >= FREE_LIMITS.tasks && !(await requirePlan('moreTasks'))) return;
-  await showPanel({ kind: 'newTask', projectId: section.id });
+  const taskCount = ownProjects().reduce((sum, { id }) => sum + replica.state.taskCount(id), 0);
+  const atLimit = isOwner(section.project, replica.userId) && taskCount >= FREE_LIMITS.tasks;
+  if (!atLimit || (await requirePlan('moreTasks'))) await showPanel({ kind: 'newTask', projectId: section.id });
 }

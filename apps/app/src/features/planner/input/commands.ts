@@ -17,6 +17,7 @@ import {
   toggleDone,
 } from '../edits';
 import { newTask } from '../new-items';
+import { mayArrange, mayEdit } from '../rights';
 import { clamp } from '../scene/clamp';
 import { stepPlace } from '../scene/drop';
 import { idOf, indexOf, type Row, type TaskRow } from '../scene/scene';
@@ -48,6 +49,9 @@ const onTask =
   (chart, row) =>
     row?.kind === 'task' && (() => run(row, chart));
 
+const editing = (action: Action): Action => (chart, row) => row && mayEdit(row) && action(chart, row);
+const arranging = (action: Action): Action => (chart, row) => row && mayArrange(row.section) && action(chart, row);
+
 /** Selects the nearest project or task from a chart row on. */
 function selectFrom(chart: Chart, index: number, step: -1 | 1): void {
   const at = clamp(index, 0, chart.scene.rowCount - 1);
@@ -73,8 +77,7 @@ const slide = (screens: number) =>
 const shift =
   (start: number, end: number): Action =>
   (chart, row) =>
-    row?.kind === 'task' &&
-    (start === end || row.node.children.length === 0) &&
+    row?.kind === 'task' && mayEdit(row) && (start === end || row.node.children.length === 0) &&
     (() => {
       shiftDates(row, start, end);
       chart.showBar(row);
@@ -86,7 +89,7 @@ const reorder =
     if (!row) return null;
     const { sections } = chart.scene;
     const position = sections.indexOf(row.section) + step;
-    const place = row.kind === 'task' && row.section.rows && stepPlace(row.section.rows, row.node, step);
+    const place = row.kind === 'task' && mayArrange(row.section) && row.section.rows && stepPlace(row.section.rows, row.node, step);
     if (row.kind === 'task' ? !place : !sections[position]) return null;
     return () => {
       if (row.kind === 'task' && place) placeTask(row, place);
@@ -118,12 +121,12 @@ function remove(row: TaskRow, chart: Chart): void {
   selectFrom(chart, chart.scene.rowAt(index)?.section === row.section ? index : index - 1, -1);
 }
 
-function enter(chart: Chart, row: Row | undefined): void {
+const enter: Action = (chart, row) => {
+  if (chart.state.linkingFrom) return () => finishLinking(chart);
   const section = row?.section ?? chart.scene.sections.at(-1);
-  if (chart.state.linkingFrom) finishLinking(chart);
-  else if (row?.kind === 'task') addBelow(chart, row);
-  else if (section) void addAtEnd(chart, section);
-}
+  if (!section || !mayArrange(section)) return null;
+  return row?.kind === 'task' ? () => addBelow(chart, row) : () => void addAtEnd(chart, section);
+};
 
 function escape(chart: Chart): void {
   if (chart.state.linkingFrom) return stopLinking(chart);
@@ -185,7 +188,7 @@ export const COMMAND_GROUPS = {
   },
   tasks: {
     open: command(msg`Open details`, onRow(openDetails), 'Space', 'E'),
-    addBelow: command(msg`Add a task below`, (chart, row) => () => enter(chart, row), 'Enter'),
+    addBelow: command(msg`Add a task below`, enter, 'Enter'),
     newTask: command(
       msg`New task`,
       always((chart) => void newTask(chart)),
@@ -193,17 +196,17 @@ export const COMMAND_GROUPS = {
     ),
     rename: command(
       msg`Rename`,
-      onTask((row, chart) => chart.type({ kind: 'rename', id: idOf(row) })),
+      editing(onTask((row, chart) => chart.type({ kind: 'rename', id: idOf(row) }))),
       'F2',
       'R',
     ),
-    done: command(msg`Mark as done or not started`, onTask(toggleDone), 'D'),
+    done: command(msg`Mark as done or not started`, editing(onTask(toggleDone)), 'D'),
     link: command(
       msg`Link to a following task`,
-      onTask((row, chart) => startLinking(chart, row)),
+      arranging(onTask((row, chart) => startLinking(chart, row))),
       'L',
     ),
-    remove: command(msg`Delete`, onTask(remove), 'Delete', 'Backspace'),
+    remove: command(msg`Delete`, arranging(onTask(remove)), 'Delete', 'Backspace'),
     undo: command(
       msg`Undo`,
       always(() => stepHistory('undo')),
@@ -225,8 +228,8 @@ export const COMMAND_GROUPS = {
     startLater: command(msg`Start a day later`, shift(1, 0), 'Alt+ArrowRight'),
     moveUp: command(msg`Move up`, reorder(-1), 'Alt+ArrowUp'),
     moveDown: command(msg`Move down`, reorder(1), 'Alt+ArrowDown'),
-    indent: command(msg`Indent`, indent, ']'),
-    outdent: command(msg`Outdent`, outdent, '['),
+    indent: command(msg`Indent`, arranging(indent), ']'),
+    outdent: command(msg`Outdent`, arranging(outdent), '['),
   },
   view: {
     today: command(

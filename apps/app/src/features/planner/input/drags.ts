@@ -39,20 +39,25 @@ function reachOf({ section, node }: TaskRow): [number, number] {
 
 export function dragBar(chart: Chart, row: TaskRow, part: 'bar' | 'start' | 'end', origin: Point): Drag {
   const dayAt = (point: Point) => onGrid(chart, point).x / chart.viewport.dayWidth;
-  const { node } = row;
-  const reach = reachOf(row);
-  const from = dayAt(origin);
+  const held = part === 'end' ? 'endDate' : 'startDate';
+  // Measured from the day under the pointer, so that the bar stays there if someone else moves the task meanwhile.
+  const grip = dayAt(origin) - row.node.summary[held];
+  let reach = { revision: chart.state.revision, rows: reachOf(row) };
   let [startShift, endShift] = [0, 0];
   return {
     scrolls: { x: true },
     move(point) {
-      const { summary } = node;
+      const now = current(chart, row);
+      if (!now) return chart.set({ preview: null });
+      const { revision } = chart.state;
+      if (reach.revision !== revision) reach = { revision, rows: reachOf(now) };
+      const { summary } = now.node;
       const slack = lengthOf(summary) - 1;
       const least = part === 'end' ? -slack : FIRST_DAY - summary.startDate;
-      const shift = clamp(dayAt(point) - from, least, part === 'start' ? slack : LAST_DAY - summary.endDate);
+      const shift = clamp(dayAt(point) - grip - summary[held], least, part === 'start' ? slack : LAST_DAY - summary.endDate);
       startShift = part === 'end' ? 0 : shift;
       endShift = part === 'start' ? 0 : shift;
-      chart.set({ preview: { node, startShift, endShift, reach } });
+      chart.set({ preview: { node: now.node, startShift, endShift, reach: reach.rows } });
     },
     drop() {
       const now = current(chart, row);

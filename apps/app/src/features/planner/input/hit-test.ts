@@ -1,5 +1,6 @@
 import type { Day } from '@team-gantt/core/model/day';
 import type { Chart } from '../chart';
+import { mayArrange } from '../rights';
 import { placeCaptions } from '../scene/captions';
 import { idOf, type Row, type TaskRow } from '../scene/scene';
 import { buttonsEnd, HEADER_HEIGHT, indentOf, STRIP_HEIGHT } from '../viewport/metrics';
@@ -35,7 +36,7 @@ function partOfBar(chart: Chart, row: TaskRow, x: number, finger: boolean): Part
     if (inner === 0 || (x > bar.left + inner && x < bar.right - inner)) return 'bar';
     return x <= bar.left + inner ? 'start' : 'end';
   }
-  const hasDot = !finger || chart.state.selected?.taskId === idOf(row).taskId;
+  const hasDot = mayArrange(row.section) && (!finger || chart.state.selected?.taskId === idOf(row).taskId);
   if (hasDot && x > bar.right && x <= bar.right + (finger ? 44 : 18)) return 'dot';
 
   const { title } = placeCaptions(bar, 0, 0, { left: axis.position, right: axis.position + axis.screen });
@@ -49,7 +50,7 @@ function partOf(chart: Chart, row: Row, point: Point, finger: boolean): Part {
   const { nameWidth, buttonWidth } = metrics;
   if (row.kind === 'project') {
     const button = Math.floor((buttonsEnd(metrics, axis.screen) - point.x) / buttonWidth);
-    return button === 0 ? 'edit' : button === 1 ? 'add' : 'toggle';
+    return button === 0 ? 'edit' : button === 1 && mayArrange(row.section) ? 'add' : 'toggle';
   }
   if (row.kind !== 'task') return point.x < nameWidth ? 'name' : 'grid';
 

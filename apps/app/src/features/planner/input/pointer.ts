@@ -1,6 +1,7 @@
 import { lengthOf } from '@team-gantt/core/rules/rollup';
 import { tick } from '@/platform/haptics';
 import type { Chart } from '../chart';
+import { mayArrange, mayEdit } from '../rights';
 import { idOf, indexOf } from '../scene/scene';
 import { judge, type Claim } from './claim';
 import {
@@ -43,6 +44,7 @@ export class Pointer {
   private state: State = { name: 'idle' };
   private timers: ReturnType<typeof setTimeout>[] = [];
   private frame: number | null = null;
+  private stopFollowing: (() => void) | null = null;
 
   constructor(private readonly chart: Chart) {}
 
@@ -64,14 +66,15 @@ export class Pointer {
     const { row } = hit;
     const { x, dayWidth, metrics } = this.chart.viewport;
     const { typing } = this.chart.state;
-    if (row.kind === 'task' && isOnBar(hit)) {
+    if (row.kind === 'task' && isOnBar(hit) && mayEdit(row)) {
       const start = row.node.summary.startDate * dayWidth - x.position;
       const free = Math.max(0, start) + Math.max(0, x.screen - start - lengthOf(row.node.summary) * dayWidth);
       claim(hit.part === 'bar' && free < 24 ? 'none' : 'sideways');
       this.timers.push(setTimeout(() => claim('sideways'), REST_MS));
     } else claim(hit.part === 'dot' ? 'any' : 'none');
 
-    if ((row.kind !== 'task' && row.kind !== 'project') || hit.part === 'dot' || typing) return;
+    const mayLift = row.kind === 'project' || (row.kind === 'task' && mayArrange(row.section));
+ if (!mayLift || hit.part === 'dot' || typing) return;
     const lift = () => {
       tick();
       claim('any', 'lifted');
@@ -101,11 +104,13 @@ export class Pointer {
     if (press.hit.zone === 'row' && press.hit.part !== 'grid') this.chart.select(press.hit.row);
     this.state = { name: 'dragging', press, drag, point };
     drag.move(point);
+    this.stopFollowing = this.chart.store.subscribe((now, before) => now.revision !== before.revision && this.refresh());
   }
 
   /** Returns the tap, if it was one, for the shell to run once its platform agrees. */
   up(): (() => void) | null {
     const { state } = this;
+    this.stopFollowing?.();
     if (state.name === 'dragging') state.drag.drop();
     this.cancel();
     return state.name === 'pressed' ? () => tap(this.chart, state.press.hit) : null;
@@ -115,11 +120,12 @@ export class Pointer {
     for (const timer of this.timers.splice(0)) clearTimeout(timer);
     if (this.frame !== null) cancelAnimationFrame(this.frame);
     this.frame = null;
+    this.stopFollowing?.();
     if (this.isHolding) this.chart.set({ preview: null, sketch: null, nameWidth: null });
     this.state = { name: 'idle' };
   }
 
-  /** The chart moved under a still pointer, as by the wheel. */
+  /** The chart moved under a still pointer, by the wheel or by someone else's edit. */
   refresh(): void {
     if (this.state.name === 'dragging') this.state.drag.move(this.state.point);
   }
@@ -134,15 +140,17 @@ export class Pointer {
     const { chart } = this;
     if (hit.zone === 'divider') return dragDivider(chart);
     if (hit.zone === 'strip' || hit.zone === 'lane') return dragStrip(chart, origin);
-    const mayCreate = sideways && origin.x > chart.viewport.metrics.nameWidth;
+    const section = hit.zone === 'row' ? hit.row.section : chart.scene.sections.at(-1);
+ const arranges = section !== undefined && mayArrange(section);
+ const mayCreate = arranges && sideways && origin.x > chart.viewport.metrics.nameWidth;
     if (hit.zone !== 'row') return hit.zone === 'below' && mayCreate ? dragToCreate(chart, undefined, origin) : null;
 
     const { row, part } = hit;
     if (row.kind === 'project') return reorderProject(chart, row, origin);
     if (row.kind !== 'task') return row.kind === 'empty' && mayCreate ? dragToCreate(chart, row, origin) : null;
     if (part === 'dot') return dragLink(chart, row);
-    if (isOnBar(hit) && (sideways || !lifted)) return dragBar(chart, row, hit.part, origin);
-    if (lifted || part === 'name' || part === 'toggle') return reorderTask(chart, row, origin);
+    if (isOnBar(hit) && (sideways || !lifted)) return mayEdit(row) ? dragBar(chart, row, hit.part, origin) : null;
+    if (lifted || part === 'name' || part === 'toggle') return arranges ? reorderTask(chart, row, origin) : null;
     return mayCreate ? dragToCreate(chart, row, origin) : null;
   }
 

@@ -1,12 +1,13 @@
 import type { Chart } from '../chart';
 import { openDetails, toggleCollapsed } from '../edits';
+import { mayArrange } from '../rights';
 import type { Row, RowId } from '../scene/scene';
 import { addAtEnd } from '../typing';
 import { finishLinking } from './linking';
 import type { Hit, Part } from './hit-test';
 
 function activate(chart: Chart, row: Row, part: Part): void {
-  if (row.kind === 'draft' || row.kind === 'loading') return;
+  if (row.kind === 'draft' || row.kind === 'loading' || (row.kind === 'empty' && !mayArrange(row.section))) return;
   if (row.kind === 'empty' || part === 'add') return void addAtEnd(chart, row.section);
   chart.select(row);
   if (chart.state.linkingFrom && row.kind === 'task') return finishLinking(chart);

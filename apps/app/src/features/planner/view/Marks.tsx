@@ -2,6 +2,7 @@
 import type { Dates } from '@team-gantt/core/model/records';
 import { useMemo } from 'react';
 import { useChart, useViewport, type Sketch } from '../chart';
+import { mayArrange, mayEdit } from '../rights';
 import { clamp } from '../scene/clamp';
 import { drawnDates, snapped } from '../scene/preview';
 import { indexOf, type Row } from '../scene/scene';
@@ -43,21 +44,21 @@ function Ring({ canvas, row, refused = false }: { canvas: Canvas; row: Row | nul
 function Handles({ canvas, row }: { canvas: Canvas; row: Row | undefined }) {
   const { styles } = canvas.look;
   const box = boxOf(canvas, row);
-  if (!box) return null;
+  if (!box || !row) return null;
   const { x, y, width, height } = box;
   const { rowHeight, touch } = canvas.frame.metrics;
   const grip = 4 + Math.min(8, width / 4);
   return (
     <>
-      {!box.isParent &&
+      {!box.isParent && mayEdit(row) &&
         [x - 4, x + width + 4 - grip].map((at, side) => (
           <Box key={side} style={styles.grip} x={at} y={y} width={grip}>
             {width > 24 && <Box style={styles.gripMark} x={side === 0 ? 2 : -2} />}
           </Box>
         ))}
-      <Box testID="link-dot" style={styles.dotArea} x={x + width + (touch ? 8 : 3)} y={y + (height - rowHeight) / 2}>
+      {mayArrange(row.section) && <Box testID="link-dot" style={styles.dotArea} x={x + width + (touch ? 8 : 3)} y={y + (height - rowHeight) / 2}>
         <Box style={styles.dot} />
-      </Box>
+      </Box>}
     </>
   );
 }

@@ -94,7 +94,8 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
 
     row: { ...absolute, start: 0, height: rowHeight },
     selectedRow: { backgroundColor: color.accentTint },
-    name: { ...text, ...absolute, end: 8, lineHeight: rowHeight },
+    name: { ...text, ...absolute, lineHeight: rowHeight },
+ initials: { ...absolute, ...ROUNDED, top: (rowHeight - 22) / 2, width: 22, lineHeight: 22, borderRadius: 11, textAlign: 'center', fontSize: 9, fontWeight: '700', color: color.text, backgroundColor: color.chip },
     heading: { ...absolute, ...line, gap: 8 },
     projectName: { ...text, fontSize: fontSize + (touch ? 2 : 1), fontWeight: '600' },
     parentName: { ...text, fontWeight: '600' },

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { Project, Task } from '@team-gantt/core/model/records';
 import { memo } from 'react';
+import { initialsOf } from '@/components/initials';
 import { i18n } from '@/i18n/setup';
 import type { Part } from '../../input/hit-test';
 import { activateById } from '../../input/taps';
@@ -33,7 +34,7 @@ function rowBox({ frame: { metrics, width }, look: { styles } }: Canvas, selecte
 }
 
 export const ProjectName = memo(function ProjectName(
-  props: NameProps & { project: Project; taskCount: number; collapsed: boolean; first: boolean },
+  props: NameProps & { project: Project; taskCount: number; collapsed: boolean; first: boolean; mayAdd: boolean },
 ) {
   const { canvas, project, collapsed, selected } = props;
   const { chart, frame, look } = canvas;
@@ -65,8 +66,7 @@ export const ProjectName = memo(function ProjectName(
         <Label style={styles.count}>{i18n.number(props.taskCount)}</Label>
       </Box>
       {nameWidth > 0 && buttons > nameWidth && <Box style={styles.tray} x={buttons} width={2 * buttonWidth} />}
-      <Box
-        label={t`Add a task to ${name}`}
+      {props.mayAdd && <Box label={t`Add a task to ${name}`}
         onActivate={act('add')}
         style={styles.button}
         x={buttons}
@@ -75,9 +75,8 @@ export const ProjectName = memo(function ProjectName(
         height={height}
       >
         <Glyph look={look} name="plus" />
-      </Box>
-      <Box
-        label={t`Edit project ${name}`}
+      </Box>}
+      <Box label={t`Edit project ${name}`}
         onActivate={act('edit')}
         style={styles.button}
         x={buttons + buttonWidth}
@@ -95,23 +94,26 @@ interface TaskNameProps extends NameProps {
   task: Task;
   depth: number;
   done: boolean;
+  assignee: string | undefined;
   /** Undefined for a task without subtasks. */
   collapsed: boolean | undefined;
 }
 
-export const TaskName = memo(function TaskName({ canvas, task, y, depth, done, collapsed, selected }: TaskNameProps) {
+export const TaskName = memo(function TaskName({ canvas, task, y, depth, done, assignee, collapsed, selected }: TaskNameProps) {
   const { chart, frame, look } = canvas;
   const { styles } = look;
   const { row, height } = rowBox(canvas, selected);
   const { title } = task;
   const indent = indentOf(frame.metrics, depth);
   const muted = done && styles.muted;
+  const initials = frame.metrics.nameWidth > 0 && assignee !== undefined && initialsOf(assignee);
+  const room = row.width - indent - TOGGLE_WIDTH - (initials ? 38 : 8);
   return (
     <Box {...row} testID={`row-${task.id}`} y={y}>
       {collapsed === undefined ? (
         frame.metrics.nameWidth > 0 && (
           <Label
-            fits={surelyFits(title, frame.metrics.fontSize + 1, row.width - indent - TOGGLE_WIDTH - 8)}
+            fits={surelyFits(title, frame.metrics.fontSize + 1, room)} width={room}
             style={styles.name}
             tone={muted}
             x={indent + TOGGLE_WIDTH}
@@ -137,7 +139,7 @@ export const TaskName = memo(function TaskName({ canvas, task, y, depth, done, c
             style={styles.heading}
             x={indent + TOGGLE_WIDTH}
             y={0}
-            width={row.width - indent - TOGGLE_WIDTH - 8}
+            width={room}
             height={height}
           >
             <Label style={styles.parentName} tone={muted}>
@@ -146,6 +148,7 @@ export const TaskName = memo(function TaskName({ canvas, task, y, depth, done, c
           </Box>
         </>
       )}
+      {initials && <Label fits style={styles.initials} x={row.width - 32}>{initials}</Label>}
     </Box>
   );
 });

@@ -1,5 +1,6 @@
 import type { TaskNode } from '@team-gantt/core/state/nodes';
 import { memo } from 'react';
+import { mayArrange } from '../../rights';
 import { estimateWidth, TITLE_INSET } from '../../scene/captions';
 import { drawnDates } from '../../scene/preview';
 import type { Row } from '../../scene/scene';
@@ -26,6 +27,8 @@ export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, p
     const shared = { canvas, y, selected: selectedRow === firstRow + slot };
     if (node) {
       const collapsed = node.children.length > 0 ? section.isCollapsed(node) : undefined;
+      const { assigneeId } = node.task;
+ const assignee = assigneeId === null ? undefined : section.project.members.find((member) => member.userId === assigneeId)?.name;
       const depth = section.rows?.depthOf(node) ?? 0;
       return (
         <TaskName
@@ -34,11 +37,10 @@ export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, p
           task={node.task}
           depth={depth}
           done={node.summary.progress === 100}
-          collapsed={collapsed}
-        />
+          collapsed={collapsed} assignee={assignee} />
       );
     }
-    if (row.kind === 'empty') return <FirstTaskPrompt key={slot} canvas={canvas} projectId={section.id} y={y} />;
+    if (row.kind === 'empty') return mayArrange(section) && <FirstTaskPrompt key={slot} canvas={canvas} projectId={section.id} y={y} />;
     if (row.kind === 'loading') {
       return (
         <Box
@@ -51,7 +53,7 @@ export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, p
       );
     }
     const { project, taskCount, collapsed, top } = section;
-    return <ProjectName key={slot} {...shared} {...{ project, taskCount, collapsed }} first={top === 0} />;
+    return <ProjectName key={slot} {...shared} {...{ project, taskCount, collapsed }} first={top === 0} mayAdd={mayArrange(section)} />;
   }
 
   function captionsIn(node: TaskNode | undefined, slot: number) {

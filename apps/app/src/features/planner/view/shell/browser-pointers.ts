@@ -1,4 +1,5 @@
 import type { Chart } from '../../chart';
+import { runCommand } from '../../input/commands';
 import { hitTest, type Point } from '../../input/hit-test';
 import { Pointer } from '../../input/pointer';
 import { idOf } from '../../scene/scene';
@@ -76,8 +77,7 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
   });
   on('dblclick', (event) => {
     const hit = hitTest(chart, pointOf(event), false);
-    if (!byTouch && !isField(event.target) && hit.zone === 'row' && hit.part === 'name' && hit.row.node)
-      chart.type({ kind: 'rename', id: idOf(hit.row) });
+    if (!byTouch && !isField(event.target) && hit.zone === 'row' && hit.part === 'name') runCommand(chart, 'rename', hit.row);
   });
   on('contextmenu', (event) => {
     if (isField(event.target)) return;

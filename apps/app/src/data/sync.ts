@@ -1,0 +1,76 @@
+import { SyncEngine, type SyncStatus } from '@team-gantt/core/sync/engine';
+import type { Clock } from '@team-gantt/core/sync/transport';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { watchNetwork } from '@/platform/network';
+import { setAccountEntitlement } from './plan';
+import { followSession, replica, useOpenAccount } from './replica';
+import { accountKey, useSession, type Session } from './session';
+import { transportFor } from './transport';
+
+interface SyncState extends SyncStatus {
+  pendingInvites: number;
+}
+
+const IDLE: SyncState = { online: false, busy: false, pendingInvites: 0 };
+
+export const useSync = create<SyncState>(() => IDLE);
+
+const clock: Clock = {
+  now: () => Date.now(),
+  random: Math.random,
+  after(ms, run) {
+    const timer = setTimeout(run, ms);
+    return () => clearTimeout(timer);
+  },
+};
+
+function start(session: Session) {
+  const engine = new SyncEngine({
+    replica,
+    clock,
+    transport: transportFor(session),
+    onStatus: (status) => useSync.setState(status),
+    onAccount({ entitlement, pendingInvites }) {
+      setAccountEntitlement(entitlement);
+      useSync.setState({ pendingInvites });
+    },
+  });
+  // A server on this machine answers without any network.
+  const isLocal = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/.test(session.serverUrl);
+  let connected = false;
+  const stopWatching = watchNetwork((has) => engine.setConnected((connected = has || isLocal)));
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && engine.setConnected(connected));
+  return {
+    engine,
+    token: session.token,
+    stop() {
+      stopWatching();
+      foreground.remove();
+      engine.stop();
+    },
+  };
+}
+
+let running: ReturnType<typeof start> | null = null;
+
+/** An engine runs while there is a valid session and the replica holds that account's plans. */
+function keepEngine(): void {
+  const session = useSession.getState();
+  const wanted = session && !session.expired && useOpenAccount.getState() === accountKey(session) ? session : null;
+  if (running?.token === wanted?.token) return;
+  running?.stop();
+  useSync.setState(IDLE);
+  running = wanted && start(wanted);
+}
+
+useSession.subscribe(keepEngine);
+useOpenAccount.subscribe(keepEngine);
+keepEngine();
+
+/** Sends and fetches now, for one project or for all. Resolves to whether that went through. */
+export async function syncNow(projectId?: string): Promise<boolean> {
+  await followSession();
+  const engine = (await replica.saved()) && running?.engine;
+  return !!engine && (projectId === undefined ? engine.syncAll() : engine.sync(projectId));
+}

@@ -1,0 +1,98 @@
+/**
+ * Moving plans made without an account into one. The account gets a copy, and its store notes which project that came
+ * from under `upload/COPY_ID`. The original stays until the server has the copy.
+ */
+import { isLive } from '@team-gantt/core/model/records';
+import { projectKeyAt } from '@team-gantt/core/rules/placement';
+import { commitToErase } from '@team-gantt/core/sync/receive';
+import { LOCAL_USER, Replica } from '@team-gantt/core/sync/replica';
+import { copyOf } from '@team-gantt/core/sync/upload';
+import { idSeries } from '@/platform/id-series';
+import { mutateUnrecorded, reportRefusal } from './mutate';
+import { planStoreOf } from './plan-stores';
+import { followSession, newId, replica, useOpenAccount } from './replica';
+
+const NOTES = 'upload/';
+
+export interface LocalProject {
+  id: string;
+  name: string;
+  taskCount: number;
+}
+
+let local: Replica | undefined;
+
+async function localReplica(): Promise<Replica> {
+  if (local) await local.load([]);
+  else await (local = new Replica({ tierOf: () => 'free', now: () => Date.now(), newId })).open(planStoreOf(null), LOCAL_USER);
+  return local;
+}
+
+/** Copy's id → the original's. */
+async function notesOf(account: string): Promise<[copyId: string, originalId: string][]> {
+  return [...(await planStoreOf(account).read([NOTES]))].map(([key, originalId]) => [key.slice(NOTES.length), originalId]);
+}
+
+/** Those that are not on their way to the signed-in account already. */
+export async function localProjects(): Promise<LocalProject[]> {
+  await followSession();
+  const account = useOpenAccount.getState();
+  const notes = account ? await notesOf(account) : [];
+  const underWay = (copyId: string) => isLive(replica.state.project(copyId)) || replica.notSent.some(({ operation }) => operation.stream === copyId);
+  const { state } = await localReplica();
+  return state
+    .projects()
+    .filter(({ id }) => !notes.some(([copyId, originalId]) => originalId === id && underWay(copyId)))
+    .map(({ id, name }) => ({ id, name, taskCount: state.taskCount(id) }));
+}
+
+/** Queues them all, asking for a plan where one is needed. Resolves to each queued project's new id, by its old one. */
+export async function uploadLocalProjects(): Promise<Record<string, string>> {
+  const projects = await localProjects();
+  const account = useOpenAccount.getState();
+  const source = await localReplica();
+  const copies: Record<string, string> = {};
+  for (const { id } of projects) {
+    await source.load([id]);
+    const [project, tree] = [source.state.project(id), source.state.tree(id)];
+    if (!account || !project || !tree) break;
+    const args = copyOf(project, tree, projectKeyAt(replica.state), idSeries());
+    await planStoreOf(account).write(new Map([[NOTES + args.projectId, id]]));
+    if (useOpenAccount.getState() !== account) break;
+    awaited.set(args.projectId, id);
+    const refusal = await mutateUnrecorded('importPlan', args);
+    reportRefusal(refusal);
+    if (refusal) break;
+    copies[id] = args.projectId;
+  }
+  return copies;
+}
+
+/** The notes of the open account. */
+let awaited = new Map<string, string>();
+
+async function dropUploaded(account: string, copyId: string, originalId: string): Promise<void> {
+  const source = await localReplica();
+  const dropped = await source.record(() => commitToErase(source, originalId));
+  if (dropped) await planStoreOf(account).write(new Map([[NOTES + copyId, null]]));
+}
+
+function dropAllUploaded(): void {
+  const account = useOpenAccount.getState();
+  for (const [copyId, originalId] of awaited) {
+    if (!account || !replica.streams[copyId]?.cursor) continue;
+    awaited.delete(copyId);
+    // If this fails, the note is still there at the next start.
+    dropUploaded(account, copyId, originalId).catch(() => undefined);
+  }
+}
+
+async function readNotes(account: string | null | undefined): Promise<void> {
+  const own = (awaited = new Map<string, string>());
+  for (const [copyId, originalId] of account ? await notesOf(account).catch(() => []) : []) own.set(copyId, originalId);
+  dropAllUploaded();
+}
+
+replica.subscribe((event) => event.type === 'status' && dropAllUploaded());
+useOpenAccount.subscribe((account) => void readNotes(account));
+void readNotes(useOpenAccount.getState());

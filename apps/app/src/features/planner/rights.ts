@@ -1,0 +1,12 @@
+import { canEditAll, canEditTask } from '@team-gantt/core/rules/access';
+import { flatten } from '@team-gantt/core/state/nodes';
+import { replica } from '@/data/replica';
+import type { Row } from './scene/scene';
+import type { Section } from './scene/section';
+
+/** Whether the user may add, link, reorder and delete the project's tasks. */
+export const mayArrange = ({ project }: Section): boolean => canEditAll(project, replica.userId);
+
+/** Whether the user may change the dates and progress of a row's task, or of all the tasks under it. */
+export const mayEdit = ({ section, node }: Row): boolean =>
+  !!node && (mayArrange(section) || flatten([node]).every(({ task, children }) => children.length > 0 || canEditTask(section.project, replica.userId, task)));

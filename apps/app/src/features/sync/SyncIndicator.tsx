@@ -1,0 +1,97 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { lazy, Suspense, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { notify } from '@/data/notices';
+import { replica, useReplica } from '@/data/replica';
+import { useSession } from '@/data/session';
+import { syncNow, useSync } from '@/data/sync';
+import { CONTROL, ICON } from '@/ui/metrics';
+import { Text } from '@/ui/Text';
+import { useLayout, useTheme } from '@/ui/theme';
+import { RADIUS } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
+import { describeReason } from './wording';
+
+const NotSentSheet = lazy(() => import('./NotSentSheet'));
+
+/** An edit that gets through quicker than this never makes the indicator flicker. */
+const QUIET_MS = 500;
+
+function useLasting(condition: boolean): boolean {
+  const [lasted, setLasted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLasted(condition), condition ? QUIET_MS : 0);
+    return () => clearTimeout(timer);
+  }, [condition]);
+  return condition && lasted;
+}
+
+/** Says why, each time the server refuses an edit. */
+function useRefusalNotices(onView: (open: true) => void) {
+  const { t } = useLingui();
+  useEffect(() => {
+    let known = new Set(replica.notSent.map(({ operation }) => operation.id));
+    return replica.subscribe((event) => {
+      if (event.type !== 'status') return;
+      const item = replica.notSent.find(({ operation }) => !known.has(operation.id));
+      known = new Set(replica.notSent.map(({ operation }) => operation.id));
+      if (!item) return;
+      const reason = describeReason(item);
+      notify({ text: t`Not sent: ${reason}`, tone: 'error', action: { label: t`View`, run: () => onView(true) } });
+    });
+  }, [t, onView]);
+}
+
+function Indicator() {
+  const { t } = useLingui();
+  const { color } = useTheme();
+  const roomy = useLayout() !== 'phone';
+  const online = useSync((sync) => sync.online);
+  const busy = useSync((sync) => sync.busy);
+  const unsent = useReplica(() => replica.unsent);
+  const refused = useReplica(() => replica.notSent.length);
+  const syncing = useLasting(busy || unsent > 0);
+  const [listOpen, setListOpen] = useState(false);
+  useRefusalNotices(setListOpen);
+
+  let [Glyph, label] = [CloudCheck, t`Synced`];
+  if (refused > 0) [Glyph, label] = [CloudAlert, plural(refused, { one: '# not sent', other: '# not sent' })];
+  else if (!online) [Glyph, label] = [CloudOff, unsent > 0 ? plural(unsent, { one: 'Offline, # edit waiting', other: 'Offline, # edits waiting' }) : t`Offline`];
+  else if (syncing) [Glyph, label] = [CloudUpload, t`Syncing…`];
+  const tone = refused > 0 ? 'late' : 'muted';
+  const count = refused || (online ? 0 : unsent);
+
+  async function onPress() {
+    if (refused > 0) return setListOpen(true);
+    const text = (await syncNow()) ? t`Everything is synced.` : t`The server cannot be reached. Your edits are kept on this device, and sent when it can.`;
+    notify({ text });
+  }
+
+  return (
+    <>
+      <Touchable aria-label={label} onPress={onPress} style={styles.indicator}>
+        <Glyph size={ICON} color={color[tone]} />
+        {(roomy || count > 0) && (
+          <Text variant="label" tone={tone} numberOfLines={1}>
+            {roomy ? label : count}
+          </Text>
+        )}
+      </Touchable>
+      <Suspense>{listOpen && <NotSentSheet onClose={() => setListOpen(false)} />}</Suspense>
+    </>
+  );
+}
+
+/** Synced, offline with a count, or refused with the way to the reasons. Nothing without an account. */
+export function SyncIndicator() {
+  return useSession((session) => session !== null) && <Indicator />;
+}
+
+const styles = StyleSheet.create({
+  indicator: { minHeight: CONTROL, minWidth: CONTROL, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingHorizontal: 8, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,47 @@
+import type { Refusal } from '../mutations/refusal';
+import type { MutationName } from '../mutations/run';
+import type { Rows } from '../state/rows';
+import type { Cursor } from './protocol';
+
+/** The stream of the user's own views. Every other stream is named by its project's id. */
+export const ACCOUNT_STREAM = 'account';
+
+/** An edit as it waits for the server. */
+export interface Operation {
+  id: string;
+  stream: string;
+  name: MutationName;
+  args: unknown;
+  stamp: number;
+  seen: number;
+  /** What to call it if it is refused, by when the project may be gone. */
+  about: { project: string; task: string | null; taskCount: number };
+}
+
+export interface NotSent {
+  operation: Operation;
+  refusal: Refusal | { code: 'not_member' };
+}
+
+export interface StreamState {
+  cursor: Cursor | null;
+  /** The server's stamp for this device's last operation. */
+  floor: number;
+}
+
+/** One atomic step of a device's store. */
+export interface Commit {
+  /** Confirmed rows. */
+  rows: Rows;
+  /** Added to the outbox. */
+  queued?: Operation[];
+  /** Ids that leave the outbox, because `rows` include them or they were refused. */
+  settled?: string[];
+  /** Added to "Not sent". */
+  parked?: NotSent[];
+  /** Ids that leave "Not sent". */
+  discarded?: string[];
+  streams?: Record<string, StreamState>;
+  /** A project whose tasks, links and cursor are erased. */
+  erased?: string;
+}

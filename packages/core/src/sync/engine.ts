@@ -1,0 +1,260 @@
+/**
+ * Keeps a replica and the server in step. One request is in flight per stream, and it both pushes and pulls. Every
+ * tab may run an engine on the same outbox, since the server takes each operation once.
+ */
+import type { Refusal } from '../mutations/refusal';
+import { mergeRows, noRows } from '../state/rows';
+import { prepareBatch } from './batch';
+import { ACCOUNT_STREAM, type Commit, type Operation } from './commit';
+import { Lanes } from './lanes';
+import { LiveSocket } from './live-socket';
+import {
+  BATCH_OPERATIONS,
+  type AccountExchange,
+  type ExchangeRequest,
+  type Frame,
+  type ProjectExchange,
+} from './protocol';
+import { commitFor, commitToErase, fitOf, updateOf } from './receive';
+import type { Replica } from './replica';
+import { backoff, MAX_BACKOFF_MS, type Clock, type RequestFailure, type Transport } from './transport';
+
+const TIMEOUT_MS = 8000;
+/** For a page of a first pull, and for committing an operation that came in parts. */
+const LONG_TIMEOUT_MS = 120_000;
+const POLL_MS = 60_000;
+/** An operation that another tab queued is left to that tab for this long. */
+const ADOPT_AFTER_MS = 3000;
+const PARALLEL_STREAMS = 4;
+const UNSENDABLE: Refusal = { code: 'invalid', field: '', problem: 'malformed' };
+
+export interface SyncStatus {
+  /** Whether the server answered the last time it was asked. */
+  online: boolean;
+  /** Whether requests are under way. */
+  busy: boolean;
+}
+
+export interface EngineOptions {
+  replica: Replica;
+  transport: Transport;
+  clock: Clock;
+  onStatus?: (status: SyncStatus) => void;
+  onAccount?: (account: AccountExchange) => void;
+}
+
+/** It is idle until `setConnected(true)`. */
+export class SyncEngine {
+  private connected = false;
+  private stopped = false;
+  private failures = 0;
+  private readonly failing = new Set<string>();
+  private wasLive = false;
+  /** The pulls that the last account exchange started. */
+  private projectPulls = Promise.resolve(true);
+  private cancelTimer: (() => void) | null = null;
+  private timerDue = Infinity;
+  private readonly lanes = new Lanes(PARALLEL_STREAMS, (stream) => this.attempt(stream));
+  private readonly socket: LiveSocket;
+  private readonly unsubscribe: () => void;
+
+  constructor(private readonly options: EngineOptions) {
+    const { replica, transport, clock } = options;
+    this.socket = new LiveSocket(
+      transport,
+      clock,
+      (frame) => this.onFrame(frame),
+      () => this.onDrop(),
+    );
+    this.unsubscribe = replica.subscribe((event) => {
+      if (event.type === 'queued' && !this.failing.has(ACCOUNT_STREAM))
+        for (const stream of new Set(event.streams)) void this.sync(stream);
+      if (event.type === 'status' && this.failures === 0 && !this.lanes.busy && replica.outbox.length > 0)
+        this.syncAllIn(ADOPT_AFTER_MS);
+    });
+  }
+
+  /** The device says whether it has a network. Saying yes again, as on returning to the app, tries at once. */
+  setConnected(connected: boolean): void {
+    this.connected = connected && !this.stopped;
+    this.failures = 0;
+    this.clearTimer();
+    if (!this.connected) this.socket.close();
+    else if (!this.socket.isLive) this.socket.open();
+    void this.syncAll();
+  }
+
+  /** Nothing is written after this, whatever replies are still to come. */
+  stop(): void {
+    this.stopped = true;
+    this.unsubscribe();
+    this.setConnected(false);
+  }
+
+  /** Pushes and pulls one stream. Resolves to whether that went through. */
+  async sync(stream: string): Promise<boolean> {
+    const run = this.lanes.run(stream);
+    this.report();
+    const done = await run;
+    this.report();
+    return done;
+  }
+
+  /** Pushes everything, and pulls the account and each project that has changed. Resolves as `sync` does. */
+  async syncAll(): Promise<boolean> {
+    const streams = new Set([ACCOUNT_STREAM, ...this.failing, ...this.options.replica.outbox.map((operation) => operation.stream)]);
+    const done = await Promise.all([...streams].map((stream) => this.sync(stream)));
+    const pulled = await this.projectPulls;
+    if (!this.socket.isLive) this.syncAllIn(POLL_MS);
+    return pulled && !done.includes(false);
+  }
+
+  private report(): void {
+    if (!this.stopped)
+      this.options.onStatus?.({ online: this.connected && this.failures === 0, busy: this.lanes.busy });
+  }
+
+  private clearTimer(): void {
+    this.cancelTimer?.();
+    this.timerDue = Infinity;
+  }
+
+  /** An earlier time already set stands. */
+  private syncAllIn(ms: number): void {
+    const { clock } = this.options;
+    if (!this.connected || clock.now() + ms >= this.timerDue) return;
+    this.clearTimer();
+    this.timerDue = clock.now() + ms;
+    this.cancelTimer = clock.after(ms, () => {
+      this.timerDue = Infinity;
+      void this.syncAll();
+    });
+  }
+
+  /** A drop may mean a lost session or a lost server. Asking tells which, and starts the polling. */
+  private onDrop(): void {
+    this.syncAllIn(this.wasLive ? 0 : POLL_MS);
+    this.wasLive = false;
+  }
+
+  private onFrame(frame: Frame): void {
+    this.wasLive = true;
+    if (frame.type === 'ready') void this.syncAll();
+    else if (frame.type === 'account') void this.sync(ACCOUNT_STREAM);
+    else if (frame.type === 'project') void this.sync(frame.projectId);
+    else if (frame.type === 'update') {
+      const { replica } = this.options;
+      const [{ id }, update] = [frame.update.project, updateOf(frame.update)];
+      void this.record(() => commitFor(replica, id, update, [])).then(
+        () => fitOf(replica, id, update) === 'old' || this.sync(id),
+        () => this.sync(id),
+      );
+    }
+  }
+
+  private async record(build: () => Commit | null): Promise<void> {
+    if (!(await this.options.replica.record(() => (this.stopped ? null : build()))))
+      throw new Error('The store failed');
+  }
+
+  private async attempt(stream: string): Promise<boolean> {
+    try {
+      if (!(await this.drain(stream))) return false;
+      this.failing.delete(stream);
+      if (this.failing.size === 0) this.failures = 0;
+      return true;
+    } catch {
+      this.failing.add(stream);
+      // Streams that fail together count as one failure.
+      if (this.timerDue > this.options.clock.now() + MAX_BACKOFF_MS || this.failures === 0) this.failures++;
+      this.syncAllIn(backoff(this.options.clock, this.failures));
+      return false;
+    }
+  }
+
+  /** Exchanges until the stream's outbox is empty. Resolves to false if the network went meanwhile. */
+  private async drain(stream: string): Promise<boolean> {
+    const { replica } = this.options;
+    const waiting = () => replica.outbox.filter((operation) => operation.stream === stream);
+    for (let limit = BATCH_OPERATIONS; this.connected; ) {
+      const operations = waiting().slice(0, limit);
+      const [first] = operations;
+      try {
+        await this.exchange(stream, operations);
+      } catch (error) {
+        const { status, code } = error as Partial<RequestFailure>;
+        if (status === 403 && code === 'not_member') await this.record(() => commitToErase(replica, stream));
+        else if (!first || (status !== 400 && status !== 413)) throw error;
+        // The request itself was turned down. One by one finds the operation to blame, which must not block the rest.
+        else if (operations.length > 1) {
+          limit = 1;
+          continue;
+        } else await this.record(() => commitFor(replica, stream, null, [{ id: first.id, refusal: UNSENDABLE, stamp: 0 }]));
+      }
+      const [next] = waiting();
+      if (!next) return true;
+      if (next.id === first?.id) throw new Error('The server left an operation unanswered');
+    }
+    return false;
+  }
+
+  private async exchange(stream: string, waiting: readonly Operation[]): Promise<void> {
+    const { replica, transport, clock } = this.options;
+    const operations = await prepareBatch(transport, waiting);
+    const { cursor = null, floor = 0 } = replica.streams[stream] ?? {};
+    const request = { cursor: cursor && { epoch: cursor.epoch, seq: cursor.seq }, clock: clock.now(), floor, operations };
+    await (stream === ACCOUNT_STREAM ? this.exchangeAccount(request) : this.exchangeProject(stream, request));
+  }
+
+  private post<Reply>(path: string, request: ExchangeRequest): Promise<Reply> {
+    const isLong = request.page !== undefined || request.operations.some((operation) => operation.parts);
+    // Each failure allows more time, or a slow link would never get a large reply through.
+    return this.options.transport.request<Reply>(
+      'POST',
+      path,
+      request,
+      isLong ? LONG_TIMEOUT_MS : TIMEOUT_MS * Math.min(8, 1 + this.failures),
+    );
+  }
+
+  private async exchangeProject(projectId: string, request: ExchangeRequest): Promise<void> {
+    const path = `/projects/${projectId}/sync`;
+    let reply = await this.post<ProjectExchange>(path, request);
+    const { results } = reply;
+    const pages = [reply.update];
+    while (reply.next !== undefined) {
+      reply = await this.post<ProjectExchange>(path, { ...request, operations: [], page: reply.next });
+      pages.push(reply.update);
+    }
+    const updates = pages.flatMap((page) => (page ? [updateOf(page)] : []));
+    const [first, last] = [updates[0], updates.at(-1)];
+    const update =
+      first && last
+        ? { from: first.from, cursor: last.cursor, rows: mergeRows(updates.map(({ rows }) => rows)) }
+        : null;
+    await this.record(() => commitFor(this.options.replica, projectId, update, results));
+  }
+
+  private async exchangeAccount(request: ExchangeRequest): Promise<void> {
+    const { replica, onAccount } = this.options;
+    const reply = await this.post<AccountExchange>('/sync', request);
+    const { cursor, views, results, projects } = reply;
+    const from = request.cursor?.epoch === cursor.epoch ? request.cursor.seq : 0;
+    await this.record(() =>
+      commitFor(replica, ACCOUNT_STREAM, { from, cursor, rows: { ...noRows(), views } }, results),
+    );
+    if (this.stopped) return;
+    onAccount?.(reply);
+
+    // A project that is no longer listed is asked about too, since only its own 403 removes it.
+    const stale = new Set(
+      Object.keys(replica.streams).filter((stream) => stream !== ACCOUNT_STREAM && replica.streams[stream]?.cursor),
+    );
+    for (const { id, epoch, seq, deleted } of projects) {
+      const held = replica.streams[id]?.cursor;
+      if (held ? held.epoch === epoch && held.seq >= seq : deleted) stale.delete(id);
+      else stale.add(id);
+    }
+    this.projectPulls = Promise.all([...stale].map((id) => this.sync(id))).then((done) => !done.includes(false));
+  }
+}

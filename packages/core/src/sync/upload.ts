@@ -1,0 +1,34 @@
+import type { Project } from '../model/records';
+import type { ArgsOf } from '../mutations/run';
+import { flatten } from '../state/nodes';
+import type { ProjectTree } from '../state/project-tree';
+
+/** The edit that makes a copy of a project. All its ids are new, so a second upload can never collide with a first. */
+export function copyOf(
+  { name, color, holidayRegion }: Project,
+  tree: ProjectTree,
+  sortIndex: string,
+  newId: () => string,
+): ArgsOf<'importPlan'> {
+  const nodes = flatten(tree.roots);
+  const ids = new Map(nodes.map((node) => [node, newId()]));
+  const idOf = (node: (typeof nodes)[number]) => ids.get(node) as string;
+  return {
+    projectId: newId(),
+    newProject: { name, color, holidayRegion, sortIndex },
+    tasks: nodes.map((node) => {
+      const { title, description, startDate, endDate, progress, sortIndex: key } = node.task;
+      return {
+        id: idOf(node),
+        title,
+        description,
+        startDate,
+        endDate,
+        progress,
+        sortIndex: key,
+        parentId: node.parent && idOf(node.parent),
+      };
+    }),
+    links: [...tree.edges()].map(({ from, to }) => ({ id: newId(), fromTaskId: idOf(from), toTaskId: idOf(to) })),
+  };
+}
