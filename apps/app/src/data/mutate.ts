@@ -41,11 +41,16 @@ async function unlock(feature: Feature, projectId: unknown): Promise<boolean> {
   return false;
 }
 
-async function run<Name extends MutationName>(name: Name, args: ArgsOf<Name>, onMade: (edit: Made) => void): Promise<Refusal | null> {
+async function run<Name extends MutationName>(
+  name: Name,
+  args: ArgsOf<Name>,
+  onMade: (edit: Made) => void,
+): Promise<Refusal | null> {
   try {
     const outcome = replica.mutate(name, args);
     if (!outcome.refusal) onMade(outcome);
-    else if (outcome.refusal.code === 'plan' && (await unlock(outcome.refusal.feature, projectOf(name, args)))) return await run(name, args, onMade);
+    else if (outcome.refusal.code === 'plan' && (await unlock(outcome.refusal.feature, projectOf(name, args))))
+      return await run(name, args, onMade);
     return outcome.refusal;
   } catch (error) {
     if (!(error instanceof NotLoaded)) throw error;
@@ -57,7 +62,11 @@ async function run<Name extends MutationName>(name: Name, args: ArgsOf<Name>, on
  * The one way to edit. The edit shows before this returns, unless a project must be loaded or a plan unlocked first.
  * `notice` is the toast, which offers Undo. Resolves to the refusal, if any, for the caller to show.
  */
-export const mutate = <Name extends MutationName>(name: Name, args: ArgsOf<Name>, notice?: string): Promise<Refusal | null> =>
+export const mutate = <Name extends MutationName>(
+  name: Name,
+  args: ArgsOf<Name>,
+  notice?: string,
+): Promise<Refusal | null> =>
   run(name, args, (edit) => {
     if (!history.record(edit)) return;
     publishHistory();
@@ -66,7 +75,8 @@ export const mutate = <Name extends MutationName>(name: Name, args: ArgsOf<Name>
   });
 
 /** As `mutate`, for what undo must not take back. */
-export const mutateUnrecorded = <Name extends MutationName>(name: Name, args: ArgsOf<Name>): Promise<Refusal | null> => run(name, args, () => undefined);
+export const mutateUnrecorded = <Name extends MutationName>(name: Name, args: ArgsOf<Name>): Promise<Refusal | null> =>
+  run(name, args, () => undefined);
 
 /** The projects that the history touches stay loaded, so this never has to wait. */
 export function stepHistory(direction: Direction): void {

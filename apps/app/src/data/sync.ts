@@ -40,7 +40,10 @@ function start(session: Session) {
   const isLocal = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/.test(session.serverUrl);
   let connected = false;
   const stopWatching = watchNetwork((has) => engine.setConnected((connected = has || isLocal)));
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && engine.setConnected(connected));
+  const foreground = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && engine.setConnected(connected),
+  );
   return {
     engine,
     token: session.token,

@@ -24,13 +24,20 @@ let local: Replica | undefined;
 
 async function localReplica(): Promise<Replica> {
   if (local) await local.load([]);
-  else await (local = new Replica({ tierOf: () => 'free', now: () => Date.now(), newId })).open(planStoreOf(null), LOCAL_USER);
+  else
+    await (local = new Replica({ tierOf: () => 'free', now: () => Date.now(), newId })).open(
+      planStoreOf(null),
+      LOCAL_USER,
+    );
   return local;
 }
 
 /** Copy's id → the original's. */
 async function notesOf(account: string): Promise<[copyId: string, originalId: string][]> {
-  return [...(await planStoreOf(account).read([NOTES]))].map(([key, originalId]) => [key.slice(NOTES.length), originalId]);
+  return [...(await planStoreOf(account).read([NOTES]))].map(([key, originalId]) => [
+    key.slice(NOTES.length),
+    originalId,
+  ]);
 }
 
 /** Those that are not on their way to the signed-in account already. */
@@ -38,7 +45,8 @@ export async function localProjects(): Promise<LocalProject[]> {
   await followSession();
   const account = useOpenAccount.getState();
   const notes = account ? await notesOf(account) : [];
-  const underWay = (copyId: string) => isLive(replica.state.project(copyId)) || replica.notSent.some(({ operation }) => operation.stream === copyId);
+  const underWay = (copyId: string) =>
+    isLive(replica.state.project(copyId)) || replica.notSent.some(({ operation }) => operation.stream === copyId);
   const { state } = await localReplica();
   return state
     .projects()

@@ -102,7 +102,11 @@ export class SyncEngine {
 
   /** Pushes everything, and pulls the account and each project that has changed. Resolves as `sync` does. */
   async syncAll(): Promise<boolean> {
-    const streams = new Set([ACCOUNT_STREAM, ...this.failing, ...this.options.replica.outbox.map((operation) => operation.stream)]);
+    const streams = new Set([
+      ACCOUNT_STREAM,
+      ...this.failing,
+      ...this.options.replica.outbox.map((operation) => operation.stream),
+    ]);
     const done = await Promise.all([...streams].map((stream) => this.sync(stream)));
     const pulled = await this.projectPulls;
     if (!this.socket.isLive) this.syncAllIn(POLL_MS);
@@ -176,7 +180,7 @@ export class SyncEngine {
   private async drain(stream: string): Promise<boolean> {
     const { replica } = this.options;
     const waiting = () => replica.outbox.filter((operation) => operation.stream === stream);
-    for (let limit = BATCH_OPERATIONS; this.connected; ) {
+    for (let limit = BATCH_OPERATIONS; this.connected;) {
       const operations = waiting().slice(0, limit);
       const [first] = operations;
       try {
@@ -189,7 +193,8 @@ export class SyncEngine {
         else if (operations.length > 1) {
           limit = 1;
           continue;
-        } else await this.record(() => commitFor(replica, stream, null, [{ id: first.id, refusal: UNSENDABLE, stamp: 0 }]));
+        } else
+          await this.record(() => commitFor(replica, stream, null, [{ id: first.id, refusal: UNSENDABLE, stamp: 0 }]));
       }
       const [next] = waiting();
       if (!next) return true;
@@ -202,7 +207,12 @@ export class SyncEngine {
     const { replica, transport, clock } = this.options;
     const operations = await prepareBatch(transport, waiting);
     const { cursor = null, floor = 0 } = replica.streams[stream] ?? {};
-    const request = { cursor: cursor && { epoch: cursor.epoch, seq: cursor.seq }, clock: clock.now(), floor, operations };
+    const request = {
+      cursor: cursor && { epoch: cursor.epoch, seq: cursor.seq },
+      clock: clock.now(),
+      floor,
+      operations,
+    };
     await (stream === ACCOUNT_STREAM ? this.exchangeAccount(request) : this.exchangeProject(stream, request));
   }
 

@@ -25,6 +25,12 @@ function OpenPanel() {
 
 export default function PlannerRoute() {
   return (
-    <Planner banner={<CalendarBanner />} status={<SyncIndicator />} panel={<OpenPanel />} Empty={EmptyPlanner} {...{ DayAgenda, MonthCalendar }} />
+    <Planner
+      banner={<CalendarBanner />}
+      status={<SyncIndicator />}
+      panel={<OpenPanel />}
+      Empty={EmptyPlanner}
+      {...{ DayAgenda, MonthCalendar }}
+    />
   );
 }

@@ -117,7 +117,7 @@ export function Toolbar({ chart, monthRef, empty, status }: ToolbarProps) {
       )}
       {roomy && <View style={styles.grow} />}
       {status}
-<HistoryButton chart={chart} direction="undo" />
+      <HistoryButton chart={chart} direction="undo" />
       {!phone && <HistoryButton chart={chart} direction="redo" />}
       {more.length > 0 && (
         <MenuTrigger label={t`More`} items={more}>

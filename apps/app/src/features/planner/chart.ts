@@ -174,7 +174,10 @@ export class Chart {
     }
     const after = anchor && this.scene.find(idOf(anchor));
     // The screen does not go along with a row that was itself moved or collapsed.
-    const leftItsPlace = event.type === 'written' && (event.rows.views.length > 0 || (after?.node && event.moved.get(after.section.id)?.some((node) => isWithin(after.node, node))));
+    const leftItsPlace =
+      event.type === 'written' &&
+      (event.rows.views.length > 0 ||
+        (after?.node && event.moved.get(after.section.id)?.some((node) => isWithin(after.node, node))));
     this.sceneChanged(after && before !== undefined && !leftItsPlace ? indexOf(after) - before : 0);
   }
 

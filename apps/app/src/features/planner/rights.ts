@@ -9,4 +9,8 @@ export const mayArrange = ({ project }: Section): boolean => canEditAll(project,
 
 /** Whether the user may change the dates and progress of a row's task, or of all the tasks under it. */
 export const mayEdit = ({ section, node }: Row): boolean =>
-  !!node && (mayArrange(section) || flatten([node]).every(({ task, children }) => children.length > 0 || canEditTask(section.project, replica.userId, task)));
+  !!node &&
+  (mayArrange(section) ||
+    flatten([node]).every(
+      ({ task, children }) => children.length > 0 || canEditTask(section.project, replica.userId, task),
+    ));

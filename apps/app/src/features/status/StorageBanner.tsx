@@ -8,7 +8,8 @@ import { Banner } from '@/ui/Banner';
 function describe(failure: StorageFailure, unsaved: number): string {
   if (failure === 'newer')
     return t`Your plans were saved by a newer version of Team Gantt. Update the app to open them.`;
-  if (unsaved === 0 && failure === 'full') return t`This device’s storage is full, so your team’s changes cannot be kept. Free some space.`;
+  if (unsaved === 0 && failure === 'full')
+    return t`This device’s storage is full, so your team’s changes cannot be kept. Free some space.`;
   if (unsaved === 0) return t`Your plans could not be read from this device’s storage. Nothing has been changed.`;
   const count = plural(unsaved, { one: '# edit is not saved.', other: '# edits are not saved.' });
   const advice =

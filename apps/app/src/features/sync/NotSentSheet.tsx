@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { mutate } from '@/data/mutate';
 import { replica, useReplica } from '@/data/replica';
-import { copyText } from '@/platform/clipboard';
+import { copyText } from '@/platform/share';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { EmptyState } from '@/ui/EmptyState';
@@ -18,7 +18,8 @@ import { describeOperation, describeReason, operationAsText } from './wording';
 
 const SHOWN = 50;
 
-const discard = (items: readonly NotSent[]) => replica.record(() => commitToDiscard(items.map(({ operation }) => operation.id)));
+const discard = (items: readonly NotSent[]) =>
+  replica.record(() => commitToDiscard(items.map(({ operation }) => operation.id)));
 
 /** Resolves to the item with a new reason, or to null once it is back in the outbox. */
 async function retry(item: NotSent): Promise<NotSent | null> {
@@ -46,7 +47,11 @@ function Item({ item, onDiscard }: { item: NotSent; onDiscard: () => void }) {
       </Text>
       <View style={styles.actions}>
         <Button variant="plain" label={t`Retry`} onPress={async () => setRetried(await retry(item))} />
-        <Button variant="plain" label={copied ? t`Copied` : t`Copy`} onPress={async () => setCopied(await copyText(operationAsText(item.operation)))} />
+        <Button
+          variant="plain"
+          label={copied ? t`Copied` : t`Copy`}
+          onPress={async () => setCopied(await copyText(operationAsText(item.operation)))}
+        />
         <Button variant="danger" label={t`Discard`} onPress={onDiscard} />
       </View>
     </View>
@@ -72,7 +77,11 @@ export default function NotSentSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title={t`Not sent`} onClose={onClose} footer={footer}>
       {items.length === 0 ? (
-        <EmptyState icon={CloudCheck} title={t`Nothing is left here`} message={t`Edits that the server refuses are kept in this list.`} />
+        <EmptyState
+          icon={CloudCheck}
+          title={t`Nothing is left here`}
+          message={t`Edits that the server refuses are kept in this list.`}
+        />
       ) : (
         <Text tone="muted">{t`The server refused these edits, so they are not in the plan. They stay on this device until you discard them.`}</Text>
       )}
@@ -84,11 +93,11 @@ export default function NotSentSheet({ onClose }: { onClose: () => void }) {
         <Dialog
           title={discarding.length > 1 ? t`Discard all these edits?` : t`Discard this edit?`}
           message={t`This cannot be undone.`}
-          onClose={() => setDiscarding(null)}
-        >
-          <Button label={t`Cancel`} onPress={() => setDiscarding(null)} />
-          <Button variant="destructive" label={t`Discard`} onPress={() => discard(discarding).then(() => setDiscarding(null))} />
-        </Dialog>
+          confirmLabel={t`Discard`}
+          danger
+          onConfirm={() => void discard(discarding).then(() => setDiscarding(null))}
+          onCancel={() => setDiscarding(null)}
+        />
       )}
     </Sheet>
   );

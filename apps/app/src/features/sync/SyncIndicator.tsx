@@ -61,14 +61,20 @@ function Indicator() {
 
   let [Glyph, label] = [CloudCheck, t`Synced`];
   if (refused > 0) [Glyph, label] = [CloudAlert, plural(refused, { one: '# not sent', other: '# not sent' })];
-  else if (!online) [Glyph, label] = [CloudOff, unsent > 0 ? plural(unsent, { one: 'Offline, # edit waiting', other: 'Offline, # edits waiting' }) : t`Offline`];
+  else if (!online)
+    [Glyph, label] = [
+      CloudOff,
+      unsent > 0 ? plural(unsent, { one: 'Offline, # edit waiting', other: 'Offline, # edits waiting' }) : t`Offline`,
+    ];
   else if (syncing) [Glyph, label] = [CloudUpload, t`Syncing…`];
   const tone = refused > 0 ? 'late' : 'muted';
   const count = refused || (online ? 0 : unsent);
 
   async function onPress() {
     if (refused > 0) return setListOpen(true);
-    const text = (await syncNow()) ? t`Everything is synced.` : t`The server cannot be reached. Your edits are kept on this device, and sent when it can.`;
+    const text = (await syncNow())
+      ? t`Everything is synced.`
+      : t`The server cannot be reached. Your edits are kept on this device, and sent when it can.`;
     notify({ text });
   }
 
@@ -93,5 +99,14 @@ export function SyncIndicator() {
 }
 
 const styles = StyleSheet.create({
-  indicator: { minHeight: CONTROL, minWidth: CONTROL, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingHorizontal: 8, borderRadius: RADIUS.control },
+  indicator: {
+    minHeight: CONTROL,
+    minWidth: CONTROL,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.control,
+  },
 });

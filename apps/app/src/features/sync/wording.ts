@@ -8,10 +8,12 @@ export const describeReason = ({ refusal }: NotSent): string =>
   refusal.code === 'not_member' ? t`You are no longer a member of this project.` : describeRefusal(refusal);
 
 export function describeOperation({ name, args, about: { project, task, taskCount } }: Operation): string {
-  if (name === 'createProject' || (name === 'importPlan' && (args as ArgsOf<'importPlan'>).newProject)) return t`Create the project “${project}”`;
+  if (name === 'createProject' || (name === 'importPlan' && (args as ArgsOf<'importPlan'>).newProject))
+    return t`Create the project “${project}”`;
   if (name === 'deleteProject') return t`Delete the project “${project}”`;
   if (name === 'revert') return t`Undo an edit in “${project}”`;
-  if (taskCount > 1) return plural(taskCount, { one: `Change # task in “${project}”`, other: `Change # tasks in “${project}”` });
+  if (taskCount > 1)
+    return plural(taskCount, { one: `Change # task in “${project}”`, other: `Change # tasks in “${project}”` });
   if (task === null) return t`Change the project “${project}”`;
   const { add, remove } = args as ArgsOf<'editTasks'>;
   if (add?.length) return t`Add “${task}” to “${project}”`;
@@ -24,7 +26,15 @@ export function operationAsText(operation: Operation): string {
   const { add = [], tasks = [], update = [] } = operation.args as ArgsOf<'editTasks'> & ArgsOf<'importPlan'>;
   const written = operation.name === 'revert' ? [] : [...add, ...tasks, ...update.map((edit) => edit.fields)];
   const lines = written.map(({ title, startDate, endDate, progress, description }) =>
-    [title, startDate !== undefined && toIso(startDate), endDate !== undefined && toIso(endDate), progress !== undefined && `${progress}%`, description].filter(Boolean).join(' · '),
+    [
+      title,
+      startDate !== undefined && toIso(startDate),
+      endDate !== undefined && toIso(endDate),
+      progress !== undefined && `${progress}%`,
+      description,
+    ]
+      .filter(Boolean)
+      .join(' · '),
   );
   return [describeOperation(operation), ...lines.filter(Boolean)].join('\n');
 }

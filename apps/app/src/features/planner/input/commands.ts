@@ -49,8 +49,14 @@ const onTask =
   (chart, row) =>
     row?.kind === 'task' && (() => run(row, chart));
 
-const editing = (action: Action): Action => (chart, row) => row && mayEdit(row) && action(chart, row);
-const arranging = (action: Action): Action => (chart, row) => row && mayArrange(row.section) && action(chart, row);
+const editing =
+  (action: Action): Action =>
+  (chart, row) =>
+    row && mayEdit(row) && action(chart, row);
+const arranging =
+  (action: Action): Action =>
+  (chart, row) =>
+    row && mayArrange(row.section) && action(chart, row);
 
 /** Selects the nearest project or task from a chart row on. */
 function selectFrom(chart: Chart, index: number, step: -1 | 1): void {
@@ -77,7 +83,9 @@ const slide = (screens: number) =>
 const shift =
   (start: number, end: number): Action =>
   (chart, row) =>
-    row?.kind === 'task' && mayEdit(row) && (start === end || row.node.children.length === 0) &&
+    row?.kind === 'task' &&
+    mayEdit(row) &&
+    (start === end || row.node.children.length === 0) &&
     (() => {
       shiftDates(row, start, end);
       chart.showBar(row);
@@ -89,7 +97,8 @@ const reorder =
     if (!row) return null;
     const { sections } = chart.scene;
     const position = sections.indexOf(row.section) + step;
-    const place = row.kind === 'task' && mayArrange(row.section) && row.section.rows && stepPlace(row.section.rows, row.node, step);
+    const place =
+      row.kind === 'task' && mayArrange(row.section) && row.section.rows && stepPlace(row.section.rows, row.node, step);
     if (row.kind === 'task' ? !place : !sections[position]) return null;
     return () => {
       if (row.kind === 'task' && place) placeTask(row, place);
@@ -201,11 +210,7 @@ export const COMMAND_GROUPS = {
       'R',
     ),
     done: command(msg`Mark as done or not started`, editing(onTask(toggleDone)), 'D'),
-    link: command(
-      msg`Link to a following task`,
-      arranging(onTask((row, chart) => startLinking(chart, row))),
-      'L',
-    ),
+    link: command(msg`Link to a following task`, arranging(onTask((row, chart) => startLinking(chart, row))), 'L'),
     remove: command(msg`Delete`, arranging(onTask(remove)), 'Delete', 'Backspace'),
     undo: command(
       msg`Undo`,

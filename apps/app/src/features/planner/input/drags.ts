@@ -54,7 +54,11 @@ export function dragBar(chart: Chart, row: TaskRow, part: 'bar' | 'start' | 'end
       const { summary } = now.node;
       const slack = lengthOf(summary) - 1;
       const least = part === 'end' ? -slack : FIRST_DAY - summary.startDate;
-      const shift = clamp(dayAt(point) - grip - summary[held], least, part === 'start' ? slack : LAST_DAY - summary.endDate);
+      const shift = clamp(
+        dayAt(point) - grip - summary[held],
+        least,
+        part === 'start' ? slack : LAST_DAY - summary.endDate,
+      );
       startShift = part === 'end' ? 0 : shift;
       endShift = part === 'start' ? 0 : shift;
       chart.set({ preview: { node: now.node, startShift, endShift, reach: reach.rows } });

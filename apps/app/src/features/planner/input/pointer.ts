@@ -74,7 +74,7 @@ export class Pointer {
     } else claim(hit.part === 'dot' ? 'any' : 'none');
 
     const mayLift = row.kind === 'project' || (row.kind === 'task' && mayArrange(row.section));
- if (!mayLift || hit.part === 'dot' || typing) return;
+    if (!mayLift || hit.part === 'dot' || typing) return;
     const lift = () => {
       tick();
       claim('any', 'lifted');
@@ -104,7 +104,9 @@ export class Pointer {
     if (press.hit.zone === 'row' && press.hit.part !== 'grid') this.chart.select(press.hit.row);
     this.state = { name: 'dragging', press, drag, point };
     drag.move(point);
-    this.stopFollowing = this.chart.store.subscribe((now, before) => now.revision !== before.revision && this.refresh());
+    this.stopFollowing = this.chart.store.subscribe(
+      (now, before) => now.revision !== before.revision && this.refresh(),
+    );
   }
 
   /** Returns the tap, if it was one, for the shell to run once its platform agrees. */
@@ -141,8 +143,8 @@ export class Pointer {
     if (hit.zone === 'divider') return dragDivider(chart);
     if (hit.zone === 'strip' || hit.zone === 'lane') return dragStrip(chart, origin);
     const section = hit.zone === 'row' ? hit.row.section : chart.scene.sections.at(-1);
- const arranges = section !== undefined && mayArrange(section);
- const mayCreate = arranges && sideways && origin.x > chart.viewport.metrics.nameWidth;
+    const arranges = section !== undefined && mayArrange(section);
+    const mayCreate = arranges && sideways && origin.x > chart.viewport.metrics.nameWidth;
     if (hit.zone !== 'row') return hit.zone === 'below' && mayCreate ? dragToCreate(chart, undefined, origin) : null;
 
     const { row, part } = hit;

@@ -50,15 +50,18 @@ function Handles({ canvas, row }: { canvas: Canvas; row: Row | undefined }) {
   const grip = 4 + Math.min(8, width / 4);
   return (
     <>
-      {!box.isParent && mayEdit(row) &&
+      {!box.isParent &&
+        mayEdit(row) &&
         [x - 4, x + width + 4 - grip].map((at, side) => (
           <Box key={side} style={styles.grip} x={at} y={y} width={grip}>
             {width > 24 && <Box style={styles.gripMark} x={side === 0 ? 2 : -2} />}
           </Box>
         ))}
-      {mayArrange(row.section) && <Box testID="link-dot" style={styles.dotArea} x={x + width + (touch ? 8 : 3)} y={y + (height - rowHeight) / 2}>
-        <Box style={styles.dot} />
-      </Box>}
+      {mayArrange(row.section) && (
+        <Box testID="link-dot" style={styles.dotArea} x={x + width + (touch ? 8 : 3)} y={y + (height - rowHeight) / 2}>
+          <Box style={styles.dot} />
+        </Box>
+      )}
     </>
   );
 }

@@ -66,17 +66,21 @@ export const ProjectName = memo(function ProjectName(
         <Label style={styles.count}>{i18n.number(props.taskCount)}</Label>
       </Box>
       {nameWidth > 0 && buttons > nameWidth && <Box style={styles.tray} x={buttons} width={2 * buttonWidth} />}
-      {props.mayAdd && <Box label={t`Add a task to ${name}`}
-        onActivate={act('add')}
-        style={styles.button}
-        x={buttons}
-        y={0}
-        width={buttonWidth}
-        height={height}
-      >
-        <Glyph look={look} name="plus" />
-      </Box>}
-      <Box label={t`Edit project ${name}`}
+      {props.mayAdd && (
+        <Box
+          label={t`Add a task to ${name}`}
+          onActivate={act('add')}
+          style={styles.button}
+          x={buttons}
+          y={0}
+          width={buttonWidth}
+          height={height}
+        >
+          <Glyph look={look} name="plus" />
+        </Box>
+      )}
+      <Box
+        label={t`Edit project ${name}`}
         onActivate={act('edit')}
         style={styles.button}
         x={buttons + buttonWidth}
@@ -99,7 +103,16 @@ interface TaskNameProps extends NameProps {
   collapsed: boolean | undefined;
 }
 
-export const TaskName = memo(function TaskName({ canvas, task, y, depth, done, assignee, collapsed, selected }: TaskNameProps) {
+export const TaskName = memo(function TaskName({
+  canvas,
+  task,
+  y,
+  depth,
+  done,
+  assignee,
+  collapsed,
+  selected,
+}: TaskNameProps) {
   const { chart, frame, look } = canvas;
   const { styles } = look;
   const { row, height } = rowBox(canvas, selected);
@@ -113,7 +126,8 @@ export const TaskName = memo(function TaskName({ canvas, task, y, depth, done, a
       {collapsed === undefined ? (
         frame.metrics.nameWidth > 0 && (
           <Label
-            fits={surelyFits(title, frame.metrics.fontSize + 1, room)} width={room}
+            fits={surelyFits(title, frame.metrics.fontSize + 1, room)}
+            width={room}
             style={styles.name}
             tone={muted}
             x={indent + TOGGLE_WIDTH}
@@ -135,20 +149,18 @@ export const TaskName = memo(function TaskName({ canvas, task, y, depth, done, a
           >
             <Glyph look={look} name={collapsed ? 'forward' : 'down'} />
           </Box>
-          <Box
-            style={styles.heading}
-            x={indent + TOGGLE_WIDTH}
-            y={0}
-            width={room}
-            height={height}
-          >
+          <Box style={styles.heading} x={indent + TOGGLE_WIDTH} y={0} width={room} height={height}>
             <Label style={styles.parentName} tone={muted}>
               {title}
             </Label>
           </Box>
         </>
       )}
-      {initials && <Label fits style={styles.initials} x={row.width - 32}>{initials}</Label>}
+      {initials && (
+        <Label fits style={styles.initials} x={row.width - 32}>
+          {initials}
+        </Label>
+      )}
     </Box>
   );
 });

@@ -28,7 +28,8 @@ export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, p
     if (node) {
       const collapsed = node.children.length > 0 ? section.isCollapsed(node) : undefined;
       const { assigneeId } = node.task;
- const assignee = assigneeId === null ? undefined : section.project.members.find((member) => member.userId === assigneeId)?.name;
+      const assignee =
+        assigneeId === null ? undefined : section.project.members.find((member) => member.userId === assigneeId)?.name;
       const depth = section.rows?.depthOf(node) ?? 0;
       return (
         <TaskName
@@ -37,10 +38,13 @@ export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, p
           task={node.task}
           depth={depth}
           done={node.summary.progress === 100}
-          collapsed={collapsed} assignee={assignee} />
+          collapsed={collapsed}
+          assignee={assignee}
+        />
       );
     }
-    if (row.kind === 'empty') return mayArrange(section) && <FirstTaskPrompt key={slot} canvas={canvas} projectId={section.id} y={y} />;
+    if (row.kind === 'empty')
+      return mayArrange(section) && <FirstTaskPrompt key={slot} canvas={canvas} projectId={section.id} y={y} />;
     if (row.kind === 'loading') {
       return (
         <Box
@@ -53,7 +57,15 @@ export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, p
       );
     }
     const { project, taskCount, collapsed, top } = section;
-    return <ProjectName key={slot} {...shared} {...{ project, taskCount, collapsed }} first={top === 0} mayAdd={mayArrange(section)} />;
+    return (
+      <ProjectName
+        key={slot}
+        {...shared}
+        {...{ project, taskCount, collapsed }}
+        first={top === 0}
+        mayAdd={mayArrange(section)}
+      />
+    );
   }
 
   function captionsIn(node: TaskNode | undefined, slot: number) {

@@ -77,7 +77,8 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
   });
   on('dblclick', (event) => {
     const hit = hitTest(chart, pointOf(event), false);
-    if (!byTouch && !isField(event.target) && hit.zone === 'row' && hit.part === 'name') runCommand(chart, 'rename', hit.row);
+    if (!byTouch && !isField(event.target) && hit.zone === 'row' && hit.part === 'name')
+      runCommand(chart, 'rename', hit.row);
   });
   on('contextmenu', (event) => {
     if (isField(event.target)) return;
