@@ -15,3 +15,19 @@ export async function accountFor({ db, now }: Services, email: string): Promise<
     .execute();
   return db.selectFrom('users').select(ACCOUNT_COLUMNS).where('email', '=', email).executeTakeFirstOrThrow();
 }
+
+export async function renameAccount(services: Services, id: string, name: string): Promise<void> {
+  await services.db.updateTable('users').set({ display_name: name }).where('id', '=', id).execute();
+  services.events.publish({ kind: 'user', id });
+}
+
+/** Its sessions, passkeys and plan go with the user's row. That goes last, so an interrupted deletion can be repeated. */
+export async function deleteAccount(services: Services, { id, email }: Account): Promise<void> {
+  const sessions = await services.db.transaction().execute(async (trx) => {
+    const ended = await trx.deleteFrom('sessions').where('user_id', '=', id).returning('id').execute();
+    await trx.deleteFrom('sign_in_codes').where('email', '=', email).execute();
+    await trx.deleteFrom('users').where('id', '=', id).execute();
+    return ended;
+  });
+  for (const session of sessions) services.events.publish({ kind: 'session', id: session.id });
+}

@@ -1,4 +1,9 @@
+import { accountRoutes } from '../auth/account-routes';
 import { codeRoutes } from '../auth/code-routes';
+import { dropExpiredHourly } from '../auth/expiry';
+import { passkeyRoutes } from '../auth/passkeys/routes';
+import { wellKnownRoutes } from '../auth/passkeys/well-known';
+import { sessionRoutes } from '../auth/session-routes';
 import { billingRoutes } from '../billing/routes';
 import type { Services } from '../services';
 import type { Api } from './api';
@@ -8,5 +13,10 @@ import { statusRoutes } from './status-routes';
 export const ROUTES: ((app: Api, services: Services) => void | Promise<void>)[] = [
   statusRoutes,
   codeRoutes,
+  passkeyRoutes,
+  wellKnownRoutes,
+  sessionRoutes,
+  accountRoutes,
+  dropExpiredHourly,
   billingRoutes,
 ];
