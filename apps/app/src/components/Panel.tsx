@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useLayoutEffect, useRef, useState, type KeyboardEvent } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
@@ -69,20 +70,24 @@ interface PanelProps extends Pick<SheetContentProps, 'title' | 'heading' | 'chil
   dirty: boolean;
   /** What went wrong, when no single field is to blame. */
   error?: string;
-  onSave: () => void;
+  /** Absent where the user may change nothing. */
+  onSave?: () => void;
   onDelete?: () => void;
+  /** In place of Delete, for what belongs to someone else. */
+  onLeave?: () => void;
 }
 
 /** The frame of a form: beside the chart on desktop, where it belongs at the end of a row, and a sheet elsewhere. */
-export function Panel({ dirty, error, onSave, onDelete, ...content }: PanelProps) {
+export function Panel({ dirty, error, onSave, onDelete, onLeave, ...content }: PanelProps) {
   const { t } = useLingui();
   const styles = useStyles();
   const Frame = useLayout() === 'desktop' ? SidePanel : Sheet;
-  const footer = (
+  const footer = (error ?? onSave ?? onDelete ?? onLeave) && (
     <>
       {error && <Banner inset tone="error" message={error} style={styles.error} />}
       {onDelete && <Button variant="danger" icon={Trash} label={t`Delete`} onPress={onDelete} style={styles.remove} />}
-      <Button variant="primary" label={t`Save`} onPress={onSave} />
+      {onLeave && <Button variant="danger" icon={LogOut} label={t`Leave`} onPress={onLeave} style={styles.remove} />}
+      {onSave && <Button variant="primary" label={t`Save`} onPress={onSave} />}
     </>
   );
   return (

@@ -15,11 +15,13 @@ export interface InputProps extends TextInputProps {
   after?: ReactNode;
   boxRef?: Ref<View>;
   boxStyle?: StyleProp<ViewStyle>;
+  /** It gets no gray ground while read-only. */
+  plain?: boolean;
 }
 
 /** A text box whose label is for screen readers only. Forms use `Field`. */
 export function Input(allProps: InputProps) {
-  const { label, invalid, before, after, boxRef, boxStyle, style, onFocus, onBlur, onChangeText, ...props } = allProps;
+  const { label, invalid, before, after, boxRef, boxStyle, plain, style, onFocus, onBlur, onChangeText, ...props } = allProps;
   const [value, echo] = useEcho(props.value, allProps);
   const box = useBoxStyles();
   const styles = useStyles();
@@ -28,7 +30,7 @@ export function Input(allProps: InputProps) {
   return (
     <View
       ref={boxRef}
-      style={[box.box, boxStyle, props.readOnly && box.readOnly, focused && box.focused, invalid && box.invalid]}
+      style={[box.box, boxStyle, props.readOnly && !plain && box.readOnly, focused && box.focused, invalid && box.invalid]}
     >
       {before && <View style={styles.before}>{before}</View>}
       <TextInput

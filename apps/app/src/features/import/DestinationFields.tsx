@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
+import { canEditAll } from '@team-gantt/core/rules/access';
 import { StyleSheet, View } from 'react-native';
 import { ProjectDot } from '@/components/ProjectDot';
 import { describeProblem } from '@/data/refusals';
-import { useReplica } from '@/data/replica';
+import { useReplica, useUserId } from '@/data/replica';
 import { Field } from '@/ui/Field';
 import type { Option } from '@/ui/options';
 import { Select } from '@/ui/Select';
@@ -15,7 +16,8 @@ interface DestinationFieldsProps {
 
 export function DestinationFields({ value, onChange }: DestinationFieldsProps) {
   const { t } = useLingui();
-  const projects = useReplica((state) => state.projects());
+  const userId = useUserId();
+  const projects = useReplica((state) => state.projects()).filter((project) => canEditAll(project, userId));
   const options: Option<string>[] = [
     { value: '', label: t`A new project` },
     ...projects.map(({ id, name, color }) => ({

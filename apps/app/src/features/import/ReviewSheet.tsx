@@ -34,7 +34,7 @@ export function ReviewSheet({ fileName, table, onChooseFile }: ReviewSheetProps)
   const phone = useLayout() === 'phone';
   const [destination, setDestination] = useState<Destination>({ projectId: null, name: projectNameOf(fileName) });
   const { plan, refusal, question, choices, busy, answer, assign } = usePlanReading(table);
-  const { locked, importing, error, start } = useImport(plan, destination);
+  const { locked, own, importing, error, start } = useImport(plan, destination);
 
   const problem =
     refusal?.code === 'no_title_column'
@@ -70,7 +70,7 @@ export function ReviewSheet({ fileName, table, onChooseFile }: ReviewSheetProps)
         </>
       }
     >
-      <UnlockNotice locked={locked} />
+      <UnlockNotice locked={locked} own={own} />
       <DestinationFields value={destination} onChange={setDestination} />
       <View style={phone ? styles.stack : styles.panes}>
         <View style={[styles.stack, !phone && styles.main]}>

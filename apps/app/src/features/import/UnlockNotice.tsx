@@ -4,7 +4,8 @@ import { FREE_LIMITS, type Feature } from '@team-gantt/core/rules/plans';
 import Lock from 'lucide-react-native/icons/lock';
 import { Banner } from '@/ui/Banner';
 
-export function UnlockNotice({ locked }: { locked: Feature[] }) {
+/** `own` is whether the destination follows the user's own plan. */
+export function UnlockNotice({ locked, own }: { locked: Feature[]; own: boolean }) {
   const { t } = useLingui();
   if (locked.length === 0) return null;
 
@@ -20,6 +21,6 @@ export function UnlockNotice({ locked }: { locked: Feature[] }) {
     });
   }
 
-  const next = t`Import takes you to the unlock, then brings in the whole plan.`;
+  const next = own ? t`Import takes you to the unlock, then brings in the whole plan.` : t`That project follows its owner’s plan. Ask them to upgrade, or import into one of your own.`;
   return <Banner inset icon={Lock} message={`${reason()} ${next}`} />;
 }

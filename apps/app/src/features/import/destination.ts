@@ -20,9 +20,9 @@ export function nameProblem({ projectId, name }: Destination): Problem | null {
   return issue ? problemOf(issue.message) : null;
 }
 
-/** What the import needs beyond the user's tier, the dearest first. The mutation decides; this only foretells it. */
-export function lockedFeatures({ tasks }: Plan, { projectId }: Destination, state: PlanState, tier: Tier): Feature[] {
-  const projects = state.projects();
+/** What the import needs beyond the owner's tier, the dearest first. The mutation decides; this only foretells it. */
+export function lockedFeatures({ tasks }: Plan, { projectId }: Destination, state: PlanState, owner: { id: string; tier: Tier }): Feature[] {
+  const projects = state.projects().filter(({ ownerId }) => ownerId === owner.id);
   const taskCount = projects.reduce((sum, { id }) => sum + state.taskCount(id), tasks.length);
   const needs: [Feature, boolean][] = [
     ['parents', tasks.some(({ parent }) => parent !== null)],
@@ -30,5 +30,5 @@ export function lockedFeatures({ tasks }: Plan, { projectId }: Destination, stat
     ['moreTasks', taskCount > FREE_LIMITS.tasks],
     ['moreProjects', projectId === null && projects.length >= FREE_LIMITS.projects],
   ];
-  return needs.flatMap(([feature, needed]) => (needed && !allows(tier, feature) ? feature : []));
+  return needs.flatMap(([feature, needed]) => (needed && !allows(owner.tier, feature) ? feature : []));
 }

@@ -1,27 +1,32 @@
 import type { Plan } from '@team-gantt/core/formats/plan/plan';
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 import { closePanel } from '@/data/panel';
-import { requirePlan, useTier } from '@/data/plan';
+import { requirePlan } from '@/data/plan';
+import { useProjectPlan } from '@/data/project-plan';
 import { describeRefusal } from '@/data/refusals';
-import { replica } from '@/data/replica';
+import { replica, useReplica, useUserId } from '@/data/replica';
 import { lockedFeatures, nameProblem, type Destination } from './destination';
 import { runImport } from './run-import';
 
 /** The Import button's work. Closing the sheet calls off an import that has not been made yet. */
 export function useImport(plan: Plan | undefined, destination: Destination) {
-  const tier = useTier();
+  const userId = useUserId();
+  const project = useReplica((state) => (destination.projectId ? state.project(destination.projectId) : undefined));
+  const { tier, own } = useProjectPlan(project);
   const running = useRef<AbortController>(null);
   const [importing, setImporting] = useState(false);
   const [failure, setFailure] = useState<{ plan: Plan; destination: Destination; message: string } | null>(null);
   useEffect(() => () => running.current?.abort(), []);
 
-  const locked = plan ? lockedFeatures(plan, destination, replica.state, tier) : [];
+  const locked = plan ? lockedFeatures(plan, destination, replica.state, { id: project?.ownerId ?? userId, tier }) : [];
 
   async function run(): Promise<void> {
     if (!plan || running.current) return;
     const fail = (message: string) => setFailure({ plan, destination, message });
     const problem = nameProblem(destination);
     if (problem) return fail(describeRefusal({ code: 'invalid', field: 'name', problem }));
+    if (locked[0] && !own) return fail(t`The project owner’s plan does not allow this.`);
 
     const { signal } = (running.current = new AbortController());
     try {
@@ -38,5 +43,5 @@ export function useImport(plan: Plan | undefined, destination: Destination) {
   }
 
   const stillApplies = failure?.plan === plan && failure?.destination === destination;
-  return { locked, importing, error: stillApplies ? failure.message : null, start: () => void run() };
+  return { locked, own, importing, error: stillApplies ? failure.message : null, start: () => void run() };
 }

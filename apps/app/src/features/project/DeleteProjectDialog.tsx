@@ -6,8 +6,10 @@ import { closePanel } from '@/data/panel';
 import { useReplica } from '@/data/replica';
 import { Dialog } from '@/ui/Dialog';
 
-export function DeleteProjectDialog({ project: { id, name }, onCancel }: { project: Project; onCancel: () => void }) {
+export function DeleteProjectDialog({ project, onCancel }: { project: Project; onCancel: () => void }) {
   const { t } = useLingui();
+  const { id, name, members } = project;
+  const others = members.filter(({ role, status }) => role === 'member' && status === 'accepted').length;
   const tasks = useReplica((state) => state.taskCount(id));
 
   async function remove() {
@@ -15,15 +17,17 @@ export function DeleteProjectDialog({ project: { id, name }, onCancel }: { proje
     reportRefusal(await mutate('deleteProject', { id }, t`Project deleted.`));
   }
 
+  const aboutTasks = plural(tasks, {
+    0: 'It has no tasks.',
+    one: 'Its # task will be deleted with it.',
+    other: 'Its # tasks will be deleted with it.',
+  });
+  const aboutMembers = plural(others, { one: '# member will lose it too.', other: '# members will lose it too.' });
   return (
     <Dialog
       danger
       title={t`Delete “${name}”?`}
-      message={plural(tasks, {
-        0: 'It has no tasks.',
-        one: 'Its # task will be deleted with it.',
-        other: 'Its # tasks will be deleted with it.',
-      })}
+      message={others > 0 ? `${aboutTasks} ${aboutMembers}` : aboutTasks}
       confirmLabel={t`Delete project`}
       onConfirm={remove}
       onCancel={onCancel}

@@ -2,20 +2,23 @@ import { useLingui } from '@lingui/react/macro';
 import { isLive } from '@team-gantt/core/model/records';
 import type { ProjectFields } from '@team-gantt/core/model/schemas';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
+import { isOwner } from '@team-gantt/core/rules/access';
 import { projectKeyAt } from '@team-gantt/core/rules/placement';
 import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { LeaveProjectDialog } from '@/components/LeaveProjectDialog';
 import { Panel } from '@/components/Panel';
 import { blankProject } from '@/data/blank-project';
 import { mutate } from '@/data/mutate';
 import { closePanel, usePanel } from '@/data/panel';
 import { describeRefusal } from '@/data/refusals';
-import { newId, replica, useReplica } from '@/data/replica';
+import { newId, replica, useReplica, useUserId } from '@/data/replica';
 import { reveal } from '@/data/reveal';
 import { Field } from '@/ui/Field';
 import { IS_TOUCH } from '@/ui/metrics';
 import { ColorField } from './ColorField';
 import { DeleteProjectDialog } from './DeleteProjectDialog';
+import { MembersRow } from './MembersRow';
 import { RegionField } from './RegionField';
 
 function ProjectEdit({ projectId }: { projectId?: string }) {
@@ -26,12 +29,15 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
   // Only what the user changed is held here, so the rest follows the plan.
   const [edits, setEdits] = useState<Partial<ProjectFields>>({});
   const [refusal, setRefusal] = useState<Refusal | null>(null);
-  const [deleting, setDeleting] = useState(false);
+  const [asking, setAsking] = useState<'delete' | 'leave' | null>(null);
+  const userId = useUserId();
+  const readOnly = project !== undefined && !isOwner(project, userId);
   const nameInput = useRef<TextInput>(null);
 
   const saved = project ?? blank;
   const values = { ...saved, ...edits };
-  const dirty = Object.entries(edits).some(([name, value]) => value !== saved[name as keyof ProjectFields]);
+  const changed = Object.entries(edits).filter(([name, value]) => value !== saved[name as keyof ProjectFields]);
+  const dirty = changed.length > 0;
   const gone = projectId !== undefined && !isLive(project);
   useEffect(() => {
     if (gone && !dirty) closePanel();
@@ -44,7 +50,7 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
 
   async function save() {
     const refused = projectId
-      ? await mutate('updateProject', { id, fields: edits }, t`Project saved.`)
+      ? await mutate('updateProject', { id, fields: Object.fromEntries(changed) }, t`Project saved.`)
       : await mutate('createProject', { ...values, id, sortIndex: projectKeyAt(replica.state) }, t`Project added.`);
     if (refused) {
       setRefusal(refused.code === 'plan' ? null : refused);
@@ -60,28 +66,33 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
   return (
     <>
       <Panel
-        title={projectId ? t`Edit project` : t`New project`}
+        title={readOnly ? t`Project` : projectId ? t`Edit project` : t`New project`}
         dirty={dirty}
         error={aboutName ? undefined : error}
-        onSave={save}
-        onDelete={isLive(project) ? () => setDeleting(true) : undefined}
+        onSave={readOnly ? undefined : save}
+        onDelete={isLive(project) && !readOnly ? () => setAsking('delete') : undefined}
+        onLeave={readOnly ? () => setAsking('leave') : undefined}
       >
         <Field
           ref={nameInput}
           label={t`Name`}
-          autoFocus={!projectId || !IS_TOUCH}
+          autoFocus={!readOnly && (!projectId || !IS_TOUCH)}
+          readOnly={readOnly}
+          hint={readOnly ? t`Only the owner can change this project.` : undefined}
           value={values.name}
           error={aboutName ? error : undefined}
           onChangeText={(name) => edit({ name })}
-          onSubmitEditing={save}
+          onSubmitEditing={readOnly ? undefined : save}
           returnKeyType="done"
           // react-native-web knows only this name, and would take the focus away from a refused name.
           blurOnSubmit={false}
         />
-        <ColorField value={values.color} onChange={(color) => edit({ color })} />
-        <RegionField value={values.holidayRegion} onChange={(holidayRegion) => edit({ holidayRegion })} />
+        {!readOnly && <ColorField value={values.color} onChange={(color) => edit({ color })} />}
+        <RegionField value={values.holidayRegion} readOnly={readOnly} onChange={(holidayRegion) => edit({ holidayRegion })} />
+        {isLive(project) && <MembersRow project={project} />}
       </Panel>
-      {deleting && project && <DeleteProjectDialog project={project} onCancel={() => setDeleting(false)} />}
+      {asking === 'delete' && project && <DeleteProjectDialog project={project} onCancel={() => setAsking(null)} />}
+      {asking === 'leave' && project && <LeaveProjectDialog project={project} onClose={() => setAsking(null)} />}
     </>
   );
 }

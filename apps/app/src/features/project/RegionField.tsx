@@ -3,7 +3,13 @@ import { useHolidayRegions } from '@/data/holidays';
 import { matcher } from '@/ui/options';
 import { Select } from '@/ui/Select';
 
-export function RegionField({ value, onChange }: { value: string | null; onChange: (region: string | null) => void }) {
+interface RegionFieldProps {
+  value: string | null;
+  readOnly: boolean;
+  onChange: (region: string | null) => void;
+}
+
+export function RegionField({ value, readOnly, onChange }: RegionFieldProps) {
   const { t } = useLingui();
   const regions = useHolidayRegions();
 
@@ -26,6 +32,7 @@ export function RegionField({ value, onChange }: { value: string | null; onChang
       options={search}
       value={value}
       valueLabel={regions?.find(({ code }) => code === value)?.name ?? value ?? undefined}
+      readOnly={readOnly}
       onChange={onChange}
     />
   );

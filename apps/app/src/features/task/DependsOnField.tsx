@@ -6,6 +6,7 @@ import { Platform, View } from 'react-native';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Labelled } from '@/ui/Labelled';
+import { CONTROL } from '@/ui/metrics';
 import { Picker } from '@/ui/Picker';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
@@ -17,7 +18,13 @@ import type { TaskForm } from './use-task-form';
 /** An imported task can have thousands of predecessors. */
 const CHIPS_AT_ONCE = 20;
 
-export function DependsOnField({ form, target: { tree, taskId } }: { form: TaskForm; target: Target }) {
+interface DependsOnFieldProps {
+  form: TaskForm;
+  target: Target;
+  readOnly: boolean;
+}
+
+export function DependsOnField({ form, target: { tree, taskId }, readOnly }: DependsOnFieldProps) {
   const { t } = useLingui();
   const styles = useStyles();
   const addButton = useRef<View>(null);
@@ -36,6 +43,7 @@ export function DependsOnField({ form, target: { tree, taskId } }: { form: TaskF
     if (Platform.OS === 'web') addButton.current?.focus();
   }
 
+  if (readOnly && form.dependsOn.length === 0) return null;
   return (
     <Labelled label={label} error={form.pickError.dependsOn}>
       <View role="group" aria-label={label} style={styles.chips}>
@@ -43,15 +51,15 @@ export function DependsOnField({ form, target: { tree, taskId } }: { form: TaskF
         {form.dependsOn.slice(hidden).map((id) => {
           const title = tree.node(id)?.task.title;
           return (
-            <View key={id} style={styles.chip}>
+            <View key={id} style={[styles.chip, readOnly && styles.fixed]}>
               <Text variant="control" numberOfLines={1} style={styles.title}>
                 {title}
               </Text>
-              <IconButton small icon={X} label={t`Remove ${title}`} onPress={() => remove(id)} />
+              {!readOnly && <IconButton small icon={X} label={t`Remove ${title}`} onPress={() => remove(id)} />}
             </View>
           );
         })}
-        <Button
+        {!readOnly && <Button
           ref={addButton}
           variant="plain"
           icon={Plus}
@@ -59,7 +67,7 @@ export function DependsOnField({ form, target: { tree, taskId } }: { form: TaskF
           aria-label={t`Add a dependency`}
           onPress={() => setPicking(true)}
           style={form.dependsOn.length === 0 && styles.alone}
-        />
+        />}
       </View>
       {picking && (
         <Picker
@@ -84,6 +92,7 @@ const useStyles = makeStyles(({ color }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: color.hover,
   },
+  fixed: { minHeight: CONTROL, paddingEnd: 16 },
   title: { flexShrink: 1, marginEnd: -4 },
   alone: { marginStart: -8 },
 }));

@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { allows, FEATURE_TIERS, type Feature } from '@team-gantt/core/rules/plans';
 import { useEffect, useState, type RefObject } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { requirePlan, useTier } from '@/data/plan';
+import { requirePlan } from '@/data/plan';
+import type { ProjectPlan } from '@/data/project-plan';
 import { TIER_NAMES } from '@/i18n/tiers';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -16,37 +17,53 @@ import type { Target } from './task-edit';
 import { searchTasks } from './task-search';
 import type { TaskForm } from './use-task-form';
 
-/** The tag of the plan that unlocks the feature, or null if the user has it. */
-function useLockTag(feature: Feature) {
-  const { t } = useLingui();
-  return allows(useTier(), feature) ? null : <Tag label={t(TIER_NAMES[FEATURE_TIERS[feature]])} />;
+interface ProFieldProps {
+  form: TaskForm;
+  plan: ProjectPlan;
+  /** The user's role does not allow a change. */
+  readOnly: boolean;
 }
 
-export function ParentField({ form, target: { tree, taskId } }: { form: TaskForm; target: Target }) {
+/** A field whose plan is lacking gets that plan's `tag`. It is `fixed` when no Paywall could open it. */
+function useLock(feature: Feature, { plan, readOnly }: ProFieldProps) {
   const { t } = useLingui();
+  if (readOnly || allows(plan.tier, feature)) return { tag: null, fixed: readOnly };
+  const needed = t(TIER_NAMES[FEATURE_TIERS[feature]]);
+  const hint = plan.own ? undefined : t`This follows the project owner’s plan, and needs ${needed}.`;
+  return { tag: <Tag label={needed} />, fixed: !plan.own, hint };
+}
+
+export function ParentField({ target: { tree, taskId }, ...props }: ProFieldProps & { target: Target }) {
+  const { t } = useLingui();
+  const { form, plan, readOnly } = props;
+  const { tag, fixed, hint } = useLock('parents', props);
   const { parentId } = form.values;
   function* search(query: string) {
     if (!query) yield { value: null, label: t`None` };
     yield* searchTasks(tree.roots, query, { enter: (id) => id !== taskId });
   }
+  if (readOnly && parentId === null) return null;
   return (
     <Select<string | null>
       label={t`Parent task`}
-      tag={useLockTag('parents')}
+      tag={tag}
+      hint={hint}
+      readOnly={fixed}
       error={form.pickError.parentId}
       options={search}
       value={parentId}
       valueLabel={parentId === null ? undefined : tree.task(parentId)?.title}
-      mayOpen={() => requirePlan('parents')}
+      mayOpen={plan.own ? () => requirePlan('parents') : undefined}
       onChange={(id) => form.setParent(id)}
     />
   );
 }
 
-export function DescriptionField({ form, input }: { form: TaskForm; input: RefObject<TextInput | null> }) {
+export function DescriptionField({ input, ...props }: ProFieldProps & { input: RefObject<TextInput | null> }) {
+  const { form, readOnly } = props;
   const { t } = useLingui();
   const box = useBoxStyles();
-  const tag = useLockTag('descriptions');
+  const { tag, fixed, hint } = useLock('descriptions', props);
   const [justUnlocked, setJustUnlocked] = useState(false);
   useEffect(() => {
     if (justUnlocked) input.current?.focus();
@@ -55,7 +72,8 @@ export function DescriptionField({ form, input }: { form: TaskForm; input: RefOb
   const label = t`Description`;
   const invitation = t`Add a description`;
 
-  if (tag && !form.values.description) {
+  if (readOnly && !form.values.description) return null;
+  if (tag && !fixed && !form.values.description) {
     return (
       <Labelled label={label} tag={tag}>
         <Touchable onPress={unlock} style={[box.box, styles.locked]}>
@@ -71,14 +89,15 @@ export function DescriptionField({ form, input }: { form: TaskForm; input: RefOb
         multiline
         label={label}
         tag={tag}
-        placeholder={invitation}
-        readOnly={tag !== null}
+        hint={hint}
+        placeholder={fixed ? undefined : invitation}
+        readOnly={fixed || tag !== null}
         value={form.values.description}
         error={form.errorOf('description')}
         onChangeText={(description) => form.edit({ description })}
         onBlur={() => form.commit('description')}
       />
-      {tag && <Button label={t`Upgrade to edit`} onPress={unlock} />}
+      {tag && !fixed && <Button label={t`Upgrade to edit`} onPress={unlock} />}
     </>
   );
 }

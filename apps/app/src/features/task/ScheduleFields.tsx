@@ -1,5 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/DateField';
 import { formatDay } from '@/i18n/dates';
@@ -11,16 +12,18 @@ import { Text } from '@/ui/Text';
 import { dayText, pickStart } from './task-form';
 import type { TaskForm } from './use-task-form';
 
-/** Start, end and progress. A parent's are `derived` from its subtasks, and only shown. */
-export function ScheduleFields({
-  form,
-  derived,
-  onSubmit,
-}: {
+interface ScheduleFieldsProps {
   form: TaskForm;
+  /** They come from the subtasks, and are only shown. */
   derived: boolean;
+  readOnly: boolean;
   onSubmit: () => void;
-}) {
+  /** Goes between the dates and the progress. */
+  children: ReactNode;
+}
+
+/** Start, end and progress. */
+export function ScheduleFields({ form, derived, readOnly, onSubmit, children }: ScheduleFieldsProps) {
   const { t } = useLingui();
   const { start, end, values } = form;
   const range = start !== null && end !== null && start <= end ? { firstDay: start, lastDay: end } : undefined;
@@ -28,7 +31,7 @@ export function ScheduleFields({
   const weekday = (day: number | null) => (day === null ? ' ' : formatDay(day, 'weekday'));
   const typed = (name: 'startDate' | 'endDate' | 'progress') => ({
     value: values[name],
-    readOnly: derived,
+    readOnly: derived || readOnly,
     onChangeText: (text: string) => form.edit({ [name]: text }),
     onBlur: () => form.commit(name),
     onSubmitEditing: IS_TOUCH ? undefined : onSubmit,
@@ -62,6 +65,7 @@ export function ScheduleFields({
           style={styles.date}
         />
       </View>
+      {children}
       <Labelled
         label={t`Progress`}
         error={progressError}
@@ -71,7 +75,7 @@ export function ScheduleFields({
           <Slider
             label={t`Progress`}
             value={Math.min(100, Math.max(0, Number.parseInt(values.progress, 10) || 0))}
-            disabled={derived}
+            disabled={derived || readOnly}
             onChange={(progress) => form.edit({ progress: String(progress) })}
           />
           <Input

@@ -1,20 +1,26 @@
 import { useLingui } from '@lingui/react/macro';
+import { canEditAll } from '@team-gantt/core/rules/access';
+import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Panel } from '@/components/Panel';
 import { ProjectDot } from '@/components/ProjectDot';
 import { mutate, reportRefusal } from '@/data/mutate';
 import { closePanel } from '@/data/panel';
+import { useProjectPlan } from '@/data/project-plan';
 import { describeRefusal } from '@/data/refusals';
-import { useReplica } from '@/data/replica';
+import { useReplica, useUserId } from '@/data/replica';
+import { Banner } from '@/ui/Banner';
 import { Select } from '@/ui/Select';
 import { Text } from '@/ui/Text';
+import { AssigneeField } from './AssigneeField';
 import { DependsOnField } from './DependsOnField';
 import { DescriptionField, ParentField } from './ProFields';
 import { ScheduleFields } from './ScheduleFields';
 import type { Target } from './task-edit';
 import { TitleField } from './TitleField';
 import { useTaskForm } from './use-task-form';
+import { useTaskRights } from './use-task-rights';
 
 interface TaskDetailProps {
   target: Target;
@@ -28,6 +34,9 @@ export function TaskDetail({ target, onProjectChange }: TaskDetailProps) {
   const form = useTaskForm(target);
   const projects = useReplica((state) => state.projects());
   const project = projects.find(({ id }) => id === projectId);
+  const userId = useUserId();
+  const may = useTaskRights(project, target);
+  const plan = useProjectPlan(project);
   const inputs = { title: useRef<TextInput>(null), description: useRef<TextInput>(null) };
 
   // When the task is deleted elsewhere, the panel stays only to keep what was typed.
@@ -37,7 +46,12 @@ export function TaskDetail({ target, onProjectChange }: TaskDetailProps) {
   }, [gone, form.dirty]);
   const refusal = gone && form.dirty ? ({ code: 'missing' } as const) : form.refusal;
 
+  // In the user's own project, the Paywall has said why already.
+  const ownersPlan = plan.own ? undefined : t`The project owner’s plan does not allow this.`;
+  const error = refusal?.code === 'plan' ? ownersPlan : refusal && describeRefusal(refusal);
+
   async function save() {
+    if (!may.edit && !form.dirty) return;
     const invalid = await form.save();
     if (invalid === 'title' || invalid === 'description') inputs[invalid].current?.focus();
   }
@@ -47,7 +61,8 @@ export function TaskDetail({ target, onProjectChange }: TaskDetailProps) {
     reportRefusal(await mutate('editTasks', { projectId, remove: [taskId] }, t`Task deleted.`));
   }
 
-  const choosesProject = saved.isNew && projects.some(({ id }) => id !== projectId);
+  const destinations = projects.filter((each) => each.id === projectId || canEditAll(each, userId));
+  const choosesProject = saved.isNew && destinations.some(({ id }) => id !== projectId);
   const heading = project && !choosesProject && (
     <View style={styles.project}>
       <ProjectDot color={project.color} />
@@ -62,22 +77,24 @@ export function TaskDetail({ target, onProjectChange }: TaskDetailProps) {
       title={saved.isNew ? t`New task` : t`Task details`}
       heading={heading || undefined}
       dirty={form.dirty}
-      error={refusal ? describeRefusal(refusal) : undefined}
-      onSave={save}
-      onDelete={saved.isNew || gone ? undefined : remove}
+      error={error ?? undefined}
+      onSave={may.edit || form.dirty ? save : undefined}
+      onDelete={saved.isNew || gone || !may.arrange ? undefined : remove}
     >
       <TitleField
         ref={inputs.title}
         autoFocus={saved.isNew}
+        readOnly={!may.edit}
         value={form.values.title}
         error={form.errorOf('title')}
         onChange={(title) => form.edit({ title })}
         onSubmit={save}
       />
+      {!may.edit && !gone && <Banner inset icon={Lock} message={t`You can edit only the tasks assigned to you.`} />}
       {choosesProject && (
         <Select
           label={t`Project`}
-          options={projects.map(({ id, name, color }) => ({
+          options={destinations.map(({ id, name, color }) => ({
             value: id,
             label: name,
             mark: <ProjectDot color={color} />,
@@ -90,10 +107,12 @@ export function TaskDetail({ target, onProjectChange }: TaskDetailProps) {
           }}
         />
       )}
-      <ScheduleFields form={form} derived={saved.isParent} onSubmit={save} />
-      <DependsOnField form={form} target={target} />
-      <ParentField form={form} target={target} />
-      <DescriptionField form={form} input={inputs.description} />
+      <ScheduleFields form={form} derived={saved.isParent} readOnly={!may.edit} onSubmit={save}>
+        <AssigneeField form={form} members={project?.members ?? []} readOnly={!may.arrange} />
+      </ScheduleFields>
+      <DependsOnField form={form} target={target} readOnly={!may.arrange} />
+      <ParentField form={form} target={target} plan={plan} readOnly={!may.arrange} />
+      <DescriptionField form={form} input={inputs.description} plan={plan} readOnly={!may.edit} />
     </Panel>
   );
 }

@@ -1,9 +1,10 @@
 import type { Day } from '@team-gantt/core/model/day';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
 import { usePanel } from '@/data/panel';
 import { newId, replica } from '@/data/replica';
 import { today } from '@/data/today';
+import type { Target } from './task-edit';
 import type { Saved } from './task-form';
 import { TaskDetail } from './TaskDetail';
 
@@ -13,6 +14,7 @@ const blankTask = (startDate: Day): Saved => ({
   title: '',
   description: '',
   parentId: null,
+  assigneeId: null,
   startDate,
   endDate: startDate + NEW_TASK_DAYS - 1,
   progress: 0,
@@ -45,8 +47,13 @@ function LiveTask(props: { projectId: string; taskId?: string }) {
   }
 
   const saved = tree && (props.taskId ? savedTask(tree, props.taskId) : fresh.task);
-  if (!saved) return null;
-  return <TaskDetail target={{ projectId, taskId: props.taskId ?? fresh.id, tree, saved }} onProjectChange={moveTo} />;
+  // The form outlives its project's rows, so that what was typed is not lost when they are reloaded or taken away.
+  const last = useRef<Target>(null);
+  const target = saved ? { projectId, taskId: props.taskId ?? fresh.id, tree, saved } : last.current;
+  useEffect(() => {
+    last.current = target;
+  });
+  return target && <TaskDetail target={target} onProjectChange={moveTo} />;
 }
 
 /** Task Detail, for the task or the new task that `usePanel` names. */

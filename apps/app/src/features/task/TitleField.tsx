@@ -11,6 +11,7 @@ interface TitleFieldProps {
   value: string;
   error?: string;
   autoFocus: boolean;
+  readOnly: boolean;
   onChange: (title: string) => void;
   onSubmit: () => void;
 }
@@ -31,6 +32,7 @@ export function TitleField({ error, onChange, onSubmit, ...input }: TitleFieldPr
         onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
         {...webProps({ rows: 1, onKeyPress: handleKeys({ Enter: onSubmit }) })}
         boxStyle={styles.box}
+        plain
         style={styles.text}
       />
       {error && <FieldError>{error}</FieldError>}

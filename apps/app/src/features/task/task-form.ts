@@ -5,14 +5,14 @@ import { formatDay } from '@/i18n/dates';
 import { readTypedDay, type TypedDayProblem } from '@/i18n/typed-day';
 
 /** The task as the plan has it now, or what a new one starts from. */
-export interface Saved extends Omit<TaskFields, 'assigneeId' | 'sortIndex'> {
+export interface Saved extends Omit<TaskFields, 'sortIndex'> {
   isNew: boolean;
   /** Its dates and progress come from its subtasks. */
   isParent: boolean;
 }
 
 /** What the form's controls hold. Dates and progress are text, since they may be half typed. */
-export interface Values extends Pick<TaskFields, 'title' | 'description' | 'parentId'> {
+export interface Values extends Pick<TaskFields, 'title' | 'description' | 'parentId' | 'assigneeId'> {
   startDate: string;
   endDate: string;
   progress: string;
@@ -60,6 +60,7 @@ export function review(saved: Saved, allEdits: Edits): Review {
     title: saved.title,
     description: saved.description,
     parentId: saved.parentId,
+    assigneeId: saved.assigneeId,
     ...wordEdits,
     startDate: edits.startDate ?? dayText(saved.startDate),
     endDate: edits.endDate ?? dayText(followingEnd(saved, start)),
@@ -83,6 +84,7 @@ export function review(saved: Saved, allEdits: Edits): Review {
   offer({ title: values.title });
   offer({ description: values.description });
   offer({ parentId: values.parentId });
+  offer({ assigneeId: values.assigneeId });
   offer({ progress: readPercent(values.progress) });
   if (start !== null && end !== null) offer({ startDate: start, endDate: end });
   return { values, start, end, changed, problems, dirty };

@@ -62,7 +62,7 @@ export function useTaskForm(target: Target) {
       reveal({ projectId: target.projectId, taskId: target.taskId });
     } else if (refused.code === 'loop')
       setPickError({ [links.added.length > 0 ? 'dependsOn' : 'parentId']: describeRefusal(refused) });
-    else if (refused.code !== 'plan') setRefusal(refused);
+    else setRefusal(refused);
     return undefined;
   }
 
@@ -92,9 +92,9 @@ export function useTaskForm(target: Target) {
       setPickError({ dependsOn: error });
       if (!error) setLinkEdits(next);
     },
-    /** For a move to another project, where these tasks do not exist. */
+    /** For a move to another project, where these tasks and people do not exist. */
     forgetRelations() {
-      edit({ parentId: null });
+      edit({ parentId: null, assigneeId: null });
       setLinkEdits(new Map());
       setPickError({});
     },

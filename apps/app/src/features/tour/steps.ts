@@ -1,8 +1,9 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { ComponentType } from 'react';
-import { SharingPicture, WidgetsPicture } from './coming-pictures';
 import { CalendarPicture, ProjectsPicture, TasksPicture, TimelinePicture } from './planner-pictures';
+import { SharingPicture } from './SharingPicture';
+import { WidgetsPicture } from './WidgetsPicture';
 
 export interface Step {
   title: MessageDescriptor;
@@ -44,8 +45,7 @@ export const STEPS: readonly Step[] = [
   },
   {
     title: msg`Share with your team`,
-    body: msg`A later update will let you invite people to a project, or hand a task to a device nearby.`,
+    body: msg`Invite people to a project by e-mail or link, and assign them tasks. Everyone sees changes as they happen.`,
     Picture: SharingPicture,
-    coming: true,
   },
 ];

@@ -1,0 +1,19 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { Project } from '@team-gantt/core/model/records';
+import Users from 'lucide-react-native/icons/users';
+import { showMembers } from '@/data/members';
+import { ListRow } from '@/ui/ListRow';
+
+export function MembersRow({ project }: { project: Project }) {
+  const { t } = useLingui();
+  const people = project.members.filter(({ status }) => status === 'accepted').length;
+  return (
+    <ListRow
+      icon={Users}
+      title={t`Members`}
+      value={people > 1 ? plural(people, { one: '# person', other: '# people' }) : t`Only you`}
+      onPress={() => showMembers(project.id)}
+    />
+  );
+}
