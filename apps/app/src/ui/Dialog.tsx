@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { ScrollView, View } from 'react-native';
 import { Button } from './Button';
+import { FieldError } from './Labelled';
 import { Appear } from './layers/Appear';
 import { Backdrop } from './layers/Backdrop';
 import { Layer } from './layers/Layer';
@@ -11,6 +12,8 @@ import { RADIUS, SHADOW } from './tokens';
 interface DialogProps {
   title: string;
   message: string;
+  /** Why confirming failed. */
+  error?: string;
   confirmLabel: string;
   cancelLabel?: string;
   /** Confirming destroys something. */
@@ -21,7 +24,8 @@ interface DialogProps {
 }
 
 /** Asks before something that cannot be undone. It is open for as long as it is mounted. */
-export function Dialog({ title, message, confirmLabel, cancelLabel, danger, busy, onConfirm, onCancel }: DialogProps) {
+export function Dialog(props: DialogProps) {
+  const { title, message, error, confirmLabel, cancelLabel, danger, busy, onConfirm, onCancel } = props;
   const { t } = useLingui();
   const styles = useStyles();
   return (
@@ -34,6 +38,7 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, danger, busy
               {title}
             </Text>
             <Text tone="muted">{message}</Text>
+            {error && <FieldError>{error}</FieldError>}
           </ScrollView>
           <View style={styles.buttons}>
             <Button label={cancelLabel ?? t`Cancel`} onPress={onCancel} />

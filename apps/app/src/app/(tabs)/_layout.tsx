@@ -1,1 +1,11 @@
-export { Shell as default } from '@/features/shell/Shell';
+import { MembersHost } from '@/features/members/MembersHost';
+import { Shell } from '@/features/shell/Shell';
+
+export default function TabsLayout() {
+  return (
+    <>
+      <Shell />
+      <MembersHost />
+    </>
+  );
+}

@@ -92,7 +92,7 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
         {isLive(project) && <MembersRow project={project} />}
       </Panel>
       {asking === 'delete' && project && <DeleteProjectDialog project={project} onCancel={() => setAsking(null)} />}
-      {asking === 'leave' && project && <LeaveProjectDialog project={project} onClose={() => setAsking(null)} />}
+      {asking === 'leave' && project && <LeaveProjectDialog project={project} onCancel={() => setAsking(null)} />}
     </>
   );
 }

@@ -1,8 +1,11 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { Tabs } from 'expo-router/js-tabs';
 import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
 import CircleUser from 'lucide-react-native/icons/circle-user';
+import Inbox from 'lucide-react-native/icons/inbox';
 import type { ColorValue } from 'react-native';
+import { useSync } from '@/data/sync';
 import type { Icon } from '@/ui/icon';
 import { useLayout, useTheme } from '@/ui/theme';
 import { TabBar } from './TabBar';
@@ -16,6 +19,11 @@ export function Shell() {
   const { t } = useLingui();
   const { color } = useTheme();
   const tabBarPosition = useLayout() === 'phone' ? 'bottom' : 'left';
+  const invites = useSync((sync) => sync.pendingInvites);
+  const waiting = invites > 0 && {
+    tabBarBadge: invites,
+    tabBarAccessibilityLabel: plural(invites, { one: 'Invites, # waiting', other: 'Invites, # waiting' }),
+  };
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
@@ -23,6 +31,7 @@ export function Shell() {
       screenOptions={{ headerShown: false, tabBarPosition, sceneStyle: { backgroundColor: color.surface } }}
     >
       <Tabs.Screen name="index" options={tab(t`Planner`, ChartNoAxesGantt)} />
+      <Tabs.Screen name="invites" options={{ ...tab(t`Invites`, Inbox), ...waiting }} />
       <Tabs.Screen name="my-page" options={tab(t`My Page`, CircleUser)} />
     </Tabs>
   );

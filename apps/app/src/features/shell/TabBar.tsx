@@ -17,20 +17,29 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   return (
     <View role="navigation" style={frame}>
       {state.routes.map((route, index) => {
-        const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
+        const { title, tabBarIcon, tabBarBadge, tabBarAccessibilityLabel } = descriptors[route.key]?.options ?? {};
         const focused = index === state.index;
         const tone = focused ? 'accent' : 'muted';
         return (
           <Touchable
             key={route.key}
-            aria-label={title}
+            aria-label={tabBarAccessibilityLabel ?? title}
             accessibilityState={{ selected: focused }}
             {...webProps({ 'aria-current': focused ? 'page' : undefined })}
             filled={focused}
             onPress={() => navigation.navigate(route.name)}
             style={[styles.tab, rail ? styles.railTab : styles.bottomTab, rail && focused && styles.current]}
           >
-            {tabBarIcon?.({ focused, color: color[tone], size: rail ? 20 : 22 })}
+            <View>
+              {tabBarIcon?.({ focused, color: color[tone], size: rail ? 20 : 22 })}
+              {tabBarBadge !== undefined && (
+                <View style={styles.badge}>
+                  <Text variant="tiny" tone="onAccent" allowFontScaling={false}>
+                    {tabBarBadge}
+                  </Text>
+                </View>
+              )}
+            </View>
             <Text variant="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {title}
             </Text>
@@ -47,5 +56,6 @@ const useStyles = makeStyles(({ color }) => ({
   tab: { minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2 },
   railTab: { width: 56, borderRadius: RADIUS.card },
   bottomTab: { flex: 1, paddingTop: 2 },
+  badge: { position: 'absolute', top: -4, start: 14, minWidth: 16, alignItems: 'center', paddingHorizontal: 4, borderRadius: RADIUS.round, backgroundColor: color.accent },
   current: { backgroundColor: color.accentTint },
 }));
