@@ -21,7 +21,8 @@ export interface InputProps extends TextInputProps {
 
 /** A text box whose label is for screen readers only. Forms use `Field`. */
 export function Input(allProps: InputProps) {
-  const { label, invalid, before, after, boxRef, boxStyle, plain, style, onFocus, onBlur, onChangeText, ...props } = allProps;
+  const { label, invalid, before, after, boxRef, boxStyle, plain, style, onFocus, onBlur, onChangeText, ...props } =
+    allProps;
   const [value, echo] = useEcho(props.value, allProps);
   const box = useBoxStyles();
   const styles = useStyles();
@@ -30,7 +31,13 @@ export function Input(allProps: InputProps) {
   return (
     <View
       ref={boxRef}
-      style={[box.box, boxStyle, props.readOnly && !plain && box.readOnly, focused && box.focused, invalid && box.invalid]}
+      style={[
+        box.box,
+        boxStyle,
+        props.readOnly && !plain && box.readOnly,
+        focused && box.focused,
+        invalid && box.invalid,
+      ]}
     >
       {before && <View style={styles.before}>{before}</View>}
       <TextInput

@@ -1,10 +1,11 @@
 import type { Kysely } from 'kysely';
 import type { AuthTables } from '../auth/tables';
 import type { BillingTables } from '../billing/tables';
+import type { InviteTables } from '../invites/tables';
 import type { PlanTables } from '../sync/tables';
 
 /** Columns are snake_case. A time is an int8 of milliseconds, read as a number; a DATE is read as its text. */
-export type Database = AuthTables & BillingTables & PlanTables;
+export type Database = AuthTables & BillingTables & PlanTables & InviteTables;
 
 /**
  * The database, or a transaction on it. Inside a transaction, query only through that transaction: the embedded

@@ -5,6 +5,8 @@ import { passkeyRoutes } from '../auth/passkeys/routes';
 import { wellKnownRoutes } from '../auth/passkeys/well-known';
 import { sessionRoutes } from '../auth/session-routes';
 import { billingRoutes } from '../billing/routes';
+import { inviteeRoutes } from '../invites/invitee-routes';
+import { ownerInviteRoutes } from '../invites/owner-routes';
 import type { Services } from '../services';
 import type { Api } from './api';
 import { statusRoutes } from './status-routes';
@@ -19,4 +21,6 @@ export const ROUTES: ((app: Api, services: Services) => void | Promise<void>)[] 
   accountRoutes,
   dropExpiredHourly,
   billingRoutes,
+  ownerInviteRoutes,
+  inviteeRoutes,
 ];

@@ -21,6 +21,8 @@ export function UnlockNotice({ locked, own }: { locked: Feature[]; own: boolean 
     });
   }
 
-  const next = own ? t`Import takes you to the unlock, then brings in the whole plan.` : t`That project follows its owner’s plan. Ask them to upgrade, or import into one of your own.`;
+  const next = own
+    ? t`Import takes you to the unlock, then brings in the whole plan.`
+    : t`That project follows its owner’s plan. Ask them to upgrade, or import into one of your own.`;
   return <Banner inset icon={Lock} message={`${reason()} ${next}`} />;
 }

@@ -21,7 +21,12 @@ export function nameProblem({ projectId, name }: Destination): Problem | null {
 }
 
 /** What the import needs beyond the owner's tier, the dearest first. The mutation decides; this only foretells it. */
-export function lockedFeatures({ tasks }: Plan, { projectId }: Destination, state: PlanState, owner: { id: string; tier: Tier }): Feature[] {
+export function lockedFeatures(
+  { tasks }: Plan,
+  { projectId }: Destination,
+  state: PlanState,
+  owner: { id: string; tier: Tier },
+): Feature[] {
   const projects = state.projects().filter(({ ownerId }) => ownerId === owner.id);
   const taskCount = projects.reduce((sum, { id }) => sum + state.taskCount(id), tasks.length);
   const needs: [Feature, boolean][] = [

@@ -51,7 +51,15 @@ export function InviteCard({ invite: { projectName, inviter }, busy, onAnswer }:
 }
 
 const useStyles = makeStyles(({ color }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12, paddingVertical: 16, borderTopWidth: 1, borderColor: color.line },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 16,
+    borderTopWidth: 1,
+    borderColor: color.line,
+  },
   about: { flexGrow: 100, flexShrink: 1, flexBasis: 280, flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1, gap: 2 },
   answers: { flexGrow: 1, flexDirection: 'row', gap: 8 },

@@ -12,7 +12,10 @@ export function InviteInbox() {
       {session && !session.expired ? (
         <InviteList email={session.email} />
       ) : (
-        <SignInFirst title={t`Plan with your team`} message={t`Sign in to see the projects that you have been invited to.`} />
+        <SignInFirst
+          title={t`Plan with your team`}
+          message={t`Sign in to see the projects that you have been invited to.`}
+        />
       )}
     </Screen>
   );

@@ -23,7 +23,12 @@ const ANSWERS = ['accept', 'decline'] as const;
 export function InviteList({ email }: { email: string }) {
   const { t } = useLingui();
   const { online, pendingInvites } = useSync();
-  const { data, error: failure, isValidating, mutate: reload } = useServerData<{ invites: PendingInvite[] }>('/me/invites');
+  const {
+    data,
+    error: failure,
+    isValidating,
+    mutate: reload,
+  } = useServerData<{ invites: PendingInvite[] }>('/me/invites');
   const { busy, error, setError, run } = useInviteCall();
   const focused = useIsFocused();
   useEffect(() => {
@@ -47,9 +52,18 @@ export function InviteList({ email }: { email: string }) {
   function renderEmpty() {
     if (unreachable) {
       const message = t`Your invites will show when the server can be reached again.`;
-      return <EmptyState icon={CloudOff} title={t`You are offline`} message={message}>{retry}</EmptyState>;
+      return (
+        <EmptyState icon={CloudOff} title={t`You are offline`} message={message}>
+          {retry}
+        </EmptyState>
+      );
     }
-    if (failure) return <EmptyState icon={CircleAlert} title={t`Your invites could not be loaded`}>{retry}</EmptyState>;
+    if (failure)
+      return (
+        <EmptyState icon={CircleAlert} title={t`Your invites could not be loaded`}>
+          {retry}
+        </EmptyState>
+      );
     if (!data) return <Waiting label={t`Loading your invites`} />;
     const message = t`When someone invites ${email} to a project, it shows here. To invite others, edit one of your projects and choose Members.`;
     return <EmptyState icon={Inbox} title={t`No invites`} message={message} />;
@@ -59,7 +73,12 @@ export function InviteList({ email }: { email: string }) {
     <>
       {error && <Banner inset tone="error" message={error} onDismiss={() => setError(undefined)} />}
       {invites.length > 0 && unreachable && !error && (
-        <Banner inset tone="warning" icon={CloudOff} message={t`You are offline. Answering an invite needs a connection.`} />
+        <Banner
+          inset
+          tone="warning"
+          icon={CloudOff}
+          message={t`You are offline. Answering an invite needs a connection.`}
+        />
       )}
       {invites.length === 0 ? (
         renderEmpty()

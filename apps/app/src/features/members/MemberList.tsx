@@ -22,7 +22,8 @@ const rank = ({ role, status }: Member) => (role === 'owner' ? -1 : ORDER.indexO
 
 /** A project has no members until it has reached the server. */
 function peopleOf({ members }: Project, { userId, displayName, email }: Session): Member[] {
-  if (members.length === 0) return [{ id: userId, userId, name: displayName, email, role: 'owner', status: 'accepted' }];
+  if (members.length === 0)
+    return [{ id: userId, userId, name: displayName, email, role: 'owner', status: 'accepted' }];
   return [...members].sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
 }
 

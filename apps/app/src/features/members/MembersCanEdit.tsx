@@ -17,7 +17,11 @@ export function MembersCanEdit({ project: { id, membersCanEdit }, manages }: { p
   const set = (on: boolean) => mutate('updateProject', { id, fields: { membersCanEdit: on } }).then(reportRefusal);
   return (
     <ListSection title={t`Permissions`}>
-      <ListRow title={label} subtitle={meaning} trailing={<Switch label={label} value={membersCanEdit} onChange={set} />} />
+      <ListRow
+        title={label}
+        subtitle={meaning}
+        trailing={<Switch label={label} value={membersCanEdit} onChange={set} />}
+      />
     </ListSection>
   );
 }

@@ -38,13 +38,22 @@ function Members({ project, session }: { project: Project; session: Session }) {
       </Text>
     </View>
   );
-  const leave = <Button variant="danger" icon={LogOut} label={t`Leave`} onPress={() => setLeaving(true)} style={styles.leave} />;
+  const leave = (
+    <Button variant="danger" icon={LogOut} label={t`Leave`} onPress={() => setLeaving(true)} style={styles.leave} />
+  );
   const signIn = { label: t`Sign in`, onPress: () => void requireSignIn() };
   return (
     <Sheet title={t`Members`} heading={heading} footer={!manages && leave} onClose={close}>
-      {session.expired && <Banner inset tone="warning" message={t`Sign in again to change who is in this project.`} action={signIn} />}
+      {session.expired && (
+        <Banner inset tone="warning" message={t`Sign in again to change who is in this project.`} action={signIn} />
+      )}
       {!session.expired && !online && (
-        <Banner inset tone="warning" icon={CloudOff} message={t`You are offline. Changing who is in a project needs a connection.`} />
+        <Banner
+          inset
+          tone="warning"
+          icon={CloudOff}
+          message={t`You are offline. Changing who is in a project needs a connection.`}
+        />
       )}
       <View style={styles.sections}>
         {manages && <InviteByEmail projectId={project.id} />}

@@ -7,6 +7,11 @@ const TONES = { invited: 'due', accepted: 'accent', declined: 'late', left: 'mut
 export function StatusChip({ member: { role, status } }: { member: Member }) {
   const { t } = useLingui();
   if (role === 'owner') return <Tag label={t`Owner`} tone="muted" />;
-  const names = { invited: t`Invited`, accepted: t`Accepted`, declined: t`Declined`, left: t({ message: 'Left', context: 'membership' }) };
+  const names = {
+    invited: t`Invited`,
+    accepted: t`Accepted`,
+    declined: t`Declined`,
+    left: t({ message: 'Left', context: 'membership' }),
+  };
   return <Tag label={names[status]} tone={TONES[status]} />;
 }

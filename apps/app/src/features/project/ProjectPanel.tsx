@@ -88,7 +88,11 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
           blurOnSubmit={false}
         />
         {!readOnly && <ColorField value={values.color} onChange={(color) => edit({ color })} />}
-        <RegionField value={values.holidayRegion} readOnly={readOnly} onChange={(holidayRegion) => edit({ holidayRegion })} />
+        <RegionField
+          value={values.holidayRegion}
+          readOnly={readOnly}
+          onChange={(holidayRegion) => edit({ holidayRegion })}
+        />
         {isLive(project) && <MembersRow project={project} />}
       </Panel>
       {asking === 'delete' && project && <DeleteProjectDialog project={project} onCancel={() => setAsking(null)} />}

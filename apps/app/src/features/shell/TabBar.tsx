@@ -56,6 +56,15 @@ const useStyles = makeStyles(({ color }) => ({
   tab: { minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2 },
   railTab: { width: 56, borderRadius: RADIUS.card },
   bottomTab: { flex: 1, paddingTop: 2 },
-  badge: { position: 'absolute', top: -4, start: 14, minWidth: 16, alignItems: 'center', paddingHorizontal: 4, borderRadius: RADIUS.round, backgroundColor: color.accent },
+  badge: {
+    position: 'absolute',
+    top: -4,
+    start: 14,
+    minWidth: 16,
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    borderRadius: RADIUS.round,
+    backgroundColor: color.accent,
+  },
   current: { backgroundColor: color.accentTint },
 }));

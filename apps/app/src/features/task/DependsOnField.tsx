@@ -59,15 +59,17 @@ export function DependsOnField({ form, target: { tree, taskId }, readOnly }: Dep
             </View>
           );
         })}
-        {!readOnly && <Button
-          ref={addButton}
-          variant="plain"
-          icon={Plus}
-          label={t`Add`}
-          aria-label={t`Add a dependency`}
-          onPress={() => setPicking(true)}
-          style={form.dependsOn.length === 0 && styles.alone}
-        />}
+        {!readOnly && (
+          <Button
+            ref={addButton}
+            variant="plain"
+            icon={Plus}
+            label={t`Add`}
+            aria-label={t`Add a dependency`}
+            onPress={() => setPicking(true)}
+            style={form.dependsOn.length === 0 && styles.alone}
+          />
+        )}
       </View>
       {picking && (
         <Picker
