@@ -6,6 +6,6 @@ import { syncNow } from '@/data/sync';
 export async function openProject(projectId: string): Promise<void> {
   await syncNow();
   await syncNow(projectId);
-  router.navigate('/');
+  router.dismissTo('/');
   reveal({ projectId });
 }

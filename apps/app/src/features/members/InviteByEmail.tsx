@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { emailAddress } from '@team-gantt/core/api/auth';
+import { emailAddress } from '@team-gantt/core/api/account';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useInviteCall } from '@/data/use-invite-call';

@@ -2,10 +2,10 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Project } from '@team-gantt/core/model/records';
 import Users from 'lucide-react-native/icons/users';
-import { showMembers } from '@/data/members';
 import { ListRow } from '@/ui/ListRow';
+import { openMembers } from './open-members';
 
-export function MembersRow({ project }: { project: Project }) {
+export function MembersRow({ project, dirty }: { project: Project; dirty: boolean }) {
   const { t } = useLingui();
   const people = project.members.filter(({ status }) => status === 'accepted').length;
   return (
@@ -13,7 +13,7 @@ export function MembersRow({ project }: { project: Project }) {
       icon={Users}
       title={t`Members`}
       value={people > 1 ? plural(people, { one: '# person', other: '# people' }) : t`Only you`}
-      onPress={() => showMembers(project.id)}
+      onPress={() => openMembers(project, dirty)}
     />
   );
 }

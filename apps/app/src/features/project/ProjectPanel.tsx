@@ -93,7 +93,7 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
           readOnly={readOnly}
           onChange={(holidayRegion) => edit({ holidayRegion })}
         />
-        {isLive(project) && <MembersRow project={project} />}
+        {isLive(project) && <MembersRow project={project} dirty={dirty} />}
       </Panel>
       {asking === 'delete' && project && <DeleteProjectDialog project={project} onCancel={() => setAsking(null)} />}
       {asking === 'leave' && project && <LeaveProjectDialog project={project} onCancel={() => setAsking(null)} />}

@@ -1,0 +1,1 @@
+export { LazyInviteInbox as default } from '@/features/invites/lazy-screens';

@@ -1,0 +1,1 @@
+export { LazyInviteLinkPage as default } from '@/features/invites/lazy-screens';
