@@ -1,8 +1,8 @@
 import type { Project } from '@team-gantt/core/model/records';
 import { isOwner } from '@team-gantt/core/rules/access';
-import { tierOf, type Tier } from '@team-gantt/core/rules/plans';
+import type { Tier } from '@team-gantt/core/rules/plans';
 import { useTier } from './plan';
-import { useUserId } from './replica';
+import { tierOfProject, useUserId } from './replica';
 
 export interface ProjectPlan {
   tier: Tier;
@@ -15,5 +15,5 @@ export function useProjectPlan(project: Project | undefined): ProjectPlan {
   const tier = useTier();
   const userId = useUserId();
   if (!project || isOwner(project, userId)) return { tier, own: true };
-  return { tier: tierOf(project.ownerPlan, Date.now()), own: false };
+  return { tier: tierOfProject(project), own: false };
 }

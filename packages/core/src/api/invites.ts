@@ -50,4 +50,5 @@ export interface ClaimedLink {
 export const inviteUrl = (origin: string, secret: string): string => `${origin}/invite#${secret}`;
 
 /** The secret in a link of any origin or scheme. */
-export const secretOf = (url: string): string | null => /\/invite\/?(?:\?[^#]*)?#([\w-]{16,64})$/.exec(url.trim())?.[1] ?? null;
+export const secretOf = (url: string): string | null =>
+  /\/invite\/?(?:\?[^#]*)?#([\w-]{16,64})$/.exec(url.trim())?.[1] ?? null;

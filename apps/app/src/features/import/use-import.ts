@@ -1,5 +1,4 @@
 import type { Plan } from '@team-gantt/core/formats/plan/plan';
-import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 import { closePanel } from '@/data/panel';
 import { requirePlan } from '@/data/plan';
@@ -26,7 +25,7 @@ export function useImport(plan: Plan | undefined, destination: Destination) {
     const fail = (message: string) => setFailure({ plan, destination, message });
     const problem = nameProblem(destination);
     if (problem) return fail(describeRefusal({ code: 'invalid', field: 'name', problem }));
-    if (locked[0] && !own) return fail(t`The project owner’s plan does not allow this.`);
+    if (locked[0] && !own) return fail(describeRefusal({ code: 'plan', feature: locked[0] }));
 
     const { signal } = (running.current = new AbortController());
     try {

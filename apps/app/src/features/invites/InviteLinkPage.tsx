@@ -30,7 +30,12 @@ function OtherServer({ server, signedIn }: { server: string; signedIn: boolean }
   return (
     <EmptyState icon={Server} title={t`This invite is on another server`} message={message}>
       {!signedIn && (
-        <Button variant="primary" label={t`Use this server`} busy={busy !== null} onPress={() => run('choose', () => chooseServer(server))} />
+        <Button
+          variant="primary"
+          label={t`Use this server`}
+          busy={busy !== null}
+          onPress={() => run('choose', () => chooseServer(server))}
+        />
       )}
       {error && <FieldError>{error}</FieldError>}
     </EmptyState>
@@ -57,9 +62,16 @@ export function InviteLinkPage() {
     if (server && server !== present) return <OtherServer server={server} signedIn={session !== null} />;
     if (session && !session.expired && !signingIn) return <ClaimLink key={secret} secret={secret} />;
     return (
-      <SignInFirst title={t`You are invited to a project`} message={t`Sign in with your e-mail address to see the invite. Joining is free.`}>
+      <SignInFirst
+        title={t`You are invited to a project`}
+        message={t`Sign in with your e-mail address to see the invite. Joining is free.`}
+      >
         {inPhoneBrowser && present && (
-          <Button variant="plain" label={t`Open in the app`} onPress={() => Linking.openURL(appLink(present, secret))} />
+          <Button
+            variant="plain"
+            label={t`Open in the app`}
+            onPress={() => Linking.openURL(appLink(present, secret))}
+          />
         )}
       </SignInFirst>
     );

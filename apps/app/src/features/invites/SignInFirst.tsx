@@ -33,7 +33,11 @@ export function SignInFirst({ title, message, children }: SignInFirstProps) {
 
   if (unavailable) {
     return (
-      <EmptyState icon={CloudOff} title={t`Sign-in unavailable`} message={t`The server cannot be reached. You can go on planning on this device.`}>
+      <EmptyState
+        icon={CloudOff}
+        title={t`Sign-in unavailable`}
+        message={t`The server cannot be reached. You can go on planning on this device.`}
+      >
         <Button label={t`Try again`} busy={checking} onPress={check} />
       </EmptyState>
     );

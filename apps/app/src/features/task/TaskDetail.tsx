@@ -47,8 +47,7 @@ export function TaskDetail({ target, onProjectChange }: TaskDetailProps) {
   const refusal = gone && form.dirty ? ({ code: 'missing' } as const) : form.refusal;
 
   // In the user's own project, the Paywall has said why already.
-  const ownersPlan = plan.own ? undefined : t`The project owner’s plan does not allow this.`;
-  const error = refusal?.code === 'plan' ? ownersPlan : refusal && describeRefusal(refusal);
+  const error = refusal && !(refusal.code === 'plan' && plan.own) ? describeRefusal(refusal) : undefined;
 
   async function save() {
     if (!may.edit && !form.dirty) return;
@@ -77,7 +76,7 @@ export function TaskDetail({ target, onProjectChange }: TaskDetailProps) {
       title={saved.isNew ? t`New task` : t`Task details`}
       heading={heading || undefined}
       dirty={form.dirty}
-      error={error ?? undefined}
+      error={error}
       onSave={may.edit || form.dirty ? save : undefined}
       onDelete={saved.isNew || gone || !may.arrange ? undefined : remove}
     >
