@@ -49,3 +49,13 @@ test('a store that cannot be opened is reported, not shown as empty', async ({ p
   await expect(page.getByText('Create your first project')).toHaveCount(0);
   await expect(page.getByText('Step 1 of 6')).toHaveCount(0);
 });
+
+test('a part of the app that cannot be fetched says so, and loses nothing', async ({ page }) => {
+  const planner = await openPlanner(page, PLAN);
+  await page.route('**/TaskPanel-*', (route) => route.abort(), { times: 1 });
+  await planner.press(planner.bar('A'));
+  await expect(page.getByText('This screen could not be shown')).toBeVisible();
+  await planner.button('Try again').click();
+  await planner.press(planner.bar('A'));
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('A');
+});

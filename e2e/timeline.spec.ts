@@ -13,6 +13,8 @@ test('the Planner is accessible, and shows each kind of badge', async ({ page })
   ]) {
     await expect(planner.bar(title)).toHaveAttribute('aria-label', new RegExp(`${badge}$`));
   }
+  const bar = planner.bar('Plaster walls');
+  expect((await centreOf(bar.getByText('Plaster walls'))).y).toBe((await centreOf(bar)).y);
   await expectAccessible(page);
 });
 

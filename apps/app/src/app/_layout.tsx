@@ -10,6 +10,8 @@ import { AppRoot } from '@/platform/AppRoot';
 import { deviceRegion } from '@/platform/locale';
 import { LayerHost } from '@/ui/layers/Layer';
 
+export { CrashScreen as ErrorBoundary } from '@/features/status/CrashScreen';
+
 activateLanguage(deviceRegion());
 
 export default function RootLayout() {

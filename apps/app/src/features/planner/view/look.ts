@@ -53,6 +53,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
     },
     summary: { ...absolute, borderRadius: RADIUS.small },
     progress: { height: '100%', maxWidth: '100%', borderTopStartRadius: 5, borderBottomStartRadius: 5 },
+    summaryProgress: { height: '100%', borderRadius: RADIUS.small },
     barText: {
       ...absolute,
       ...line,
@@ -63,7 +64,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
       gap: 6,
       justifyContent: 'space-between',
     },
-    barTitle: { ...caption, ...absolute, start: TITLE_INSET - 1, end: 2, lineHeight: barHeight - 2 },
+    barTitle: { ...caption, ...absolute, top: 0, start: TITLE_INSET - 1, end: 2, lineHeight: barHeight - 2 },
     beside: { ...absolute, ...line, height: rowHeight, gap: 8, pointerEvents: 'none' },
     atEnd: { justifyContent: 'flex-end' },
     caption,

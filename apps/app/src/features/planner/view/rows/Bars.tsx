@@ -53,7 +53,7 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
     return (
       <>
         <Frame {...bar} style={styles.summary} tone={tone.track} y={y + line.y} height={line.height}>
-          <Box style={styles.progress} tone={tone.solid} width={filled} />
+          <Box style={styles.summaryProgress} tone={tone.solid} width={filled} />
         </Frame>
         {frame.metrics.nameWidth > 0 && badge !== 'none' && (
           <Box style={styles.beside} x={x + width + BAR_MARGIN} y={y} width={BESIDE_WIDTH}>
@@ -134,7 +134,7 @@ export const ProjectBar = memo(function ProjectBar({
           width={width}
           height={line.height}
         >
-          <Box style={look.styles.progress} tone={tone.solid} width={filled} />
+          <Box style={look.styles.summaryProgress} tone={tone.solid} width={filled} />
         </Box>
       )}
     </>
