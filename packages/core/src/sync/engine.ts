@@ -109,7 +109,7 @@ export class SyncEngine {
     ]);
     const done = await Promise.all([...streams].map((stream) => this.sync(stream)));
     const pulled = await this.projectPulls;
-    if (!this.socket.isLive) this.syncAllIn(POLL_MS);
+    this.pollLater();
     return pulled && !done.includes(false);
   }
 
@@ -135,15 +135,20 @@ export class SyncEngine {
     });
   }
 
+  private pollLater(): void {
+    if (!this.socket.isLive) this.syncAllIn(POLL_MS);
+  }
+
   /** A drop may mean a lost session or a lost server. Asking tells which, and starts the polling. */
   private onDrop(): void {
-    this.syncAllIn(this.wasLive ? 0 : POLL_MS);
+    if (this.wasLive) this.syncAllIn(0);
+    else this.pollLater();
     this.wasLive = false;
   }
 
   private onFrame(frame: Frame): void {
     this.wasLive = true;
-    if (frame.type === 'ready') void this.syncAll();
+    if (frame.type === 'ready') this.setConnected(true);
     else if (frame.type === 'account') void this.sync(ACCOUNT_STREAM);
     else if (frame.type === 'project') void this.sync(frame.projectId);
     else if (frame.type === 'update') {
