@@ -1,9 +1,56 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { join } from 'node:path';
+import { createProxy } from './lib/dev-proxy.js';
 import { install } from './lib/install.js';
-import { main, runExpo } from './lib/run.js';
+import { CACHE } from './lib/paths.js';
+import { Failure, main, runExpo } from './lib/run.js';
+import { scratchEnvironment } from './lib/scratch-server.js';
+
+const HOST = '127.0.0.1';
+
+/** @param {import('node:net').Server} server */
+const portOf = (server) => /** @type {import('node:net').AddressInfo} */ (server.address()).port;
+
+async function freePort() {
+  const probe = createServer().listen(0, HOST);
+  await once(probe, 'listening');
+  const port = portOf(probe);
+  await once(probe.close(), 'close');
+  return port;
+}
 
 await main(async () => {
   await install();
-  // Without this, Expo downloads a debugger app at each start. The debugger opens in a browser instead.
-  const env = { EXPO_UNSTABLE_HEADLESS: '1' };
-  await runExpo(['start', '--localhost', '--port', process.env.PORT || '4281', ...process.argv.slice(2)], { env });
+  const { register } = await import('tsx/esm/api');
+  register();
+  const { API_PATH } = await import('../packages/core/src/api/paths.js');
+  const { start } = await import('../apps/server/src/cli/serve.js');
+  const { SetupError } = await import('../apps/server/src/setup-error.js');
+
+  const port = process.env.PORT || '4281';
+  const url = `http://localhost:${port}`;
+  const api = await start(scratchEnvironment(join(CACHE, 'dev-data'), 0)).catch((error) => {
+    throw error instanceof SetupError ? new Failure(error.message) : error;
+  });
+  const toApi = { host: HOST, port: Number(new URL(api.url).port) };
+  const toMetro = { host: 'localhost', port: await freePort() };
+  const proxy = createProxy((path) => (API_PATH.test(path) ? toApi : toMetro));
+
+  try {
+    await once(proxy.listen(Number(port), HOST), 'listening').catch((error) => {
+      throw new Failure(`Port ${port} cannot be used (${error.code}). Set PORT to another.`);
+    });
+    console.log(`Team Gantt, with its API, is at ${url}`);
+    const env = {
+      // Without this, Expo downloads a debugger app at each start. The debugger opens in a browser instead.
+      EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_PACKAGER_PROXY_URL: url,
+      EXPO_PUBLIC_SERVER_URL: process.env.EXPO_PUBLIC_SERVER_URL || url,
+    };
+    await runExpo(['start', '--localhost', '--port', String(toMetro.port), ...process.argv.slice(2)], { env });
+  } finally {
+    proxy.close().closeAllConnections();
+    await api.stop();
+  }
 });

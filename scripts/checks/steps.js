@@ -1,4 +1,5 @@
 import { APP, ROOT } from '../lib/paths.js';
+import { ensurePostgres } from '../lib/postgres.js';
 import { Failure, runTool } from '../lib/run.js';
 import { buildWeb } from '../lib/web-build.js';
 import { checkCatalog } from './catalog.js';
@@ -30,7 +31,10 @@ export const STEPS = {
   },
   unused: (options) => runTool('knip', ['knip', '--no-progress'], options),
   catalog: checkCatalog,
-  unit: (options, args) => runTool('vitest', ['vitest', 'run', ...args], options),
+  async unit(options, args) {
+    await ensurePostgres(options);
+    await runTool('vitest', ['vitest', 'run', ...args], options);
+  },
   phone: (options, args) => runTool('jest', ['jest', ...args], { ...options, cwd: APP }),
   async browser(options, args) {
     const { ensureChromium } = await import('../lib/chromium.js');

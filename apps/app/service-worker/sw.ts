@@ -1,5 +1,6 @@
 // Keeps the whole build on the device. A new version installs beside the old one and waits to be asked for, and the
 // old one's files stay until no tab can still be running it.
+import { API_PATH } from '@team-gantt/core/api/paths';
 import { PrecacheController, PrecacheRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import type { WorkerRequest } from '../src/platform/updates.types';
@@ -9,7 +10,7 @@ declare const self: ServiceWorkerGlobalScope;
 declare const BUILD_FILES: PrecacheEntry[];
 
 /** Addresses that the server answers itself: its own routes, and anything named like a file. */
-const NOT_PAGES = [/^\/health\b/, /^[^?]*\.\w+(\?|$)/];
+const NOT_PAGES = [API_PATH, /^[^?]*\.\w+(\?|$)/];
 
 const files = new PrecacheController();
 files.addToCacheList(BUILD_FILES);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Account } from '@team-gantt/core/api/account';
 import { LIMITS } from '@team-gantt/core/model/limits';
+import { refreshProjectsOf, removeUserFromPlans } from '../projects/change-project';
 import type { Services } from '../services';
 
 export const ACCOUNT_COLUMNS = ['users.id', 'users.email', 'users.display_name as displayName'] as const;
@@ -18,11 +19,12 @@ export async function accountFor({ db, now }: Services, email: string): Promise<
 
 export async function renameAccount(services: Services, id: string, name: string): Promise<void> {
   await services.db.updateTable('users').set({ display_name: name }).where('id', '=', id).execute();
-  services.events.publish({ kind: 'user', id });
+  await refreshProjectsOf(services, id);
 }
 
 /** Its sessions, passkeys and plan go with the user's row. That goes last, so an interrupted deletion can be repeated. */
 export async function deleteAccount(services: Services, { id, email }: Account): Promise<void> {
+  await removeUserFromPlans(services, id);
   const sessions = await services.db.transaction().execute(async (trx) => {
     const ended = await trx.deleteFrom('sessions').where('user_id', '=', id).returning('id').execute();
     await trx.deleteFrom('sign_in_codes').where('email', '=', email).execute();

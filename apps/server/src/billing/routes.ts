@@ -2,6 +2,7 @@ import type { EntitlementReply } from '@team-gantt/core/api/account';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { HttpError } from '../http/errors';
+import { refreshProjectsOf } from '../projects/change-project';
 import type { Services } from '../services';
 import { entitlementOf, unlock } from './entitlements';
 
@@ -12,7 +13,7 @@ const entitlement = z.object({
 });
 
 export function billingRoutes(app: Api, services: Services): void {
-  const { db, settings, events, now } = services;
+  const { db, settings, now } = services;
 
   async function replyFor(userId: string): Promise<EntitlementReply> {
     const { starter, proActive, proExpiresAt: end } = await entitlementOf(db, userId);
@@ -42,7 +43,7 @@ export function billingRoutes(app: Api, services: Services): void {
         );
       }
       await unlock(db, user.id, body.product);
-      events.publish({ kind: 'user', id: user.id });
+      await refreshProjectsOf(services, user.id);
       return replyFor(user.id);
     },
   );

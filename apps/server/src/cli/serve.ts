@@ -27,18 +27,29 @@ async function listen(app: FastifyInstance, settings: Settings): Promise<string>
   return settings.publicUrl ?? address.replace('//127.0.0.1:', '//localhost:');
 }
 
-/** Serves the web build in `webRoot` until the process is told to stop. */
+/** Starts a server with the settings in `env`. Without a web build, it serves only the API. */
+export async function start(
+  env: NodeJS.ProcessEnv,
+  webRoot?: string,
+): Promise<{ url: string; stop: () => Promise<void> }> {
+  const settings = readSettings(env);
+  const services = await openServices(settings);
+  let app: FastifyInstance | undefined;
+  let stopping: Promise<void> | undefined;
+  const stop = () => (stopping ??= Promise.resolve(app?.close()).then(() => closeServices(services)));
+  try {
+    app = await createServer(services, { webRoot });
+    return { url: await listen(app, settings), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
+
+/** Serves the API and the web build in `webRoot` until the process is told to stop. */
 export async function serve(webRoot: string): Promise<void> {
   try {
-    const settings = readSettings(process.env);
-    const services = await openServices(settings);
-    const app = await createServer(services, { webRoot });
-    let stopping: Promise<void> | undefined;
-    const stop = () => (stopping ??= app.close().then(() => closeServices(services)));
-    const url = await listen(app, settings).catch(async (error: unknown) => {
-      await stop();
-      throw error;
-    });
+    const { url, stop } = await start(process.env, webRoot);
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop());
     console.log(`Team Gantt is running at ${url}`);
   } catch (error) {

@@ -1,12 +1,13 @@
 import fastifyStatic from '@fastify/static';
+import { API_PATH } from '@team-gantt/core/api/paths';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 /** Metro puts a hash of the content in each bundle's and asset's name. */
 const HASHED_FILE = /[-.][0-9a-f]{32}(@\dx)?(\.\w+)+$/;
 
 /** A missing script or data file must be a 404: a page in its place would be run, or cached, as that file. */
-const isNavigation = ({ method, headers }: FastifyRequest) =>
-  (method === 'GET' || method === 'HEAD') && headers.accept?.includes('text/html') === true;
+const isNavigation = ({ method, url, headers }: FastifyRequest) =>
+  (method === 'GET' || method === 'HEAD') && headers.accept?.includes('text/html') === true && !API_PATH.test(url);
 
 /** Serves the web build in `root`. The app routes in the browser, so every other page address gets its index. */
 export async function serveWebApp(app: FastifyInstance, root: string | undefined): Promise<void> {

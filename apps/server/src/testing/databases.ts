@@ -1,23 +1,40 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Db } from '../db/database';
+import { FORMAT } from '../db/embedded';
 import { PARSERS } from '../db/parsers';
 import { pglitePool } from '../db/pglite-pool';
 
 export type Driver = 'embedded' | 'postgres';
 
-/** `npm test` sets these: a Postgres in which tests may make databases, and a dump that spares PGlite its initdb. */
-const { TEST_DATABASE_URL, TEST_PGLITE_DUMP } = process.env;
+/** A Postgres in which tests may make databases. Vitest's setup starts one. */
+const { TEST_DATABASE_URL } = process.env;
+const EMPTY_DUMP = fileURLToPath(new URL(`../../../../.cache/${FORMAT.replace(' ', '-')}.tar`, import.meta.url));
 
 /** For `describe.each(DRIVERS)`. */
 export const DRIVERS: Driver[] = TEST_DATABASE_URL ? ['embedded', 'postgres'] : ['embedded'];
 
+/** Loading this takes a fraction of the time of making a database. */
+async function emptyDump(): Promise<Blob> {
+  if (existsSync(EMPTY_DUMP)) return new Blob([readFileSync(EMPTY_DUMP)]);
+  const pglite = await PGlite.create();
+  const dump = await pglite.dumpDataDir('none');
+  await pglite.close();
+  // Several test files may be here at once.
+  const draft = `${EMPTY_DUMP}.${randomUUID()}`;
+  mkdirSync(dirname(draft), { recursive: true });
+  writeFileSync(draft, Buffer.from(await dump.arrayBuffer()));
+  renameSync(draft, EMPTY_DUMP);
+  return dump;
+}
+
 export async function memoryDatabase(): Promise<Db> {
-  const loadDataDir = TEST_PGLITE_DUMP ? new Blob([readFileSync(TEST_PGLITE_DUMP)]) : undefined;
-  const pool = pglitePool(await PGlite.create({ parsers: PARSERS, loadDataDir }));
+  const pool = pglitePool(await PGlite.create({ parsers: PARSERS, loadDataDir: await emptyDump() }));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
