@@ -2,6 +2,8 @@ import { I18nProvider } from '@lingui/react';
 import { Stack } from 'expo-router';
 import '@/data/sync';
 import '@/data/upload';
+import { SessionBanner } from '@/features/account/SessionBanner';
+import { SignInHost } from '@/features/account/SignInHost';
 import { PaywallHost } from '@/features/paywall/PaywallHost';
 import { NoticeHost } from '@/features/status/NoticeHost';
 import { StorageBanner } from '@/features/status/StorageBanner';
@@ -23,10 +25,12 @@ export default function RootLayout() {
         <LayerHost>
           <StorageBanner />
           <UpdateBanner />
+          <SessionBanner />
           <Stack screenOptions={{ headerShown: false }} />
           <NoticeHost />
           <TourHost />
           <PaywallHost />
+          <SignInHost />
         </LayerHost>
       </AppRoot>
     </I18nProvider>

@@ -1,1 +1,6 @@
-export { MyPage as default } from '@/features/my-page/MyPage';
+import { AccountSection } from '@/features/account/AccountSection';
+import { MyPage } from '@/features/my-page/MyPage';
+
+export default function MyPageRoute() {
+  return <MyPage account={<AccountSection />} />;
+}

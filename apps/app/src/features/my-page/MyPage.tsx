@@ -2,6 +2,7 @@ import { Trans, useLingui } from '@lingui/react/macro';
 import { Link, router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { reopenTour } from '@/data/tour';
 import { ListRow, ListSection } from '@/ui/ListRow';
@@ -13,10 +14,11 @@ import { WeekStartRow } from './WeekStartRow';
 const HOLIDAY_SOURCE = 'https://github.com/commenthol/date-holidays';
 const HOLIDAY_LICENCE = 'https://creativecommons.org/licenses/by-sa/4.0/';
 
-export function MyPage() {
+export function MyPage({ account }: { account: ReactNode }) {
   const { t } = useLingui();
   return (
     <Screen title={t`My Page`}>
+      {account}
       <PlanCard />
       <ListSection title={t`Calendar`}>
         <ListRow icon={CalendarDays} title={t`Calendar access`} onPress={() => router.push('/calendar-access')} />

@@ -1,0 +1,4 @@
+// One chunk for all of these. What two chunks share, Metro moves into the first screen's script.
+export { AccountSettings } from './settings/AccountSettings';
+export { ServerRow } from './settings/ServerRow';
+export { SignInSheet } from './sign-in/SignInSheet';

@@ -1,0 +1,76 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { Account } from '@team-gantt/core/api/account';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useServerData } from '@/data/server-data';
+import { renameAccount, type Session } from '@/data/session';
+import { requireSignIn } from '@/data/sign-in';
+import { ListRow } from '@/ui/ListRow';
+import { Sheet } from '@/ui/Sheet';
+import { NameForm } from '../NameForm';
+import { UploadForm } from '../UploadForm';
+import { useLocalProjects } from '../use-local-projects';
+import { DeleteAccount } from './DeleteAccount';
+import { Passkeys } from './Passkeys';
+import { Sessions } from './Sessions';
+import { SignOut } from './SignOut';
+
+type Topic = 'upload' | 'name' | 'passkeys' | 'sessions' | 'signOut' | 'delete';
+
+/** Picks up a name that was changed on another device. */
+function useFreshName() {
+  const { data } = useServerData<Account>('/me');
+  useEffect(() => {
+    if (data) void renameAccount(data.id, data.displayName);
+  }, [data]);
+}
+
+export function AccountSettings({ session }: { session: Session }) {
+  const { t } = useLingui();
+  const [open, setOpen] = useState<Topic | null>(null);
+  const local = useLocalProjects();
+  const close = () => setOpen(null);
+  const show = (topic: Topic) => async () => (await requireSignIn()) && setOpen(topic);
+  useFreshName();
+
+  const sheets: Record<Topic, [title: string, body: ReactNode]> = {
+    upload: [t`Upload your projects?`, <UploadForm projects={local} onDone={close} />],
+    name: [t`Display name`, <NameForm saveLabel={t`Save`} onDone={close} />],
+    passkeys: [t`Passkeys`, <Passkeys serverUrl={session.serverUrl} />],
+    sessions: [t`Sessions`, <Sessions />],
+    signOut: [t`Sign out?`, <SignOut onCancel={close} />],
+    delete: [t`Delete your account?`, <DeleteAccount session={session} onCancel={close} />],
+  };
+
+  return (
+    <>
+      {local.length > 0 && (
+        <ListRow
+          icon={CloudUpload}
+          title={t`Upload local projects`}
+          subtitle={plural(local.length, {
+            one: '# project is only on this device.',
+            other: '# projects are only on this device.',
+          })}
+          onPress={show('upload')}
+        />
+      )}
+      <ListRow icon={UserPen} title={t`Display name`} value={session.displayName} onPress={show('name')} />
+      <ListRow icon={KeyRound} title={t`Passkeys`} onPress={show('passkeys')} />
+      <ListRow icon={MonitorSmartphone} title={t`Sessions`} onPress={show('sessions')} />
+      <ListRow icon={LogOut} title={t`Sign out`} onPress={() => setOpen('signOut')} />
+      <ListRow icon={Trash} title={t`Delete account`} onPress={show('delete')} />
+      {open && (
+        <Sheet title={sheets[open][0]} onClose={close}>
+          {sheets[open][1]}
+        </Sheet>
+      )}
+    </>
+  );
+}
