@@ -2,12 +2,11 @@ import { plural, t } from '@lingui/core/macro';
 import type { Day } from '@team-gantt/core/model/day';
 import type { Dates } from '@team-gantt/core/model/records';
 import { lengthOf, type Summary } from '@team-gantt/core/rules/rollup';
-import { statusOf } from '@team-gantt/core/rules/status';
-import { formatDay } from '@/i18n/dates';
+import { statusOf, type Status } from '@team-gantt/core/rules/status';
+import { formatDay, formatLocale } from '@/i18n/dates';
 
-export function badgeText(summary: Summary, today: Day): string {
-  const days = Math.abs(summary.endDate - today);
-  switch (statusOf(summary, today)) {
+function wordBadge(status: Status, days: number): string {
+  switch (status) {
     case 'done':
       return t`Done`;
     case 'dueToday':
@@ -17,6 +16,17 @@ export function badgeText(summary: Summary, today: Day): string {
     case 'upcoming':
       return plural(days, { one: '# day left', other: '# days left' });
   }
+}
+
+/** Rows share few enough badges, and laying out a row asks for its own on every frame. */
+const badges = new Map<string, string>();
+
+export function badgeText(summary: Summary, today: Day): string {
+  const [status, days] = [statusOf(summary, today), Math.abs(summary.endDate - today)];
+  const key = `${formatLocale()} ${status} ${days}`;
+  let text = badges.get(key);
+  if (text === undefined) badges.set(key, (text = wordBadge(status, days)));
+  return text;
 }
 
 /** What a screen reader says of a bar. */

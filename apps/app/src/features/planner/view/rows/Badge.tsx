@@ -4,16 +4,9 @@ import type { Canvas } from '../canvas';
 import { Label } from '../primitives/Primitives';
 import { badgeText } from '../wording';
 
-export function Badge({
-  canvas: { look, today },
-  summary,
-  text = badgeText(summary, today),
-}: {
-  canvas: Canvas;
-  summary: Summary;
-  text?: string;
-}) {
+export function Badge({ canvas: { look, today }, summary }: { canvas: Canvas; summary: Summary }) {
   const status = statusOf(summary, today);
+  const text = badgeText(summary, today);
   return (
     <Label fits style={look.styles.badge} tone={look.styles[status]}>
       {status === 'done' ? `✓ ${text}` : text}

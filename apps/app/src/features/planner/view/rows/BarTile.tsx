@@ -69,7 +69,7 @@ export const BarTile = memo(function BarTile({ canvas, firstRow, days, screen, p
 
     const dates = drawnDates(node, preview);
     const dragged = preview?.node === node;
-    const captions = captionsOf(frame, node, dates, screen);
+    const captions = captionsOf(canvas, node, dates, screen);
     return (
       <TaskBar
         key={slot}

@@ -33,7 +33,7 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
   const { styles } = look;
   const status = statusOf(summary, today);
   const tone = look.tone(status === 'overdue' ? 'late' : props.color);
-  const text = useMemo(() => badgeText(summary, today), [summary, today]);
+  const text = badgeText(summary, today);
   const label = useMemo(() => barLabel(task.title, summary, text), [task.title, summary, text]);
   const muted = status === 'done' && styles.muted;
   const Frame = offset === undefined ? Box : DraggedBox;
@@ -46,7 +46,7 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
     width,
     offset,
   };
-  const theBadge = <Badge canvas={canvas} summary={summary} text={text} />;
+  const theBadge = <Badge canvas={canvas} summary={summary} />;
 
   if (shape !== 'task') {
     const line = summaryLine(frame, shape === 'collapsedParent');

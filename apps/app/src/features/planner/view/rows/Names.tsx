@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { Project, Task } from '@team-gantt/core/model/records';
+import type { Summary } from '@team-gantt/core/rules/rollup';
 import { memo } from 'react';
 import { initialsOf } from '@/components/initials';
 import { i18n } from '@/i18n/setup';
@@ -10,6 +11,7 @@ import { buttonsEnd, indentOf } from '../../viewport/metrics';
 import type { Canvas } from '../canvas';
 import { Glyph } from '../Glyph';
 import { Box, Label } from '../primitives/Primitives';
+import { Badge } from './Badge';
 
 /** From where a row's arrow begins to where its name does. */
 export const TOGGLE_WIDTH = 24;
@@ -97,7 +99,7 @@ export const ProjectName = memo(function ProjectName(
 interface TaskNameProps extends NameProps {
   task: Task;
   depth: number;
-  done: boolean;
+  summary: Summary;
   assignee: string | undefined;
   /** Undefined for a task without subtasks. */
   collapsed: boolean | undefined;
@@ -108,7 +110,7 @@ export const TaskName = memo(function TaskName({
   task,
   y,
   depth,
-  done,
+  summary,
   assignee,
   collapsed,
   selected,
@@ -118,7 +120,7 @@ export const TaskName = memo(function TaskName({
   const { row, height } = rowBox(canvas, selected);
   const { title } = task;
   const indent = indentOf(frame.metrics, depth);
-  const muted = done && styles.muted;
+  const muted = summary.progress === 100 && styles.muted;
   const initials = frame.metrics.nameWidth > 0 && assignee !== undefined && initialsOf(assignee);
   const room = row.width - indent - TOGGLE_WIDTH - (initials ? 38 : 8);
   return (
@@ -153,6 +155,7 @@ export const TaskName = memo(function TaskName({
             <Label style={styles.parentName} tone={muted}>
               {title}
             </Label>
+            {frame.metrics.nameWidth === 0 && <Badge canvas={canvas} summary={summary} />}
           </Box>
         </>
       )}

@@ -7,7 +7,7 @@ import type { Row } from '../../scene/scene';
 import { indentOf, TILE_ROWS } from '../../viewport/metrics';
 import { range, stretchOf, yOfRow } from '../canvas';
 import { Box } from '../primitives/Primitives';
-import { BADGE_WIDTH, captionsOf } from './bar-layout';
+import { badgeWidth, captionsOf } from './bar-layout';
 import { EdgeCaptions } from './EdgeCaptions';
 import { FirstTaskPrompt, ProjectName, TaskName, TOGGLE_WIDTH } from './Names';
 import type { TileProps } from './Tiles';
@@ -37,7 +37,7 @@ export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, p
           {...shared}
           task={node.task}
           depth={depth}
-          done={node.summary.progress === 100}
+          summary={node.summary}
           collapsed={collapsed}
           assignee={assignee}
         />
@@ -71,10 +71,10 @@ export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, p
   function captionsIn(node: TaskNode | undefined, slot: number) {
     if (!screen || !node || node.children.length > 0) return null;
     const dates = drawnDates(node, preview);
-    const { title, badge } = captionsOf(frame, node, dates, screen);
+    const { title, badge } = captionsOf(canvas, node, dates, screen);
     if (title !== 'pinned' && title !== 'offStart' && title !== 'offEnd' && badge !== 'pinned') return null;
     const shown = Math.min(stretchOf(frame, dates).right, screen.right) - screen.left;
-    const free = shown - 2 * TITLE_INSET - (badge === 'after' ? 0 : BADGE_WIDTH);
+    const free = shown - 2 * TITLE_INSET - (badge === 'after' ? 0 : badgeWidth(canvas, node.summary));
     // Capped near the title's own width, so that it is drawn again only while it is being squeezed.
     const room = title === 'pinned' ? Math.min(free, estimateWidth(node.task.title, metrics.fontSize) * 1.5) : 0;
     return (

@@ -1,12 +1,13 @@
 import type { DayRange } from '@team-gantt/core/model/day';
 import type { Dates } from '@team-gantt/core/model/records';
+import type { Summary } from '@team-gantt/core/rules/rollup';
 import type { TaskNode } from '@team-gantt/core/state/nodes';
 import { estimateWidth, placeCaptions, type Captions, type Stretch } from '../../scene/captions';
 import { clamp } from '../../scene/clamp';
 import type { Frame } from '../../viewport/viewport';
-import { stretchOf } from '../canvas';
+import { stretchOf, type Canvas } from '../canvas';
+import { badgeText } from '../wording';
 
-export const BADGE_WIDTH = 88;
 /** A longer bar is cut to the drawn days. A shorter one is not, so that scrolling need not draw it again. */
 const LONG_BAR = 6000;
 
@@ -31,9 +32,13 @@ export function barBox(frame: Frame, days: DayRange, dates: Dates, progress: num
   };
 }
 
-export function captionsOf(frame: Frame, node: TaskNode, dates: Dates, screen: Stretch | null): Captions {
+export const badgeWidth = ({ frame, today }: Canvas, summary: Summary): number =>
+  estimateWidth(badgeText(summary, today), frame.metrics.fontSize - 1) + 22;
+
+export function captionsOf(canvas: Canvas, node: TaskNode, dates: Dates, screen: Stretch | null): Captions {
+  const { frame } = canvas;
   const titleWidth = node.children.length > 0 ? 0 : estimateWidth(node.task.title, frame.metrics.fontSize);
-  return placeCaptions(stretchOf(frame, dates), titleWidth, BADGE_WIDTH, screen);
+  return placeCaptions(stretchOf(frame, dates), titleWidth, screen ? badgeWidth(canvas, node.summary) : 0, screen);
 }
 
 /** A parent's or a project's bar is a thin line. Without a name column it lies under the name. */
