@@ -8,6 +8,7 @@ import { billingRoutes } from '../billing/routes';
 import { inviteeRoutes } from '../invites/invitee-routes';
 import { ownerInviteRoutes } from '../invites/owner-routes';
 import type { Services } from '../services';
+import { planRoutes } from '../sync/routes';
 import type { Api } from './api';
 import { statusRoutes } from './status-routes';
 
@@ -21,6 +22,7 @@ export const ROUTES: ((app: Api, services: Services) => void | Promise<void>)[] 
   accountRoutes,
   dropExpiredHourly,
   billingRoutes,
+  planRoutes,
   ownerInviteRoutes,
   inviteeRoutes,
 ];

@@ -1,6 +1,59 @@
+/** The REST routes' shapes. They check types and formats; the mutations check the rules. */
+import { PROJECT_COLORS } from '@team-gantt/core/model/colors';
+import { FIRST_YEAR, fromIso, LAST_YEAR } from '@team-gantt/core/model/day';
 import { z } from 'zod';
 
 /** A UUID in either letter case. */
 export const anyCaseId = z.guid('Expected a UUID').toLowerCase();
 
 export const projectParams = z.object({ projectId: anyCaseId });
+
+const DAY_RULE = `Expected a date such as 2027-06-03, from ${FIRST_YEAR} to ${LAST_YEAR}`;
+const day = z.iso.date(DAY_RULE).transform(fromIso).pipe(z.number(DAY_RULE));
+const instant = z.iso.datetime({ offset: true }).transform(Date.parse);
+
+export const projectBody = z.object({
+  name: z.string(),
+  color: z.enum(PROJECT_COLORS).optional(),
+  holidayRegion: z.string().nullish(),
+  membersCanEdit: z.boolean().optional(),
+});
+
+export const projectReply = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  name: z.string(),
+  color: z.string(),
+  holidayRegion: z.string().nullable(),
+  membersCanEdit: z.boolean(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+
+export const taskBody = z.object({
+  id: anyCaseId,
+  title: z.string().optional(),
+  description: z.string().nullish(),
+  parentId: anyCaseId.nullish(),
+  assigneeId: anyCaseId.nullish(),
+  startDate: day.optional(),
+  endDate: day.optional(),
+  progress: z.number().optional(),
+  sortIndex: z.string().optional().describe('A fractional index such as "a0". Without one a new task comes last'),
+  updatedAt: instant.optional().describe('When the edit was made. A field that was set later keeps its value'),
+  deletedAt: instant.nullish().describe('Any time deletes the task'),
+});
+
+export const taskReply = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  title: z.string(),
+  description: z.string(),
+  parentId: z.string().nullable(),
+  assigneeId: z.string().nullable(),
+  startDate: z.iso.date(),
+  endDate: z.iso.date(),
+  progress: z.int(),
+  sortIndex: z.string(),
+  updatedAt: z.iso.datetime(),
+});

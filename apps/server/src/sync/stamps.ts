@@ -5,6 +5,8 @@ export type Stamps = Readonly<Record<string, number>>;
 
 export type Stamped<Row> = Row & { stamps: Stamps };
 
+export const unstamped = <Row>({ stamps: _, ...row }: Stamped<Row>) => row as Row;
+
 export interface Win {
   table: Table;
   id: string;
@@ -30,12 +32,9 @@ export class StampBook {
   }
 
   /** Takes the stamps off stored rows. */
-  load<Row extends { id: string }>(table: Table, rows: readonly Stamped<Row>[]): Omit<Stamped<Row>, 'stamps'>[] {
-    return rows.map((stamped) => {
-      const { stamps, ...row } = stamped;
-      this.tables[table].set(stamped.id, stamps);
-      return row;
-    });
+  load<Row extends { id: string }>(table: Table, rows: readonly Stamped<Row>[]): Row[] {
+    for (const { id, stamps } of rows) this.tables[table].set(id, stamps);
+    return rows.map(unstamped);
   }
 
   /** Whether the write wins, as it does a tie. If so it joins `wins`, to be recorded unless its edit is refused. */

@@ -1,0 +1,53 @@
+import { toIso } from '@team-gantt/core/model/day';
+import { compareOrder, firstIndexWhere, type Ordered } from '@team-gantt/core/rules/order';
+import type { TaskNode } from '@team-gantt/core/state/nodes';
+import { z } from 'zod';
+import type { ProjectCopy } from '../sync/project-copy';
+import { FULL_PAGE } from '../sync/read-page';
+import { pageToken } from './page-token';
+import type { taskReply } from './schemas';
+
+const PAGE_TASKS = 1000;
+
+/** The last task sent and its ancestors, outermost first. It still marks the place after that task has gone. */
+const places = pageToken(z.array(z.object({ id: z.string(), sortIndex: z.string() })));
+
+export function taskJson({ stamps }: ProjectCopy, { task, summary }: TaskNode): z.infer<typeof taskReply> {
+  const { deletedAt: _, ...fields } = task;
+  // Sent back with an edit, this time must not lose to any field.
+  const updatedAt = Math.max(...Object.values(stamps.of('tasks', task.id)));
+  return {
+    ...fields,
+    startDate: toIso(summary.startDate),
+    endDate: toIso(summary.endDate),
+    progress: summary.progress,
+    updatedAt: new Date(updatedAt).toISOString(),
+  };
+}
+
+function* nodesAfter(siblings: readonly TaskNode[], [place, ...inner]: Ordered[]): Generator<TaskNode> {
+  const first = place ? firstIndexWhere(siblings, ({ task }) => compareOrder(task, place) >= 0) : 0;
+  for (let index = first; index < siblings.length; index++) {
+    const node = siblings[index] as TaskNode;
+    const isPlace = place !== undefined && compareOrder(node.task, place) === 0;
+    if (!isPlace) yield node;
+    yield* nodesAfter(node.children, isPlace ? inner : []);
+  }
+}
+
+const placeOf = (node: TaskNode | null): Ordered[] =>
+  node ? [...placeOf(node.parent), { id: node.task.id, sortIndex: node.task.sortIndex }] : [];
+
+/** A page of live tasks in display order. */
+export function listTasks(copy: ProjectCopy, cursor: string | undefined) {
+  const tasks = [];
+  let last: TaskNode | null = null;
+  let text = 0;
+  for (const node of nodesAfter(copy.tree.roots, cursor === undefined ? [] : places.read(cursor))) {
+    if (tasks.length === PAGE_TASKS || text >= FULL_PAGE.bytes) return { tasks, next: places.write(placeOf(last)) };
+    tasks.push(taskJson(copy, node));
+    text += node.task.description.length;
+    last = node;
+  }
+  return { tasks };
+}

@@ -1,0 +1,112 @@
+import { PROJECT_COLORS } from '@team-gantt/core/model/colors';
+import { isLive, type Project } from '@team-gantt/core/model/records';
+import type { MutationName } from '@team-gantt/core/mutations/run';
+import { keyBetween } from '@team-gantt/core/rules/order';
+import { z } from 'zod';
+import type { Api } from '../http/api';
+import { HttpError } from '../http/errors';
+import { openProject, type Planning } from '../sync/open-project';
+import type { Edit, ProjectCopy } from '../sync/project-copy';
+import { projectJson } from '../sync/read-page';
+import { listTasks, taskJson } from './list-tasks';
+import { notMember } from './membership';
+import { refusalError } from './refusal-error';
+import { projectBody, projectParams, projectReply, taskBody, taskReply } from './schemas';
+import { taskEdits } from './task-edits';
+
+/** The reply's schema leaves out the rest. */
+const withIsoTimes = (project: Project) => ({
+  ...project,
+  createdAt: new Date(project.createdAt).toISOString(),
+  updatedAt: new Date(project.updatedAt).toISOString(),
+});
+
+function liveProject({ project }: ProjectCopy): Project {
+  if (!project) throw notMember();
+  if (!isLive(project)) throw new HttpError(404, 'project_deleted', 'This project has been deleted.');
+  return project;
+}
+
+function apply(copy: ProjectCopy, name: MutationName, args: unknown, edit: Edit): void {
+  const { refusal } = copy.apply(name, args, edit);
+  if (refusal) throw refusalError(refusal);
+}
+
+export function projectRoutes(app: Api, planning: Planning): void {
+  const { db, now } = planning;
+
+  app.get(
+    '/projects',
+    { schema: { summary: "The user's projects", response: { 200: z.object({ projects: z.array(projectReply) }) } } },
+    async ({ user }) => {
+      const rows = await db
+        .selectFrom('projects as p')
+        .innerJoin('memberships', 'project_id', 'p.id')
+        .select(projectJson.as('project'))
+        .where('user_id', '=', user.id)
+        .where('status', '=', 'accepted')
+        .where('deleted_at', 'is', null)
+        .orderBy('p.created_at')
+        .orderBy('p.id')
+        .execute();
+      return { projects: rows.map(({ project }) => withIsoTimes(project)) };
+    },
+  );
+
+  app.put(
+    '/projects/:projectId',
+    {
+      schema: {
+        summary: 'Create or change a project',
+        params: projectParams,
+        body: projectBody,
+        response: { 200: projectReply },
+      },
+    },
+    ({ user, params: { projectId: id }, body }) =>
+      openProject(planning, { projectId: id, userId: user.id, adds: true }, ({ copy, tier }) => {
+        const edit = { userId: user.id, tier, stamp: now() };
+        const defaults = { color: PROJECT_COLORS[0], holidayRegion: null, sortIndex: keyBetween(null, null) };
+        if (copy.project) apply(copy, 'updateProject', { id: liveProject(copy).id, fields: body }, edit);
+        else apply(copy, 'createProject', { ...defaults, ...body, id }, edit);
+        return withIsoTimes(liveProject(copy));
+      }),
+  );
+
+  app.get(
+    '/projects/:projectId/tasks',
+    {
+      schema: {
+        summary: "A project's tasks in display order. A parent has its subtasks' dates and progress",
+        params: projectParams,
+        querystring: z.object({ cursor: z.string().optional().describe('The "next" of the previous page') }),
+        response: { 200: z.object({ tasks: z.array(taskReply), next: z.string().optional() }) },
+      },
+    },
+    ({ user, params: { projectId }, query }) =>
+      openProject(planning, { projectId, userId: user.id, adds: false }, ({ copy }) => {
+        liveProject(copy);
+        return listTasks(copy, query.cursor);
+      }),
+  );
+
+  app.put(
+    '/projects/:projectId/tasks',
+    {
+      schema: {
+        summary: 'Add and change tasks, all or nothing. Fields and tasks left out stay as they are',
+        params: projectParams,
+        body: z.object({ tasks: z.array(taskBody) }),
+        response: { 200: z.object({ tasks: z.array(taskReply).describe('The live ones, as they now stand') }) },
+      },
+    },
+    ({ user, params: { projectId }, body: { tasks } }) =>
+      openProject(planning, { projectId, userId: user.id, adds: true }, ({ copy, tier }) => {
+        liveProject(copy);
+        const stamp = now();
+        const rowStamps = new Map(tasks.map(({ id, updatedAt = stamp }) => [id, Math.min(updatedAt, stamp)]));
+        apply(copy, 'editTasks', taskEdits(projectId, copy.tree, tasks), { userId: user.id, tier, stamp, rowStamps });
+        return { tasks: tasks.flatMap(({ id }) => copy.tree.node(id) ?? []).map((node) => taskJson(copy, node)) };
+      }),
+  );
+}

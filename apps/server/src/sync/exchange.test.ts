@@ -1,0 +1,383 @@
+import { randomUUID } from 'node:crypto';
+import { MS_PER_DAY } from '@team-gantt/core/model/day';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { removeUserFromPlans } from '../projects/change-project';
+import { DRIVERS } from '../testing/databases';
+import { newTask, syncClient } from '../testing/sync-client';
+import { startTestServer } from '../testing/test-server';
+import { PARTS_TEXT } from './parts';
+import { pull } from './pull';
+import { dropStale } from './upkeep';
+
+const HOUR = 3600_000;
+
+describe.each(DRIVERS)('sync on %s', (driver) => {
+  let server, client;
+  let time = Date.UTC(2027, 0, 1);
+  beforeAll(async () => {
+    server = await startTestServer({ driver, now: () => time });
+    client = syncClient(server);
+  });
+  afterAll(() => server.close());
+
+  describe('guards', () => {
+    test('a cursor misses nothing of parallel edits', async () => {
+      const { owner, member, plan } = await client.team();
+      const seen = new Set();
+      let cursor = null;
+      const read = async () => {
+        const { update } = await plan.push(member, [], { cursor });
+        cursor = update.cursor;
+        for (const task of update.tasks) seen.add(task.id);
+      };
+      const writes = Array.from({ length: 20 }, () => plan.push(owner, [plan.edit({ add: [newTask()] })]));
+      for (const write of writes) await Promise.all([write, read()]);
+      await read();
+      expect(seen.size).toBe(20);
+    });
+
+    test('two members cannot make a loop together', async () => {
+      const [a, b] = [newTask(), newTask()];
+      const { owner, member, plan } = await client.team([a, b]);
+      const link = (from, to) => [
+        plan.edit({ addLinks: [{ id: randomUUID(), fromTaskId: from.id, toTaskId: to.id }] }),
+      ];
+      const codes = await Promise.all([plan.codes(owner, link(a, b)), plan.codes(member, link(b, a))]);
+      expect(codes.flat()).toEqual(expect.arrayContaining([null, 'loop']));
+      expect((await plan.push(owner, [])).update.links).toHaveLength(1);
+    });
+
+    test('parallel projects and tasks stop at the free limits', async () => {
+      const user = await client.signUp(null);
+      const plans = Array.from({ length: 6 }, () => client.project());
+      const created = await Promise.all(plans.map((plan) => plan.codes(user, [plan.create()])));
+      expect(created.flat().filter((code) => code === 'plan')).toHaveLength(5);
+
+      // A lapsed plan leaves an owner with several projects, whose rows do not lock each other.
+      const lapsed = await client.signUp();
+      const owned = Array.from({ length: 6 }, () => client.project());
+      for (const plan of owned) await plan.push(lapsed, [plan.create()]);
+      await server.db
+        .updateTable('entitlements')
+        .set({ pro_expires_at: time })
+        .where('user_id', '=', lapsed.id)
+        .execute();
+      const added = await Promise.all(owned.map((plan) => plan.codes(lapsed, [plan.edit({ add: [newTask()] })])));
+      expect(added.flat().filter((code) => code === null)).toHaveLength(2);
+    });
+
+    test('a repeat gets the first result and changes nothing', async () => {
+      const user = await client.signUp(null);
+      const [plan, task] = [client.project(), newTask()];
+      const batch = [plan.create(), plan.edit({ add: [task] }), plan.set(task.id, { description: 'Needs Pro' })];
+      const [first, twin] = await Promise.all([plan.push(user, batch), plan.push(user, batch)]);
+      expect(first.results.map(({ refusal }) => refusal)).toEqual([
+        null,
+        null,
+        { code: 'plan', feature: 'descriptions' },
+      ]);
+      expect(twin.results).toEqual(first.results);
+
+      await user.request('POST', '/entitlements/purchase', { product: 'pro' });
+      time += HOUR;
+      const again = await plan.push(user, [...batch, batch[1]]);
+      expect(again.results).toEqual([...first.results, first.results[1]]);
+      expect(again.update.tasks).toEqual(first.update.tasks);
+    });
+
+    test('a fast clock wins nothing', async () => {
+      const task = newTask();
+      const { owner, member, plan } = await client.team([task]);
+      const fast = 24 * HOUR;
+      await plan.push(member, [plan.set(task.id, { title: 'From the future' }, { stamp: time + fast })]);
+      await plan.push(owner, [plan.set(task.id, { title: 'Arrived later' })]);
+      expect((await plan.task(owner, task.id)).title).toBe('Arrived later');
+
+      const offline = plan.set(task.id, { title: 'Old' }, { stamp: time + HOUR + fast });
+      time += 2 * HOUR;
+      await plan.push(owner, [plan.set(task.id, { title: 'New' })]);
+      time += HOUR;
+      await plan.push(member, [offline], { clock: time + fast });
+      expect((await plan.task(owner, task.id)).title).toBe('New');
+    });
+
+    test("a device's edits keep their order when its clock is set back, also after a lost reply", async () => {
+      const task = newTask();
+      const { owner, plan } = await client.team([task]);
+      time += 3 * HOUR;
+      const first = plan.set(task.id, { title: 'First' });
+      await plan.push(owner, [first]);
+      await plan.push(owner, [first, plan.set(task.id, { title: 'Second' }, { stamp: time - HOUR })]);
+      expect((await plan.task(owner, task.id)).title).toBe('Second');
+    });
+
+    test('each field goes to its last write, and the dates are one field', async () => {
+      const task = newTask();
+      const { owner, member, plan } = await client.team([task]);
+      time += HOUR;
+      const offline = plan.set(task.id, { startDate: 20_003, endDate: 20_004, progress: 80, title: 'Offline' });
+      time += HOUR;
+      // Setting the title to what it is still outdates the older edit.
+      await plan.push(owner, [plan.set(task.id, { startDate: 20_000, endDate: 20_001, title: 'Task' })]);
+      await server.restart();
+      await plan.push(member, [offline]);
+      const stored = await plan.task(owner, task.id);
+      expect(stored).toMatchObject({ startDate: 20_000, endDate: 20_001, progress: 80, title: 'Task' });
+      expect(Object.keys(stored).sort()).toEqual(
+        'assigneeId deletedAt description endDate id parentId progress projectId sortIndex startDate title updatedAt'.split(
+          ' ',
+        ),
+      );
+    });
+
+    test('a member who may not edit a task cannot outdate edits of it', async () => {
+      const task = newTask();
+      const { owner, member, plan } = await client.team([task]);
+      await plan.push(owner, [client.operation('updateProject', { id: plan.id, fields: { membersCanEdit: false } })]);
+      const offline = plan.set(task.id, { title: 'Offline' });
+      time += HOUR;
+      const tries = [plan.set(task.id, { title: 'Task' }), plan.set(task.id, { title: 'Mine' })];
+      expect(await plan.codes(member, tries)).toEqual([null, 'forbidden']);
+      await plan.push(owner, [offline]);
+      expect((await plan.task(owner, task.id)).title).toBe('Offline');
+    });
+
+    test('a deleted task stays deleted', async () => {
+      const task = newTask();
+      const { owner, member, plan } = await client.team([task]);
+      await plan.push(owner, [plan.edit({ remove: [task.id] })]);
+      time += HOUR;
+      const stale = [plan.set(task.id, { title: 'Later' }), plan.edit({ add: [task] })];
+      expect(await plan.codes(member, stale)).toEqual(['missing', 'exists']);
+      expect((await plan.task(member, task.id)).deletedAt).toBe(time - HOUR);
+    });
+
+    test('a failed transaction leaves nothing in memory', async () => {
+      const { owner, plan } = await client.team();
+      const add = plan.edit({ add: [newTask({ title: 'Unlucky' })] });
+      await sql`alter table tasks add constraint unlucky check (title <> 'Unlucky')`.execute(server.db);
+      const log = vi.spyOn(console, 'error').mockImplementation(() => {});
+      expect((await plan.post(owner, [add])).statusCode).toBe(500);
+      log.mockRestore();
+      await sql`alter table tasks drop constraint unlucky`.execute(server.db);
+      const { results, update } = await plan.push(owner, [add]);
+      expect([results[0].refusal, update.tasks.length]).toEqual([null, 1]);
+    });
+  });
+
+  describe('operations', () => {
+    test('a malformed one is refused alone', async () => {
+      const [task, other] = [newTask(), client.project()];
+      const { owner, plan } = await client.team([task]);
+      await other.push(owner, [other.create()]);
+      const good = () => plan.set(task.id, { progress: 5 });
+      const bad = [
+        { ...good(), id: 'not an id' },
+        { ...good(), stamp: 'now' },
+        { ...good(), name: 'constructor' },
+        { ...good(), name: '\0' },
+        { ...good(), args: null },
+        { ...good(), parts: -1 },
+        { id: randomUUID() },
+        plan.set(task.id, { title: 'a\0b' }),
+        plan.set(task.id, { title: '\ud83d' }),
+        plan.set(task.id, { startDate: 1e300, endDate: 1e300 }),
+        other.edit({ add: [newTask()] }),
+        client.operation('arrange', { id: plan.id, fields: { collapsed: true } }),
+        client.operation('revert', { of: 7 }),
+      ];
+      const odd = { ...good(), stamp: -1e308, seen: 0.5 };
+      expect(await plan.codes(owner, [...bad, odd, good()])).toEqual([...bad.map(() => 'invalid'), null, null]);
+      expect((await plan.task(owner, task.id)).progress).toBe(5);
+    });
+
+    test('a project that the server lacks refuses edits and has no update', async () => {
+      const [user, plan] = [await client.signUp(), client.project()];
+      const reply = await plan.push(user, [
+        plan.edit({ add: [newTask()] }),
+        client.operation('revert', { of: plan.id }),
+      ]);
+      expect(reply).toMatchObject({ update: null, results: Array(2).fill({ refusal: { code: 'missing' } }) });
+    });
+
+    test('only accepted members get in, and an invited address shows no name', async () => {
+      const task = newTask();
+      const { owner, member, plan } = await client.team([task]);
+      const [invited, outsider] = [await client.signUp(), await client.signUp()];
+      await plan.setMember(invited, 'invited');
+      await plan.push(owner, [plan.set(task.id, { assigneeId: member.id })]);
+      await plan.setMember(member, 'left');
+      for (const user of [member, invited, outsider]) {
+        for (const operations of [[], [plan.create()], [plan.set(task.id, { title: 'No' })]]) {
+          const reply = await plan.post(user, operations);
+          expect([reply.statusCode, reply.json().code]).toEqual([403, 'not_member']);
+        }
+      }
+      const { update } = await plan.push(owner, [plan.set(task.id, { progress: 1 })]);
+      expect(update.tasks).toMatchObject([{ title: 'Task', assigneeId: null }]);
+      expect(update.project.ownerPlan.proActive).toBe(true);
+      const named = update.project.members.map(({ status, name }) => [status, name !== '']);
+      expect(Object.fromEntries(named)).toEqual({ accepted: true, left: true, invited: false });
+    });
+
+    test('members see a project deleted, and brought back', async () => {
+      const { owner, member, plan } = await client.team([newTask()]);
+      const remove = client.operation('deleteProject', { id: plan.id });
+      await plan.push(owner, [remove]);
+      expect((await plan.push(member, [])).update.project.deletedAt).toBe(time);
+      await plan.push(owner, [client.operation('revert', { of: remove.id })]);
+      expect((await plan.push(member, [])).update).toMatchObject({ project: { deletedAt: null }, tasks: [{}] });
+    });
+
+    test("a revert runs only the server's record of the same user's operation, once", async () => {
+      const task = newTask();
+      const { owner, member, plan } = await client.team([task]);
+      const revert = (of, rest = {}) => client.operation('revert', { of, ...rest });
+      const titleAfter = async (user, ...operations) => {
+        expect(await plan.codes(user, operations)).toEqual(operations.map(() => null));
+        return (await plan.task(owner, task.id)).title;
+      };
+      const none = { restore: [], remove: [], fields: [] };
+      const fields = [{ id: task.id, from: {}, to: { title: 'Crafted' } }];
+      const crafted = { projectId: plan.id, projects: none, views: none, links: none, tasks: { ...none, fields } };
+      const rename = plan.set(task.id, { title: 'Renamed' });
+
+      expect(await titleAfter(owner, rename, revert(randomUUID(), crafted))).toBe('Renamed');
+      expect(await titleAfter(member, revert(rename.id))).toBe('Renamed');
+      const undo = revert(rename.id, crafted);
+      expect(await titleAfter(owner, undo)).toBe('Task');
+      const redo = revert(undo.id);
+      expect(await titleAfter(owner, redo, revert(rename.id))).toBe('Renamed');
+      const again = plan.set(task.id, { title: 'Again' });
+      expect(await titleAfter(owner, again, revert(again.id))).toBe('Renamed');
+
+      time += 31 * MS_PER_DAY;
+      await dropStale(server.services);
+      expect(await titleAfter(owner, revert(redo.id))).toBe('Renamed');
+    });
+
+    test("a removed user's projects go, and others' lose them", async () => {
+      const task = newTask();
+      const { owner, member, plan } = await client.team([task]);
+      await plan.push(owner, [plan.set(task.id, { assigneeId: member.id })]);
+      await removeUserFromPlans(server.services, member.id);
+      const { update } = await plan.push(owner, []);
+      expect(update).toMatchObject({ project: { members: [{ userId: owner.id }] }, tasks: [{ assigneeId: null }] });
+      await removeUserFromPlans(server.services, owner.id);
+      expect(await plan.push(owner, [plan.set(task.id, { progress: 1 })])).toMatchObject({ update: null });
+    });
+  });
+
+  describe('pulling', () => {
+    test('pages add up to the project as of the last one, whatever is written meanwhile', async () => {
+      const tasks = Array.from({ length: 30 }, () => newTask());
+      const { owner, plan } = await client.team(tasks);
+      const held = new Map();
+      let step = 0;
+      for (let page; step === 0 || page; step++) {
+        const { update, next } = await pull(server.services, plan.id, {
+          cursor: null,
+          page,
+          size: { rows: 5, bytes: 9 },
+        });
+        for (const row of [...update.tasks, ...update.links]) held.set(row.id, row);
+        page = next;
+        if (!next || step > 12) continue;
+        const [a, b] = [tasks[step], tasks[29 - step]];
+        await plan.push(owner, [
+          plan.edit({
+            update: [a, b].map(({ id }) => ({ id, fields: { description: `Step ${step}` } })),
+            addLinks: [{ id: randomUUID(), fromTaskId: a.id, toTaskId: b.id }],
+          }),
+        ]);
+      }
+      const { update } = await plan.push(owner, []);
+      expect(step).toBeGreaterThan(13);
+      expect(held).toEqual(new Map([...update.tasks, ...update.links].map((row) => [row.id, row])));
+    });
+
+    test('a cursor of another epoch, or from the future, starts over', async () => {
+      const { owner, plan } = await client.team([newTask()]);
+      const { cursor } = (await plan.push(owner, [])).update;
+      expect((await plan.push(owner, [], { cursor })).update).toMatchObject({ from: cursor.seq, tasks: [] });
+      for (const odd of [{ epoch: 'other' }, { seq: 2 ** 50 }]) {
+        const { update } = await plan.push(owner, [], { cursor: { ...cursor, ...odd } });
+        expect(update).toMatchObject({ from: 0, tasks: [{}] });
+      }
+      expect((await plan.post(owner, [], { page: 'nonsense' })).statusCode).toBe(400);
+    });
+  });
+
+  describe('parts', () => {
+    const pathOf = (plan, id) => `/projects/${plan.id}/operations/${id}/parts`;
+
+    test('a large operation waits for its parts, commits whole and comes back in pages', async () => {
+      const [user, stranger, plan] = [await client.signUp(), await client.signUp(), client.project()];
+      const tasks = Array.from({ length: 4100 }, () => newTask({ title: '🚀' }));
+      const text = JSON.stringify({ projectId: plan.id, newProject: plan.create().args, tasks });
+      const cut = text.indexOf('🚀') + 1;
+      const batch = [client.operation('importPlan', undefined, { parts: 2 }), plan.set(tasks[0].id, { progress: 9 })];
+      const path = pathOf(plan, batch[0].id);
+
+      await user.request('PUT', `${path}/1`, { text: text.slice(cut) });
+      await stranger.request('PUT', `${path}/0`, { text: 'Kept apart' });
+      expect((await user.request('GET', path)).json()).toEqual({ parts: [1], done: false });
+      expect(await plan.push(user, batch)).toEqual({ results: [], update: null });
+
+      await user.request('PUT', `${path}/0`, { text: text.slice(0, cut) });
+      const first = await plan.push(user, batch);
+      const second = await plan.push(user, [], { page: first.next });
+      const pulled = [...first.update.tasks, ...second.update.tasks];
+      expect(first.results).toMatchObject([{ refusal: null }, { refusal: null }]);
+      expect([pulled.length, second.next, second.update.from]).toEqual([4100, undefined, 0]);
+      expect(new Set(pulled.map(({ title }) => title))).toEqual(new Set(['🚀']));
+
+      await user.request('PUT', `${path}/0`, { text: 'A late repeat' });
+      expect((await user.request('GET', path)).json()).toEqual({ parts: [], done: true });
+      expect((await stranger.request('GET', path)).statusCode).toBe(403);
+    });
+
+    test('they are bounded, dropped when stale, and refused when not JSON', async () => {
+      const { owner, plan } = await client.team();
+      const broken = client.operation('editTasks', undefined, { parts: 1 });
+      const path = pathOf(plan, broken.id);
+      await owner.request('PUT', `${path}/0`, { text: '{\0' });
+      await server.db
+        .updateTable('operation_parts')
+        .set({ length: PARTS_TEXT })
+        .where('user_id', '=', owner.id)
+        .execute();
+      expect((await owner.request('PUT', `${path}/1`, { text: '}' })).statusCode).toBe(413);
+      time += 3 * MS_PER_DAY;
+      await dropStale(server.services);
+      expect((await owner.request('GET', path)).json().parts).toEqual([]);
+
+      await owner.request('PUT', `${path}/0`, { text: '{\0' });
+      expect(await plan.codes(owner, [broken, plan.edit({})])).toEqual(['invalid', null]);
+    });
+  });
+
+  test("an account's stream holds its own views, and lists its projects, plan and invites", async () => {
+    const { owner, member, plan } = await client.team();
+    const invitedTo = client.project();
+    await invitedTo.push(owner, [invitedTo.create()]);
+    await invitedTo.setMember(member, 'invited');
+    const sync = async (user, ...body) => (await user.request('POST', '/sync', client.bodyOf(...body))).json();
+    const arrange = (fields) => client.operation('arrange', { id: plan.id, fields });
+
+    const offline = arrange({ collapsed: true, sortIndex: 'a5' });
+    time += HOUR;
+    await sync(member, [arrange({ collapsed: false })]);
+    const reply = await sync(member, [offline, plan.create()]);
+    expect(reply).toMatchObject({
+      results: [{ refusal: null }, { refusal: { code: 'invalid' } }],
+      views: [{ id: plan.id, collapsed: false, sortIndex: 'a5', deletedAt: null }],
+      projects: [{ id: plan.id, seq: 2, deleted: false }],
+      entitlement: { proActive: false },
+      pendingInvites: 1,
+    });
+    expect((await sync(member, [], { cursor: reply.cursor })).views).toEqual([]);
+    expect(await sync(owner, [])).toMatchObject({ views: [], entitlement: { proActive: true }, pendingInvites: 0 });
+  });
+});

@@ -1,0 +1,127 @@
+import { isLive, type Change, type Link, type Project, type Task } from '@team-gantt/core/model/records';
+import type { Context } from '@team-gantt/core/mutations/mutation';
+import { runMutation, type ArgsOf, type MutationName, type Outcome } from '@team-gantt/core/mutations/run';
+import { mayMake } from '@team-gantt/core/rules/access';
+import type { Tier } from '@team-gantt/core/rules/plans';
+import { PlanState } from '@team-gantt/core/state/plan-state';
+import type { ProjectTree } from '@team-gantt/core/state/project-tree';
+import { noRows, rowsOf } from '@team-gantt/core/state/rows';
+import { StampBook, type Stamped, type Win } from './stamps';
+
+export interface OtherProject {
+  project: Project;
+  taskCount: number;
+}
+
+/** One whole project, and no more of its owner's others than the free limits count. */
+class OneProject extends PlanState {
+  others = new Map<string, OtherProject>();
+
+  override projectsOwnedBy(userId: string): readonly Project[] {
+    return [...super.projectsOwnedBy(userId), ...[...this.others.values()].map(({ project }) => project)];
+  }
+
+  override taskCount(projectId: string): number {
+    return this.others.get(projectId)?.taskCount ?? super.taskCount(projectId);
+  }
+}
+
+export interface Edit {
+  userId: string;
+  tier: Tier;
+  stamp: number;
+  /** Rows that count as written at another time than `stamp`. */
+  rowStamps?: ReadonlyMap<string, number>;
+}
+
+/** An edit that breaks its mutation would do so at every retry, and hold up all those behind it. */
+function attempt(state: PlanState, name: MutationName, args: unknown, context: Context): Outcome {
+  try {
+    return runMutation(state, name, args as ArgsOf<MutationName>, context);
+  } catch (error) {
+    console.error(error);
+    return { refusal: { code: 'invalid', field: 'args', problem: 'malformed' } };
+  }
+}
+
+/** A project in memory as of `(epoch, seq)`, with the edits of the open transaction on top. */
+export class ProjectCopy {
+  seq = 0;
+  readonly stamps = new StampBook();
+  /** The ids of the rows that differ from the database. */
+  readonly unsaved = { projects: new Set<string>(), tasks: new Set<string>(), links: new Set<string>() };
+  private readonly state = new OneProject();
+  readonly tree: ProjectTree;
+
+  constructor(
+    readonly id: string,
+    readonly epoch: string,
+  ) {
+    this.tree = this.state.install(id, [], []);
+  }
+
+  /** Undefined until an edit has created it. */
+  get project(): Project | undefined {
+    return this.state.project(this.id);
+  }
+
+  get rowCount(): number {
+    return this.stamps.size;
+  }
+
+  get isSaved(): boolean {
+    return Object.values(this.unsaved).every((ids) => ids.size === 0);
+  }
+
+  markSaved(): void {
+    for (const ids of Object.values(this.unsaved)) ids.clear();
+  }
+
+  setOtherProjects(others: readonly OtherProject[]): void {
+    this.state.others = new Map(others.map((other) => [other.project.id, other]));
+  }
+
+  /** Takes in rows from the database. */
+  catchUp(seq: number, project: Stamped<Project>, tasks: Stamped<Task>[], links: Stamped<Link>[]): void {
+    this.state.write({
+      ...noRows(),
+      projects: this.stamps.load('projects', [project]),
+      tasks: this.stamps.load('tasks', tasks),
+      links: this.stamps.load('links', links),
+    });
+    this.seq = seq;
+  }
+
+  /** Runs a mutation and keeps what it wrote, less its views: a device sends those on its own stream. */
+  apply(name: MutationName, args: unknown, { userId, tier, stamp, rowStamps }: Edit): Outcome {
+    const stampOf = (id: string) => rowStamps?.get(id) ?? stamp;
+    const wins: Win[] = [];
+    const outcome = attempt(this.state, name, args, {
+      userId,
+      stamp,
+      tierOf: () => tier,
+      wins: (table, id, group) => this.stamps.contest({ table, id, group, stamp: stampOf(id) }, wins),
+    });
+    if (outcome.refusal) return outcome;
+
+    const changes = outcome.changes.filter((change) => change.table !== 'views');
+    for (const win of wins.filter((each) => this.maySet(each, userId))) {
+      this.stamps.record(win);
+      if (win.table !== 'views') this.unsaved[win.table].add(win.id);
+    }
+    for (const { table, before, after } of changes) {
+      if (!before) this.stamps.record({ table, id: after.id, group: 'created', stamp: stampOf(after.id) });
+      this.unsaved[table].add(after.id);
+    }
+    this.state.write(rowsOf(changes));
+    return { ...outcome, changes };
+  }
+
+  /** Access is checked on changes alone, so anyone may "set" a field to its value. That must not outdate real edits. */
+  private maySet({ table, id, group }: Win, userId: string): boolean {
+    const { project } = this;
+    const before = table === 'projects' ? project : this.tree.task(id);
+    if (!isLive(before) || !project) return true;
+    return mayMake({ table, before, after: { ...before, [group]: undefined } } as Change, project, userId);
+  }
+}

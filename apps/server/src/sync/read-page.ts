@@ -1,0 +1,92 @@
+import type { Link, Project, Task } from '@team-gantt/core/model/records';
+import { sql } from 'kysely';
+import type { Db } from '../db/database';
+import { entitlementJson } from './entitlement-json';
+import type { Stamped } from './stamps';
+
+/** The last row read from a table, in the order of `(seq, id)`. */
+type Key = [seq: number, id: string];
+
+export interface Position {
+  tasks: Key;
+  links: Key;
+}
+
+export interface PageSize {
+  /** Of each table. */
+  rows: number;
+  /** Of descriptions, which can each be a thousand times the rest of a row. */
+  bytes: number;
+}
+
+export const FULL_PAGE: PageSize = { rows: 4000, bytes: 2_000_000 };
+
+export interface Page {
+  epoch: string;
+  seq: number;
+  project: Stamped<Project>;
+  tasks: Stamped<Task>[];
+  links: Stamped<Link>[];
+  /** Null when no row is left. */
+  next: Position | null;
+}
+
+const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+export const after = (seq: number): Position => ({ tasks: [seq, LAST_ID], links: [seq, LAST_ID] });
+
+/** The `projects` row named `p`, as a `Stamped<Project>`. Anyone can invite any address, so that shows no name. */
+export const projectJson = sql<Stamped<Project>>`json_build_object(
+  'id', p.id, 'name', p.name, 'color', p.color, 'holidayRegion', p.holiday_region,
+  'membersCanEdit', p.members_can_edit, 'ownerId', p.owner_id, 'createdAt', p.created_at,
+  'updatedAt', p.updated_at, 'deletedAt', p.deleted_at, 'stamps', p.stamps,
+  'ownerPlan', ${entitlementJson('p.owner_id')},
+  'members', (
+    select json_agg(json_build_object(
+      'id', m.id, 'userId', m.user_id, 'email', m.email, 'role', m.role, 'status', m.status,
+      'name', case when m.status in ('accepted', 'left')
+        then coalesce((select display_name from users where id = m.user_id), '') else '' end
+    ) order by m.role desc, m.email)
+    from memberships m where m.project_id = p.id
+  )
+)`;
+
+type Read<Row> = Stamped<Row> & { seq: number; bytes?: number };
+
+/**
+ * The project and its next rows, in one statement and so from one snapshot. A row written meanwhile moves ahead of
+ * the position, so the pages together are exactly the project as of the last one.
+ */
+export async function readPage(db: Db, id: string, from: Position, size = FULL_PAGE): Promise<Page | undefined> {
+  const { rows } = await sql<Pick<Page, 'epoch' | 'seq' | 'project'> & { tasks: Read<Task>[]; links: Read<Link>[] }>`
+    select p.epoch, p.seq, ${projectJson} as project,
+      (select coalesce(json_agg(t), '[]') from (
+        select id, project_id as "projectId", title, description, parent_id as "parentId",
+          assignee_id as "assigneeId", start_day as "startDate", end_day as "endDate", progress,
+          sort_index as "sortIndex", updated_at as "updatedAt", deleted_at as "deletedAt", stamps, seq,
+          sum(octet_length(description)) over (order by seq, id rows unbounded preceding) as bytes
+        from tasks where project_id = ${id} and (seq, id) > (${from.tasks[0]}, ${from.tasks[1]})
+        order by seq, id limit ${size.rows}
+      ) t where bytes - octet_length(description) < ${size.bytes}) as tasks,
+      (select coalesce(json_agg(l), '[]') from (
+        select id, project_id as "projectId", from_task_id as "fromTaskId", to_task_id as "toTaskId",
+          updated_at as "updatedAt", deleted_at as "deletedAt", stamps, seq
+        from links where project_id = ${id} and (seq, id) > (${from.links[0]}, ${from.links[1]})
+        order by seq, id limit ${size.rows}
+      ) l) as links
+    from projects p where p.id = ${id}`.execute(db);
+  if (!rows[0]) return undefined;
+
+  const { tasks, links, ...head } = rows[0];
+  const isFull = (read: Read<object>[]) => read.length === size.rows || (read.at(-1)?.bytes ?? 0) >= size.bytes;
+  const keyOf = (last: Read<{ id: string }> | undefined): Key | undefined => last && [last.seq, last.id];
+  return {
+    ...head,
+    tasks: tasks.map(({ seq: _seq, bytes: _bytes, ...task }) => task),
+    links: links.map(({ seq: _seq, ...link }) => link),
+    next:
+      isFull(tasks) || isFull(links)
+        ? { tasks: keyOf(tasks.at(-1)) ?? from.tasks, links: keyOf(links.at(-1)) ?? from.links }
+        : null,
+  };
+}

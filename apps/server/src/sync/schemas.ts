@@ -1,0 +1,27 @@
+import { id } from '@team-gantt/core/model/schemas';
+import { BATCH_OPERATIONS } from '@team-gantt/core/sync/protocol';
+import { z } from 'zod';
+
+export const MAX_PARTS = 1000;
+
+export const sentOperation = z.object({
+  id,
+  name: z.string(),
+  args: z.unknown().optional(),
+  parts: z.int().min(1).max(MAX_PARTS).optional(),
+  stamp: z.number(),
+  seen: z.number(),
+});
+
+export const exchangeRequest = z.object({
+  cursor: z.object({ epoch: z.string(), seq: z.int().min(0) }).nullable(),
+  page: z.string().optional(),
+  clock: z.number(),
+  floor: z.number().min(0),
+  // The rest of each is checked when its turn comes, so that a malformed one is refused alone.
+  operations: z
+    .array(z.looseObject({ id: z.string() }).describe('{ id, name, args or parts, stamp, seen }'))
+    .max(BATCH_OPERATIONS),
+});
+
+export type Exchange = z.infer<typeof exchangeRequest>;

@@ -1,0 +1,86 @@
+import websocket, { type WebSocket } from '@fastify/websocket';
+import { HEARTBEAT_MS, SOCKET_UNAUTHORIZED } from '@team-gantt/core/sync/protocol';
+import { z } from 'zod';
+import { authenticate } from '../auth/sessions';
+import type { Api } from '../http/api';
+import type { Services } from '../services';
+import { encode, Hub, type Peer } from './hub';
+import { parseJson } from './parse-json';
+
+const TOKEN_WAIT_MS = 10_000;
+const SWEEP_MS = 5000;
+/** A device this far behind is better off reconnecting and pulling. */
+const MAX_BUFFERED_BYTES = 4_000_000;
+const INTERNAL_ERROR = 1011;
+
+const greeting = z.object({ token: z.string() });
+
+/** A browser cannot put a header on a socket, and a URL ends up in logs, so the token is the first message. */
+export function serveSocket(socket: WebSocket, hub: Hub, services: Services): void {
+  const send = (text: string) => (socket.bufferedAmount > MAX_BUFFERED_BYTES ? socket.terminate() : socket.send(text));
+  const late = setTimeout(() => socket.close(SOCKET_UNAUTHORIZED), TOKEN_WAIT_MS);
+  socket.on('close', () => clearTimeout(late));
+
+  async function admit(message: string): Promise<void> {
+    const token = greeting.safeParse(parseJson(message)).data?.token;
+    const user = token && (await authenticate(services, token));
+    if (!user) return socket.close(SOCKET_UNAUTHORIZED);
+    if (socket.readyState !== socket.OPEN) return;
+
+    const peer: Peer = { user, send, close: (code) => socket.close(code) };
+    let hasAnswered = true;
+    const heartbeat = setInterval(() => {
+      if (!hasAnswered) return socket.terminate();
+      hasAnswered = false;
+      socket.ping();
+      send(encode({ type: 'heartbeat' }));
+    }, HEARTBEAT_MS);
+    socket.on('pong', () => (hasAnswered = true));
+    socket.on('close', () => {
+      clearInterval(heartbeat);
+      hub.leave(peer);
+    });
+    hub.join(peer);
+  }
+
+  socket.once('message', (message: Buffer) => {
+    clearTimeout(late);
+    admit(message.toString()).catch((error: unknown) => {
+      console.error(error);
+      socket.close(INTERNAL_ERROR);
+    });
+  });
+}
+
+export async function socketRoute(app: Api, services: Services): Promise<void> {
+  await app.register(websocket, {
+    options: { maxPayload: 4096 },
+    // A polite close waits for each device's answer, and a sleeping one would stall the shutdown.
+    preClose: async () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
+  });
+  const hub = new Hub(services);
+  const unsubscribe = services.events.subscribe((event) => hub.hear(event));
+  let sweeping: Promise<void> | undefined;
+  const sweeper = setInterval(() => {
+    sweeping ??= hub
+      .sweep()
+      .catch(console.error)
+      .finally(() => (sweeping = undefined));
+  }, SWEEP_MS).unref();
+  app.addHook('onClose', async () => {
+    unsubscribe();
+    clearInterval(sweeper);
+    await sweeping;
+    await hub.idle();
+  });
+
+  app.get(
+    '/sync/socket',
+    {
+      websocket: true,
+      config: { public: true },
+      schema: { summary: 'A WebSocket of changes. Its first message must be { token }' },
+    },
+    (socket) => serveSocket(socket, hub, services),
+  );
+}
