@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import { expectAccessible } from './support/accessibility';
+import { newAddress } from './support/accounts';
+import { field } from './support/forms';
+import { centreOf, plannerOn } from './support/planner';
+import { signIn } from './support/signed-in';
+import { expect, test } from './support/test';
+
+const NOW = '2027-06-02T16:00:00Z';
+
+/** An owner in `page` and a member in a second browser, both looking at a project with Roof and Walls. */
+const team = test.extend({
+  team: async ({ page, browser, request, contextOptions, baseURL, viewport, hasTouch, isMobile }, use) => {
+    const context = await browser.newContext({
+      ...contextOptions,
+      baseURL,
+      viewport,
+      hasTouch,
+      isMobile,
+      serviceWorkers: 'block',
+    });
+    const other = await context.newPage();
+    const email = newAddress('Ben');
+    const [owner, member] = await Promise.all([
+      signIn(page, newAddress('Ada')),
+      signIn(other, email, { tier: 'free' }),
+    ]);
+    const [projectId, roof, walls] = [randomUUID(), randomUUID(), randomUUID()];
+    async function call(who, method, path, data) {
+      const reply = await request.fetch(`/projects/${projectId}${path}`, { method, headers: who.headers, data });
+      await expect(reply).toBeOK();
+      return reply;
+    }
+    const putTasks = (...tasks) => call(owner, 'PUT', '/tasks', { tasks });
+    const dates = { startDate: '2027-06-01', endDate: '2027-06-03' };
+    await call(owner, 'PUT', '', { name: 'House' });
+    await call(owner, 'POST', '/invites', { email });
+    await call(member, 'POST', '/accept', {});
+    await putTasks(
+      { id: roof, title: 'Roof', assigneeId: member.user.id, ...dates },
+      { id: walls, title: 'Walls', ...dates },
+    );
+
+    const [ada, ben] = [page, other].map((each) => ({ ...plannerOn(each), page: each }));
+    for (const each of [ada, ben]) {
+      await each.page.clock.setSystemTime(NOW);
+      await each.page.goto('/');
+      await expect(each.bar('Roof')).toBeVisible();
+      await expect(each.button('Synced')).toBeVisible();
+    }
+    const serverTasks = async () => (await (await call(owner, 'GET', '/tasks', undefined)).json()).tasks;
+    await use({ ada, ben, roof, walls, putTasks, serverTasks });
+    await context.close();
+  },
+});
+
+team('9: a title edited offline reaches the other member once back online', async ({ team: { ada, ben }, context }) => {
+  await context.setOffline(true);
+  await ada.press(ada.bar('Walls'));
+  await field(ada.page, 'Title').fill('Brick walls');
+  await ada.button('Save').click();
+  await expect(ada.button('Offline, 1 edit waiting')).toBeVisible();
+  expect(await ben.titles()).toEqual(['Roof', 'Walls']);
+
+  await context.setOffline(false);
+  await expect(ben.bar('Brick walls')).toBeVisible({ timeout: 10_000 });
+  await expect(ada.button('Synced')).toBeVisible();
+});
+
+team.describe('on desktop', () => {
+  team.skip(({ hasTouch }) => hasTouch);
+
+  team(
+    'another member’s edits disturb neither a drag nor a half-typed form',
+    async ({ team: { ada, ben, roof, putTasks, serverTasks } }) => {
+      const hand = await ben.hand();
+      await hand.press(await centreOf(ben.bar('Roof')));
+      await hand.moveBy(2 * ben.dayWidth, 0);
+      const { x } = await centreOf(ben.bar('Roof'));
+      await putTasks({ id: roof, title: 'Slates', startDate: '2027-06-10', endDate: '2027-06-12' });
+      await expect.poll(async () => (await centreOf(ben.bar('Slates'))).x).toBe(x);
+      await hand.release();
+      await ada.expectDates('Slates', 'Jun 3', 'Jun 5');
+
+      await ada.press(ada.bar('Slates'));
+      await field(ada.page, 'Title').fill('Half-typ');
+      await ben.page.keyboard.press('d');
+      await expect(field(ada.page, 'Percent done')).toHaveValue('100');
+      await ada.page.keyboard.type('ed');
+      await ada.button('Save').click();
+      await expect(ben.bar('Half-typed')).toBeVisible();
+      expect((await serverTasks()).find(({ id }) => id === roof)).toMatchObject({ title: 'Half-typed', progress: 100 });
+    },
+  );
+
+  team('a member moves only their own tasks, and undo reaches the others', async ({ team: { ada, ben, roof } }) => {
+    await expect(ben.page.getByTestId(`row-${roof}`)).toHaveText('RoofB');
+    await expect(ben.button('Add a task to House')).toHaveCount(0);
+    const hand = await ben.hand();
+    for (const title of ['Walls', 'Roof']) await hand.drag(await centreOf(ben.bar(title)), ben.dayWidth);
+    await ada.expectDates('Roof', 'Jun 2', 'Jun 4');
+    await ben.expectDates('Walls', 'Jun 1', 'Jun 3');
+    await ben.page.keyboard.press('Control+z');
+    await ada.expectDates('Roof', 'Jun 1', 'Jun 3');
+  });
+
+  team(
+    'a refused edit is undone with its reason, outlasts a reload, and can be retried',
+    async ({ team: { ada, ben, roof, putTasks, serverTasks } }) => {
+      const { assigneeId } = (await serverTasks()).find(({ id }) => id === roof);
+      await ben.page.route('**/sync', (route) => route.abort());
+      await (await ben.hand()).drag(await centreOf(ben.bar('Roof')), ben.dayWidth);
+      await expect(ben.button('Offline, 1 edit waiting')).toBeVisible();
+      await ben.page.reload();
+      await ben.expectDates('Roof', 'Jun 2', 'Jun 4');
+
+      await putTasks({ id: roof, assigneeId: null });
+      await ben.page.unroute('**/sync');
+      await expect(ben.page.getByText('Not sent: You are not allowed to change this.')).toBeVisible();
+      await ben.expectDates('Roof', 'Jun 1', 'Jun 3');
+      await putTasks({ id: roof, assigneeId });
+      await ben.page.reload();
+      await ben.button('1 not sent').click();
+      await expect(ben.page.getByRole('group', { name: 'Change “Roof” in “House”' })).toBeVisible();
+      await expectAccessible(ben.page);
+      await ben.button('Retry').click();
+      await expect(ben.page.getByText('Nothing is left here')).toBeVisible();
+      await ada.expectDates('Roof', 'Jun 2', 'Jun 4');
+    },
+  );
+
+  team('no request and no socket frame carries a calendar event', async ({ team: { ada, ben }, context }) => {
+    const sent = [];
+    context.on('request', (request) =>
+      sent.push(`${request.url()} ${JSON.stringify(request.headers())} ${request.postData()}`),
+    );
+    ada.page.on('websocket', (socket) => socket.on('framesent', ({ payload }) => sent.push(`frame ${payload}`)));
+    const lines = [
+      'BEGIN:VCALENDAR',
+      'BEGIN:VEVENT',
+      'UID:zyxwv',
+      'SUMMARY:Zyxwv clinic',
+      'DTSTART;VALUE=DATE:20270603',
+      'END:VEVENT',
+      'END:VCALENDAR',
+    ];
+    await ada.page.goto('/calendar-access');
+    const chooser = ada.page.waitForEvent('filechooser');
+    await ada.button('Add .ics file').click();
+    await (
+      await chooser
+    ).setFiles({ name: 'zyxwv.ics', mimeType: 'text/calendar', buffer: Buffer.from(lines.join('\r\n')) });
+    await expect(ada.page.getByRole('switch')).toBeVisible();
+    await ada.page.goto('/');
+    await expect(ada.page.getByLabel(/^Zyxwv clinic/)).toBeVisible();
+    await (await ada.hand()).drag(await centreOf(ada.bar('Walls')), ada.dayWidth);
+    await ben.expectDates('Walls', 'Jun 2', 'Jun 4');
+
+    for (const expected of [/^frame /, /editTasks/]) expect(sent.some((line) => expected.test(line))).toBe(true);
+    expect(sent.filter((line) => /zyxwv/i.test(line))).toEqual([]);
+  });
+});
