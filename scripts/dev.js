@@ -41,7 +41,7 @@ await main(async () => {
     await once(proxy.listen(Number(port), HOST), 'listening').catch((error) => {
       throw new Failure(`Port ${port} cannot be used (${error.code}). Set PORT to another.`);
     });
-    console.log(`Team Gantt, with its API, is at ${url}`);
+    console.log(`Open ${url}. The address that Expo prints below has no API.`);
     const env = {
       // Without this, Expo downloads a debugger app at each start. The debugger opens in a browser instead.
       EXPO_UNSTABLE_HEADLESS: '1',

@@ -27,8 +27,10 @@ export interface Settings {
 
 const PORT_RULE = 'a whole number from 0 to 65535';
 const URL_RULE = 'an http or https address with no path, such as https://plan.example.com';
-const PROXY_RULE = "a list of the proxies' addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8";
+const PROXY_RULE = "true, or a list of the proxies' addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8";
 const SIGNUP_RULE = 'open, or a list such as ada@example.com,@example.org';
+/** As Fastify names them. */
+const PRIVATE_NETWORKS = ['loopback', 'uniquelocal'];
 /** These hold passwords, so no message repeats them. */
 const SECRET = ['DATABASE_URL', 'SMTP_URL'];
 
@@ -49,7 +51,9 @@ const environment = z.object({
     .transform((text) => new URL(text))
     .refine((url) => url.href === `${url.origin}/`, URL_RULE)
     .optional(),
-  TRUST_PROXY: listOf(proxy, PROXY_RULE).default([]),
+  TRUST_PROXY: z
+    .union([z.stringbool().transform((on) => (on ? PRIVATE_NETWORKS : [])), listOf(proxy, PROXY_RULE)], PROXY_RULE)
+    .default([]),
   DATA_DIR: z.string().default(envPaths('team-gantt', { suffix: '' }).data),
   DATABASE_URL: z
     .string()

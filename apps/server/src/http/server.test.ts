@@ -2,7 +2,9 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
+import { API_PATH } from '@team-gantt/core/api/paths';
 import { afterAll, describe, expect, test } from 'vitest';
+import { outcomeOf, PUBLIC } from '../testing/each-driver';
 import { startTestServer } from '../testing/test-server';
 
 const SCRIPT = `entry-${'0123456789abcdef'.repeat(2)}.js`;
@@ -22,8 +24,6 @@ afterAll(async () => {
   await server.close();
   rmSync(root, { recursive: true });
 });
-
-const PUBLIC = { PUBLIC_URL: 'https://plan.example.com', BILLING: 'free', SIGNUP: 'open' };
 
 async function get(url, headers = {}, env = {}) {
   await server.restart(env);
@@ -52,9 +52,12 @@ describe('files', () => {
     expect([statusCode, headers['cache-control']]).toEqual([200, 'no-cache']);
   });
 
-  test('a navigation to any address gets the app', async () => {
-    expect((await get('/tasks/7?tab=details', PAGE)).body).toBe('the page');
-  });
+  test.each(['/tasks/7?tab=details', '/invite', '/invites', '/members'])(
+    'a navigation to %s gets the app',
+    async (url) => {
+      expect((await get(url, PAGE)).body).toBe('the page');
+    },
+  );
 
   test.each([`/old-${SCRIPT}`, '/holidays/XX.json', '/.sources'])('%s is a 404, not the page', async (url) => {
     const response = await get(url, { accept: '*/*' });
@@ -71,6 +74,42 @@ describe('files', () => {
     expect(headers['content-security-policy']).toContain("default-src 'self'");
     expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
     expect(headers['strict-transport-security']).toBeUndefined();
+  });
+});
+
+describe('the API', () => {
+  test('no address of it is taken for a page', async () => {
+    expect(server.routes.map(({ url }) => url).filter((url) => !API_PATH.test(url))).toEqual([]);
+    expect(outcomeOf(await get('/me', PAGE))).toBe('401 unauthorized');
+    expect(outcomeOf(await get('/projects/none/such?a=b', PAGE))).toBe('404 not_found');
+  });
+
+  test('OpenAPI describes bodies, errors and who needs a token', async () => {
+    const { paths } = (await get('/openapi.json')).json();
+    const { security, requestBody, responses } = paths['/auth/verify'].post;
+    expect(security).toEqual([]);
+    expect(requestBody.content['application/json'].schema.required).toEqual(['email', 'code']);
+    expect(responses.default.content['application/json'].schema.required).toEqual(['code', 'message']);
+    expect(paths['/sessions/{id}'].delete.security).toEqual([{ session: [] }]);
+  });
+
+  test.each([
+    ['broken JSON', '{"email":', '400 bad_request'],
+    ['no body', '', '400 invalid'],
+    ['null', 'null', '400 invalid'],
+    ['a NUL', '{"email":"a\\u0000@example.com"}', '400 invalid'],
+    ['a prototype', '{"__proto__":{"email":"a@example.com"}}', '400 bad_request'],
+    ['deep nesting', `{"email":${'['.repeat(100_000)}${']'.repeat(100_000)}}`, '400 invalid'],
+    ['5 MB', '{"email":"a@example.com"}'.padEnd(5 * 1024 * 1024), '202'],
+    ['more', '{}'.padEnd(5 * 1024 * 1024 + 1), '413 too_large'],
+  ])('a request with %s', async (_name, body, outcome) => {
+    const headers = { 'content-type': 'application/json' };
+    expect(outcomeOf(await server.app.inject({ method: 'POST', url: '/auth/code', headers, body }))).toBe(outcome);
+  });
+
+  test('a route that takes no body does not mind a JSON content type', async () => {
+    const headers = { 'content-type': 'application/json' };
+    expect(outcomeOf(await server.app.inject({ method: 'POST', url: '/auth/passkey/options', headers }))).toBe('200');
   });
 });
 

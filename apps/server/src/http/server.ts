@@ -18,9 +18,18 @@ interface ServerOptions {
   onRoute?: (route: RouteOptions) => void;
 }
 
+/** Scripts often send one set of headers with every request, also with those that have no body. */
+function allowEmptyJson(api: Api): void {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parse(request, body, done) : done(null),
+  );
+}
+
 async function serveApi(api: Api, services: Services): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
+  allowEmptyJson(api);
   api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   await limitRates(api, services.settings);
   requireSessions(api, services);
