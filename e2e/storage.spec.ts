@@ -51,10 +51,11 @@ test('a store that cannot be opened is reported, not shown as empty', async ({ p
 });
 
 test('a part of the app that cannot be fetched says so, and loses nothing', async ({ page }) => {
+  await page.route('**/TaskPanel-*', (route) => route.abort());
   const planner = await openPlanner(page, PLAN);
-  await page.route('**/TaskPanel-*', (route) => route.abort(), { times: 1 });
   await planner.press(planner.bar('A'));
   await expect(page.getByText('This screen could not be shown')).toBeVisible();
+  await page.unroute('**/TaskPanel-*');
   await planner.button('Try again').click();
   await planner.press(planner.bar('A'));
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('A');

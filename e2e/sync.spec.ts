@@ -41,6 +41,7 @@ const team = test.extend({
       { id: walls, title: 'Walls', ...dates },
     );
 
+    const formFetched = page.waitForEvent('requestfinished', (each) => each.url().includes('/TaskPanel-'));
     const [ada, ben] = [page, other].map((each) => ({ ...plannerOn(each), page: each }));
     for (const each of [ada, ben]) {
       await each.page.clock.setSystemTime(NOW);
@@ -49,23 +50,28 @@ const team = test.extend({
       await expect(each.button('Synced')).toBeVisible();
     }
     const serverTasks = async () => (await (await call(owner, 'GET', '/tasks', undefined)).json()).tasks;
-    await use({ ada, ben, roof, walls, putTasks, serverTasks });
+    await use({ ada, ben, roof, walls, putTasks, serverTasks, formFetched });
+    await formFetched;
     await context.close();
   },
 });
 
-team('9: a title edited offline reaches the other member once back online', async ({ team: { ada, ben }, context }) => {
-  await context.setOffline(true);
-  await ada.press(ada.bar('Walls'));
-  await field(ada.page, 'Title').fill('Brick walls');
-  await ada.button('Save').click();
-  await expect(ada.button('Offline, 1 edit waiting')).toBeVisible();
-  expect(await ben.titles()).toEqual(['Roof', 'Walls']);
+team(
+  '9: a title edited offline reaches the other member once back online',
+  async ({ team: { ada, ben, formFetched }, context }) => {
+    await formFetched;
+    await context.setOffline(true);
+    await ada.press(ada.bar('Walls'));
+    await field(ada.page, 'Title').fill('Brick walls');
+    await ada.button('Save').click();
+    await expect(ada.button('Offline, 1 edit waiting')).toBeVisible();
+    expect(await ben.titles()).toEqual(['Roof', 'Walls']);
 
-  await context.setOffline(false);
-  await expect(ben.bar('Brick walls')).toBeVisible({ timeout: 10_000 });
-  await expect(ada.button('Synced')).toBeVisible();
-});
+    await context.setOffline(false);
+    await expect(ben.bar('Brick walls')).toBeVisible({ timeout: 10_000 });
+    await expect(ada.button('Synced')).toBeVisible();
+  },
+);
 
 team.describe('on desktop', () => {
   team.skip(({ hasTouch }) => hasTouch);

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { STEPS } from './checks/steps.js';
 import { install } from './lib/install.js';
 import { Failure, main } from './lib/run.js';
@@ -29,6 +30,8 @@ await main(async () => {
     try {
       // A lone step shows its output as it runs. Among several, only one that fails does.
       await step(steps.length === 1 ? {} : { onOutput: (text) => (output += text) }, args);
+      for (const line of stripVTControlCharacters(output).match(/^ *(Tests:? .*|\d+ (passed|skipped).*)$/gm) ?? [])
+        console.log(`  ${line.trim()}`);
       console.log(`✓ ${name} (${Math.round((Date.now() - started) / 1000)} s)`);
     } catch (error) {
       console.log(output, error instanceof Failure ? error.message : error);

@@ -26,7 +26,10 @@ export default function RootLayout() {
           <StorageBanner />
           <UpdateBanner />
           <SessionBanner />
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenOptions={{ headerShown: false }}>
+            {/* Named, so that the router falls back to it and not to the first route by name. */}
+            <Stack.Screen name="(tabs)" />
+          </Stack>
           <NoticeHost />
           <TourHost />
           <PaywallHost />

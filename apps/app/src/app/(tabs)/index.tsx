@@ -1,16 +1,17 @@
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
 import { usePanel } from '@/data/panel';
 import { CalendarBanner } from '@/features/calendar/CalendarBanner';
 import { EmptyPlanner } from '@/features/planner-empty/EmptyPlanner';
 import { Planner } from '@/features/planner/Planner';
 
 import { SyncIndicator } from '@/features/sync/SyncIndicator';
+import { deferred } from '@/ui/deferred';
 
-const DayAgenda = lazy(() => import('@/features/calendar/DayAgenda'));
-const MonthCalendar = lazy(() => import('@/features/calendar/MonthCalendar'));
-const TaskPanel = lazy(() => import('@/features/task/TaskPanel'));
-const ProjectPanel = lazy(() => import('@/features/project/ProjectPanel'));
-const ImportSheet = lazy(() => import('@/features/import/ImportSheet'));
+const DayAgenda = deferred(() => import('@/features/calendar/DayAgenda'));
+const MonthCalendar = deferred(() => import('@/features/calendar/MonthCalendar'));
+const TaskPanel = deferred(() => import('@/features/task/TaskPanel'));
+const ProjectPanel = deferred(() => import('@/features/project/ProjectPanel'));
+const ImportSheet = deferred(() => import('@/features/import/ImportSheet'));
 
 function OpenPanel() {
   const kind = usePanel((panel) => panel?.kind);

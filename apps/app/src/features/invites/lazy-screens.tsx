@@ -1,7 +1,8 @@
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
+import { deferred } from '@/ui/deferred';
 
 function lazyScreen(name: 'InviteInbox' | 'InviteLinkPage') {
-  const Screen = lazy(async () => ({ default: (await import('./screens'))[name] }));
+  const Screen = deferred(async () => ({ default: (await import('./screens'))[name] }));
   return () => (
     <Suspense>
       <Screen />

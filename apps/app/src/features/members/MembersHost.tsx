@@ -1,7 +1,8 @@
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
 import { useMembersOf } from '@/data/members';
+import { deferred } from '@/ui/deferred';
 
-const MembersSheet = lazy(() => import('./MembersSheet'));
+const MembersSheet = deferred(() => import('./MembersSheet'));
 
 export function MembersHost() {
   const projectId = useMembersOf();

@@ -1,7 +1,8 @@
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
 import { usePaywall } from '@/data/plan';
+import { deferred } from '@/ui/deferred';
 
-const Paywall = lazy(() => import('./Paywall'));
+const Paywall = deferred(() => import('./Paywall'));
 
 export function PaywallHost() {
   const request = usePaywall();

@@ -1,11 +1,12 @@
 import type { Day } from '@team-gantt/core/model/day';
-import { lazy, Suspense, useEffect, useRef, useState, type ComponentType, type ReactNode, type RefObject } from 'react';
+import { Suspense, useEffect, useRef, useState, type ComponentType, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { calendarStatusLoaded } from '@/data/calendar';
 import { showPanel } from '@/data/panel';
 import { prefsLoaded } from '@/data/prefs';
 import { replica, useReplica } from '@/data/replica';
+import { deferred } from '@/ui/deferred';
 import { useLayout } from '@/ui/theme';
 import { AddButton } from './AddButton';
 import { useChart, type Chart } from './chart';
@@ -16,7 +17,7 @@ import { usePlannerChart } from './use-planner-chart';
 import { Timeline } from './view/Timeline';
 import { lastPositionLoaded } from './viewport/last-position';
 
-const KeysSheet = lazy(() => import('./KeysSheet'));
+const KeysSheet = deferred(() => import('./KeysSheet'));
 
 /** What other features bring to this screen. */
 interface PlannerProps {

@@ -4,12 +4,13 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { lazy, Suspense, useEffect, useState } from 'react';
+import { Suspense, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { notify } from '@/data/notices';
 import { replica, useReplica } from '@/data/replica';
 import { useSession } from '@/data/session';
 import { syncNow, useSync } from '@/data/sync';
+import { deferred } from '@/ui/deferred';
 import { CONTROL, ICON } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { useLayout, useTheme } from '@/ui/theme';
@@ -17,7 +18,7 @@ import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { describeReason } from './wording';
 
-const NotSentSheet = lazy(() => import('./NotSentSheet'));
+const NotSentSheet = deferred(() => import('./NotSentSheet'));
 
 /** An edit that gets through quicker than this never makes the indicator flicker. */
 const QUIET_MS = 500;

@@ -1,0 +1,25 @@
+import { lazy, type ComponentType, type FunctionComponent } from 'react';
+import { Platform } from 'react-native';
+
+const AFTER_START_MS = 600;
+
+/**
+ * A component that is left out of the first script, to render under `Suspense`. A browser fetches it soon after the
+ * start, so that it opens without a pause, and also if the network has gone before any service worker could keep it.
+ */
+export function deferred<Props extends object>(
+  load: () => Promise<{ default: ComponentType<Props> }>,
+): FunctionComponent<Props> {
+  type Module = Awaited<ReturnType<typeof load>>;
+  let loaded: Module | undefined;
+  async function preload() {
+    loaded = await load();
+  }
+  if (Platform.OS === 'web') setTimeout(() => void preload().catch(() => undefined), AFTER_START_MS);
+
+  // Any real promise would suspend, and React then holds the content back for 300 ms.
+  // oxlint-disable-next-line unicorn/no-thenable
+  const atOnce = (module: Module) =>
+    ({ then: (resolve: (value: Module) => void) => resolve(module) }) as Promise<Module>;
+  return lazy(() => (loaded ? atOnce(loaded) : load()));
+}
