@@ -26,10 +26,7 @@ export default function RootLayout() {
           <StorageBanner />
           <UpdateBanner />
           <SessionBanner />
-          <Stack screenOptions={{ headerShown: false }}>
-            {/* Named, so that the router falls back to it and not to the first route by name. */}
-            <Stack.Screen name="(tabs)" />
-          </Stack>
+          <Stack screenOptions={{ headerShown: false }} />
           <NoticeHost />
           <TourHost />
           <PaywallHost />
