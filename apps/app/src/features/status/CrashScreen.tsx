@@ -10,8 +10,8 @@ import { EmptyState } from '@/ui/EmptyState';
 export function CrashScreen({ retry }: { retry: () => Promise<void> }) {
   async function restart() {
     closePanel();
-    // React remembers a failed download until the page is loaded again.
-    if (Platform.OS === 'web' && navigator.onLine && (await replica.saved())) location.reload();
+    // React remembers a failed download until the page is loaded again, and the router has lost its place.
+    if (Platform.OS === 'web' && navigator.onLine && (await replica.saved())) location.replace('/');
     else await retry();
   }
   return (
