@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import { secretOf } from '@team-gantt/core/api/invites';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
-import { expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { afterEach, expect, test } from 'vitest';
 import { onEachDriver, outcomeOf } from '../testing/each-driver';
 
 const DAY = 86_400_000;
@@ -8,6 +11,7 @@ const me = async (user) => outcomeOf(await user.request('GET', '/me'));
 onEachDriver({}, (server) => {
   const heard = [];
   server.services.events.subscribe((event) => heard.push(event));
+  afterEach(() => server.restart());
   const sessionOf = (user) => ({ kind: 'session', id: decodeJwt(user.token).sid });
 
   test("only this server's tokens count", async () => {
@@ -70,6 +74,82 @@ onEachDriver({}, (server) => {
     expect((await rename(' <b>設計</b> ')).json()).toEqual(renamed);
     for (const bad of [' ', 'a\0', '\ud800', 'x'.repeat(81)]) expect(outcomeOf(await rename(bad))).toBe('400 invalid');
     expect((await user.request('GET', '/me')).json()).toEqual(renamed);
+  });
+
+  async function ownerWithProject(email) {
+    const owner = await server.signIn(email);
+    await owner.request('POST', '/entitlements/purchase', { product: 'starter' });
+    const project = `/projects/${randomUUID()}`;
+    await owner.request('PUT', project, { name: 'Launch' });
+    const invite = async (email) => (await owner.request('POST', `${project}/invites`, { email })).json();
+    return { ...owner, project, invite };
+  }
+
+  test('under a SIGNUP list, an invite from someone on it admits, and one from a guest does not', async () => {
+    await server.restart({ SIGNUP: '@example.org' });
+    await (await ownerWithProject('lead@example.org')).invite('guest@example.net');
+    const guest = await ownerWithProject('guest@example.net');
+    await guest.invite('friend@example.net');
+    await expect(server.signIn('friend@example.net')).rejects.toThrow('could not sign in');
+    await server.request('POST', '/auth/code', {
+      email: 'friend@example.net',
+      invite: secretOf((await guest.invite()).url),
+    });
+    expect(server.codeFor('friend@example.net')).toBeUndefined();
+  });
+
+  test('under a SIGNUP list, a link admits one person', async () => {
+    await server.restart({ SIGNUP: '@example.org' });
+    const invite = secretOf((await (await ownerWithProject('lead@example.org')).invite()).url);
+    const emails = ['one@example.net', 'two@example.net'];
+    for (const email of emails) await server.request('POST', '/auth/code', { email, invite });
+    const replies = await Promise.all(
+      emails.map((email) => server.request('POST', '/auth/verify', { email, invite, code: server.codeFor(email) })),
+    );
+    const admitted = replies.filter(({ statusCode }) => statusCode === 200).map((reply) => reply.json());
+    expect(await server.db.selectFrom('users').select('id').where('email', 'in', emails).execute()).toEqual([
+      { id: admitted[0].user.id },
+    ]);
+    // The app goes on to claim the link, as it does on any server.
+    const claimed = await server.requestWith(admitted[0].token)('POST', '/me/invites', { secret: invite });
+    expect(claimed.json().status).toBe('invited');
+  });
+
+  test("deleting an account takes its sessions and projects, and leaves others' tasks unassigned", async () => {
+    const [leaver, stayer] = [await ownerWithProject('hal@example.com'), await ownerWithProject('ivy@example.com')];
+    for (const [owner, member] of [
+      [leaver, stayer],
+      [stayer, leaver],
+    ]) {
+      await owner.invite(member.email);
+      await member.request('POST', `${owner.project}/accept`, {});
+    }
+    const task = {
+      id: randomUUID(),
+      title: 'Roof',
+      startDate: '2027-06-03',
+      endDate: '2027-06-05',
+      assigneeId: leaver.id,
+    };
+    expect(outcomeOf(await stayer.request('PUT', `${stayer.project}/tasks`, { tasks: [task] }))).toBe('200');
+    const phone = await server.signIn(leaver.email);
+
+    expect(outcomeOf(await leaver.request('DELETE', '/me'))).toBe('204');
+    expect([await me(leaver), await me(phone)]).toEqual(['401 unauthorized', '401 unauthorized']);
+    expect(heard).toEqual(expect.arrayContaining([sessionOf(leaver), sessionOf(phone)]));
+    expect(outcomeOf(await stayer.request('GET', `${leaver.project}/tasks`))).toBe('403 not_member');
+    expect((await stayer.request('GET', `${stayer.project}/tasks`)).json().tasks).toMatchObject([
+      { ...task, assigneeId: null },
+    ]);
+
+    const { rows: tables } = await sql`select tablename from pg_tables where schemaname = 'public'`.execute(server.db);
+    // What another user did is theirs: their invites count against them for a day, and their edits can be undone.
+    for (const { tablename } of tables.filter((each) => !['sent_invites', 'operations'].includes(each.tablename))) {
+      const { rows } = await sql`select * from ${sql.table(tablename)}`.execute(server.db);
+      expect(JSON.stringify(rows), tablename).not.toMatch(new RegExp(`${leaver.id}|${leaver.email}`));
+    }
+    const again = await server.signIn(leaver.email);
+    expect((await again.request('GET', '/entitlements')).json().starter).toBe(false);
   });
 
   test('a purchase unlocks at once, unless the server takes payments', async () => {

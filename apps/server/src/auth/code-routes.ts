@@ -5,12 +5,21 @@ import { HttpError } from '../http/errors';
 import { perNetwork } from '../http/rate-limit';
 import type { Mail } from '../mail/mailer';
 import type { Services } from '../services';
-import { mayEnter } from './admission';
+import { admissionOf, spendLink } from './admission';
 import { randomCode, storeCode, useCode } from './codes';
 import { deviceOf } from './device';
 import { device, signedIn } from './schemas';
 import { startSession } from './sessions';
 import { accountFor } from './users';
+
+const asking = z.object({
+  email: emailAddress,
+  invite: z
+    .string()
+    .max(100)
+    .default('')
+    .describe("An invite link's secret, which may admit an address that SIGNUP does not"),
+});
 
 const codeMail = (to: string, code: string): Mail => ({
   to,
@@ -35,12 +44,12 @@ export function codeRoutes(app: Api, services: Services): void {
       config: { public: true, rateLimit: perNetwork(200) },
       schema: {
         summary: 'Send a sign-in code',
-        body: z.object({ email: emailAddress }),
+        body: asking,
         response: { 202: z.object({}) },
       },
     },
-    async ({ body: { email } }, reply) => {
-      const code = (await mayEnter(services, email)) ? randomCode() : null;
+    async ({ body: { email, invite } }, reply) => {
+      const code = (await admissionOf(services, email, invite)) === 'refused' ? null : randomCode();
       await storeCode(services, email, code);
       const sending = code === null ? undefined : send(codeMail(email, code));
       // With a list, waiting for the mail server would show who is on it.
@@ -57,16 +66,20 @@ export function codeRoutes(app: Api, services: Services): void {
       config: { public: true, rateLimit: perNetwork(600) },
       schema: {
         summary: 'Sign in with a code',
-        body: z.object({ email: emailAddress, code: z.string().trim().max(100), device }),
+        body: asking.extend({ code: z.string().trim().max(100), device }),
         response: { 200: signedIn },
       },
     },
     async (request) => {
-      const { email, code } = request.body;
-      if (!(await useCode(services, email, code))) {
+      const { email, code, invite } = request.body;
+      // Asked again, since the invite may have been withdrawn.
+      const admission = await admissionOf(services, email, invite);
+      if (!(await useCode(services, email, code)) || admission === 'refused') {
         throw new HttpError(400, 'wrong_code', 'The code is wrong or no longer valid. Check it, or ask for a new one.');
       }
-      return startSession(services, await accountFor(services, email), deviceOf(request));
+      const account = await accountFor(services, email);
+      if (admission === 'link') await spendLink(services, invite, account);
+      return startSession(services, account, deviceOf(request));
     },
   );
 }

@@ -74,6 +74,12 @@ describe.runIf(DRIVERS.includes('postgres'))('several nodes on Postgres', () => 
     expect(outcomeOf(await nodes[1].request('GET', '/health'))).toBe('200');
   });
 
+  test('are unhealthy while the database does not answer', async () => {
+    const { nodes } = await startNodes(1);
+    await nodes[0].db.destroy();
+    expect(outcomeOf(await nodes[0].request('GET', '/health'))).toBe('503 database_unavailable');
+  });
+
   test('a database that cannot be opened is named in one line', async () => {
     const { url, drop } = await createPostgresDatabase();
     await drop();

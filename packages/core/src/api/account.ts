@@ -33,6 +33,8 @@ export interface ServerInfo {
 /** `POST /auth/code` → 202 `{}`, whether or not the address may sign in. */
 export interface CodeRequest {
   email: string;
+  /** The secret of the invite link that led here. Where SIGNUP is a list, a newcomer needs it in both requests. */
+  invite?: string;
 }
 
 /** `POST /auth/verify` → `SignedIn`. */
