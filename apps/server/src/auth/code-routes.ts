@@ -6,7 +6,7 @@ import { perNetwork } from '../http/rate-limit';
 import type { Mail } from '../mail/mailer';
 import type { Services } from '../services';
 import { admissionOf, spendLink } from './admission';
-import { randomCode, storeCode, useCode } from './codes';
+import { randomCode, storeCode, spendCode } from './codes';
 import { deviceOf } from './device';
 import { device, signedIn } from './schemas';
 import { startSession } from './sessions';
@@ -74,7 +74,7 @@ export function codeRoutes(app: Api, services: Services): void {
       const { email, code, invite } = request.body;
       // Asked again, since the invite may have been withdrawn.
       const admission = await admissionOf(services, email, invite);
-      if (!(await useCode(services, email, code)) || admission === 'refused') {
+      if (!(await spendCode(services, email, code)) || admission === 'refused') {
         throw new HttpError(400, 'wrong_code', 'The code is wrong or no longer valid. Check it, or ask for a new one.');
       }
       const account = await accountFor(services, email);

@@ -37,7 +37,7 @@ export async function storeCode(services: Services, email: string, code: string 
 }
 
 /** Whether this is the address's code. A right one works once, however many try it at the same time. */
-export async function useCode(services: Services, email: string, code: string): Promise<boolean> {
+export async function spendCode(services: Services, email: string, code: string): Promise<boolean> {
   const { db, now } = services;
   // The try is counted before it is looked at, so parallel guesses get no more than others.
   const stored = await db

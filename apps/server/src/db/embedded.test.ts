@@ -22,9 +22,9 @@ async function open() {
   return { db, query: async (statement) => (await sql.raw(statement).execute(db)).rows };
 }
 
-function spawnServer() {
+function spawnServer(prelude = '') {
   const serve = new URL('../cli/serve.ts', import.meta.url).href;
-  const script = `(await import(${JSON.stringify(serve)})).serve(${JSON.stringify(root)})`;
+  const script = `${prelude};(await import(${JSON.stringify(serve)})).serve(${JSON.stringify(root)})`;
   const child = spawn(process.execPath, ['--import', 'tsx', '--input-type=module', '-e', script], {
     env: { PATH: process.env.PATH, DATA_DIR, PORT: '0' },
   });
@@ -95,6 +95,23 @@ test('a second server is refused, and one started right after kill -9 has all th
   third.child.kill('SIGTERM');
   expect(await third.exited).toEqual([0, null]);
   expect(fs.readdirSync(DATA_DIR)).toEqual(['database']);
+}, 120_000);
+
+test('a full disk stops the server with the cause, and the next start recovers', async () => {
+  const server = spawnServer(`
+    import fs from 'node:fs';
+    process.stdin.once('data', () => {
+      fs.writeSync = () => { throw Object.assign(new Error(), { code: 'ENOSPC' }); };
+      console.log('full');
+    })`);
+  const url = await server.url();
+  server.child.stdin.write('fill the disk');
+  await server.nextLine(/^(full)$/);
+  const write = { method: 'POST', headers: { 'content-type': 'application/json' }, body: '{"email":"a@example.com"}' };
+  await expect(fetch(`${url}/auth/code`, write).then(({ status }) => status)).rejects.toThrow('fetch failed');
+  expect(await server.exited).toEqual([1, null]);
+  expect(await server.errors).toMatch(/^The database has stopped: .*No space left.*\n$/);
+  expect(await (await open()).query('select display_name from users')).toEqual([{ display_name: 'Ada' }]);
 });
 
 test('the format is named after the PGlite in use', () => {

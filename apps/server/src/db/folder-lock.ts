@@ -23,7 +23,9 @@ async function holdName(folder: string): Promise<Unlock> {
   const hash = createHash('sha256').update(`${dev} ${ino} ${realpathSync(folder)}`);
   const holder = createServer((socket) => socket.destroy()).unref();
   await once(holder.listen(`${prefix}team-gantt-${hash.digest('hex')}`), 'listening');
-  return async () => void (await once(holder.close(), 'close'));
+  return async () => {
+    await once(holder.close(), 'close');
+  };
 }
 
 /** Seen from other containers and on every system, for as long as it is kept fresh. */

@@ -8,6 +8,7 @@ export const connectionTo = (url: string): pg.ClientConfig => ({
   connectionString: url,
   connectionTimeoutMillis: 10_000,
   keepAlive: true,
+  keepAliveInitialDelayMillis: 30_000,
   types: { getTypeParser: (id: number) => PARSERS[id] ?? pg.types.getTypeParser(id) },
 });
 

@@ -13,9 +13,9 @@ export async function serveOpenApi(app: Api): Promise<void> {
       info: { title: 'Team Gantt', version: '1' },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
-    transform({ schema = {}, ...rest }) {
+    transform({ schema, ...rest }) {
       const security = rest.route.config?.public ? [] : [{ session: [] }];
-      const response = { ...(schema.response ?? { 200: z.unknown() }), default: failure };
+      const response = { ...(schema?.response ?? { 200: z.unknown() }), default: failure };
       return jsonSchemaTransform({ ...rest, schema: { ...schema, security, response } });
     },
   });

@@ -2,7 +2,7 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '../model/limits';
 import { name } from '../model/schemas';
-import type { Entitlement, Product } from '../rules/plans';
+import type { Entitlement } from '../rules/plans';
 
 export const CODE_DIGITS = 8;
 export const CODE_MINUTES = 10;
@@ -13,15 +13,6 @@ export const emailAddress = z.pipe(
   z.email({ pattern: /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)*$/, error: 'malformed' }),
 );
 export const displayName = name(LIMITS.displayName);
-
-/** The `code` of these routes' errors. Any of them may also give `invalid` (400) or `rate_limited` (429). */
-export type AccountErrorCode =
-  | 'unauthorized' // 401: the session has ended
-  | 'wrong_code' // 400: wrong, used, expired or tried too often
-  | 'mail_unavailable' // 503
-  | 'passkey_refused' // 400
-  | 'too_many_passkeys' // 409
-  | 'purchase_refused'; // 402
 
 /** `GET /server`, with no token. */
 export interface ServerInfo {
@@ -87,12 +78,7 @@ export interface PasskeyRequest {
   device?: string;
 }
 
-/** `POST /entitlements/purchase` → `EntitlementReply`. */
-export interface PurchaseRequest {
-  product: Product;
-}
-
-/** `GET /entitlements`. */
+/** `GET /entitlements`, and the reply to `POST /entitlements/purchase` with `{ product }`. */
 export interface EntitlementReply extends Omit<Entitlement, 'proExpiresAt'> {
   proExpiresAt: string | null;
 }

@@ -11,7 +11,11 @@ export async function keepChallenge({ db, now }: Services, challenge: string, us
 }
 
 /** True once at most, for a live challenge that was made for this purpose. */
-export async function useChallenge({ db, now }: Services, challenge: string, userId: string | null): Promise<boolean> {
+export async function spendChallenge(
+  { db, now }: Services,
+  challenge: string,
+  userId: string | null,
+): Promise<boolean> {
   const used = await db
     .deleteFrom('passkey_challenges')
     .where('challenge', '=', challenge)

@@ -7,7 +7,7 @@ import { HttpError } from '../../http/errors';
 import type { Services } from '../../services';
 import type { AuthTables } from '../tables';
 import { refusePasskey, type registration } from './answers';
-import { CHALLENGE_MS, keepChallenge, useChallenge } from './challenges';
+import { CHALLENGE_MS, keepChallenge, spendChallenge } from './challenges';
 import type { RelyingParty } from './relying-party';
 
 const MOST_PASSKEYS = 20;
@@ -48,7 +48,7 @@ async function verify(services: Services, party: RelyingParty, userId: string, a
   }
   const { registrationInfo } = await verifyRegistrationResponse({
     response: { ...answer, clientExtensionResults: {} },
-    expectedChallenge: (challenge) => useChallenge(services, challenge, userId),
+    expectedChallenge: (challenge) => spendChallenge(services, challenge, userId),
     expectedOrigin: party.origins,
     expectedRPID: party.id,
     supportedAlgorithmIDs: ALGORITHMS,

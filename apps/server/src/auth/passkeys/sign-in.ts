@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import type { Services } from '../../services';
 import { ACCOUNT_COLUMNS } from '../users';
 import { refusePasskey, type assertion } from './answers';
-import { CHALLENGE_MS, keepChallenge, useChallenge } from './challenges';
+import { CHALLENGE_MS, keepChallenge, spendChallenge } from './challenges';
 import type { RelyingParty } from './relying-party';
 
 /** They name no account and no credential: the device offers the passkeys that it has for the domain. */
@@ -37,7 +37,7 @@ export async function ownerOf(
   const { verified, authenticationInfo } = await verifyAuthenticationResponse({
     response: { ...answer, clientExtensionResults: {} },
     credential: { id: answer.id, publicKey: isoBase64URL.toBuffer(public_key), counter },
-    expectedChallenge: (challenge) => useChallenge(services, challenge, null),
+    expectedChallenge: (challenge) => spendChallenge(services, challenge, null),
     expectedOrigin: party.origins,
     expectedRPID: party.id,
   }).catch(refusePasskey);
