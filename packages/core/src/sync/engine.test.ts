@@ -146,6 +146,20 @@ it.each([
   }
 });
 
+it('sends an edit that was made while a retry was under way', async () => {
+  const { replica, line, engine } = await setUp();
+  const { answer } = line;
+  line.answer = () => Promise.reject(UNREACHABLE);
+  engine.setConnected(true);
+  await vi.advanceTimersByTimeAsync(0);
+  line.answer = (path, body) => new Promise((resolve) => setTimeout(() => resolve(answer(path, body)), 1000));
+  line.sockets[0].onFrame({ type: 'ready' });
+  await vi.advanceTimersByTimeAsync(500);
+  addProject(replica, { name: 'Plan' });
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(replica.outbox).toEqual([]);
+});
+
 it('writes nothing of a reply that arrives after it was stopped', async () => {
   const { device, replica, line, engine } = await setUp();
   addProject(replica, { name: 'Plan' });

@@ -69,8 +69,7 @@ export class SyncEngine {
     this.unsubscribe = replica.subscribe((event) => {
       if (event.type === 'queued' && !this.failing.has(ACCOUNT_STREAM))
         for (const stream of new Set(event.streams)) void this.sync(stream);
-      if (event.type === 'status' && this.failures === 0 && !this.lanes.busy && replica.outbox.length > 0)
-        this.syncAllIn(ADOPT_AFTER_MS);
+      if (event.type === 'status') this.adoptLater();
     });
   }
 
@@ -97,6 +96,7 @@ export class SyncEngine {
     this.report();
     const done = await run;
     this.report();
+    this.adoptLater();
     return done;
   }
 
@@ -133,6 +133,12 @@ export class SyncEngine {
       this.timerDue = Infinity;
       void this.syncAll();
     });
+  }
+
+  /** For what is in the outbox with nothing under way: another tab's, or queued during a retry. */
+  private adoptLater(): void {
+    if (this.failures === 0 && !this.lanes.busy && this.options.replica.outbox.length > 0)
+      this.syncAllIn(ADOPT_AFTER_MS);
   }
 
   private pollLater(): void {
