@@ -56,7 +56,7 @@ function unprivilegedUser() {
  * Starts a throwaway cluster that listens only on a socket in its own private folder.
  * @param {string} programs
  */
-export async function startCluster(programs) {
+export async function startCluster(programs, { durable = false } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'team-gantt-pg-'));
   const remove = () => rmSync(folder, { recursive: true, force: true });
   const user = unprivilegedUser();
@@ -70,7 +70,7 @@ export async function startCluster(programs) {
       ['-D', 'data', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync'],
       options,
     );
-    const flags = ['-D', 'data', '-k', folder, '-h', '', '-F', '-c', 'max_connections=200'];
+    const flags = ['-D', 'data', '-k', folder, '-h', '', '-c', `fsync=${durable}`, '-c', 'max_connections=200'];
     const server = spawn(join(programs, 'postgres'), flags, { ...options, stdio: ['ignore', 'ignore', 'pipe'] });
     const abandon = () => void server.kill('SIGQUIT');
     process.once('exit', abandon);
