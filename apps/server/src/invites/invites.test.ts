@@ -49,7 +49,14 @@ describe.each(DRIVERS)('on %s', (driver) => {
       await must(guest, 'PATCH', '/me', { displayName: 'Grace Hopper' });
       for (const email of [guest.email, freshAddress('nobody')]) {
         const id = await team.invite(email);
-        expect(await memberAt(email)).toEqual({ id, userId: null, name: email, email, role: 'member', status: 'invited' });
+        expect(await memberAt(email)).toEqual({
+          id,
+          userId: null,
+          name: email,
+          email,
+          role: 'member',
+          status: 'invited',
+        });
       }
     });
 
@@ -102,16 +109,22 @@ describe.each(DRIVERS)('on %s', (driver) => {
       for (const body of [{ email: 'a@b.example, c@d.example' }, { email: '' }, { mail: guest.email }])
         expect(await act(owner, 'invites', body)).toBe('400 invalid');
       team = await newTeam(guest);
-      expect([await act(guest, 'invites'), await act(guest, 'invites', { email: owner.email })]).toEqual(['402 plan', '402 plan']);
+      expect([await act(guest, 'invites'), await act(guest, 'invites', { email: owner.email })]).toEqual([
+        '402 plan',
+        '402 plan',
+      ]);
     });
 
     test('is limited per address and per day, across projects and under a race', async () => {
       const teams = await Promise.all(Array.from({ length: INVITE_LIMITS.perAddressPerDay + 2 }, () => newTeam(owner)));
       const { email } = guest;
-      const sent = await Promise.all(teams.map(({ path }) => outcome(owner.request('POST', `${path}/invites`, { email }))));
+      const sent = await Promise.all(
+        teams.map(({ path }) => outcome(owner.request('POST', `${path}/invites`, { email }))),
+      );
       expect(sent.filter((each) => each !== 'ok')).toEqual(['429 too_many_invites', '429 too_many_invites']);
 
-      for (let n = INVITE_LIMITS.perAddressPerDay; n < INVITE_LIMITS.perSenderPerDay; n++) await team.invite(`n${n}@example.com`);
+      for (let n = INVITE_LIMITS.perAddressPerDay; n < INVITE_LIMITS.perSenderPerDay; n++)
+        await team.invite(`n${n}@example.com`);
       expect(await act(owner, 'invites', { email: 'one-more@example.com' })).toBe('429 too_many_invites');
 
       server.clock.offset += DAY;
@@ -124,7 +137,9 @@ describe.each(DRIVERS)('on %s', (driver) => {
     test('has its secret in the fragment, is stored hashed, and leads to the inbox', async () => {
       const link = await team.link();
       expect(link.url).toMatch(/^http:\/\/localhost(:80)?\/invite#[\w-]{32}$/);
-      expect(JSON.stringify(await server.db.selectFrom('invite_links').selectAll().execute())).not.toContain(link.secret);
+      expect(JSON.stringify(await server.db.selectFrom('invite_links').selectAll().execute())).not.toContain(
+        link.secret,
+      );
       expect(await must(owner, 'POST', '/me/invites', link)).toEqual({ projectId: team.id, status: 'accepted' });
       expect(await links()).toEqual([link.id]);
 
@@ -162,13 +177,23 @@ describe.each(DRIVERS)('on %s', (driver) => {
 
   test.each(['leaves', 'is removed'])('a member who %s is "left", and off every task', async (how) => {
     const memberId = await team.admit(guest);
-    const [live, deleted, kept] = [await team.addTask('A', guest.id), await team.addTask('B', guest.id), await team.addTask('C', owner.id)];
+    const [live, deleted, kept] = [
+      await team.addTask('A', guest.id),
+      await team.addTask('B', guest.id),
+      await team.addTask('C', owner.id),
+    ];
     await must(owner, 'POST', `${team.path}/sync`, exchange(['editTasks', { projectId: team.id, remove: [deleted] }]));
 
-    await (how === 'leaves' ? must(guest, 'POST', `${team.path}/leave`, {}) : must(owner, 'DELETE', `${team.path}/members/${memberId}`));
+    await (how === 'leaves'
+      ? must(guest, 'POST', `${team.path}/leave`, {})
+      : must(owner, 'DELETE', `${team.path}/members/${memberId}`));
     expect(await memberAt(guest.email)).toMatchObject({ status: 'left', userId: guest.id });
     const rows = await server.db.selectFrom('tasks').selectAll().where('project_id', '=', team.id).execute();
-    expect(Object.fromEntries(rows.map((row) => [row.id, row.assignee_id]))).toEqual({ [live]: null, [deleted]: null, [kept]: owner.id });
+    expect(Object.fromEntries(rows.map((row) => [row.id, row.assignee_id]))).toEqual({
+      [live]: null,
+      [deleted]: null,
+      [kept]: owner.id,
+    });
     expect((await team.pull()).tasks.find(({ id }) => id === live)).toMatchObject({ assigneeId: null });
   });
 
