@@ -64,7 +64,7 @@ export function InviteLinkPage() {
     return (
       <SignInFirst
         title={t`You are invited to a project`}
-        message={t`Sign in with your e-mail address to see the invite. Joining is free.`}
+        message={t`Sign in with your email address to see the invite. Joining is free.`}
       >
         {inPhoneBrowser && present && (
           <Button

@@ -6,6 +6,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { Unreachable } from './Unreachable';
 import { api } from '@/data/api';
 import { notify } from '@/data/notices';
 import { useServerData } from '@/data/server-data';
@@ -50,14 +51,7 @@ export function InviteList({ email }: { email: string }) {
   const retry = <Button label={t`Try again`} busy={isValidating} onPress={() => reload()} />;
 
   function renderEmpty() {
-    if (unreachable) {
-      const message = t`Your invites will show when the server can be reached again.`;
-      return (
-        <EmptyState icon={CloudOff} title={t`You are offline`} message={message}>
-          {retry}
-        </EmptyState>
-      );
-    }
+    if (unreachable) return <Unreachable busy={isValidating} onRetry={() => void reload()} />;
     if (failure)
       return (
         <EmptyState icon={CircleAlert} title={t`Your invites could not be loaded`}>

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useFocusEffect } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useState, type ReactNode } from 'react';
+import { Unreachable } from './Unreachable';
 import { checkServer, serverUrl } from '@/data/server';
 import { requireSignIn } from '@/data/sign-in';
 import { Button } from '@/ui/Button';
@@ -31,17 +31,7 @@ export function SignInFirst({ title, message, children }: SignInFirstProps) {
   }, []);
   useFocusEffect(check);
 
-  if (unavailable) {
-    return (
-      <EmptyState
-        icon={CloudOff}
-        title={t`Sign-in unavailable`}
-        message={t`The server cannot be reached. You can go on planning on this device.`}
-      >
-        <Button label={t`Try again`} busy={checking} onPress={check} />
-      </EmptyState>
-    );
-  }
+  if (unavailable) return <Unreachable busy={checking} onRetry={check} />;
   return (
     <EmptyState icon={Users} title={title} message={message}>
       <Button variant="primary" label={t`Sign in`} onPress={requireSignIn} />

@@ -17,7 +17,7 @@ export function InviteByEmail({ projectId }: { projectId: string }) {
 
   async function send() {
     const email = emailAddress.safeParse(text).data;
-    if (!email) return setError(t`Enter an e-mail address like name@example.com.`);
+    if (!email) return setError(t`Enter an email address like name@example.com.`);
     if (!(await invite(projectId, { email }))) return;
     // The next address may be half typed by now.
     setText((now) => (now === text ? '' : now));
@@ -25,7 +25,7 @@ export function InviteByEmail({ projectId }: { projectId: string }) {
   }
   const submit = () => run('invite', send);
 
-  const label = t`Invite by e-mail`;
+  const label = t`Invite by email`;
   return (
     <Labelled label={label} error={error}>
       <View style={styles.row}>

@@ -45,7 +45,7 @@ export const STEPS: readonly Step[] = [
   },
   {
     title: msg`Share with your team`,
-    body: msg`Invite people to a project by e-mail or link, and assign them tasks. Everyone sees changes as they happen.`,
+    body: msg`Invite people to a project by email or link, and assign them tasks. Everyone sees changes as they happen.`,
     Picture: SharingPicture,
   },
 ];
