@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { INVITE_LIMITS } from '@team-gantt/core/api/invites';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { DRIVERS } from '../testing/databases';
@@ -52,7 +53,7 @@ describe.each(DRIVERS)('on %s', (driver) => {
         expect(await memberAt(email)).toEqual({
           id,
           userId: null,
-          name: email,
+          name: '',
           email,
           role: 'member',
           status: 'invited',
@@ -123,12 +124,23 @@ describe.each(DRIVERS)('on %s', (driver) => {
       );
       expect(sent.filter((each) => each !== 'ok')).toEqual(['429 too_many_invites', '429 too_many_invites']);
 
-      for (let n = INVITE_LIMITS.perAddressPerDay; n < INVITE_LIMITS.perSenderPerDay; n++)
-        await team.invite(`n${n}@example.com`);
+      const now = server.services.now();
+      const addresses = (length) => Array.from({ length }, (_, n) => `n${n}@example.com`);
+      const earlier = addresses(INVITE_LIMITS.perSenderPerDay - INVITE_LIMITS.perAddressPerDay - 1);
+      await server.db
+        .insertInto('sent_invites')
+        .values(earlier.map((to) => ({ sender_id: owner.id, email: to, sent_at: now })))
+        .execute();
+      await team.invite('last@example.com');
       expect(await act(owner, 'invites', { email: 'one-more@example.com' })).toBe('429 too_many_invites');
 
       server.clock.offset += DAY;
-      for (let n = 0; n < INVITE_LIMITS.perAddressPerDay; n++) await team.invite(`n${n}@example.com`);
+      const open = { project_id: team.id, role: 'member', status: 'invited', updated_at: now };
+      await server.db
+        .insertInto('memberships')
+        .values(addresses(INVITE_LIMITS.openPerProject - 2).map((to) => ({ ...open, id: randomUUID(), email: to })))
+        .execute();
+      await team.invite('one-more@example.com');
       expect(await act(owner, 'invites', { email })).toBe('429 too_many_open_invites');
     });
   });

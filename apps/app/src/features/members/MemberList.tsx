@@ -24,7 +24,9 @@ const rank = ({ role, status }: Member) => (role === 'owner' ? -1 : ORDER.indexO
 function peopleOf({ members }: Project, { userId, displayName, email }: Session): Member[] {
   if (members.length === 0)
     return [{ id: userId, userId, name: displayName, email, role: 'owner', status: 'accepted' }];
-  return [...members].sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
+  // Someone who has not answered an invite is known only by their address.
+  const named = members.map((member) => ({ ...member, name: member.name || member.email }));
+  return named.sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
 }
 
 export function MemberList({ project, session }: { project: Project; session: Session }) {
@@ -35,7 +37,7 @@ export function MemberList({ project, session }: { project: Project; session: Se
 
   function renderAction(member: Member) {
     const { name, email, role, status } = member;
-    if (role === 'owner' || !email) return null;
+    if (role === 'owner') return null;
     if (status === 'declined' || status === 'left') {
       const again = () => run(member.id, () => invite(project.id, { email }));
       return <IconButton small icon={RotateCw} label={t`Invite ${name} again`} onPress={again} />;
@@ -55,7 +57,7 @@ export function MemberList({ project, session }: { project: Project; session: Se
               <Avatar name={name} size={32} />
               <View style={styles.words}>
                 <Text numberOfLines={1}>{userId === session.userId ? t`${name} (you)` : name}</Text>
-                {email !== '' && email !== name && (
+                {email !== name && (
                   <Text variant="caption" tone="muted" numberOfLines={1}>
                     {email}
                   </Text>
