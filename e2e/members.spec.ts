@@ -71,7 +71,7 @@ test('check 8: a declined invite shows to the owner; invited again, the guest jo
   await expect(button(guest, 'Invites')).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, 'Invite gus again').click();
+  await button(page, `Invite ${email} again`).click();
   await button(guest, 'Accept the invite to Kitchen').click();
   await expect(plannerOn(guest).bar('Paint')).toBeVisible();
   await button(guest, 'Edit project Kitchen').click();
@@ -148,11 +148,10 @@ test('someone joins by link, edits only their own task, and loses the project wh
 test('sharing a local project leads through sign-in, the upload and the Paywall', async ({ page, context }) => {
   await seed(page, { tier: 'free', projects: [{ name: 'Kitchen', tasks: [] }] });
   await page.goto('/');
-  await expect(button(page, 'Edit project Kitchen')).toBeVisible();
-  await context.setOffline(true);
+  await page.route('/server', (route) => route.abort());
   await button(page, 'Invites').click();
   await expect(page.getByRole('heading', { name: 'Sign-in unavailable' })).toBeVisible();
-  await context.setOffline(false);
+  await page.unroute('/server');
   await button(page, 'Try again').click();
   await expect(button(page, 'Sign in')).toBeVisible();
 

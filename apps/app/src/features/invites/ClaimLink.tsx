@@ -28,7 +28,7 @@ export function ClaimLink({ secret }: { secret: string }) {
       const { projectId, status } = await api<ClaimedLink>('POST', '/me/invites', { secret }, { signal });
       if (status === 'invited') return openInbox();
       notify({ text: t`You are in this project already.` });
-      return openProject(projectId);
+      return openProject(projectId, 'link');
     }
     claim().catch((error: unknown) => signal.aborted || setFailure(error));
     return () => controller.abort();

@@ -40,7 +40,7 @@ export function InviteList({ email }: { email: string }) {
     try {
       await api('POST', `/projects/${projectId}/${answer}`, {});
       notify({ text: answer === 'accept' ? t`You joined “${projectName}”.` : t`Invite declined.` });
-      await (answer === 'accept' ? openProject(projectId) : syncNow());
+      await (answer === 'accept' ? openProject(projectId, 'inbox') : syncNow());
     } finally {
       void reload();
     }

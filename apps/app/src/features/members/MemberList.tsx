@@ -24,7 +24,7 @@ const rank = ({ role, status }: Member) => (role === 'owner' ? -1 : ORDER.indexO
 function peopleOf({ members }: Project, { userId, displayName, email }: Session): Member[] {
   if (members.length === 0)
     return [{ id: userId, userId, name: displayName, email, role: 'owner', status: 'accepted' }];
-  // Someone who has not answered an invite is known only by their address.
+  // Someone who has not joined is known only by their address.
   const named = members.map((member) => ({ ...member, name: member.name || member.email }));
   return named.sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
 }
