@@ -8,7 +8,7 @@ import { expect, test } from './support/test';
 
 const sheet = (page, name: string) => page.getByRole('dialog', { name, exact: true });
 const row = (page, name: string) => page.getByRole('main').getByRole('button', { name: new RegExp(`^${name}`) });
-const goTo = (page, name: string) => page.getByRole('tab', { name }).or(page.getByRole('link', { name })).click();
+const goTo = (page, name: string) => page.getByRole('navigation').getByRole('button', { name }).click();
 const oneSize = () => test.skip(onPhone(), 'The same at any size');
 
 /** Everything in the browser's databases, as text. */
@@ -28,7 +28,8 @@ async function withProject(page, email: string) {
   const signedIn = await signIn(page, email);
   await page.goto('/');
   await createFirstProject(page, 'Secret launch');
-  await expect(button(page, 'Synced')).toBeVisible();
+  await button(page, 'Synced').click();
+  await expect(page.getByText('Everything is synced.')).toBeVisible();
   return signedIn;
 }
 
@@ -129,8 +130,12 @@ test('signing out warns of unsent edits, and leaves nothing to the next account 
   await expect(sheet(page, 'Sign out?')).toContainText('1 edit has not reached the server.');
   await button(page, 'Sync first').click();
   await expect(page.getByRole('alert')).toContainText('cannot be reached');
-  await page.context().unroute('**/sync');
+  // Held until the press, or the app's own retry could get there first.
+  let release;
+  const pressed = new Promise((resolve) => (release = resolve));
+  await page.context().route('**/sync', (route) => pressed.then(() => route.continue()));
   await button(page, 'Sync first').click();
+  release();
   await sheet(page, 'Sign out?').getByRole('button', { name: 'Sign out', exact: true }).click();
 
   await expect(button(tab, 'Create your first project')).toBeVisible();
@@ -193,14 +198,13 @@ test('deleting the account names its projects first', async ({ page }) => {
 test('with the server unreachable, sign-in says so and planning goes on', async ({ page }) => {
   oneSize();
   await seed(page, oneProject({ title: 'Design' }));
-  await page.goto('/my-page');
-  await expect(button(page, 'Sign in')).toBeVisible();
   // At first even the sheet's own script is out of reach.
-  await page.context().setOffline(true);
+  await page.route(/\/(screens-.*|server)$/, (route) => route.abort());
+  await page.goto('/my-page');
   await button(page, 'Sign in').click();
   await expect(sheet(page, 'Sign in')).toContainText('Sign-in unavailable');
+  await page.unrouteAll();
   await page.route('**/server', (route) => route.abort());
-  await page.context().setOffline(false);
   await Promise.all([page.waitForRequest('**/server'), button(page, 'Try again').click()]);
   await expect(sheet(page, 'Sign in')).toContainText('Sign-in unavailable');
   await expectAccessible(page);

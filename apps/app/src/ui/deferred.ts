@@ -3,6 +3,11 @@ import { Platform } from 'react-native';
 
 const AFTER_START_MS = 600;
 
+/** In a browser, fetches a part of the app soon after the start. A failure is left to whoever next needs that part. */
+export function preloadSoon(load: () => Promise<unknown>): void {
+  if (Platform.OS === 'web') setTimeout(() => void load().catch(() => undefined), AFTER_START_MS);
+}
+
 /**
  * A component that is left out of the first script, to render under `Suspense`. A browser fetches it soon after the
  * start, so that it opens without a pause, and also if the network has gone before any service worker could keep it.
@@ -12,10 +17,7 @@ export function deferred<Props extends object>(
 ): FunctionComponent<Props> {
   type Module = Awaited<ReturnType<typeof load>>;
   let loaded: Module | undefined;
-  async function preload() {
-    loaded = await load();
-  }
-  if (Platform.OS === 'web') setTimeout(() => void preload().catch(() => undefined), AFTER_START_MS);
+  preloadSoon(async () => (loaded = await load()));
 
   // Any real promise would suspend, and React then holds the content back for 300 ms.
   // oxlint-disable-next-line unicorn/no-thenable

@@ -1,10 +1,15 @@
 import { useEffect, useState } from 'react';
+import { preloadSoon } from '@/ui/deferred';
 import type * as Screens from './screens';
 
 let loaded: typeof Screens | null = null;
 
+const load = async () => (loaded = await import('./screens'));
+
+preloadSoon(load);
+
 /**
- * Fetches the account's screens once they are `wanted`. Unlike React.lazy, it survives a failed fetch and can try
+ * Fetches the account's screens once they are `wanted`. Unlike `deferred`, it survives a failed fetch and can try
  * again: in a browser they come from the very server that may be unreachable.
  */
 export function useScreens(wanted = true) {
@@ -12,10 +17,7 @@ export function useScreens(wanted = true) {
   const [failed, setFailed] = useState(false);
   useEffect(() => {
     if (!wanted || screens || failed) return;
-    import('./screens').then(
-      (module) => setScreens((loaded = module)),
-      () => setFailed(true),
-    );
+    load().then(setScreens, () => setFailed(true));
   }, [wanted, screens, failed]);
   return { screens, failed, retry: () => setFailed(false) };
 }
