@@ -3,7 +3,6 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
-import { sql } from 'kysely';
 import { simulate, type Tally } from '../../apps/server/src/testing/simulation/simulate';
 import { startTestServer } from '../../apps/server/src/testing/test-server';
 import { findPostgres, startCluster } from '../lib/postgres.js';
@@ -24,10 +23,9 @@ function wholeNumber(name: 'seeds' | 'from' | 'jobs'): number {
 /** Tells the parent each seed's tally, or false for a failure. */
 async function work(seeds: number[]): Promise<void> {
   const server = await startTestServer({ driver: values.postgres ? 'postgres' : 'embedded' });
-  for (const [index, seed] of seeds.entries()) {
+  for (const seed of seeds) {
     const tally = await simulate(server.services, seed).catch((error: unknown) => console.error(error));
     await new Promise((sent) => process.send?.(tally ?? false, sent));
-    if (index % 50 === 49) await sql`vacuum`.execute(server.db);
   }
   await server.close();
   process.disconnect();

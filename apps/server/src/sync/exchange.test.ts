@@ -297,6 +297,17 @@ describe.each(DRIVERS)('sync on %s', (driver) => {
       expect(held).toEqual(new Map([...update.tasks, ...update.links].map((row) => [row.id, row])));
     });
 
+    test('a page reads only its own rows, even before the table has statistics', async () => {
+      const { plan } = await client.team(Array.from({ length: 10_000 }, () => newTask()));
+      const counter = sql`select seq_tup_read + idx_tup_fetch as n from pg_stat_xact_user_tables where relname = 'tasks'`;
+      await server.db.transaction().execute(async (db) => {
+        const rowsRead = async () => (await counter.execute(db)).rows[0].n;
+        const before = await rowsRead();
+        await pull({ ...server.services, db }, plan.id, { cursor: null, size: { rows: 200, bytes: 9 } });
+        expect(Math.round(((await rowsRead()) - before) / 100)).toBe(2);
+      });
+    });
+
     test('a cursor of another epoch, or from the future, starts over', async () => {
       const { owner, plan } = await client.team([newTask()]);
       const { cursor } = (await plan.push(owner, [])).update;

@@ -58,6 +58,9 @@ type Read<Row> = Stamped<Row> & { seq: number; bytes?: number };
  * the position, so the pages together are exactly the project as of the last one.
  */
 export async function readPage(db: Db, id: string, from: Position, size = FULL_PAGE): Promise<Page | undefined> {
+  // Statistics lag behind an import. Shown the limit, the planner expects fewer rows than that, and sorts all the rest
+  // of the project for each page. With the limit hidden, it walks the index.
+  const limit = sql`(select ${size.rows}::int)`;
   const { rows } = await sql<Pick<Page, 'epoch' | 'seq' | 'project'> & { tasks: Read<Task>[]; links: Read<Link>[] }>`
     select p.epoch, p.seq, ${projectJson} as project,
       (select coalesce(json_agg(t), '[]') from (
@@ -66,13 +69,13 @@ export async function readPage(db: Db, id: string, from: Position, size = FULL_P
           sort_index as "sortIndex", updated_at as "updatedAt", deleted_at as "deletedAt", stamps, seq,
           sum(octet_length(description)) over (order by seq, id rows unbounded preceding) as bytes
         from tasks where project_id = ${id} and (seq, id) > (${from.tasks[0]}, ${from.tasks[1]})
-        order by seq, id limit ${size.rows}
+        order by seq, id limit ${limit}
       ) t where bytes - octet_length(description) < ${size.bytes}) as tasks,
       (select coalesce(json_agg(l), '[]') from (
         select id, project_id as "projectId", from_task_id as "fromTaskId", to_task_id as "toTaskId",
           updated_at as "updatedAt", deleted_at as "deletedAt", stamps, seq
         from links where project_id = ${id} and (seq, id) > (${from.links[0]}, ${from.links[1]})
-        order by seq, id limit ${size.rows}
+        order by seq, id limit ${limit}
       ) l) as links
     from projects p where p.id = ${id}`.execute(db);
   if (!rows[0]) return undefined;

@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import { connect as connectTcp } from 'node:net';
 import { SOCKET_UNAUTHORIZED } from '@team-gantt/core/sync/protocol';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { authenticate, endSession } from '../auth/sessions';
@@ -146,5 +147,13 @@ describe.each(DRIVERS)('the socket on %s', (driver) => {
     } finally {
       vi.useRealTimers();
     }
+  });
+
+  test('neither an open socket nor a refused upgrade stalls a shutdown', async () => {
+    const { socket } = await listen(await client.signUp());
+    const refused = connectTcp(Number(new URL(origin).port), '127.0.0.1');
+    refused.write('GET /projects HTTP/1.1\r\nHost: localhost\r\nConnection: upgrade\r\nUpgrade: websocket\r\n\r\n');
+    expect(String(await once(refused, 'data'))).toContain('401');
+    await Promise.all([once(socket, 'close'), node.restart()]);
   });
 });

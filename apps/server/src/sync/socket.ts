@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import { HEARTBEAT_MS, SOCKET_UNAUTHORIZED } from '@team-gantt/core/sync/protocol';
 import { z } from 'zod';
@@ -53,10 +54,14 @@ export function serveSocket(socket: WebSocket, hub: Hub, services: Services): vo
 }
 
 export async function socketRoute(app: Api, services: Services): Promise<void> {
+  // An upgrade is no longer the HTTP server's to close, even a refused one, and any that is open stalls a shutdown.
+  const upgraded = new Set<Duplex>();
+  app.server.on('upgrade', (_request, connection: Duplex) => {
+    upgraded.add(connection.once('close', () => upgraded.delete(connection)));
+  });
   await app.register(websocket, {
     options: { maxPayload: 4096 },
-    // A polite close waits for each device's answer, and a sleeping one would stall the shutdown.
-    preClose: async () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
+    preClose: async () => upgraded.forEach((connection) => connection.destroy()),
   });
   const hub = new Hub(services);
   const unsubscribe = services.events.subscribe((event) => hub.hear(event));

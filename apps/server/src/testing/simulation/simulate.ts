@@ -1,4 +1,5 @@
 import { isMember } from '@team-gantt/core/rules/access';
+import { sql } from 'kysely';
 import { unlock } from '../../billing/entitlements';
 import type { Services } from '../../services';
 import { assertConverged, assertScreenSound } from './checks';
@@ -93,5 +94,6 @@ export async function simulate(services: Services, seed: number): Promise<Tally>
   } finally {
     const ids = people.map(({ id }) => id);
     await db.deleteFrom('users').where('id', 'in', ids).execute();
+    if (seed % 97 === 0) await sql`vacuum`.execute(db);
   }
 }
