@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { connect as connectTcp } from 'node:net';
 import { SOCKET_UNAUTHORIZED } from '@team-gantt/core/sync/protocol';
@@ -99,6 +100,19 @@ describe.each(DRIVERS)('the socket on %s', (driver) => {
     await plan.push(owner, [old, plan.set(task.id, { progress: 7 })]);
     await plan.push(there, [plan.set(task.id, { description: 'Too' })]);
     expect(await plan.task(owner, task.id)).toMatchObject({ title: 'There', progress: 7, description: 'Too' });
+  });
+
+  test('members on two nodes cannot make a loop together', async () => {
+    const pairs = Array.from({ length: 10 }, () => [newTask(), newTask()]);
+    const { owner, member, plan } = await client.team(pairs.flat());
+    const there = { request: node.requestWith(member.token) };
+    const link = (user, from, to) =>
+      plan.codes(user, [plan.edit({ addLinks: [{ id: randomUUID(), fromTaskId: from.id, toTaskId: to.id }] })]);
+    for (const [a, b] of pairs) {
+      const codes = await Promise.all([link(owner, a, b), link(there, b, a)]);
+      expect(new Set(codes.flat())).toEqual(new Set([null, 'loop']));
+    }
+    expect((await plan.push(owner, [])).update).toMatchObject({ cursor: { seq: 12 }, links: { length: 10 } });
   });
 
   test('a sweep finds what lost notifications would have told', async () => {
