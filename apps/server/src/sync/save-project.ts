@@ -19,7 +19,10 @@ async function saveHead(trx: Db, copy: ProjectCopy, project: Project): Promise<v
     deleted_at: project.deletedAt,
     stamps: copy.stamps.of('projects', id),
   };
-  if (seq > 1) return void (await trx.updateTable('projects').set(row).where('id', '=', id).execute());
+  if (seq > 1) {
+    await trx.updateTable('projects').set(row).where('id', '=', id).execute();
+    return;
+  }
 
   const inserted = await trx
     .insertInto('projects')
