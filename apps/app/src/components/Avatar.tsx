@@ -17,6 +17,6 @@ export function Avatar({ name, size = 24 }: { name: string; size?: number }) {
 }
 
 const useStyles = makeStyles(({ color }) => ({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round, backgroundColor: color.chip },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round, backgroundColor: color.pressed },
   initials: { fontWeight: '600' },
 }));

@@ -11,7 +11,7 @@ export function describeInviteError(error: unknown): string {
     already_member: t`That person is in the project already.`,
     too_many_open_invites: t`A project can have at most ${open} open invites or links. Withdraw some first.`,
     too_many_invites: t`You have sent too many invites today. Try again tomorrow, or share a link.`,
-    link_invalid: t`This link has been used, revoked or has expired. Ask for a new one.`,
+    link_invalid: t`It has been used or revoked, or has expired. Ask for a new one.`,
     no_invite: t`This invite is no longer open.`,
     owner_cannot_leave: t`The owner cannot leave a project, only delete it.`,
   };

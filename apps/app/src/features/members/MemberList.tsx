@@ -56,7 +56,7 @@ export function MemberList({ project, session }: { project: Project; session: Se
             <View key={id} role="listitem" style={styles.row}>
               <Avatar name={name} size={32} />
               <View style={styles.words}>
-                <Text numberOfLines={1}>{userId === session.userId ? t`${name} (you)` : name}</Text>
+                <Text numberOfLines={2}>{userId === session.userId ? t`${name} (you)` : name}</Text>
                 {email !== name && (
                   <Text variant="caption" tone="muted" numberOfLines={1}>
                     {email}

@@ -86,7 +86,7 @@ export function DescriptionField({ input, ...props }: ProFieldProps & { input: R
     <>
       <Field
         ref={input}
-        multiline
+        multiline={!fixed || form.values.description !== ''}
         label={label}
         tag={tag}
         hint={hint}
