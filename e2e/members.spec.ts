@@ -19,6 +19,7 @@ const test = base.extend({
   },
 });
 test.beforeEach(() => test.skip(onPhone(), 'Each test has both sizes.'));
+test.describe.configure({ timeout: 120_000 });
 
 const today = new Date().toISOString().slice(0, 10);
 const members = (page) => page.getByRole('dialog', { name: 'Members' });

@@ -1,62 +1,85 @@
+import { Platform } from 'react-native';
 import { device } from './support/device';
 import { launchApp } from './support/launch';
+import { SERVER_URL, withRealServer } from './support/server';
 
-const SERVER = 'https://plan.example.com';
-const SECRET = 'Zm9v-YmFy_MDEyMzQ1Njc4OWFiY2RlZg';
-const KITCHEN = {
-  projectId: 'kitchen',
-  projectName: 'Kitchen',
-  inviter: { name: 'Olive', email: 'olive@example.com' },
-};
+const server = withRealServer();
+const PROJECT = '/projects/0b6f0c1e-7a52-4f0e-9d55-3c1b6a1f2e10';
 
-/** Answers the invite routes as core/api/invites.ts describes them. The browser tests use the real server. */
-function serveInvites() {
-  const server = { invites: [], calls: [] };
-  globalThis.fetch = async (url, { method, body }) => {
-    const call = `${method} ${url.replace(SERVER, '')}`;
-    if (method === 'POST' && !call.endsWith('/sync')) server.calls.push([call, JSON.parse(body)]);
-    const reply = (json) => ({ ok: true, status: 200, text: async () => JSON.stringify(json) });
-    if (call === 'GET /me/invites') return reply({ invites: server.invites });
-    if (call === 'POST /me/invites') server.invites = [KITCHEN];
-    else if (call === 'POST /projects/kitchen/decline') server.invites = [];
-    else throw new TypeError('Network request failed');
-    return reply({ projectId: 'kitchen', status: 'invited' });
-  };
-  return server;
+/** Olive, at another device, makes a project and a link to it. Resolves to the link's secret. */
+async function linkFromOlive() {
+  const email = 'olive@example.com';
+  const headers = { 'content-type': 'application/json' };
+  async function send(method, path, body) {
+    const reply = await fetch(SERVER_URL + path, { method, headers, body: JSON.stringify(body) });
+    expect(reply.ok).toBe(true);
+    return JSON.parse(await reply.text());
+  }
+  await send('POST', '/auth/code', { email });
+  const { token } = await send('POST', '/auth/verify', { email, code: await server.codeFor(email) });
+  headers.authorization = `Bearer ${token}`;
+  await send('POST', '/entitlements/purchase', { product: 'starter' });
+  await send('PUT', PROJECT, { name: 'Kitchen' });
+  return (await send('POST', `${PROJECT}/invites`, {})).url.split('#')[1];
 }
 
-test("a link in the app's scheme goes only to its own server, and its invite can be declined", async () => {
-  const server = serveInvites();
-  device.online = false;
+test("a link in the app's scheme leads through its server and sign-in to the inbox, and on to the project", async () => {
   let openUrl;
-  const { screen, fireEvent, act, getPathname } = await launchApp({
+  const app = await launchApp({
     async prepare() {
+      server.plugIn();
+      require('@/data/tour').finishTour();
       jest.spyOn(require('expo-linking'), 'addEventListener').mockImplementation((_, listener) => {
-        openUrl = (url) => act(async () => listener({ url }));
+        openUrl = listener;
         return { remove() {} };
       });
     },
   });
-  const press = async (name) => {
-    const control = await screen.findByRole('button', { name });
-    await act(async () => void fireEvent.press(control));
-  };
-  await press('Skip');
-  const session = { serverUrl: SERVER, userId: 'gus', email: 'gus@example.com', displayName: 'Gus', token: 'token' };
-  await act(() => require('@/data/session').startSession(session));
+  const { screen, act, fireEvent, getPathname } = app;
+  const see = (text) => server.until(app, () => screen.getByText(text));
+  async function fire(find, ...event) {
+    const element = await server.until(app, find);
+    await act(async () => void fireEvent(element, ...event));
+  }
+  const press = (name) => fire(() => screen.getAllByRole('button', { name }).at(-1), 'press');
+  const type = (label, text) => fire(() => screen.getByLabelText(label), 'changeText', text);
 
-  await openUrl(`teamgantt://invite?server=${encodeURIComponent('https://other.example.com')}#${SECRET}`);
-  await screen.findByText('This invite is on another server');
-  expect(server.calls).toEqual([]);
-  await press('Back');
+  const secret = await linkFromOlive();
+  await act(async () => openUrl({ url: `teamgantt://invite?server=${encodeURIComponent(SERVER_URL)}#${secret}` }));
+  await press('Use this server');
+  await see('You are invited to a project');
+  await press('Sign in');
+  await type('Email', 'gus@example.net');
+  await press('Send code');
+  await see('Enter your code');
+  await type('Code', await server.codeFor('gus@example.net'));
+  await see('What should your team call you?');
+  await press('Close');
 
-  await openUrl(`teamgantt://invite?server=${encodeURIComponent(SERVER)}#${SECRET}`);
-  await screen.findByText('From Olive · olive@example.com');
+  await see('From olive · olive@example.com');
   expect(getPathname()).toBe('/invites');
-  await press('Decline the invite to Kitchen');
-  await screen.findByText('No invites');
-  expect(server.calls).toEqual([
-    ['POST /me/invites', { secret: SECRET }],
-    ['POST /projects/kitchen/decline', {}],
-  ]);
+  await press('Accept the invite to Kitchen');
+  await server.until(app, () => expect(getPathname()).toBe('/'));
+  const { replica } = require('@/data/replica');
+  expect(replica.state.projects().map(({ name }) => name)).toEqual(['Kitchen']);
+
+  // With a project of his own, Gus makes a link in turn.
+  const share = jest.spyOn(require('react-native').Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const id = require('@/data/replica').newId();
+  await act(async () => {
+    await require('@/data/mutate').mutate('createProject', {
+      id,
+      name: 'Hall',
+      color: 'blue',
+      holidayRegion: null,
+      sortIndex: 'a5',
+    });
+    require('@/data/members').showMembers(id);
+  });
+  await press('Create link');
+  await press('Unlock Starter Pack');
+  await press('Copy link');
+  await press('Share');
+  expect(device.clipboard).toMatch(/^https:\/\/plan\.example\.com\/invite#[\w-]{32}$/);
+  expect(share).toHaveBeenCalledWith({ [Platform.OS === 'ios' ? 'url' : 'message']: device.clipboard });
 });
