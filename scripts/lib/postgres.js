@@ -58,7 +58,7 @@ function unprivilegedUser() {
  */
 export async function startCluster(programs, { durable = false } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'team-gantt-pg-'));
-  const remove = () => rmSync(folder, { recursive: true, force: true });
+  const remove = () => rmSync(folder, { recursive: true, force: true, maxRetries: 5 });
   const user = unprivilegedUser();
   if (user) chownSync(folder, user.uid, user.gid);
   // Neither PGDATA nor PGPORT may reach it, and its messages are read in English.
@@ -73,7 +73,10 @@ export async function startCluster(programs, { durable = false } = {}) {
     const flags = ['-D', 'data', '-k', folder, '-h', '', '-c', `fsync=${durable}`, '-c', 'max_connections=200'];
     const server = spawn(join(programs, 'postgres'), flags, { ...options, stdio: ['ignore', 'ignore', 'pipe'] });
     const abandon = () => void server.kill('SIGQUIT');
-    process.once('exit', abandon);
+    process.once('exit', () => {
+      abandon();
+      remove();
+    });
     const exited = once(server, 'exit');
     await new Promise((resolve, reject) => {
       let log = '';
