@@ -40,7 +40,7 @@ test('a first sign-in by code takes the unlock and the local project to another 
   await button(page, 'Sign in').click();
   await field(page, 'Email').fill('ann');
   await button(page, 'Send code').click();
-  await expect(page.getByRole('alert')).toContainText('Enter an address');
+  await expect(page.getByRole('alert')).toContainText('Enter an email address');
   await expectAccessible(page);
 
   await field(page, 'Email').fill(email.toUpperCase());

@@ -18,6 +18,7 @@ export async function requireSignIn(): Promise<boolean> {
   if (!signedIn()) {
     closed ??= new Promise((resolve) => {
       const close = () => {
+        if (useSignInRequest.getState()?.close !== close) return;
         closed = null;
         useSignInRequest.setState(null, true);
         resolve();

@@ -3,6 +3,7 @@ import { displayName, type Account } from '@team-gantt/core/api/account';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import { useState } from 'react';
 import { api } from '@/data/api';
+import { useServerData } from '@/data/server-data';
 import { renameAccount, useSession } from '@/data/session';
 import { Field } from '@/ui/Field';
 import { Step } from './Step';
@@ -13,6 +14,7 @@ export function NameForm({ saveLabel, onDone }: { saveLabel: string; onDone: () 
   const { t } = useLingui();
   const { run, busy, error, clear } = useAction();
   const present = useSession((session) => session?.displayName ?? '');
+  const me = useServerData<Account>('/me');
   const [typed, setTyped] = useState(present);
 
   async function save() {
@@ -21,6 +23,8 @@ export function NameForm({ saveLabel, onDone }: { saveLabel: string; onDone: () 
     if (!name.success) throw new Explained(t`Enter a name of 1 to ${limit} characters.`);
     if (name.data !== present) {
       const account = await api<Account>('PATCH', '/me', { displayName: name.data });
+      // Or a read that is still under way would bring the old name back.
+      await me.mutate(account, { revalidate: false });
       await renameAccount(account.id, account.displayName);
     }
     onDone();

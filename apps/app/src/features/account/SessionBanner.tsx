@@ -16,7 +16,8 @@ export function SessionBanner() {
       icon={LogIn}
       message={t`Your session has ended. Your edits wait on this device until you sign in again.`}
       action={{ label: t`Sign in`, onPress: () => void requireSignIn() }}
-      style={{ paddingTop: insets.top }}
+      // The screen below leaves room for the status bar too, and the banner lies over that room.
+      style={{ paddingTop: insets.top, marginBottom: -insets.top, zIndex: 1 }}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { carryOverUnlock } from '@/data/entitlements';
-import { useSession } from '@/data/session';
 import { uploadLocalProjects, type LocalProject } from '@/data/upload';
 import { ProjectNames } from './ProjectNames';
 import { Step } from './Step';
@@ -10,7 +9,6 @@ import { useAction } from './use-action';
 export function UploadForm({ projects, onDone }: { projects: LocalProject[]; onDone: () => void }) {
   const { t } = useLingui();
   const { run, busy, error } = useAction();
-  const email = useSession((session) => session?.email ?? '');
   // The list stays as it was asked about while the projects leave it one by one.
   const [asked] = useState(projects);
 
@@ -22,7 +20,7 @@ export function UploadForm({ projects, onDone }: { projects: LocalProject[]; onD
 
   return (
     <Step
-      message={t`Move them to ${email} to sync and share them. Otherwise they stay on this device and show only while you are signed out; My Page offers the upload later.`}
+      message={t`Move them to your account to sync and share them. If you keep them on this device, they show only while you are signed out. You can upload them later from My Page.`}
       error={error}
       actions={[
         { label: t`Upload`, busy: busy !== null, onPress: () => run('upload', upload) },

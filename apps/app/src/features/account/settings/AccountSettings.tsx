@@ -15,11 +15,11 @@ import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { NameForm } from '../NameForm';
 import { UploadForm } from '../UploadForm';
-import { useLocalProjects } from '../use-local-projects';
 import { DeleteAccount } from './DeleteAccount';
 import { Passkeys } from './Passkeys';
 import { Sessions } from './Sessions';
 import { SignOut } from './SignOut';
+import { useLocalProjects } from './use-local-projects';
 
 type Topic = 'upload' | 'name' | 'passkeys' | 'sessions' | 'signOut' | 'delete';
 
@@ -34,13 +34,14 @@ function useFreshName() {
 export function AccountSettings({ session }: { session: Session }) {
   const { t } = useLingui();
   const [open, setOpen] = useState<Topic | null>(null);
-  const local = useLocalProjects();
-  const close = () => setOpen(null);
+  const [local, reloadLocal] = useLocalProjects();
+  // Work that ends after its sheet was closed must not close the next one.
+  const close = () => setOpen((now) => (now === open ? null : now));
   const show = (topic: Topic) => async () => (await requireSignIn()) && setOpen(topic);
   useFreshName();
 
   const sheets: Record<Topic, [title: string, body: ReactNode]> = {
-    upload: [t`Upload your projects?`, <UploadForm projects={local} onDone={close} />],
+    upload: [t`Upload your projects?`, <UploadForm projects={local} onDone={() => void reloadLocal().then(close)} />],
     name: [t`Display name`, <NameForm saveLabel={t`Save`} onDone={close} />],
     passkeys: [t`Passkeys`, <Passkeys serverUrl={session.serverUrl} />],
     sessions: [t`Sessions`, <Sessions />],

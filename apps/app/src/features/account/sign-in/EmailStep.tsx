@@ -31,7 +31,7 @@ export function EmailStep({ serverUrl, email, onCodeSent, onPasskey, onChangeSer
   }
   async function send() {
     const address = emailAddress.safeParse(typed);
-    if (!address.success) throw new Explained(t`Enter an address such as name@example.com.`);
+    if (!address.success) throw new Explained(t`Enter an email address like name@example.com.`);
     await sendCode(serverUrl, address.data).catch(explain);
     onCodeSent(address.data);
   }

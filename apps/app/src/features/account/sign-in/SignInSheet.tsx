@@ -6,6 +6,7 @@ import { useSession } from '@/data/session';
 import { homeServer } from '@/platform/home-server';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
 import { NameForm } from '../NameForm';
 import { ServerForm } from '../ServerForm';
 import { Unavailable } from '../Unavailable';
@@ -27,8 +28,17 @@ export function SignInSheet({ onClose }: { onClose: () => void }) {
   const { stage } = flow;
   const changeServer = homeServer.changeable && !lastEmail ? () => flow.go('server') : undefined;
 
+  // The steps replace each other in one sheet, so its heading announces them.
   const sheet = (title: string, body: ReactNode) => (
-    <Sheet title={title} onClose={() => flow.close()}>
+    <Sheet
+      title={title}
+      heading={
+        <Text role="heading" aria-level={2} aria-live="polite" variant="heading">
+          {title}
+        </Text>
+      }
+      onClose={() => flow.close()}
+    >
       {body}
     </Sheet>
   );
