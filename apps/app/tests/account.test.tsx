@@ -87,15 +87,26 @@ test('a phone is told its server, and keeps the token in the secure store and fo
   expect(require('@/data/session').useSession.getState()).toBeNull();
 });
 
-test('an unlock needs the server’s word, and under store billing nothing unlocks', async () => {
+test('a build with a server of its own uses passkeys, and unlocks only on that server’s word', async () => {
   process.env.EXPO_PUBLIC_SERVER_URL = SERVER_URL;
   const app = await openMyPage();
+  async function signOut() {
+    await app.press('Sign out');
+    await app.see('Sign out?');
+    await app.press('Sign out');
+    await app.until(() => expect(device.keychain.size).toBe(0));
+  }
   await app.press('Sign in');
   device.passkeys.get.mockRejectedValue(new Error('NoCredentials'));
   await app.press('Sign in with a passkey');
   await app.see(/No passkey was used/);
   await enterCode(app, 'bob@example.com');
-  await app.press('Not now');
+  Object.assign(device.passkeys, server.passkey);
+  await app.press('Create a passkey');
+  await signOut();
+  await app.press('Sign in');
+  await app.press('Sign in with a passkey');
+  await app.see('bob@example.com');
 
   server.reachable = false;
   await app.press('Upgrade');
@@ -107,10 +118,7 @@ test('an unlock needs the server’s word, and under store billing nothing unloc
   await app.see(/accepts only purchases from an app store/);
   await app.press('Close');
 
-  await app.press('Sign out');
-  await app.see('Sign out?');
-  await app.press('Sign out');
-  await app.until(() => expect(device.keychain.size).toBe(0));
+  await signOut();
   await app.press('Upgrade');
   await app.see(/Upgrades on this server are paid/);
   expect(app.screen.queryByRole('button', { name: /^Unlock/ })).toBeNull();

@@ -26,6 +26,11 @@ export function withRealServer() {
     /** Call it in `launchApp`'s `prepare`, since each launch puts Expo's own `fetch` back. */
     plugIn,
     codeFor: (email) => call({ codeFor: email }),
+    /** Answers for `device.passkeys`, from one passkey in software. */
+    passkey: {
+      create: ({ challenge }) => call({ passkey: 'create', challenge }),
+      get: ({ challenge }) => call({ passkey: 'get', challenge }),
+    },
     restart: (settings = {}) => call({ restart: settings }),
     /** Lets real time pass, with the app's clock standing still, until `check` stops throwing. */
     async until({ act }, check) {

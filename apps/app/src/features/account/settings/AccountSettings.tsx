@@ -40,13 +40,16 @@ export function AccountSettings({ session }: { session: Session }) {
   const show = (topic: Topic) => async () => (await requireSignIn()) && setOpen(topic);
   useFreshName();
 
-  const sheets: Record<Topic, [title: string, body: ReactNode]> = {
-    upload: [t`Upload your projects?`, <UploadForm projects={local} onDone={() => void reloadLocal().then(close)} />],
-    name: [t`Display name`, <NameForm saveLabel={t`Save`} onDone={close} />],
-    passkeys: [t`Passkeys`, <Passkeys serverUrl={session.serverUrl} />],
-    sessions: [t`Sessions`, <Sessions />],
-    signOut: [t`Sign out?`, <SignOut onCancel={close} />],
-    delete: [t`Delete your account?`, <DeleteAccount session={session} onCancel={close} />],
+  const sheets: Record<Topic, { title: string; body: ReactNode }> = {
+    upload: {
+      title: t`Upload your projects?`,
+      body: <UploadForm projects={local} onDone={() => void reloadLocal().then(close)} />,
+    },
+    name: { title: t`Display name`, body: <NameForm saveLabel={t`Save`} onDone={close} /> },
+    passkeys: { title: t`Passkeys`, body: <Passkeys serverUrl={session.serverUrl} /> },
+    sessions: { title: t`Sessions`, body: <Sessions /> },
+    signOut: { title: t`Sign out?`, body: <SignOut onCancel={close} /> },
+    delete: { title: t`Delete your account?`, body: <DeleteAccount session={session} onCancel={close} /> },
   };
 
   return (
@@ -68,8 +71,8 @@ export function AccountSettings({ session }: { session: Session }) {
       <ListRow icon={LogOut} title={t`Sign out`} onPress={() => setOpen('signOut')} />
       <ListRow icon={Trash} title={t`Delete account`} onPress={show('delete')} />
       {open && (
-        <Sheet title={sheets[open][0]} onClose={close}>
-          {sheets[open][1]}
+        <Sheet title={sheets[open].title} onClose={close}>
+          {sheets[open].body}
         </Sheet>
       )}
     </>
