@@ -20,8 +20,8 @@ export function deferred<Props extends object>(
   preloadSoon(async () => (loaded = await load()));
 
   // Any real promise would suspend, and React then holds the content back for 300 ms.
-  // oxlint-disable-next-line unicorn/no-thenable
   const atOnce = (module: Module) =>
+    // oxlint-disable-next-line unicorn/no-thenable
     ({ then: (resolve: (value: Module) => void) => resolve(module) }) as Promise<Module>;
   return lazy(() => (loaded ? atOnce(loaded) : load()));
 }

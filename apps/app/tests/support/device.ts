@@ -9,7 +9,6 @@ export function resetDevice() {
     keychain: new Map(),
     clipboard: '',
     online: true,
-    networkListeners: new Set(),
     passkeys: { create: jest.fn(), get: jest.fn() },
   });
 }
@@ -20,11 +19,6 @@ const networkState = () => ({
   isInternetReachable: device.online,
   details: null,
 });
-
-export function setOnline(online) {
-  device.online = online;
-  for (const listener of device.networkListeners) listener(networkState());
-}
 
 function checked(key) {
   if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key provided to SecureStore.');
@@ -51,10 +45,9 @@ const netInfoCalls = {
   fetch: async () => networkState(),
   refresh: async () => networkState(),
   addEventListener(listener) {
-    device.networkListeners.add(listener);
     // The library tells a new listener the present state.
     void Promise.resolve().then(() => listener(networkState()));
-    return () => device.networkListeners.delete(listener);
+    return () => {};
   },
 };
 

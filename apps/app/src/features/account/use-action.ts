@@ -7,7 +7,7 @@ export function useAction<Name extends string = string>() {
   const [busy, setBusy] = useState<Name | null>(null);
   const [failure, setFailure] = useState<{ of: Name; message?: string } | null>(null);
 
-  async function run(name: Name, job: () => Promise<unknown>): Promise<void> {
+  async function perform(name: Name, job: () => Promise<unknown>): Promise<void> {
     if (running.current) return;
     running.current = true;
     setBusy(name);
@@ -20,6 +20,8 @@ export function useAction<Name extends string = string>() {
     running.current = false;
     setBusy(null);
   }
+
+  const run = (name: Name, job: () => Promise<unknown>): void => void perform(name, job);
 
   return { run, busy, failed: failure?.of, error: failure?.message, clear: () => setFailure(null) };
 }

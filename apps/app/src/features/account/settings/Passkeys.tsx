@@ -25,7 +25,7 @@ export function Passkeys({ serverUrl }: { serverUrl: string }) {
 
   function remove(id: string) {
     setDoomed(null);
-    void run(id, () => api('DELETE', `/passkeys/${encodeURIComponent(id)}`).finally(() => read.mutate()));
+    run(id, () => api('DELETE', `/passkeys/${encodeURIComponent(id)}`).finally(() => read.mutate()));
   }
 
   function row({ id, device, createdAt, lastUsedAt }: PasskeyInfo) {

@@ -36,7 +36,7 @@ export function CodeStep({ serverUrl, email, onConsole, onVerified, onBack }: Co
     setCode(digits);
     if (digits === code) return;
     clear();
-    if (digits.length === CODE_DIGITS) void verify(digits);
+    if (digits.length === CODE_DIGITS) verify(digits);
   }
 
   async function resend() {
