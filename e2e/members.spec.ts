@@ -98,7 +98,10 @@ test('someone joins by link, edits only their own task, and loses the project wh
 
   await guest.goto(link);
   await button(guest, 'Sign in').click();
+  // Where SIGNUP is a list, the link is what admits a newcomer.
+  const asked = ['/auth/code', '/auth/verify'].map((path) => guest.waitForRequest(path));
   await enterCode(guest, newAddress('Gus'));
+  for (const request of await Promise.all(asked)) expect(request.postDataJSON().invite).toBe(link.split('#')[1]);
   await field(guest, 'Display name').fill('Gus Grey');
   await button(guest, 'Continue').click();
   await button(guest, 'Not now').click();

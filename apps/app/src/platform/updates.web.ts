@@ -2,6 +2,8 @@ import type { Updates, WorkerRequest } from './updates.types';
 
 /** Installing fetches every file of the build, which must not compete with the first screen. */
 const INSTALL_DELAY_MS = 3000;
+/** Another tab can keep the old worker busy. The banner then comes back, rather than the button doing nothing. */
+const TAKE_OVER_MS = 8000;
 const CHECK_EVERY_MS = 60 * 60 * 1000;
 
 const ask = (worker: ServiceWorker | null, request: WorkerRequest) => worker?.postMessage(request);
@@ -54,6 +56,7 @@ export const updates: Updates = {
       await new Promise((resolve) => {
         waiting.addEventListener('statechange', resolve, { once: true });
         ask(waiting, 'take-over');
+        setTimeout(resolve, TAKE_OVER_MS);
       });
     }
     location.reload();

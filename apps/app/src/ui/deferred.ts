@@ -3,8 +3,16 @@ import { Platform } from 'react-native';
 
 const AFTER_START_MS = 600;
 
+const preloads = new Set<() => Promise<unknown>>();
+
+/** Fetches all deferred parts now. Resolves when none is under way, whether or not they came. */
+export async function fetchDeferred(): Promise<void> {
+  await Promise.allSettled([...preloads].map(async (load) => load()));
+}
+
 /** In a browser, fetches a part of the app soon after the start. A failure is left to whoever next needs that part. */
 export function preloadSoon(load: () => Promise<unknown>): void {
+  preloads.add(load);
   if (Platform.OS === 'web') setTimeout(() => void load().catch(() => undefined), AFTER_START_MS);
 }
 

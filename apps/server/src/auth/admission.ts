@@ -1,7 +1,6 @@
 // Who gets an account under SIGNUP. An invite admits only if the project's owner is on the list, so guests bring no guests.
-import { createHash } from 'node:crypto';
 import type { Account } from '@team-gantt/core/api/account';
-import { claimLink } from '../invites/links';
+import { claimLink, hashOf } from '../invites/links';
 import type { Services } from '../services';
 import { deleteAccount } from './users';
 
@@ -30,7 +29,7 @@ export async function admissionOf({ db, settings, now }: Services, email: string
       .execute(),
     owners
       .innerJoin('invite_links', 'invite_links.project_id', 'projects.id')
-      .where('hash', '=', createHash('sha256').update(linkSecret).digest('base64url'))
+      .where('hash', '=', hashOf(linkSecret))
       .where('used_by', 'is', null)
       .where('expires_at', '>', now())
       .execute(),
@@ -42,7 +41,7 @@ export async function admissionOf({ db, settings, now }: Services, email: string
 
 /** A link admits one person. If someone else was quicker, the account that it let in goes again. */
 export async function spendLink(services: Services, secret: string, account: Account): Promise<void> {
-  await claimLink(services, secret, { ...account, sessionId: '' }).catch(async (error: unknown) => {
+  await claimLink(services, secret, account).catch(async (error: unknown) => {
     await deleteAccount(services, account);
     throw error;
   });

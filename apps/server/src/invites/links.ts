@@ -1,4 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import type { Account } from '@team-gantt/core/api/account';
 import {
   INVITE_LIMITS,
   INVITE_LINK_DAYS,
@@ -7,7 +8,6 @@ import {
   type InviteLink,
   type NewInviteLink,
 } from '@team-gantt/core/api/invites';
-import type { User } from '../auth/sessions';
 import type { Db } from '../db/database';
 import { HttpError } from '../http/errors';
 import { changeProject } from '../projects/change-project';
@@ -18,7 +18,7 @@ import { refusal } from './refusals';
 const LIFE_MS = INVITE_LINK_DAYS * 86_400_000;
 
 /** The secret has 192 random bits, so a plain hash is enough. */
-const hashOf = (secret: string) => createHash('sha256').update(secret).digest('base64url');
+export const hashOf = (secret: string) => createHash('sha256').update(secret).digest('base64url');
 
 const describe = (row: { id: string; created_at: number; expires_at: number }): InviteLink => ({
   id: row.id,
@@ -80,7 +80,7 @@ async function linkFor(db: Db, secret: string, userId: string, now: number) {
 }
 
 /** Puts a link's invite in the user's inbox. They can repeat this for as long as that invite stands. */
-export async function claimLink(services: Services, secret: string, user: User): Promise<ClaimedLink> {
+export async function claimLink(services: Services, secret: string, user: Account): Promise<ClaimedLink> {
   const now = services.now();
   const { project_id: projectId } = await linkFor(services.db, secret, user.id, now);
   return changeProject<ClaimedLink>(services, projectId, async (trx, { project }) => {

@@ -1,6 +1,7 @@
 import type { PasskeyInfo, PasskeyRequest, SignedIn, VerifyRequest } from '@team-gantt/core/api/account';
 import { Platform } from 'react-native';
 import { api, request } from '@/data/api';
+import { heldInviteFor } from '@/data/held-invite';
 import { passkeys } from '@/platform/passkeys';
 
 /** The server sends the email before it answers. */
@@ -13,10 +14,15 @@ function deviceName(): string | undefined {
 }
 
 export const sendCode = (serverUrl: string, email: string): Promise<unknown> =>
-  request({ serverUrl }, 'POST', '/auth/code', { email }, { timeoutMs: MAIL_MS });
+  request({ serverUrl }, 'POST', '/auth/code', { email, invite: heldInviteFor(serverUrl) }, { timeoutMs: MAIL_MS });
 
 export const verifyCode = (serverUrl: string, email: string, code: string): Promise<SignedIn> =>
-  request({ serverUrl }, 'POST', '/auth/verify', { email, code, device: deviceName() } satisfies VerifyRequest);
+  request({ serverUrl }, 'POST', '/auth/verify', {
+    email,
+    code,
+    invite: heldInviteFor(serverUrl),
+    device: deviceName(),
+  } satisfies VerifyRequest);
 
 export async function verifyPasskey(serverUrl: string): Promise<SignedIn> {
   const response = await passkeys.get(await request({ serverUrl }, 'POST', '/auth/passkey/options', {}));

@@ -2,8 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import Server from 'lucide-react-native/icons/server';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { Linking, Platform } from 'react-native';
+import { useHeldInvite } from '@/data/held-invite';
 import { useOpenAccount } from '@/data/replica';
 import { chooseServer, serverUrl, watchServer } from '@/data/server';
 import { useSession } from '@/data/session';
@@ -52,6 +53,12 @@ export function InviteLinkPage() {
   const signingIn = useSignInRequest((request) => request !== null);
   const present = useSyncExternalStore(watchServer, serverUrl);
   const server = Platform.OS === 'web' ? undefined : /^https?:\/\/[^/?#@\s\\]+$/.exec(params.server ?? '')?.[0];
+
+  const serverOfLink = server ?? present;
+  useEffect(() => {
+    if (secret && serverOfLink) useHeldInvite.setState({ serverUrl: serverOfLink, secret }, true);
+    return () => useHeldInvite.setState(null, true);
+  }, [secret, serverOfLink]);
 
   function renderStep() {
     if (!secret) {

@@ -5,6 +5,7 @@ import { replica, useReplica } from '@/data/replica';
 import { requestLastingStorage } from '@/platform/lasting-storage';
 import { updates } from '@/platform/updates';
 import { Banner } from '@/ui/Banner';
+import { fetchDeferred } from '@/ui/deferred';
 
 /** Some browsers put the request to the user, so it waits until there is a plan to keep. */
 function useLastingStorage() {
@@ -23,6 +24,8 @@ export function UpdateBanner() {
   if (state === 'hidden') return null;
 
   async function reload() {
+    // A new service worker takes over only while the old one has nothing to fetch.
+    await fetchDeferred();
     if (await replica.saved()) await updates.apply();
     else setState('unsaved');
   }
