@@ -44,6 +44,8 @@ test("a link in the app's scheme leads through its server and sign-in to the inb
   const press = (name) => fire(() => screen.getAllByRole('button', { name }).at(-1), 'press');
   const type = (label, text) => fire(() => screen.getByLabelText(label), 'changeText', text);
 
+  // Only the link lets Gus in.
+  await server.restart({ SIGNUP: '@example.com' });
   const secret = await linkFromOlive();
   await act(async () => openUrl({ url: `teamgantt://invite?server=${encodeURIComponent(SERVER_URL)}#${secret}` }));
   await press('Use this server');
