@@ -32,7 +32,7 @@ function start(session: Session) {
     transport: transportFor(session),
     onStatus: (status) => useSync.setState(status),
     onAccount({ entitlement, pendingInvites }) {
-      setAccountEntitlement(entitlement);
+      setAccountEntitlement(entitlement, session);
       useSync.setState({ pendingInvites });
     },
   });
