@@ -54,12 +54,16 @@ export async function localProjects(): Promise<LocalProject[]> {
     .map(({ id, name }) => ({ id, name, taskCount: state.taskCount(id) }));
 }
 
-/** Queues them all, asking for a plan where one is needed. Resolves to each queued project's new id, by its old one. */
-export async function uploadLocalProjects(): Promise<Record<string, string>> {
+const copies = new Map<string, string>();
+
+/** The id of the copy that this tab has queued of a local project. */
+export const uploadedAs = (localId: string): string | undefined => copies.get(localId);
+
+/** Queues them all, asking for a plan where one is needed. */
+export async function uploadLocalProjects(): Promise<void> {
   const projects = await localProjects();
   const account = useOpenAccount.getState();
   const source = await localReplica();
-  const copies: Record<string, string> = {};
   for (const { id } of projects) {
     await source.load([id]);
     const [project, tree] = [source.state.project(id), source.state.tree(id)];
@@ -71,9 +75,8 @@ export async function uploadLocalProjects(): Promise<Record<string, string>> {
     const refusal = await mutateUnrecorded('importPlan', args);
     reportRefusal(refusal);
     if (refusal) break;
-    copies[id] = args.projectId;
+    copies.set(id, args.projectId);
   }
-  return copies;
 }
 
 /** The notes of the open account. */

@@ -12,6 +12,8 @@ const STYLES = {
   year: { year: 'numeric' },
   /** June 2027 */
   monthYear: { month: 'long', year: 'numeric' },
+  /** Sep 2027 */
+  shortMonthYear: { month: 'short', year: 'numeric' },
   /** Jun 3 */
   short: { month: 'short', day: 'numeric' },
   /** Thu, Jun 3 */

@@ -14,8 +14,9 @@ interface Row {
 export interface Member {
   /** The membership's own id. */
   id: string;
-  /** Null while an invited address has no account. */
+  /** Null until an invited person has answered or opened a link. */
   userId: string | null;
+  /** Empty unless they have joined. */
   name: string;
   email: string;
   role: 'owner' | 'member';

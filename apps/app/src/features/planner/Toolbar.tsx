@@ -26,6 +26,9 @@ import { zoomOf } from './viewport/metrics';
 
 const ZOOMS = ['days', 'weeks', 'months'] as const;
 
+/** The most characters that fit beside a phone's buttons. */
+const PHONE_TITLE_LENGTH = 10;
+
 interface ToolbarProps {
   chart: Chart;
   /** For the month calendar to open under. */
@@ -40,10 +43,9 @@ function MonthButton({ chart, monthRef }: Omit<ToolbarProps, 'empty' | 'status'>
   const styles = useStyles();
   const { color } = useTheme();
   useChart(chart, (state) => state.markedDay);
-  const month = formatDay(
-    useViewport(chart, () => startOfMonth(chart.focusDay)),
-    'monthYear',
-  );
+  const day = useViewport(chart, () => startOfMonth(chart.focusDay));
+  const month = formatDay(day, 'monthYear');
+  const cramped = useLayout() === 'phone' && month.length > PHONE_TITLE_LENGTH;
   return (
     <Touchable
       ref={monthRef}
@@ -52,7 +54,7 @@ function MonthButton({ chart, monthRef }: Omit<ToolbarProps, 'empty' | 'status'>
       style={styles.month}
     >
       <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.shrink}>
-        {month}
+        {cramped ? formatDay(day, 'shortMonthYear') : month}
       </Text>
       <ChevronDown size={16} color={color.text} />
     </Touchable>
