@@ -42,6 +42,7 @@ export const clipboard = {
 
 const netInfoCalls = {
   configure() {},
+  configure() {},
   fetch: async () => networkState(),
   refresh: async () => networkState(),
   addEventListener(listener) {
@@ -51,7 +52,12 @@ const netInfoCalls = {
   },
 };
 
-export const netInfo = { __esModule: true, default: netInfoCalls, ...netInfoCalls };
+export const netInfo = {
+  configure() {},
+  __esModule: true,
+  default: netInfoCalls,
+  ...netInfoCalls,
+};
 
 export const passkeys = {
   isSupported: () => true,

@@ -138,6 +138,9 @@ onEachDriver({}, (server) => {
     expect([await me(leaver), await me(phone)]).toEqual(['401 unauthorized', '401 unauthorized']);
     expect(heard).toEqual(expect.arrayContaining([sessionOf(leaver), sessionOf(phone)]));
     expect(outcomeOf(await stayer.request('GET', `${leaver.project}/tasks`))).toBe('403 not_member');
+    const exchange = { cursor: null, clock: 0, floor: 0, operations: [] };
+    expect(outcomeOf(await stayer.request('POST', `${leaver.project}/sync`, exchange))).toBe('403 not_member');
+    expect(outcomeOf(await stayer.request('PUT', leaver.project, { name: 'Mine now' }))).toBe('403 not_member');
     expect((await stayer.request('GET', `${stayer.project}/tasks`)).json().tasks).toMatchObject([
       { ...task, assigneeId: null },
     ]);

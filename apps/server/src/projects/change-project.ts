@@ -79,6 +79,7 @@ async function eraseProject(trx: Db, projectId: string): Promise<void> {
   const members = trx.selectFrom('memberships').select('user_id').where('project_id', '=', projectId);
   await trx.deleteFrom('operations').where('user_id', 'in', members).where('stream_id', '=', projectId).execute();
   await trx.deleteFrom('projects').where('id', '=', projectId).execute();
+  await trx.insertInto('erased_projects').values({ id: projectId }).execute();
 }
 
 /** Call it before deleting a user, outside any transaction. It erases their projects and takes them out of others'. */

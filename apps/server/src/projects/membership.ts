@@ -22,6 +22,12 @@ export async function requireMember(
   return { role: found.role, deleted: found.deleted_at !== null };
 }
 
+/** An erased project is not just unknown: its members' devices must drop it, and nobody may take its id. */
+export async function refuseIfErased(db: Db, projectId: string): Promise<void> {
+  if (await db.selectFrom('erased_projects').select('id').where('id', '=', projectId).executeTakeFirst())
+    throw notMember();
+}
+
 /** The memberships of addresses that have an account, whether or not they had one when invited. */
 export const membersWithAccounts = (db: Db, projectId: string) =>
   db

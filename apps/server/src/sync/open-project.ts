@@ -3,7 +3,7 @@ import { isMember } from '@team-gantt/core/rules/access';
 import { allows, tierOf, type Tier } from '@team-gantt/core/rules/plans';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
-import { membersWithAccounts, notMember, requireMember } from '../projects/membership';
+import { membersWithAccounts, notMember, refuseIfErased, requireMember } from '../projects/membership';
 import type { Services } from '../services';
 import { entitlementJson } from './entitlement-json';
 import type { ProjectCache } from './project-cache';
@@ -97,6 +97,7 @@ export function openProject<T>(
           .forNoKeyUpdate()
           .executeTakeFirst();
 
+        if (!head) await refuseIfErased(trx, projectId);
         if (!head || copy?.epoch !== head.epoch || copy.seq > head.seq) {
           copy = new ProjectCopy(projectId, head?.epoch ?? randomUUID());
         }

@@ -2,7 +2,7 @@ import { inverseOf } from '@team-gantt/core/mutations/revert';
 import { isMutationName, projectOf, type MutationName } from '@team-gantt/core/mutations/run';
 import { isMember } from '@team-gantt/core/rules/access';
 import type { ProjectExchange, SentOperation } from '@team-gantt/core/sync/protocol';
-import { notMember } from '../projects/membership';
+import { notMember, refuseIfErased } from '../projects/membership';
 import { openProject, type OpenProject, type Planning } from './open-project';
 import { isId, malformed, OperationLog, runOperations, type Ran, type Run } from './operations';
 import { parseJson } from './parse-json';
@@ -67,6 +67,7 @@ export async function exchangeProject(
           return runOperations(log, request, arrival, runnerOn(open, userId));
         });
   const pulled = await pull(planning, projectId, request);
+  if (!pulled) await refuseIfErased(planning.db, projectId);
   if (pulled && !isMember(pulled.update.project, userId)) throw notMember();
   return { results, update: null, ...pulled };
 }

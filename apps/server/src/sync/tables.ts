@@ -52,6 +52,8 @@ export interface PlanTables {
   view_streams: { user_id: string; epoch: string; seq: number };
   views: Synced & { user_id: string; collapsed: boolean; sort_index: string | null };
   /** The result of every operation ever pushed. */
+  /** Projects that went with their owner's account. */
+  erased_projects: { id: string };
   operations: {
     user_id: string;
     /** A project's id, even one that was never created, or the user's own for their views. */

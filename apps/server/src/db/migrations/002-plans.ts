@@ -15,6 +15,7 @@ export const plans = [
     stamps jsonb not null
   )`,
   `create index on projects (owner_id)`,
+  `create table erased_projects (id uuid primary key)`,
   `create table memberships (
     id uuid primary key,
     project_id uuid not null references projects on delete cascade,
