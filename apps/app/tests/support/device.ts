@@ -42,7 +42,6 @@ export const clipboard = {
 
 const netInfoCalls = {
   configure() {},
-  configure() {},
   fetch: async () => networkState(),
   refresh: async () => networkState(),
   addEventListener(listener) {
