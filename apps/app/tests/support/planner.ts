@@ -10,8 +10,8 @@ const JUNE_2 = new Date(2027, 5, 2, 12).getTime();
 async function setUpDevice({ tasks, tier }) {
   await require('@/data/prefs').setPrefs({ tourSeenVersion: require('@/data/tour').TOUR_VERSION });
   if (tier !== 'free') await require('@/data/plan').entitlements.purchase(tier);
-  const { replica } = require('@/data/replica');
-  await replica.load([]);
+  const { followSession, replica } = require('@/data/replica');
+  await followSession();
   require('@team-gantt/core/testing/projects').addProject(replica, { name: 'Plan', tasks });
   await replica.saved();
 }
