@@ -84,7 +84,7 @@ test('the month calendar marks days and jumps; the agenda lists a day and opens 
   await expect(page.getByLabel('Zyxwv choir, Jun 30, 2027')).toBeInViewport();
 });
 
-test('the banner stays dismissed', async ({ page }) => {
+test('the banner stays dismissed @any-size', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('status').filter({ hasText: 'No calendar is connected' }).getByLabel('Dismiss').click();
   await page.reload();
@@ -92,7 +92,7 @@ test('the banner stays dismissed', async ({ page }) => {
   await expect(page.getByText('No calendar is connected')).toBeHidden();
 });
 
-test('a calendar and its switch outlast a reload, and follow in another tab', async ({ page, context }) => {
+test('a calendar and its switch outlast a reload, and follow in another tab @any-size', async ({ page, context }) => {
   await add(page, HOME);
   await expect(page.getByText('Added “Home”.')).toBeVisible();
   await expectAccessible(page);
@@ -110,7 +110,7 @@ test('a calendar and its switch outlast a reload, and follow in another tab', as
   await expect(homeSwitch(other)).toBeHidden();
 });
 
-test('a newer export replaces its calendar and names its bad events; a namesake is added beside it', async ({
+test('a newer export replaces its calendar and names its bad events; a namesake is added beside it @any-size', async ({
   page,
 }) => {
   await add(page, HOME);
@@ -123,7 +123,9 @@ test('a newer export replaces its calendar and names its bad events; a namesake 
   await expect(homeSwitch(page)).toHaveCount(2);
 });
 
-test('broken and oversized files are refused with their cause, and change nothing', async ({ page }, testInfo) => {
+test('broken and oversized files are refused with their cause, and change nothing @any-size', async ({
+  page,
+}, testInfo) => {
   await add(page, HOME);
   await expect(homeSwitch(page)).toBeVisible();
 
@@ -149,7 +151,7 @@ test('broken and oversized files are refused with their cause, and change nothin
   await expect(page.getByText(/^home\.ics, added/)).toBeVisible();
 });
 
-test('a full store is reported, and the calendar is not shown as added', async ({ page }) => {
+test('a full store is reported, and the calendar is not shown as added @any-size', async ({ page }) => {
   await page.evaluate(() => {
     IDBObjectStore.prototype.put = () => {
       throw new DOMException('No room', 'QuotaExceededError');

@@ -113,7 +113,7 @@ test('dragging from the dot links two tasks, but never into a loop', async ({ pa
 test.describe('in Sydney', () => {
   test.use({ timezoneId: 'Australia/Sydney' });
 
-  test('pressing and releasing a bar never nudges it', async ({ page }) => {
+  test('pressing and releasing a bar never nudges it @any-size', async ({ page }) => {
     const planner = await openPlanner(
       page,
       oneProject(task('A', { start: '2026-11-09', end: '2026-11-11' })),

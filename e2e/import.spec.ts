@@ -104,7 +104,7 @@ test('a dropped file goes after the tasks of an existing project', async ({ page
   await expect(page.getByTestId(/^project-/)).toHaveCount(1);
 });
 
-test('a broken or oversized file gets its cause and changes nothing', async ({ page }, testInfo) => {
+test('a broken or oversized file gets its cause and changes nothing @any-size', async ({ page }, testInfo) => {
   const alert = sheetOf(page).getByRole('alert');
   const huge = testInfo.outputPath('huge.csv');
   writeFileSync(huge, '');
@@ -124,7 +124,7 @@ test('a broken or oversized file gets its cause and changes nothing', async ({ p
   await expectNothingImported(page);
 });
 
-test('a real GanttProject export comes in whole', async ({ page }) => {
+test('a real GanttProject export comes in whole @any-size', async ({ page }) => {
   test.skip(!existsSync(SAMPLE), 'The sample files are not here.');
   await choose(page, SAMPLE);
   await expect(sheetOf(page)).toContainText('27 tasks · 22 nested · 18 links');

@@ -9,7 +9,7 @@ for (const [locale, day] of [
   test.describe(locale, () => {
     test.use({ locale });
 
-    test(`the week starts on ${day} until the user chooses another day`, async ({ page }) => {
+    test(`the week starts on ${day} until the user chooses another day @any-size`, async ({ page }) => {
       await page.goto('/my-page');
       await page.getByRole('button', { name: 'Skip' }).click();
       await expect(weekStart(page)).toContainText(day);

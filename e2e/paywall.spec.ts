@@ -33,7 +33,7 @@ test('the Paywall compares the plans, charges nothing, and an unlock lasts', asy
   await expect(button(page, 'Upgrade')).toHaveCount(0);
 });
 
-test('a purchase that cannot be stored says so and unlocks nothing', async ({ page }) => {
+test('a purchase that cannot be stored says so and unlocks nothing @any-size', async ({ page }) => {
   await page.evaluate(() => {
     IDBObjectStore.prototype.put = () => {
       throw new DOMException('The disk is full.', 'QuotaExceededError');

@@ -1,6 +1,6 @@
 import { expect, test } from './support/test';
 
-test('the first visit draws the app from compressed files on this server', async ({ page, baseURL }) => {
+test('the first visit draws the app from compressed files on this server @any-size', async ({ page, baseURL }) => {
   const origins = new Set();
   page.on('request', (request) => origins.add(new URL(request.url()).origin));
   const entry = page.waitForResponse(/\/entry-\w+\.js$/);

@@ -35,7 +35,7 @@ test.beforeEach(async ({ page }) => {
   await open(page, 'Paint');
 });
 
-test('a year typed key by key is one edit, and a bad date is refused beside its field', async ({ page }) => {
+test('a year typed key by key is one edit, and a bad date is refused beside its field @any-size', async ({ page }) => {
   await field(page, 'End').fill('6/5/20226');
   await button(page, 'Save').click();
   await expect(field(page, 'End')).toHaveAccessibleDescription('Dates must be between 1970 and 2199.');
@@ -65,7 +65,7 @@ for (const timezoneId of ['Asia/Shanghai', 'America/Los_Angeles']) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
-    test('a picked day is saved as that day', async ({ page }) => {
+    test('a picked day is saved as that day @any-size', async ({ page }) => {
       await button(page, 'Choose the first day').click();
       await day(page, 'Tuesday, June 1, 2027').click();
       await save(page);
@@ -75,7 +75,9 @@ for (const timezoneId of ['Asia/Shanghai', 'America/Los_Angeles']) {
   });
 }
 
-test('the calendar and the slider work by keyboard, and a start past the end takes it along', async ({ page }) => {
+test('the calendar and the slider work by keyboard, and a start past the end takes it along @any-size', async ({
+  page,
+}) => {
   await button(page, 'Choose the first day').click();
   await expect(day(page, 'Wednesday, June 2, 2027')).toBeFocused();
   await expectAccessible(page);
@@ -96,7 +98,7 @@ test('the calendar and the slider work by keyboard, and a start past the end tak
   await expect(field(page, 'Percent done')).toHaveValue('55');
 });
 
-test('a dependency that makes a loop is refused as it is picked', async ({ page }) => {
+test('a dependency that makes a loop is refused as it is picked @any-size', async ({ page }) => {
   await dependOn(page, 'Plaster');
   await save(page);
   await open(page, 'Plaster');
@@ -139,7 +141,9 @@ test('typed text is not lost without a question', async ({ page }) => {
   await expect(field(page, 'Title')).toHaveValue('Paint');
 });
 
-test("the Enter that confirms an input method's word saves nothing, and the next one saves", async ({ page }) => {
+test("the Enter that confirms an input method's word saves nothing, and the next one saves @any-size", async ({
+  page,
+}) => {
   const title = field(page, 'Title');
   await title.fill('設計');
   await title.dispatchEvent('keydown', { key: 'Enter', isComposing: true });
@@ -151,7 +155,7 @@ test("the Enter that confirms an input method's word saves nothing, and the next
   await expect(bar(page, '設計')).toHaveCount(1);
 });
 
-test('untouched fields follow another tab, and Save does not write over them', async ({ page }) => {
+test('untouched fields follow another tab, and Save does not write over them @any-size', async ({ page }) => {
   await field(page, 'Title').fill('Paint twice');
   const other = await page.context().newPage();
   await other.goto('/');

@@ -72,7 +72,7 @@ test('a row whose bar is out of view points to it', async ({ page }) => {
   }
 });
 
-test('each project is shaded for its own region', async ({ page }) => {
+test('each project is shaded for its own region @any-size', async ({ page }) => {
   const projects = [
     { name: 'London', holidayRegion: 'GB-ENG', tasks: [{ title: 'A' }] },
     { name: 'Tokyo', holidayRegion: 'JP', tasks: [{ title: 'B' }] },
@@ -89,7 +89,7 @@ test('each project is shaded for its own region', async ({ page }) => {
   expect([await shaded('A'), await shaded('B')]).toEqual([true, false]);
 });
 
-test('a task of a century draws no more than a task of a week', async ({ page }) => {
+test('a task of a century draws no more than a task of a week @any-size', async ({ page }) => {
   const count = async (task) => {
     const planner = await openPlanner(page, oneProject({ title: 'A', ...task }));
     expect((await planner.bar('A').boundingBox()).width).toBeLessThan(5000);
@@ -118,7 +118,7 @@ test('the last of many rows can be reached, with few of them drawn', async ({ pa
   expect((await planner.titles()).length).toBeLessThan(50);
 });
 
-test('a task turns overdue at midnight, with no input', async ({ page }) => {
+test('a task turns overdue at midnight, with no input @any-size', async ({ page }) => {
   await page.clock.install();
   const planner = await openPlanner(
     page,
@@ -138,7 +138,7 @@ for (const [timezoneId, start, end, now, firstCell] of [
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
-    test('a clock change leaves five days five columns, each once', async ({ page }) => {
+    test('a clock change leaves five days five columns, each once @any-size', async ({ page }) => {
       const planner = await openPlanner(page, oneProject({ title: 'A', start, end }), now);
       const { x, width } = await planner.bar('A').boundingBox();
       expect(width).toBe(5 * planner.dayWidth);
@@ -154,7 +154,7 @@ for (const [timezoneId, start, end, now, firstCell] of [
 test.describe('in Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 
-  test('a drag of one column is one day', async ({ page }) => {
+  test('a drag of one column is one day @any-size', async ({ page }) => {
     const planner = await openPlanner(page, oneProject({ title: 'A', start: '2026-07-16' }), '2026-07-17T05:00:00Z');
     await expect(page.getByText('Due today')).toBeVisible();
     await (await planner.hand()).drag(await centreOf(planner.bar('A')), planner.dayWidth);
@@ -170,7 +170,7 @@ for (const [locale, week] of [
   test.describe(locale, () => {
     test.use({ locale });
 
-    test('weeks start on the region’s day', async ({ page }) => {
+    test('weeks start on the region’s day @any-size', async ({ page }) => {
       const planner = await openPlanner(page, oneProject({ title: 'A' }));
       await page.keyboard.press('2');
       await expect(planner.timeline.getByLabel(/\b1 June 2027|June 1, 2027/)).toHaveCount(0);

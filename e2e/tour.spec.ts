@@ -21,7 +21,7 @@ test('the tour has six accessible steps, shows once, and reopens from My Page', 
   await expect(button(page, 'How to use')).toBeFocused();
 });
 
-test('arrow keys turn the steps, and Escape skips', async ({ page }) => {
+test('arrow keys turn the steps, and Escape skips @any-size', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('Step 1 of 6')).toBeVisible();
   for (const key of ['ArrowLeft', 'ArrowRight', 'ArrowRight', 'ArrowLeft']) await page.keyboard.press(key);

@@ -30,7 +30,8 @@ await main(async () => {
     try {
       // A lone step shows its output as it runs. Among several, only one that fails does.
       await step(steps.length === 1 ? {} : { onOutput: (text) => (output += text) }, args);
-      for (const line of stripVTControlCharacters(output).match(/^ *(Tests:? .*|\d+ (passed|skipped).*)$/gm) ?? [])
+      for (const line of stripVTControlCharacters(output).match(/^ *(Tests:? .*|\d+ (passed|skipped|flaky).*)$/gm) ??
+        [])
         console.log(`  ${line.trim()}`);
       console.log(`✓ ${name} (${Math.round((Date.now() - started) / 1000)} s)`);
     } catch (error) {
