@@ -25,6 +25,7 @@ export default defineConfig({
     // The service worker's tests are slow, and the same at any size.
     {
       name: 'phone',
+      grepInvert: /@any-size/,
       testIgnore: 'pwa.spec.ts',
       use: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true },
     },
