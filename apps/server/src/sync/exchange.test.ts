@@ -265,7 +265,7 @@ describe.each(DRIVERS)('sync on %s', (driver) => {
       const { update } = await plan.push(owner, []);
       expect(update).toMatchObject({ project: { members: [{ userId: owner.id }] }, tasks: [{ assigneeId: null }] });
       await removeUserFromPlans(server.services, owner.id);
-      expect(await plan.push(owner, [plan.set(task.id, { progress: 1 })])).toMatchObject({ update: null });
+      expect((await plan.post(owner, [plan.set(task.id, { progress: 1 })])).json().code).toBe('not_member');
     });
   });
 
