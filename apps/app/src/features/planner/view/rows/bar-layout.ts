@@ -33,7 +33,7 @@ export function barBox(frame: Frame, days: DayRange, dates: Dates, progress: num
 }
 
 export const badgeWidth = ({ frame, today }: Canvas, summary: Summary): number =>
-  estimateWidth(badgeText(summary, today), frame.metrics.fontSize - 1) + 22;
+  estimateWidth(badgeText(summary, today), frame.metrics.fontSize - 2) + 18;
 
 export function captionsOf(canvas: Canvas, node: TaskNode, dates: Dates, screen: Stretch | null): Captions {
   const { frame } = canvas;
