@@ -1,7 +1,7 @@
 import { cpSync, mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { APP, CACHE } from '../lib/paths.js';
-import { runExpo } from '../lib/run.js';
+import { ALL_CORES, runExpo } from '../lib/run.js';
 
 /**
  * Bundles both phone apps, which catches imports that only the web accepts.
@@ -11,7 +11,7 @@ export function exportNative(options) {
   // Hermes's compiler is not shipped for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const platforms = ['--platform', 'ios', '--platform', 'android'];
-  return runExpo(['export', ...platforms, ...bytecode, '--output-dir', join(CACHE, 'native')], options);
+  return runExpo(['export', ...platforms, ...bytecode, ...ALL_CORES, '--output-dir', join(CACHE, 'native')], options);
 }
 
 /**

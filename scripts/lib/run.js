@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { APP, ROOT } from './paths.js';
 
@@ -60,3 +61,6 @@ const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_BONJ
  */
 export const runExpo = (args, options) =>
   runTool('expo', ['expo', ...args], { cwd: APP, ...options, env: { ...EXPO_ENV, ...options?.env } });
+
+/** For `expo export`. By itself Metro leaves cores idle, and on two it uses one. */
+export const ALL_CORES = ['--max-workers', String(Math.min(8, availableParallelism()))];

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { fingerprint, isCurrent, listFiles } from './files.js';
 import { APP, CACHE, ROOT, WEB_BUILD } from './paths.js';
 import { precompress } from './precompress.js';
-import { runExpo } from './run.js';
+import { ALL_CORES, runExpo } from './run.js';
 
 const STAMP = '.sources';
 const NOT_SOURCE = /^\.|^(node_modules|dist|ios|android|tests|expo-env\.d\.ts)$|\.test\.tsx?$/;
@@ -33,7 +33,7 @@ export async function buildWeb(options) {
   // Built aside and then moved, so that a failed or interrupted build leaves the last good one in place.
   const draft = join(CACHE, `web-${process.pid}`);
   try {
-    await runExpo(['export', '--platform', 'web', '--output-dir', draft], options);
+    await runExpo(['export', '--platform', 'web', ...ALL_CORES, '--output-dir', draft], options);
     rmSync(join(draft, 'metadata.json'));
     const { writeServiceWorker } = await import('./service-worker.js');
     await writeServiceWorker(draft);
