@@ -3,6 +3,7 @@ import { isLive, type Project, type Task } from '../model/records';
 import { datesAgree, id, taskFields, type TaskFields } from '../model/schemas';
 import { compareOrder, keysBetween } from '../rules/order';
 import { FREE_LIMITS } from '../rules/plans';
+import { ownedTaskCount } from '../state/reader';
 import { addLinks, newLink, removeLinks } from './links';
 import { defineMutation, deleted, editableProject, liveTask, patched, winning, type Scope } from './mutation';
 import { refuse } from './refusal';
@@ -44,9 +45,7 @@ function addTasks(scope: Scope, project: Project, tasks: readonly NewTask[]): vo
     needLockedFields(scope, project, NEW_TASK, task);
     draft.putTask(task);
   }
-  const owned = tasks.length > 0 ? draft.projectsOwnedBy(project.ownerId) : [];
-  if (owned.reduce((sum, each) => sum + draft.taskCount(each.id), 0) > FREE_LIMITS.tasks)
-    scope.need(project, 'moreTasks');
+  if (tasks.length > 0 && ownedTaskCount(draft, project.ownerId) > FREE_LIMITS.tasks) scope.need(project, 'moreTasks');
 }
 
 /** Deletes the tasks and their links. Subtasks that stay take the place of their deleted ancestor. */

@@ -21,3 +21,7 @@ export interface PlanReader {
   /** The smallest key above the task's among its siblings. */
   nextSortIndex(task: Task): string | null;
 }
+
+/** The live tasks in all of a user's own projects, which is what the free limit counts. */
+export const ownedTaskCount = (reader: PlanReader, userId: string): number =>
+  reader.projectsOwnedBy(userId).reduce((sum, { id }) => sum + reader.taskCount(id), 0);

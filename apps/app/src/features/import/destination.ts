@@ -3,6 +3,7 @@ import { LIMITS } from '@team-gantt/core/model/limits';
 import { problemOf, projectFields, type Problem } from '@team-gantt/core/model/schemas';
 import { allows, FREE_LIMITS, type Feature, type Tier } from '@team-gantt/core/rules/plans';
 import type { PlanState } from '@team-gantt/core/state/plan-state';
+import { ownedTaskCount } from '@team-gantt/core/state/reader';
 
 /** A project that exists or, when `projectId` is null, a new one called `name`. */
 export interface Destination {
@@ -27,8 +28,8 @@ export function lockedFeatures(
   state: PlanState,
   owner: { id: string; tier: Tier },
 ): Feature[] {
-  const projects = state.projects().filter(({ ownerId }) => ownerId === owner.id);
-  const taskCount = projects.reduce((sum, { id }) => sum + state.taskCount(id), tasks.length);
+  const projects = state.projectsOwnedBy(owner.id);
+  const taskCount = ownedTaskCount(state, owner.id) + tasks.length;
   const needs: [Feature, boolean][] = [
     ['parents', tasks.some(({ parent }) => parent !== null)],
     ['descriptions', tasks.some(({ notes }) => notes !== '')],

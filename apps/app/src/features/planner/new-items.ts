@@ -1,5 +1,6 @@
 import { isOwner } from '@team-gantt/core/rules/access';
 import { FREE_LIMITS } from '@team-gantt/core/rules/plans';
+import { ownedTaskCount } from '@team-gantt/core/state/reader';
 import { showPanel } from '@/data/panel';
 import { requirePlan } from '@/data/plan';
 import { replica } from '@/data/replica';
@@ -20,7 +21,7 @@ export async function newTask({ scene, selectedRow, viewport }: Chart): Promise<
   const rows = [selectedRow, scene.rowAt(Math.floor(viewport.position.row))];
   const section = [...rows.flatMap((row) => row?.section ?? []), ...scene.sections].find(mayArrange);
   if (!section) return newProject();
-  const taskCount = ownProjects().reduce((sum, { id }) => sum + replica.state.taskCount(id), 0);
+  const taskCount = ownedTaskCount(replica.state, replica.userId);
   const atLimit = isOwner(section.project, replica.userId) && taskCount >= FREE_LIMITS.tasks;
   if (!atLimit || (await requirePlan('moreTasks'))) await showPanel({ kind: 'newTask', projectId: section.id });
 }
