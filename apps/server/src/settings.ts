@@ -23,6 +23,11 @@ export interface Settings {
   iosAppIds: string[];
   androidPackage: string;
   androidFingerprints: string[];
+  /** The most that the attachments in one owner's projects may hold. */
+  attachmentQuotaBytes: number;
+  /** Whether phones are notified, through Expo's push service. */
+  push: 'off' | 'expo';
+  expoAccessToken: string | undefined;
 }
 
 const PORT_RULE = 'a whole number from 0 to 65535';
@@ -73,6 +78,13 @@ const environment = z.object({
     .pipe(listOf(z.union([z.literal('open'), addressOrDomain]), SIGNUP_RULE))
     .refine((items) => items.length === 1 || !items.includes('open'), SIGNUP_RULE)
     .optional(),
+  ATTACHMENT_QUOTA_GB: z
+    .string()
+    .regex(/^\d+(\.\d+)?$/, 'a number of gigabytes, such as 10')
+    .transform(Number)
+    .default(10),
+  PUSH: z.enum(['off', 'expo'], 'off or expo').default('off'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   IOS_APP_IDS: listOf(
     z.string().regex(/^[A-Z\d]{10}\.[\w.-]+$/),
     'a list of team and bundle ids, such as ABCDE12345.app.teamgantt.planner',
@@ -125,6 +137,9 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     mailFrom: values.MAIL_FROM ?? `no-reply@${values.PUBLIC_URL?.hostname ?? 'localhost'}`,
     billing: values.BILLING ?? 'free',
     signup: !values.SIGNUP || values.SIGNUP.includes('open') ? 'open' : values.SIGNUP,
+    attachmentQuotaBytes: Math.round(values.ATTACHMENT_QUOTA_GB * 1024 ** 3),
+    push: values.PUSH,
+    expoAccessToken: values.EXPO_ACCESS_TOKEN,
     iosAppIds: values.IOS_APP_IDS,
     androidPackage: values.ANDROID_PACKAGE,
     androidFingerprints: values.ANDROID_FINGERPRINTS.map((each) => each.toUpperCase()),

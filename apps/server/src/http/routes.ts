@@ -1,3 +1,6 @@
+import { attachmentRoutes } from '../attachments/routes';
+import { chatRoutes } from '../chat/routes';
+import { notificationRoutes } from '../notifications/routes';
 import { accountRoutes } from '../auth/account-routes';
 import { codeRoutes } from '../auth/code-routes';
 import { dropExpiredHourly } from '../auth/expiry';
@@ -25,4 +28,7 @@ export const ROUTES: ((app: Api, services: Services) => void | Promise<void>)[] 
   planRoutes,
   ownerInviteRoutes,
   inviteeRoutes,
+  chatRoutes,
+  attachmentRoutes,
+  notificationRoutes,
 ];

@@ -4,6 +4,13 @@ export const LIMITS = {
   projectName: 80,
   taskTitle: 500,
   description: 20_000,
+  /** A comment or a message. */
+  post: 20_000,
+  fileName: 255,
+  attachmentBytes: 20 * 1024 * 1024,
+  attachmentsPerPost: 10,
+  chatName: 80,
+  lagDays: 9999,
   tasksPerProject: 100_000,
   parentDepth: 32,
   importBytes: 100 * 1024 * 1024,

@@ -12,10 +12,10 @@ export type Problem = (typeof PROBLEMS)[number];
 export const problemOf = (message: string | undefined): Problem =>
   PROBLEMS.find((each) => each === message) ?? 'malformed';
 
-const problem = (name: Problem) => ({ error: name });
+export const problem = (name: Problem) => ({ error: name });
 
 // Postgres cannot store a NUL, nor half of a surrogate pair.
-const text = (limit: number) =>
+export const text = (limit: number) =>
   z.string().check(
     z.refine((value) => value.length <= limit || Array.from(value).length <= limit, problem('too_long')),
     z.refine((value) => !value.includes('\0') && !/\p{Surrogate}/u.test(value), problem('malformed')),

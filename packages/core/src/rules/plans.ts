@@ -12,16 +12,22 @@ export const TIERS = ['free', 'starter', 'pro'] as const;
 export type Tier = (typeof TIERS)[number];
 export type Product = Exclude<Tier, 'free'>;
 
-/** Live projects that a user owns, and the live tasks in them. */
-export const FREE_LIMITS = { projects: 1, tasks: 2 } as const;
+/** Live projects that a user owns, and the live tasks in them. The "Received" project is counted apart. */
+export const FREE_LIMITS = { projects: 1, tasks: 2, receivedTasks: 50 } as const;
 
 /** What each feature needs. */
 export const FEATURE_TIERS = {
   moreProjects: 'starter',
   moreTasks: 'starter',
   invites: 'starter',
+  nearby: 'starter',
+  comments: 'starter',
   descriptions: 'pro',
   parents: 'pro',
+  chat: 'pro',
+  attachments: 'pro',
+  backup: 'pro',
+  export: 'pro',
 } as const satisfies Record<string, Product>;
 
 export type Feature = keyof typeof FEATURE_TIERS;
