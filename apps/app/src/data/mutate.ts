@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { projectOf, type ArgsOf, type MutationName } from '@team-gantt/core/mutations/run';
-import { isOwner } from '@team-gantt/core/rules/access';
+import { followsOwnersPlan, isOwner } from '@team-gantt/core/rules/access';
 import type { Feature } from '@team-gantt/core/rules/plans';
 import { NotLoaded } from '@team-gantt/core/state/reader';
 import { History, type Direction } from '@team-gantt/core/sync/history';
@@ -36,7 +36,7 @@ useOpenAccount.subscribe(() => {
 /** Resolves to whether the edit is worth trying again. Only an owner can unlock a project's features. */
 async function unlock(feature: Feature, projectId: unknown): Promise<boolean> {
   const project = typeof projectId === 'string' ? replica.state.project(projectId) : undefined;
-  if (!project || isOwner(project, replica.userId)) return requirePlan(feature);
+  if (!project || !followsOwnersPlan(feature) || isOwner(project, replica.userId)) return requirePlan(feature);
   notify({ text: describeRefusal({ code: 'plan', feature }), tone: 'error' });
   return false;
 }

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 /** What is open over or beside the Planner. */
 export type Panel =
-  | { kind: 'task'; projectId: string; taskId: string }
+  | { kind: 'task'; projectId: string; taskId: string; tab?: 'comments' }
   | { kind: 'newTask'; projectId: string }
   | { kind: 'project'; projectId: string }
   | { kind: 'newProject' }

@@ -16,9 +16,9 @@ export { newId };
 
 const IDLE_MS = 3000;
 
-/** The plan that a project's limits follow: its owner's. */
-export const tierOfProject = (project: Project): Tier =>
-  isOwner(project, replica.userId) ? currentTier() : tierOf(project.ownerPlan, Date.now());
+/** The plan that a project's limits follow, which is its owner's. Without a project, the user's own. */
+export const tierOfProject = (project?: Project): Tier =>
+  !project || isOwner(project, replica.userId) ? currentTier() : tierOf(project.ownerPlan, Date.now());
 
 /** The plans of whoever is signed in, or else those made without an account. */
 export const replica: Replica = new Replica({ tierOf: tierOfProject, now: () => Date.now(), newId });

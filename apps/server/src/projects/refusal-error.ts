@@ -1,6 +1,7 @@
 import { LIMITS } from '@team-gantt/core/model/limits';
 import type { Problem } from '@team-gantt/core/model/schemas';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
+import { followsOwnersPlan } from '@team-gantt/core/rules/access';
 import { FEATURE_TIERS, FREE_LIMITS, type Feature } from '@team-gantt/core/rules/plans';
 import { HttpError } from '../http/errors';
 
@@ -18,6 +19,12 @@ const FEATURES: Record<Feature, string> = {
   descriptions: 'A description',
   parents: 'A parent task',
   invites: 'Inviting',
+  nearby: 'Nearby sharing',
+  comments: 'A comment',
+  chat: 'A message',
+  attachments: 'An attachment',
+  backup: 'Restoring',
+  export: 'Exporting',
 };
 
 function messageOf(refusal: Refusal): string {
@@ -25,7 +32,7 @@ function messageOf(refusal: Refusal): string {
     case 'invalid':
       return `${refusal.field} ${PROBLEMS[refusal.problem]}.`;
     case 'plan':
-      return `${FEATURES[refusal.feature]} needs the project's owner to have "${FEATURE_TIERS[refusal.feature]}".`;
+      return `${FEATURES[refusal.feature]} needs ${followsOwnersPlan(refusal.feature) ? "the project's owner" : 'you'} to have "${FEATURE_TIERS[refusal.feature]}".`;
     case 'limit':
       return refusal.limit === 'parentDepth'
         ? `Tasks may nest ${LIMITS.parentDepth} deep at most.`

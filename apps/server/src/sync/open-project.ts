@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isMember } from '@team-gantt/core/rules/access';
-import { allows, tierOf, type Tier } from '@team-gantt/core/rules/plans';
+import { allows, tierOf, type Entitlement, type Tier } from '@team-gantt/core/rules/plans';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { membersWithAccounts, notMember, refuseIfErased, requireMember } from '../projects/membership';
@@ -28,6 +28,8 @@ export interface OpenProject {
   copy: ProjectCopy;
   /** The owner's. */
   tier: Tier;
+  /** The visitor's. */
+  ownTier: Tier;
 }
 
 /** The project's owner, or the user if they would be creating it. */
@@ -71,8 +73,13 @@ async function catchUp(trx: Db, copy: ProjectCopy): Promise<void> {
     page = page.next ? await readPage(trx, copy.id, page.next) : undefined;
   }
   const last = pages.at(-1);
-  const [tasks, links] = [pages.flatMap((page) => page.tasks), pages.flatMap((page) => page.links)];
-  if (last) copy.catchUp(last.seq, last.project, tasks, links);
+  if (!last) return;
+  copy.catchUp({
+    ...last,
+    tasks: pages.flatMap((page) => page.tasks),
+    links: pages.flatMap((page) => page.links),
+    comments: pages.flatMap((page) => page.comments),
+  });
 }
 
 /**
@@ -93,6 +100,9 @@ export function openProject<T>(
         const head = await trx
           .selectFrom('projects')
           .select(['epoch', 'seq', entitlementJson('projects.owner_id').as('plan')])
+          .select(
+            sql<Entitlement>`(select ${entitlementJson('users.id')} from users where id = ${userId})`.as('ownPlan'),
+          )
           .where('id', '=', projectId)
           .forNoKeyUpdate()
           .executeTakeFirst();
@@ -110,7 +120,8 @@ export function openProject<T>(
         if (before && !isMember(before, userId)) throw notMember();
         copy.setOtherProjects(owner?.others ?? []);
 
-        const result = await job({ trx, copy, tier: owner?.tier ?? (head ? tierOf(head.plan, now()) : 'free') });
+        const tier = owner?.tier ?? (head ? tierOf(head.plan, now()) : 'free');
+        const result = await job({ trx, copy, tier, ownTier: head ? tierOf(head.ownPlan, now()) : tier });
         const { project } = copy;
         if (!project || copy.isSaved) return { result };
         await saveProject(trx, copy, project);

@@ -1,4 +1,4 @@
-import { isLive, type Change, type Link, type Project, type Task } from '@team-gantt/core/model/records';
+import { isLive, type Change, type Project } from '@team-gantt/core/model/records';
 import type { Context } from '@team-gantt/core/mutations/mutation';
 import { runMutation, type ArgsOf, type MutationName, type Outcome } from '@team-gantt/core/mutations/run';
 import { mayMake } from '@team-gantt/core/rules/access';
@@ -6,7 +6,8 @@ import type { Tier } from '@team-gantt/core/rules/plans';
 import { PlanState } from '@team-gantt/core/state/plan-state';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
 import { noRows, rowsOf } from '@team-gantt/core/state/rows';
-import { StampBook, type Stamped, type Win } from './stamps';
+import type { Page } from './read-page';
+import { StampBook, type Win } from './stamps';
 
 export interface OtherProject {
   project: Project;
@@ -28,7 +29,10 @@ class OneProject extends PlanState {
 
 export interface Edit {
   userId: string;
+  /** The owner's plan. */
   tier: Tier;
+  /** The user's plan, for the edits that need it. */
+  ownTier?: Tier;
   stamp: number;
   /** Rows that count as written at another time than `stamp`. */
   rowStamps?: ReadonlyMap<string, number>;
@@ -49,7 +53,14 @@ export class ProjectCopy {
   seq = 0;
   readonly stamps = new StampBook();
   /** The ids of the rows that differ from the database. */
-  readonly unsaved = { projects: new Set<string>(), tasks: new Set<string>(), links: new Set<string>() };
+  readonly unsaved = {
+    projects: new Set<string>(),
+    tasks: new Set<string>(),
+    links: new Set<string>(),
+    comments: new Set<string>(),
+  };
+  /** What the open transaction's edits have changed, in order. */
+  changes: Change[] = [];
   private readonly state = new OneProject();
   readonly tree: ProjectTree;
 
@@ -57,7 +68,7 @@ export class ProjectCopy {
     readonly id: string,
     readonly epoch: string,
   ) {
-    this.tree = this.state.install(id, [], []);
+    this.tree = this.state.install(id, noRows());
   }
 
   /** Undefined until an edit has created it. */
@@ -66,7 +77,7 @@ export class ProjectCopy {
   }
 
   get rowCount(): number {
-    return this.stamps.size;
+    return this.stamps.size + this.tree.comments.size;
   }
 
   get isSaved(): boolean {
@@ -75,6 +86,7 @@ export class ProjectCopy {
 
   markSaved(): void {
     for (const ids of Object.values(this.unsaved)) ids.clear();
+    this.changes = [];
   }
 
   setOtherProjects(others: readonly OtherProject[]): void {
@@ -82,24 +94,25 @@ export class ProjectCopy {
   }
 
   /** Takes in rows from the database. */
-  catchUp(seq: number, project: Stamped<Project>, tasks: Stamped<Task>[], links: Stamped<Link>[]): void {
+  catchUp({ seq, project, tasks, links, comments }: Page): void {
     this.state.write({
       ...noRows(),
       projects: this.stamps.load('projects', [project]),
       tasks: this.stamps.load('tasks', tasks),
       links: this.stamps.load('links', links),
+      comments,
     });
     this.seq = seq;
   }
 
   /** Runs a mutation and keeps what it wrote, less its views: a device sends those on its own stream. */
-  apply(name: MutationName, args: unknown, { userId, tier, stamp, rowStamps }: Edit): Outcome {
+  apply(name: MutationName, args: unknown, { userId, tier, ownTier = 'free', stamp, rowStamps }: Edit): Outcome {
     const stampOf = (id: string) => rowStamps?.get(id) ?? stamp;
     const wins: Win[] = [];
     const outcome = attempt(this.state, name, args, {
       userId,
       stamp,
-      tierOf: () => tier,
+      tierOf: (project) => (project ? tier : ownTier),
       wins: (table, id, group) => this.stamps.contest({ table, id, group, stamp: stampOf(id) }, wins),
     });
     if (outcome.refusal) return outcome;
@@ -109,7 +122,9 @@ export class ProjectCopy {
       this.stamps.record(win);
       if (win.table !== 'views') this.unsaved[win.table].add(win.id);
     }
-    for (const { table, before, after } of changes) {
+    for (const change of changes) {
+      const { table, before, after } = change;
+      this.changes.push(change);
       if (!before) this.stamps.record({ table, id: after.id, group: 'created', stamp: stampOf(after.id) });
       this.unsaved[table].add(after.id);
     }
@@ -120,7 +135,7 @@ export class ProjectCopy {
   /** Access is checked on changes alone, so anyone may "set" a field to its value. That must not outdate real edits. */
   private maySet({ table, id, group }: Win, userId: string): boolean {
     const { project } = this;
-    const before = table === 'projects' ? project : this.tree.task(id);
+    const before = table === 'projects' ? project : table === 'links' ? this.tree.link(id) : this.tree.task(id);
     if (!isLive(before) || !project) return true;
     return mayMake({ table, before, after: { ...before, [group]: undefined } } as Change, project, userId);
   }

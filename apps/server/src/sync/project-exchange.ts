@@ -10,14 +10,16 @@ import { takeParts } from './parts';
 import { pull } from './pull';
 import type { Exchange } from './schemas';
 
+const NEVER_ADD = new Set<unknown>(['updateProject', 'deleteProject', 'revert', 'addComment', 'removeComment']);
+
 function mayAdd({ name, args, parts }: Record<string, unknown>): boolean {
   if (name === 'editTasks') return parts !== undefined || (args as { add?: unknown } | null)?.add !== undefined;
-  return name === 'createProject' || name === 'importPlan';
+  return !NEVER_ADD.has(name);
 }
 
-function runnerOn({ trx, copy, tier }: OpenProject, userId: string): Run {
+function runnerOn({ trx, copy, tier, ownTier }: OpenProject, userId: string): Run {
   function apply({ id }: SentOperation, name: MutationName, args: unknown, stamp: number): Ran {
-    const outcome = copy.apply(name, args, { userId, tier, stamp });
+    const outcome = copy.apply(name, args, { userId, tier, ownTier, stamp });
     if (outcome.refusal) return outcome;
     const inverse = inverseOf(id, outcome.changes);
     return { refusal: null, inverse: inverse && JSON.stringify(inverse) };

@@ -7,7 +7,7 @@ import { after, readPage, type PageSize } from './read-page';
 import { unstamped } from './stamps';
 
 const key = z.tuple([z.int(), z.guid()]);
-const pages = pageToken(z.object({ epoch: z.string(), from: z.int(), tasks: key, links: key }));
+const pages = pageToken(z.object({ epoch: z.string(), from: z.int(), tasks: key, links: key, comments: key }));
 
 interface Pull {
   cursor: Pick<Cursor, 'epoch' | 'seq'> | null;
@@ -25,7 +25,7 @@ export async function pull(
   const from = resumed?.from ?? cursor?.seq ?? 0;
   const page = await readPage(services.db, projectId, resumed ?? after(from), size);
   if (!page) return null;
-  const { epoch, seq, project, tasks, links, next } = page;
+  const { epoch, seq, project, tasks, links, comments, next } = page;
   if (resumed && resumed.epoch !== epoch) {
     throw new HttpError(409, 'stale_page', 'The project was replaced while it was being read. Start again.');
   }
@@ -39,6 +39,7 @@ export async function pull(
       project: unstamped(project),
       tasks: tasks.map(unstamped),
       links: links.map(unstamped),
+      comments,
     },
     next: next ? pages.write({ epoch, from, ...next }) : undefined,
   };

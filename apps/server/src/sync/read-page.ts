@@ -1,4 +1,5 @@
-import type { Link, Project, Task } from '@team-gantt/core/model/records';
+import { DEFAULTS, withoutDefaults } from '@team-gantt/core/model/defaults';
+import type { Comment, Link, Project, Task } from '@team-gantt/core/model/records';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { entitlementJson } from './entitlement-json';
@@ -10,12 +11,13 @@ type Key = [seq: number, id: string];
 export interface Position {
   tasks: Key;
   links: Key;
+  comments: Key;
 }
 
 export interface PageSize {
   /** Of each table. */
   rows: number;
-  /** Of descriptions, which can each be a thousand times the rest of a row. */
+  /** Of descriptions, and of comments, which can each be a thousand times the rest of a row. */
   bytes: number;
 }
 
@@ -27,16 +29,24 @@ export interface Page {
   project: Stamped<Project>;
   tasks: Stamped<Task>[];
   links: Stamped<Link>[];
+  comments: Comment[];
   /** Null when no row is left. */
   next: Position | null;
 }
 
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
-export const after = (seq: number): Position => ({ tasks: [seq, LAST_ID], links: [seq, LAST_ID] });
+export const after = (seq: number): Position => ({
+  tasks: [seq, LAST_ID],
+  links: [seq, LAST_ID],
+  comments: [seq, LAST_ID],
+});
 
 /** The `projects` row named `p`, as a `Stamped<Project>`. Anyone can invite any address, so that shows no name. */
-export const projectJson = sql<Stamped<Project>>`json_build_object(
+export const projectJson = sql<Stamped<Project>>`jsonb_strip_nulls(jsonb_build_object(
+  'workDays', nullif(p.work_days, ${sql.lit(DEFAULTS.workDays)}),
+  'archived', nullif(p.archived, false), 'received', nullif(p.received, false)
+)) || jsonb_build_object(
   'id', p.id, 'name', p.name, 'color', p.color, 'holidayRegion', p.holiday_region,
   'membersCanEdit', p.members_can_edit, 'ownerId', p.owner_id, 'createdAt', p.created_at,
   'updatedAt', p.updated_at, 'deletedAt', p.deleted_at, 'stamps', p.stamps,
@@ -51,7 +61,13 @@ export const projectJson = sql<Stamped<Project>>`json_build_object(
   )
 )`;
 
-type Read<Row> = Stamped<Row> & { seq: number; bytes?: number };
+type Read<Row> = Row & { seq: number; bytes?: number };
+
+interface ReadPage extends Pick<Page, 'epoch' | 'seq' | 'project'> {
+  tasks: Read<Stamped<Task>>[];
+  links: Read<Stamped<Link>>[];
+  comments: Read<Comment>[];
+}
 
 /**
  * The project and its next rows, in one statement and so from one snapshot. A row written meanwhile moves ahead of
@@ -61,35 +77,49 @@ export async function readPage(db: Db, id: string, from: Position, size = FULL_P
   // Statistics lag behind an import. Shown the limit, the planner expects fewer rows than that, and sorts all the rest
   // of the project for each page. With the limit hidden, it walks the index.
   const limit = sql`(select ${size.rows}::int)`;
-  const { rows } = await sql<Pick<Page, 'epoch' | 'seq' | 'project'> & { tasks: Read<Task>[]; links: Read<Link>[] }>`
+  const { rows } = await sql<ReadPage>`
     select p.epoch, p.seq, ${projectJson} as project,
       (select coalesce(json_agg(t), '[]') from (
         select id, project_id as "projectId", title, description, parent_id as "parentId",
-          assignee_id as "assigneeId", start_day as "startDate", end_day as "endDate", progress,
+          assignee_id as "assigneeId", start_day as "startDate", end_day as "endDate", progress, milestone,
           sort_index as "sortIndex", updated_at as "updatedAt", deleted_at as "deletedAt", stamps, seq,
           sum(octet_length(description)) over (order by seq, id rows unbounded preceding) as bytes
         from tasks where project_id = ${id} and (seq, id) > (${from.tasks[0]}, ${from.tasks[1]})
         order by seq, id limit ${limit}
       ) t where bytes - octet_length(description) < ${size.bytes}) as tasks,
       (select coalesce(json_agg(l), '[]') from (
-        select id, project_id as "projectId", from_task_id as "fromTaskId", to_task_id as "toTaskId",
+        select id, project_id as "projectId", from_task_id as "fromTaskId", to_task_id as "toTaskId", type, lag,
           updated_at as "updatedAt", deleted_at as "deletedAt", stamps, seq
         from links where project_id = ${id} and (seq, id) > (${from.links[0]}, ${from.links[1]})
         order by seq, id limit ${limit}
-      ) l) as links
+      ) l) as links,
+      (select coalesce(json_agg(c), '[]') from (
+        select id, project_id as "projectId", task_id as "taskId", author_id as "authorId", body, attachments,
+          copied_from as "copiedFrom", created_at as "createdAt", updated_at as "updatedAt",
+          deleted_at as "deletedAt", seq,
+          sum(octet_length(body)) over (order by seq, id rows unbounded preceding) as bytes
+        from comments where project_id = ${id} and (seq, id) > (${from.comments[0]}, ${from.comments[1]})
+        order by seq, id limit ${limit}
+      ) c where bytes - octet_length(body) < ${size.bytes}) as comments
     from projects p where p.id = ${id}`.execute(db);
   if (!rows[0]) return undefined;
 
-  const { tasks, links, ...head } = rows[0];
+  const { tasks, links, comments, ...head } = rows[0];
   const isFull = (read: Read<object>[]) => read.length === size.rows || (read.at(-1)?.bytes ?? 0) >= size.bytes;
   const keyOf = (last: Read<{ id: string }> | undefined): Key | undefined => last && [last.seq, last.id];
   return {
     ...head,
-    tasks: tasks.map(({ seq: _seq, bytes: _bytes, ...task }) => task),
-    links: links.map(({ seq: _seq, ...link }) => link),
-    next:
-      isFull(tasks) || isFull(links)
-        ? { tasks: keyOf(tasks.at(-1)) ?? from.tasks, links: keyOf(links.at(-1)) ?? from.links }
-        : null,
+    tasks: tasks.map(({ seq: _seq, bytes: _bytes, milestone, ...task }) => (milestone ? { ...task, milestone } : task)),
+    links: links.map(({ seq: _seq, ...link }) => withoutDefaults(link)),
+    comments: comments.map(({ seq: _seq, bytes: _bytes, copiedFrom, ...comment }) =>
+      copiedFrom ? { ...comment, copiedFrom } : comment,
+    ),
+    next: [tasks, links, comments].some(isFull)
+      ? {
+          tasks: keyOf(tasks.at(-1)) ?? from.tasks,
+          links: keyOf(links.at(-1)) ?? from.links,
+          comments: keyOf(comments.at(-1)) ?? from.comments,
+        }
+      : null,
   };
 }

@@ -21,6 +21,7 @@ export class StampBook {
     views: new Map(),
     tasks: new Map(),
     links: new Map(),
+    comments: new Map(),
   };
 
   get size(): number {

@@ -1,3 +1,5 @@
+import type { Attachment, CopiedFrom } from '@team-gantt/core/model/posts';
+import type { LinkType } from '@team-gantt/core/model/schemas';
 import type { Member } from '@team-gantt/core/model/records';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import type { Stamps } from './stamps';
@@ -11,7 +13,7 @@ interface Synced {
 }
 
 export interface PlanTables {
-  /** Whoever writes a project's memberships, tasks or links first locks this row and takes the next `seq`. */
+  /** Whoever writes a project's memberships, tasks, links or comments first locks this row and takes the next `seq`. */
   projects: Synced & {
     owner_id: string;
     epoch: string;
@@ -19,6 +21,9 @@ export interface PlanTables {
     color: string;
     holiday_region: string | null;
     members_can_edit: boolean;
+    work_days: number;
+    archived: boolean;
+    received: boolean;
     /** Live ones. */
     task_count: number;
     created_at: number;
@@ -45,15 +50,33 @@ export interface PlanTables {
     start_day: number;
     end_day: number;
     progress: number;
+    milestone: boolean;
     sort_index: string;
     deleted_at: number | null;
   };
-  links: Synced & { project_id: string; from_task_id: string; to_task_id: string; deleted_at: number | null };
+  links: Synced & {
+    project_id: string;
+    from_task_id: string;
+    to_task_id: string;
+    type: LinkType;
+    lag: number;
+    deleted_at: number | null;
+  };
+  comments: Omit<Synced, 'stamps'> & {
+    project_id: string;
+    task_id: string;
+    author_id: string;
+    body: string;
+    attachments: Attachment[];
+    copied_from: CopiedFrom | null;
+    created_at: number;
+    deleted_at: number | null;
+  };
   view_streams: { user_id: string; epoch: string; seq: number };
   views: Synced & { user_id: string; collapsed: boolean; sort_index: string | null };
-  /** The result of every operation ever pushed. */
   /** Projects that went with their owner's account. */
   erased_projects: { id: string };
+  /** The result of every operation ever pushed. */
   operations: {
     user_id: string;
     /** A project's id, even one that was never created, or the user's own for their views. */

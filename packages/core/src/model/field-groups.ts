@@ -1,14 +1,16 @@
 /** Fields that only make sense together win, lose and are undone together. A group is named by its first field. */
 export const FIELD_GROUPS = {
-  projects: [['name'], ['color'], ['holidayRegion'], ['membersCanEdit']],
+  projects: [['name'], ['color'], ['holidayRegion'], ['membersCanEdit'], ['workDays'], ['archived']],
   views: [['sortIndex'], ['collapsed']],
   tasks: [
     ['title'],
     ['description'],
     ['assigneeId'],
     ['progress'],
+    ['milestone'],
     ['startDate', 'endDate'],
     ['sortIndex', 'parentId'],
   ],
-  links: [],
+  links: [['type'], ['lag']],
+  comments: [],
 } as const;

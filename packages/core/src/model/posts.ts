@@ -1,7 +1,7 @@
 /** What comments and chat messages have in common. */
 import * as z from 'zod/mini';
 import { LIMITS } from './limits';
-import { id, name, problem, text } from './schemas';
+import { id, instant, name, problem, text } from './schemas';
 
 const pixels = z.optional(z.int().check(z.gte(1), z.lte(100_000)));
 
@@ -17,7 +17,7 @@ export const attachment = z.object({
 });
 
 /** Marks a post that a restore brought back in the restorer's name: who first wrote it, and when. */
-export const copiedFrom = z.object({ name: text(LIMITS.displayName), at: z.int().check(z.gte(0), z.lte(8.64e15)) });
+const copiedFrom = z.object({ name: text(LIMITS.displayName), at: instant });
 
 export const postFields = z.object({
   body: text(LIMITS.post),
@@ -33,3 +33,6 @@ export const saysSomething = z.refine<PostFields>(
 export type Attachment = z.infer<typeof attachment>;
 export type CopiedFrom = z.infer<typeof copiedFrom>;
 export type PostFields = z.infer<typeof postFields>;
+
+/** What is left of a deleted post. */
+export const BLANK_POST: PostFields = { body: '', attachments: [] };

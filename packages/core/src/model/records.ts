@@ -1,6 +1,7 @@
 import type { Entitlement } from '../rules/plans';
 import type { Day } from './day';
-import type { ProjectFields, TaskFields, ViewFields } from './schemas';
+import type { PostFields } from './posts';
+import type { LinkFields, ProjectFields, TaskFields, ViewFields } from './schemas';
 
 interface Row {
   id: string;
@@ -30,6 +31,8 @@ export interface Project extends Row, ProjectFields {
   members: readonly Member[];
   /** So that members can apply the owner's limits offline. */
   ownerPlan: Entitlement;
+  /** Set on the one project that takes the tasks shared from nearby devices, and no others. */
+  received?: boolean;
 }
 
 /** While a task has subtasks, its own dates and progress are unused: see `rules/rollup`. */
@@ -37,11 +40,18 @@ export interface Task extends Row, TaskFields {
   projectId: string;
 }
 
-/** A finish-to-start dependency: `toTaskId` depends on `fromTaskId`. */
-export interface Link extends Row {
+/** `toTaskId` depends on `fromTaskId`. */
+export interface Link extends Row, LinkFields {
   projectId: string;
   fromTaskId: string;
   toTaskId: string;
+}
+
+export interface Comment extends Row, PostFields {
+  projectId: string;
+  taskId: string;
+  authorId: string;
+  createdAt: number;
 }
 
 /** How one user sees the project or task with this id. It is never shared. */
@@ -52,6 +62,7 @@ export interface Tables {
   views: View;
   tasks: Task;
   links: Link;
+  comments: Comment;
 }
 
 export type Table = keyof Tables;

@@ -25,6 +25,8 @@ const between = (min: number, max: number) =>
   z.int(problem('out_of_range')).check(z.gte(min, problem('out_of_range')), z.lte(max, problem('out_of_range')));
 
 export const id = z.string().check(z.regex(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/));
+/** Milliseconds since 1970. */
+export const instant = between(0, 8.64e15);
 const day = between(FIRST_DAY, LAST_DAY);
 const sortIndex = z.string().check(z.refine(isSortKey));
 
@@ -35,6 +37,9 @@ export const projectFields = z.object({
   holidayRegion: z.nullable(z.string().check(z.regex(/^[A-Z]{2}(-[\p{L}\p{N}]{1,10})?$/u))),
   /** Lets members add, edit, link, reorder and delete any task, and not only edit their own. */
   membersCanEdit: z.boolean(),
+  /** The working week as bits, of which the lowest is Monday. */
+  workDays: z.optional(between(1, 0b1111111)),
+  archived: z.optional(z.boolean()),
 });
 
 export const taskFields = z.object({
@@ -46,6 +51,17 @@ export const taskFields = z.object({
   endDate: day,
   progress: between(0, 100),
   sortIndex,
+  /** It counts only while the task lasts one day and has no subtasks, since edits that merge may leave it otherwise. */
+  milestone: z.optional(z.boolean()),
+});
+
+/** Each names the predecessor's end, then the successor's: `FS` is finish to start. */
+export const LINK_TYPES = ['FS', 'SS', 'FF', 'SF'] as const;
+
+export const linkFields = z.object({
+  type: z.optional(z.enum(LINK_TYPES)),
+  /** In working days. Below 0 it is a lead. */
+  lag: z.optional(between(-LIMITS.lagDays, LIMITS.lagDays)),
 });
 
 export const viewFields = z.object({
@@ -63,4 +79,6 @@ export const datesAgree = z.superRefine<{ startDate?: number; endDate?: number }
 
 export type ProjectFields = z.infer<typeof projectFields>;
 export type TaskFields = z.infer<typeof taskFields>;
+export type LinkFields = z.infer<typeof linkFields>;
+export type LinkType = (typeof LINK_TYPES)[number];
 export type ViewFields = z.infer<typeof viewFields>;

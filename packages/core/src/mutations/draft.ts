@@ -1,4 +1,4 @@
-import { isLive, type Change, type Link, type Project, type Task, type View } from '../model/records';
+import { isLive, type Change, type Comment, type Link, type Project, type Task, type View } from '../model/records';
 import type { PlanReader } from '../state/reader';
 
 interface Written<T> {
@@ -16,6 +16,7 @@ export class Draft implements PlanReader {
   private readonly views = new Map<string, Written<View>>();
   private readonly tasks = new Map<string, Written<Task>>();
   private readonly links = new Map<string, Written<Link>>();
+  private readonly comments = new Map<string, Written<Comment>>();
   private readonly subtaskIds = new Map<string, Set<string>>();
   private readonly linkIds = new Map<string, Set<string>>();
   private readonly addedTasks = new Map<string, number>();
@@ -44,12 +45,17 @@ export class Draft implements PlanReader {
     addTo(this.linkIds, link.toTaskId, link.id);
   }
 
+  putComment(comment: Comment): void {
+    this.comments.set(comment.id, { before: this.base.comment(comment.projectId, comment.id) ?? null, after: comment });
+  }
+
   changes(): Change[] {
     const changes: Change[] = [];
     for (const { before, after } of this.projects.values()) changes.push({ table: 'projects', before, after });
     for (const { before, after } of this.views.values()) changes.push({ table: 'views', before, after });
     for (const { before, after } of this.tasks.values()) changes.push({ table: 'tasks', before, after });
     for (const { before, after } of this.links.values()) changes.push({ table: 'links', before, after });
+    for (const { before, after } of this.comments.values()) changes.push({ table: 'comments', before, after });
     return changes;
   }
 
@@ -76,6 +82,10 @@ export class Draft implements PlanReader {
 
   link(projectId: string, id: string): Link | undefined {
     return this.links.get(id)?.after ?? this.base.link(projectId, id);
+  }
+
+  comment(projectId: string, id: string): Comment | undefined {
+    return this.comments.get(id)?.after ?? this.base.comment(projectId, id);
   }
 
   subtasks(projectId: string, taskId: string): readonly Task[] {

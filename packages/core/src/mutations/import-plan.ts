@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
-import { id } from '../model/schemas';
+import { id, instant } from '../model/schemas';
+import { saysSomething } from '../model/posts';
+import { newComment, putComment } from './comments';
 import { defineMutation } from './mutation';
 import { createProject } from './projects';
 import { editTasks } from './tasks';
@@ -11,9 +13,11 @@ export const importPlan = defineMutation(
     newProject: z.optional(z.omit(createProject.args, { id: true })),
     tasks: editTasks.args.shape.add,
     links: editTasks.args.shape.addLinks,
+    comments: z.optional(z.array(z.extend(newComment, { createdAt: instant }).check(saysSomething))),
   }),
-  (scope, { projectId, newProject, tasks, links }) => {
+  (scope, { projectId, newProject, tasks, links, comments = [] }) => {
     if (newProject) createProject.run(scope, { ...newProject, id: projectId });
     editTasks.run(scope, { projectId, add: tasks, addLinks: links });
+    for (const comment of comments) putComment(scope, projectId, comment, comment.createdAt);
   },
 );

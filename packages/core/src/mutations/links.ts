@@ -1,10 +1,12 @@
 import * as z from 'zod/mini';
+import { withoutDefaults } from '../model/defaults';
 import { isLive, type Link } from '../model/records';
-import { id } from '../model/schemas';
-import { deleted, liveTask, type Scope } from './mutation';
+import { id, linkFields } from '../model/schemas';
+import { deleted, liveTask, patched, winning, type Scope } from './mutation';
 import { refuse } from './refusal';
 
-export const newLink = z.object({ id, fromTaskId: id, toTaskId: id });
+export const newLink = z.extend(linkFields, { id, fromTaskId: id, toTaskId: id });
+export const linkEdit = z.object({ id, fields: linkFields });
 export type NewLink = z.input<typeof newLink>;
 
 const pairOf = (link: NewLink) => `${link.fromTaskId} ${link.toTaskId}`;
@@ -28,9 +30,28 @@ export function addLinks(scope: Scope, projectId: string, links: readonly NewLin
     if (scope.draft.link(projectId, link.id)) refuse({ code: 'exists' });
     const fromTaskId = liveTask(scope, projectId, link.fromTaskId).id;
     const toTaskId = liveTask(scope, projectId, link.toTaskId).id;
-    return { id: link.id, projectId, fromTaskId, toTaskId, updatedAt: scope.stamp, deletedAt: null };
+    const { type, lag } = link;
+    return withoutDefaults({
+      id: link.id,
+      projectId,
+      fromTaskId,
+      toTaskId,
+      type,
+      lag,
+      updatedAt: scope.stamp,
+      deletedAt: null,
+    });
   });
   putLinks(scope, projectId, rows);
+}
+
+export function updateLinks(scope: Scope, projectId: string, edits: readonly z.input<typeof linkEdit>[]): void {
+  for (const { id: linkId, fields } of edits) {
+    const before = scope.draft.link(projectId, linkId);
+    if (!isLive(before)) refuse({ code: 'missing' });
+    const after = patched(before, winning(scope, 'links', linkId, fields), scope.stamp);
+    if (after) scope.draft.putLink(after);
+  }
 }
 
 export function removeLinks({ draft, stamp }: Scope, projectId: string, ids: readonly string[]): void {

@@ -1,4 +1,5 @@
 import type * as z from 'zod/mini';
+import { fieldOf, withoutDefaults } from '../model/defaults';
 import { FIELD_GROUPS } from '../model/field-groups';
 import { isLive, type Project, type Table, type Task } from '../model/records';
 import { isMember } from '../rules/access';
@@ -10,8 +11,8 @@ export interface Context {
   userId: string;
   /** When the edit was made, in milliseconds since 1970. */
   stamp: number;
-  /** The plan of the project's owner. */
-  tierOf(project: Project): Tier;
+  /** The plan of the project's owner, or without a project the user's own. */
+  tierOf(project?: Project): Tier;
   /**
    * Asked for each group of fields that the edit sets, changed or not: whether `stamp` is at least as late as that
    * group's last write. Without it every write wins, as a device's own pending edits do on its screen.
@@ -23,6 +24,8 @@ export interface Scope extends Context {
   draft: Draft;
   /** Notes that the edit needs a feature in the plan of the project's owner. */
   need(project: Project, feature: Feature): void;
+  /** Notes that the edit needs a feature in the user's own plan. */
+  needOwn(feature: Feature): void;
   /** Notes a part of the edit that was left out because newer work stands in its way. */
   skip(): void;
 }
@@ -77,9 +80,11 @@ export function patched<Row extends { updatedAt: number }>(
   stamp: number,
 ): Row | null {
   const differing = Object.entries(fields).filter(
-    ([name, value]) => value !== undefined && value !== row[name as keyof Row],
+    ([name, value]) => value !== undefined && value !== fieldOf(row, name),
   );
-  return differing.length === 0 ? null : { ...row, ...Object.fromEntries(differing), updatedAt: stamp };
+  return differing.length === 0
+    ? null
+    : withoutDefaults({ ...row, ...Object.fromEntries(differing), updatedAt: stamp });
 }
 
 export const deleted = <Row extends object>(row: Row, stamp: number) => ({

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { withoutDefaults } from '../model/defaults';
 import type { Project } from '../model/records';
 import { id, projectFields, taskFields } from '../model/schemas';
 import { FREE_LIMITS, NO_ENTITLEMENT } from '../rules/plans';
@@ -12,7 +13,7 @@ export const createProject = defineMutation(
     const { draft, userId, stamp } = scope;
     if (draft.project(fields.id)) refuse({ code: 'exists' });
     const project: Project = {
-      ...fields,
+      ...withoutDefaults(fields),
       membersCanEdit: fields.membersCanEdit ?? false,
       members: [],
       ownerPlan: NO_ENTITLEMENT,

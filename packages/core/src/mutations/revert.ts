@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
+import { fieldOf } from '../model/defaults';
 import { FIELD_GROUPS } from '../model/field-groups';
 import { isLive, type Change, type Link, type Project } from '../model/records';
-import { id, projectFields, viewFields } from '../model/schemas';
+import { id, linkFields, projectFields, viewFields } from '../model/schemas';
 import { isMember } from '../rules/access';
 import { putLinks, removeLinks } from './links';
 import { defineMutation, editableProject, joinedProject, patched, winning, type Scope } from './mutation';
@@ -19,7 +20,8 @@ const revertArgs = z.object({
   projects: z.object({ ...rowSteps, fields: fieldSteps(z.partial(projectFields)) }),
   views: z.object({ fields: fieldSteps(z.partial(viewFields)) }),
   tasks: z.object({ ...rowSteps, fields: fieldSteps(taskPatch) }),
-  links: z.object(rowSteps),
+  // Undo records that were stored before links had fields lack them.
+  links: z.object({ ...rowSteps, fields: z.optional(fieldSteps(linkFields)) }),
 });
 
 export type RevertArgs = z.input<typeof revertArgs>;
@@ -27,10 +29,10 @@ export type RevertArgs = z.input<typeof revertArgs>;
 type Fields = Record<string, unknown>;
 
 const pick = (row: object, names: readonly string[]): Fields =>
-  Object.fromEntries(names.map((name) => [name, (row as Fields)[name]]));
+  Object.fromEntries(names.map((name) => [name, fieldOf(row, name)]));
 
 const holds = (row: object, fields: object) =>
-  Object.entries(fields).every(([name, value]) => (row as Fields)[name] === value);
+  Object.entries(fields).every(([name, value]) => fieldOf(row, name) === value);
 
 /** The arguments that take an edit back, or null if it changed nothing that undo covers. */
 export function inverseOf(of: string, changes: readonly Change[]): RevertArgs | null {
@@ -51,6 +53,7 @@ export function inverseOf(of: string, changes: readonly Change[]): RevertArgs | 
   const created = changes.find((change) => change.table === 'projects' && !change.before);
 
   for (const { table, before, after } of created ? [created] : changes) {
+    if (table === 'comments') continue;
     if (table !== 'views') args.projectId = table === 'projects' ? after.id : after.projectId;
     const old = before ?? (table === 'views' ? DEFAULT_VIEW : null);
     if (table !== 'views' && isLive(before) !== isLive(after))
@@ -112,10 +115,17 @@ function revertTasks(scope: Scope, projectId: string, { restore, fields }: Rever
   }
 }
 
-function restoreLinks(scope: Scope, projectId: string, ids: readonly string[]): void {
+function revertLinks(scope: Scope, projectId: string, { remove, restore, fields = [] }: RevertArgs['links']): void {
   const { draft, stamp } = scope;
+  for (const { id: linkId, from, to } of fields) {
+    const link = draft.link(projectId, linkId);
+    const reverted = isLive(link) && holds(link, from) && patched(link, winning(scope, 'links', linkId, to), stamp);
+    if (reverted) draft.putLink(reverted);
+    else scope.skip();
+  }
+  removeLinks(scope, projectId, remove);
   const links: Link[] = [];
-  for (const linkId of ids) {
+  for (const linkId of restore) {
     const link = draft.link(projectId, linkId);
     const hasEnds = link && [link.fromTaskId, link.toTaskId].every((taskId) => isLive(draft.task(projectId, taskId)));
     if (hasEnds) links.push({ ...link, updatedAt: stamp, deletedAt: null });
@@ -136,7 +146,6 @@ export const revert = defineMutation(revertArgs, (scope, { projectId, projects, 
   if (projectId === null) return;
   revertProject(scope, projectId, projects);
   revertTasks(scope, projectId, tasks);
-  removeLinks(scope, projectId, links.remove);
-  restoreLinks(scope, projectId, links.restore);
+  revertLinks(scope, projectId, links);
   removeTasks(scope, projectId, tasks.remove);
 });

@@ -4,6 +4,7 @@ import { problemOf } from '../model/schemas';
 import { allows, FEATURE_TIERS, type Feature } from '../rules/plans';
 import type { PlanReader } from '../state/reader';
 import { checkAccess } from './access';
+import { addComment, removeComment } from './comments';
 import { Draft } from './draft';
 import { importPlan } from './import-plan';
 import type { Context, Mutation, Scope } from './mutation';
@@ -14,7 +15,17 @@ import { checkStructure } from './structure';
 import { editTasks } from './tasks';
 import { arrange } from './views';
 
-const MUTATIONS = { createProject, updateProject, deleteProject, arrange, editTasks, importPlan, revert };
+const MUTATIONS = {
+  createProject,
+  updateProject,
+  deleteProject,
+  arrange,
+  editTasks,
+  importPlan,
+  revert,
+  addComment,
+  removeComment,
+};
 
 export type MutationName = keyof typeof MUTATIONS;
 export const isMutationName = (name: string): name is MutationName => Object.hasOwn(MUTATIONS, name);
@@ -59,6 +70,9 @@ export function runMutation<Name extends MutationName>(
     draft: new Draft(state),
     need(project, feature) {
       if (!locked.has(feature) && !allows(context.tierOf(project), feature)) locked.add(feature);
+    },
+    needOwn(feature) {
+      if (!allows(context.tierOf(), feature)) locked.add(feature);
     },
     skip() {
       skipped++;

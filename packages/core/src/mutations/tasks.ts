@@ -4,7 +4,7 @@ import { datesAgree, id, taskFields, type TaskFields } from '../model/schemas';
 import { compareOrder, keysBetween } from '../rules/order';
 import { FREE_LIMITS } from '../rules/plans';
 import { ownedTaskCount } from '../state/reader';
-import { addLinks, newLink, removeLinks } from './links';
+import { addLinks, linkEdit, newLink, removeLinks, updateLinks } from './links';
 import { defineMutation, deleted, editableProject, liveTask, patched, winning, type Scope } from './mutation';
 import { refuse } from './refusal';
 
@@ -42,6 +42,7 @@ function addTasks(scope: Scope, project: Project, tasks: readonly NewTask[]): vo
       updatedAt: stamp,
       deletedAt: null,
     };
+    if (fields.milestone) task.milestone = true;
     needLockedFields(scope, project, NEW_TASK, task);
     draft.putTask(task);
   }
@@ -86,6 +87,7 @@ export const editTasks = defineMutation(
     update: listOf(taskEdit),
     remove: listOf(id),
     addLinks: listOf(newLink),
+    updateLinks: listOf(linkEdit),
     removeLinks: listOf(id),
   }),
   (scope, args) => {
@@ -98,6 +100,7 @@ export const editTasks = defineMutation(
       needLockedFields(scope, project, before, after);
       scope.draft.putTask(after);
     }
+    updateLinks(scope, project.id, args.updateLinks ?? []);
     removeLinks(scope, project.id, args.removeLinks ?? []);
     addLinks(scope, project.id, args.addLinks ?? []);
     removeTasks(scope, project.id, args.remove ?? []);

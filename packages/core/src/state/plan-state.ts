@@ -1,13 +1,13 @@
-import { isLive, type Change, type Link, type Project, type Task, type View } from '../model/records';
+import { isLive, type Change, type Comment, type Link, type Project, type Task, type View } from '../model/records';
 import { compareOrder, firstIndexWhere } from '../rules/order';
 import type { TaskNode } from './nodes';
 import { ProjectTree } from './project-tree';
 import { NotLoaded, type PlanReader } from './reader';
-import { byProject, rowsOf, type Rows } from './rows';
+import { byProject, noRows, rowsOf, type ProjectRows, type Rows } from './rows';
 
 export interface Written {
   rows: Rows;
-  /** For each project whose tasks or links were written, the nodes that changed place. */
+  /** For each project whose rows were written, the nodes that changed place. */
   moved: ReadonlyMap<string, readonly TaskNode[]>;
 }
 
@@ -41,16 +41,17 @@ export class PlanState implements PlanReader {
   /** Undefined until the project is loaded. */
   tree(projectId: string): ProjectTree | undefined {
     const tree = this.trees.get(projectId);
-    return tree || projectId in this.storedCounts ? tree : this.install(projectId, [], []);
+    return tree || projectId in this.storedCounts ? tree : this.install(projectId, noRows());
   }
 
   loadedProjectIds(): string[] {
     return [...this.trees.keys()];
   }
 
-  install(projectId: string, tasks: readonly Task[], links: readonly Link[]): ProjectTree {
+  install(projectId: string, { tasks, links, comments }: ProjectRows): ProjectTree {
     const tree = new ProjectTree();
     tree.write(tasks, links);
+    tree.comments.write(comments);
     this.trees.set(projectId, tree);
     return tree;
   }
@@ -63,7 +64,10 @@ export class PlanState implements PlanReader {
       this.viewRows.set(view.id, view);
     }
     const moved = new Map<string, TaskNode[]>();
-    for (const [id, { tasks, links }] of byProject(rows)) moved.set(id, this.loaded(id).write(tasks, links));
+    for (const [id, { tasks, links, comments }] of byProject(rows)) {
+      moved.set(id, this.loaded(id).write(tasks, links));
+      this.loaded(id).comments.write(comments);
+    }
     return { rows, moved };
   }
 
@@ -102,6 +106,15 @@ export class PlanState implements PlanReader {
 
   link(projectId: string, id: string): Link | undefined {
     return this.loaded(projectId).link(id);
+  }
+
+  comment(projectId: string, id: string): Comment | undefined {
+    return this.loaded(projectId).comments.get(id);
+  }
+
+  /** Oldest first. The same list until one of them changes. */
+  comments(projectId: string, taskId: string): readonly Comment[] {
+    return this.loaded(projectId).comments.of(taskId);
   }
 
   subtasks(projectId: string, taskId: string): readonly Task[] {

@@ -2,6 +2,7 @@ import { isLive, type Link, type Task } from '../model/records';
 import { compareOrder } from '../rules/order';
 import { Rollup, type Summary } from '../rules/rollup';
 import { changesPlace, depthOf, positionAmong, type Edge, type TaskNode } from './nodes';
+import { TaskComments } from './task-comments';
 
 // Most tasks have no children and many no links, so they share one empty list.
 const NONE: readonly never[] = [];
@@ -16,6 +17,7 @@ export class ProjectTree {
   summary: Summary | null = null;
   /** By `TaskNode.index`. A deleted task's node stays here. */
   readonly nodes: TaskNode[] = [];
+  readonly comments = new TaskComments();
   private readonly liveNodes = new Map<string, TaskNode>();
   private readonly liveEdges = new Map<string, Edge>();
   private readonly deletedTasks = new Map<string, Task>();
@@ -89,6 +91,7 @@ export class ProjectTree {
   forget(id: string): void {
     this.deletedTasks.delete(id);
     this.deletedLinks.delete(id);
+    this.comments.forget(id);
   }
 
   private createNode(task: Task): TaskNode {

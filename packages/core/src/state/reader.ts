@@ -1,4 +1,4 @@
-import type { Link, Project, Task, View } from '../model/records';
+import type { Comment, Link, Project, Task, View } from '../model/records';
 
 /** Thrown in place of an answer that would be incomplete. The caller loads the project and tries again. */
 export class NotLoaded extends Error {
@@ -15,6 +15,7 @@ export interface PlanReader {
   taskCount(projectId: string): number;
   task(projectId: string, id: string): Task | undefined;
   link(projectId: string, id: string): Link | undefined;
+  comment(projectId: string, id: string): Comment | undefined;
   subtasks(projectId: string, taskId: string): readonly Task[];
   /** The links that start or end at the task. */
   linksOf(projectId: string, taskId: string): readonly Link[];

@@ -3,9 +3,13 @@ import type { Change, Table, Tables } from '../model/records';
 /** Whole rows, each at most once. Writing them twice changes nothing. */
 export type Rows = { [T in Table]: Tables[T][] };
 
-export const TABLES = ['projects', 'views', 'tasks', 'links'] as const satisfies Table[];
+/** The tables whose rows lie within a project. */
+export const PROJECT_TABLES = ['tasks', 'links', 'comments'] as const satisfies Table[];
+export const TABLES = ['projects', 'views', ...PROJECT_TABLES] as const satisfies Table[];
 
-export const noRows = (): Rows => ({ projects: [], views: [], tasks: [], links: [] });
+export type ProjectRows = { readonly [T in (typeof PROJECT_TABLES)[number]]: readonly Tables[T][] };
+
+export const noRows = (): Rows => ({ projects: [], views: [], tasks: [], links: [], comments: [] });
 
 export const countRows = (rows: Rows): number => TABLES.reduce((sum, table) => sum + rows[table].length, 0);
 
@@ -25,18 +29,18 @@ export function latestById<T extends { id: string }>(rows: readonly T[]): T[] {
 export function mergeRows(batches: readonly Rows[]): Rows {
   if (batches.length < 2) return batches[0] ?? noRows();
   const all = <T extends Table>(table: T) => batches.flatMap((batch): Tables[T][] => batch[table]);
-  // The ids of tasks and links are chosen by their authors, and are unique only within a project.
-  const projects = [...byProject({ ...noRows(), tasks: all('tasks'), links: all('links') }).values()];
+  // The ids of a project's rows are chosen by their authors, and are unique only within it.
+  const projects = [...byProject({ tasks: all('tasks'), links: all('links'), comments: all('comments') }).values()];
   return {
     projects: latestById(all('projects')),
     views: latestById(all('views')),
     tasks: projects.flatMap(({ tasks }) => latestById(tasks)),
     links: projects.flatMap(({ links }) => latestById(links)),
+    comments: projects.flatMap(({ comments }) => latestById(comments)),
   };
 }
 
-/** The tasks and links, sorted into their projects. */
-export function byProject(rows: Rows): Map<string, Rows> {
+export function byProject(rows: ProjectRows): Map<string, Rows> {
   const projects = new Map<string, Rows>();
   const rowsFor = (projectId: string) => {
     let own = projects.get(projectId);
@@ -45,5 +49,6 @@ export function byProject(rows: Rows): Map<string, Rows> {
   };
   for (const task of rows.tasks) rowsFor(task.projectId).tasks.push(task);
   for (const link of rows.links) rowsFor(link.projectId).links.push(link);
+  for (const comment of rows.comments) rowsFor(comment.projectId).comments.push(comment);
   return projects;
 }

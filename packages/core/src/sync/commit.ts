@@ -6,6 +6,8 @@ import type { Cursor } from './protocol';
 /** The stream of the user's own views. Every other stream is named by its project's id. */
 export const ACCOUNT_STREAM = 'account';
 
+export const STORE_FORMAT = 2;
+
 /** An edit as it waits for the server. */
 export interface Operation {
   id: string;
@@ -27,6 +29,8 @@ export interface StreamState {
   cursor: Cursor | null;
   /** The server's stamp for this device's last operation. */
   floor: number;
+  /** The store format whose tables the cursor covers. Absent in format 1. */
+  format?: number;
 }
 
 /** One atomic step of a device's store. */
@@ -42,6 +46,6 @@ export interface Commit {
   /** Ids that leave "Not sent". */
   discarded?: string[];
   streams?: Record<string, StreamState>;
-  /** A project whose tasks, links and cursor are erased. */
+  /** A project whose rows and cursor are erased. */
   erased?: string;
 }

@@ -35,7 +35,8 @@ export function splitEdit(
     const stream = first.table === 'projects' ? first.after.id : first.after.projectId;
     const tasks = shared.filter((change) => change.table === 'tasks');
     const project = first.table === 'projects' ? first.after : state.project(stream);
-    const linked = first.table === 'links' ? state.task(stream, first.after.toTaskId) : undefined;
+    const taskId = first.table === 'links' ? first.after.toTaskId : first.table === 'comments' && first.after.taskId;
+    const linked = taskId ? state.task(stream, taskId) : undefined;
     const about = {
       project: project?.name ?? '',
       task: (tasks[0]?.after ?? linked)?.title ?? null,

@@ -18,5 +18,6 @@ it('opens a store of format 1 whole, with its unsent edits', async () => {
   expect(house.links).toHaveLength(1);
   expect(replica.unsent).toBe(2);
   expect(replica.notSent.map(({ operation }) => operation.about.task)).toEqual(['Refused']);
-  expect(replica.streams[house.id].cursor).toMatchObject({ epoch: 'first', seq: 1 });
+  // That release ignored comments, so they are pulled from the start.
+  expect(replica.streams[house.id].cursor).toMatchObject({ epoch: 'first', seq: 0 });
 });

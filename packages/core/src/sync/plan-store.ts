@@ -8,17 +8,18 @@
  *   account/outbox/ID                { version, index, operation }, in the order of those two numbers
  *   account/not-sent/ID              a refused operation
  *   account/stream/STREAM            a stream's cursor
- *   project/ID/TABLE/FIRST_ID        a chunk of one project's tasks or links
+ *   project/ID/TABLE/FIRST_ID        a chunk of one project's tasks, links or comments
+ *
+ * Format 1 had no comments. It is read as it lies, and becomes format 2 with the next write.
  *
  * Every write replaces `head` and goes through only if `head` is as the writer last saw it.
  */
 import type { Table, Tables } from '../model/records';
 import { byProject, countRows, mergeRows, noRows, TABLES, type Rows } from '../state/rows';
 import { rewriteChunks } from './chunks';
-import type { Commit, NotSent, Operation, StreamState } from './commit';
+import { STORE_FORMAT, type Commit, type NotSent, type Operation, type StreamState } from './commit';
 import { StorageError, type KeyValueStore } from './key-value';
 
-const FORMAT = 1;
 const HEAD = 'head';
 const LOG = 'log/';
 const ACCOUNT = 'account/';
@@ -37,7 +38,7 @@ export interface Head {
   folded: number;
 }
 
-export const EMPTY_HEAD: Head = { format: FORMAT, generation: '', version: 0, folded: 0 };
+export const EMPTY_HEAD: Head = { format: STORE_FORMAT, generation: '', version: 0, folded: 0 };
 
 interface Logged {
   version: number;
@@ -53,7 +54,7 @@ interface Queued {
 export interface Snapshot {
   head: Head;
   log: Logged[];
-  /** Only when asked for: all that has been folded, other than tasks and links, as one commit. */
+  /** Only when asked for: all that has been folded, other than the projects' own rows, as one commit. */
   account: { commit: Commit; counts: Record<string, number> } | null;
   projects: Map<string, Rows>;
 }
@@ -71,8 +72,17 @@ function under<T>(entries: Entries, prefix: string): [string, T][] {
   return found;
 }
 
+/** A release of format 1 passed over the comments that it was sent, so its cursors start again from nothing. */
+function upgraded(commit: Commit): Commit {
+  const streams = Object.entries(commit.streams ?? {}).map(([stream, state]): [string, StreamState] => [
+    stream,
+    state.format || !state.cursor ? state : { ...state, cursor: { ...state.cursor, seq: 0 } },
+  ]);
+  return { ...commit, rows: { ...noRows(), ...commit.rows }, streams: commit.streams && Object.fromEntries(streams) };
+}
+
 const logIn = (entries: Entries): Logged[] =>
-  under<Commit>(entries, LOG).map(([version, commit]) => ({ version: Number(version), commit }));
+  under<Commit>(entries, LOG).map(([version, commit]) => ({ version: Number(version), commit: upgraded(commit) }));
 
 const countsIn = (entries: Entries) => JSON.parse(entries.get(COUNTS) ?? '{}') as Record<string, number>;
 
@@ -111,9 +121,9 @@ export class PlanStore {
       ...projectIds.map(projectPrefix),
     ]);
     const head = entries.has(HEAD) ? (JSON.parse(entries.get(HEAD) as string) as Head) : EMPTY_HEAD;
-    if (head.format > FORMAT) throw new StorageError('newer');
+    if (head.format > STORE_FORMAT) throw new StorageError('newer');
 
-    const account = withAccount ? { commit: accountIn(entries), counts: countsIn(entries) } : null;
+    const account = withAccount ? { commit: upgraded(accountIn(entries)), counts: countsIn(entries) } : null;
     const projects = new Map(projectIds.map((id) => [id, noRows()]));
     for (const [key, json] of entries) {
       const [area, second = '', third] = key.split('/');
@@ -126,7 +136,12 @@ export class PlanStore {
 
   /** Resolves to the new head, or to null if someone else has written since `head`. */
   commit(head: Head, commit: Commit): Promise<Head | null> {
-    const next = { ...head, generation: head.generation || this.newId(), version: head.version + 1 };
+    const next = {
+      ...head,
+      format: STORE_FORMAT,
+      generation: head.generation || this.newId(),
+      version: head.version + 1,
+    };
     const json = commit.erased || countRows(commit.rows) > LARGE.rows ? null : JSON.stringify(commit);
     if (json === null || json.length > LARGE.text) return this.foldInto(head, next, commit);
     return this.swap(head, next, new Map([[logKey(next.version), json]]));
@@ -158,6 +173,7 @@ export class PlanStore {
       if (projectId === newest?.erased) continue;
       counts[projectId] = (counts[projectId] ?? 0) + (await rewrite(projectPrefix(projectId), 'tasks', own));
       await rewrite(projectPrefix(projectId), 'links', own);
+      await rewrite(projectPrefix(projectId), 'comments', own);
     }
     if (newest?.erased) {
       for (const key of await this.store.keys(projectPrefix(newest.erased))) entries.set(key, null);

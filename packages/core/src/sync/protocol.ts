@@ -2,7 +2,7 @@
  * What a device and the server say to each other. A project is one stream of changes and a user's own views are
  * another. One request both pushes a stream's operations and pulls what came after the device's cursor.
  */
-import type { Link, Project, Task, View } from '../model/records';
+import type { Comment, Link, Project, Task, View } from '../model/records';
 import type { Refusal } from '../mutations/refusal';
 import type { Entitlement } from '../rules/plans';
 
@@ -60,6 +60,8 @@ export interface ProjectUpdate {
   project: Project;
   tasks: Task[];
   links: Link[];
+  /** A server of release 0.1 sends none. */
+  comments?: Comment[];
 }
 
 /** `POST /projects/{projectId}/sync`. A 403 with the code `not_member` means that the user has lost the project. */

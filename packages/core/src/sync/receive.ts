@@ -1,7 +1,7 @@
 /** Turns what the server says into commits. Each is built against the replica as it is at the moment of writing. */
 import { NO_ENTITLEMENT } from '../rules/plans';
 import { noRows, type Rows } from '../state/rows';
-import { ACCOUNT_STREAM, type Commit, type NotSent } from './commit';
+import { ACCOUNT_STREAM, STORE_FORMAT, type Commit, type NotSent } from './commit';
 import type { Cursor, OperationResult, ProjectUpdate } from './protocol';
 import type { Replica } from './replica';
 
@@ -11,10 +11,10 @@ export interface Update {
   rows: Rows;
 }
 
-export const updateOf = ({ from, cursor, project, tasks, links }: ProjectUpdate): Update => ({
+export const updateOf = ({ from, cursor, project, tasks, links, comments = [] }: ProjectUpdate): Update => ({
   from,
   cursor,
-  rows: { projects: [project], views: [], tasks, links },
+  rows: { projects: [project], views: [], tasks, links, comments },
 });
 
 /** `gap`: the replica lacks changes from before the update, and must pull. */
@@ -47,7 +47,11 @@ export function commitFor(
       return refusal && operation && stream !== ACCOUNT_STREAM ? [{ operation, refusal }] : [];
     }),
     streams: {
-      [stream]: { cursor: news?.cursor ?? cursor, floor: Math.max(floor, ...answered.map((result) => result.stamp)) },
+      [stream]: {
+        cursor: news?.cursor ?? cursor,
+        floor: Math.max(floor, ...answered.map((result) => result.stamp)),
+        format: STORE_FORMAT,
+      },
     },
   };
 }

@@ -242,7 +242,7 @@ export class Replica {
       this.copy = this.newCopy(account.counts);
       news.unshift(account.commit);
     }
-    for (const [projectId, { tasks, links }] of projects) this.state.install(projectId, tasks, links);
+    for (const [projectId, rows] of projects) this.state.install(projectId, rows);
     this.head = head;
     if (!account && projects.size > 0) this.emit({ type: 'loaded' });
     this.copy.absorb(news, unsaved);

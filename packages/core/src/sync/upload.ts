@@ -5,7 +5,7 @@ import type { ProjectTree } from '../state/project-tree';
 
 /** The edit that makes a copy of a project. All its ids are new, so a second upload can never collide with a first. */
 export function copyOf(
-  { name, color, holidayRegion }: Project,
+  { name, color, holidayRegion, workDays, archived }: Project,
   tree: ProjectTree,
   sortIndex: string,
   newId: () => string,
@@ -15,9 +15,9 @@ export function copyOf(
   const idOf = (node: (typeof nodes)[number]) => ids.get(node) as string;
   return {
     projectId: newId(),
-    newProject: { name, color, holidayRegion, sortIndex },
+    newProject: { name, color, holidayRegion, workDays, archived, sortIndex },
     tasks: nodes.map((node) => {
-      const { title, description, startDate, endDate, progress, sortIndex: key } = node.task;
+      const { title, description, startDate, endDate, progress, milestone, sortIndex: key } = node.task;
       return {
         id: idOf(node),
         title,
@@ -25,10 +25,29 @@ export function copyOf(
         startDate,
         endDate,
         progress,
+        milestone,
         sortIndex: key,
         parentId: node.parent && idOf(node.parent),
       };
     }),
-    links: [...tree.edges()].map(({ from, to }) => ({ id: newId(), fromTaskId: idOf(from), toTaskId: idOf(to) })),
+    links: [...tree.edges()].map(({ from, to, link: { type, lag } }) => ({
+      id: newId(),
+      fromTaskId: idOf(from),
+      toTaskId: idOf(to),
+      type,
+      lag,
+    })),
+    comments: nodes.flatMap((node) =>
+      tree.comments
+        .of(node.task.id)
+        .map(({ body, attachments, copiedFrom, createdAt }) => ({
+          id: newId(),
+          taskId: idOf(node),
+          body,
+          attachments,
+          copiedFrom,
+          createdAt,
+        })),
+    ),
   };
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { LINK_TYPES } from '../model/schemas';
 import { fieldsAt, projectKeyAt, shifted } from '../rules/placement';
 import { flatten } from '../state/nodes';
 import { nextId } from './projects';
@@ -16,6 +17,11 @@ const KINDS = [
   'unlink',
   'remove',
   'progress',
+  'milestone',
+  'retype',
+  'week',
+  'comment',
+  'uncomment',
   'collapse',
   'project',
 ];
@@ -70,19 +76,49 @@ export function runStep(replica, [kind, a, b, c]) {
     return edit({ removeLinks: [...tree.edges()].slice(a % 3, (a % 3) + 1).map((edge) => edge.link.id) });
   if (kind === 'remove') return edit({ remove: [one.task.id, other.task.id].slice(0, 1 + (c % 2)) });
   if (kind === 'progress') return edit({ update: [{ id: one.task.id, fields: { progress: b % 101 } }] });
+  if (kind === 'milestone') return edit({ update: [{ id: one.task.id, fields: { milestone: !one.task.milestone } }] });
+  if (kind === 'retype') {
+    const fields = { type: LINK_TYPES[b % 4], lag: (b % 5) - 2 };
+    return edit({
+      updateLinks: [...tree.edges()].slice(a % 3, (a % 3) + 1).map(({ link }) => ({ id: link.id, fields })),
+    });
+  }
+  if (kind === 'week')
+    return replica.mutate('updateProject', { id: projectId, fields: { workDays: [31, 63, 127][a % 3] } });
+  if (kind === 'comment' || kind === 'uncomment') {
+    const [first] = nodes.flatMap((node) => tree.comments.of(node.task.id));
+    return kind === 'uncomment' && first
+      ? replica.mutate('removeComment', { projectId, id: first.id })
+      : replica.mutate('addComment', { projectId, id: nextId(), taskId: one.task.id, body: `C${b}`, attachments: [] });
+  }
   const id = kind === 'project' ? projectId : (one.parent ?? one).task.id;
   return replica.mutate('arrange', { id, fields: { collapsed: !state.isCollapsed(id) } });
 }
 
 /** What a user would see of the loaded plans, without the times of writing. */
 export const visible = (state) =>
-  state.projects().map(({ id, name }) => ({
+  state.projects().map(({ id, name, workDays }) => ({
     id,
     name,
+    workDays,
     summary: state.tree(id).summary,
     tasks: flatten(state.tree(id).roots).map(({ task: { updatedAt: _, ...fields }, summary }) => ({
       ...fields,
       shown: [summary.startDate, summary.endDate, summary.progress],
     })),
-    links: [...state.tree(id).edges()].map(({ link }) => `${link.id} ${link.fromTaskId} ${link.toTaskId}`).sort(),
+    links: [...state.tree(id).edges()]
+      .map(({ link }) => `${link.id} ${link.fromTaskId} ${link.toTaskId} ${link.type} ${link.lag}`)
+      .sort(),
   }));
+
+/** The comments on live tasks. They are apart from `visible` because undo passes over them. */
+export const visibleComments = (state) =>
+  state
+    .projects()
+    .flatMap(({ id }) =>
+      flatten(state.tree(id).roots).flatMap(({ task }) =>
+        state
+          .comments(id, task.id)
+          .map(({ id: commentId, taskId, authorId, body }) => [commentId, taskId, authorId, body]),
+      ),
+    );
