@@ -90,7 +90,7 @@ it('starts over when the store was cleared under it', async () => {
 });
 
 it('does not touch a store of a newer format', async () => {
-  const device = memoryDevice(new Map([['head', JSON.stringify({ format: 2 })]]));
+  const device = memoryDevice(new Map([['head', JSON.stringify({ format: 3 })]]));
   expect(await openReplica(device.open())).toMatchObject({ ready: false, failure: 'newer' });
   expect(device.entries.size).toBe(1);
 });

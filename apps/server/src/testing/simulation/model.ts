@@ -47,7 +47,7 @@ export class Model {
     const outcome = runMutation(this.state, name as MutationName, args as ArgsOf<MutationName>, {
       userId,
       stamp,
-      tierOf: ({ ownerId }) => this.tierOf(ownerId),
+      tierOf: (project) => this.tierOf(project?.ownerId ?? userId),
       wins: (_table, rowId, group) => {
         const key = `${rowId} ${group}`;
         return stamp >= (this.lastWrites.get(key) ?? this.lastWrites.get(rowId) ?? 0) && won.push(key) > 0;
