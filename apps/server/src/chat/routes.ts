@@ -1,4 +1,26 @@
+import { z } from 'zod';
 import type { Api } from '../http/api';
+import { anyCaseId } from '../projects/schemas';
 import type { Services } from '../services';
+import { chatRequest, exchangeChats } from './exchange';
+import { readMessages } from './read';
 
-export function chatRoutes(_app: Api, _services: Services): void {}
+export function chatRoutes(app: Api, services: Services): void {
+  app.post(
+    '/chats/sync',
+    { schema: { summary: "Push and pull the user's conversations", body: chatRequest } },
+    ({ user, body }) => exchangeChats(services, user.id, body),
+  );
+
+  app.get(
+    '/chats/:id/messages',
+    {
+      schema: {
+        summary: 'Up to 100 messages, oldest first: the newest, or those before the one numbered "before"',
+        params: z.object({ id: anyCaseId }),
+        querystring: z.object({ before: z.coerce.number().int().min(1).optional() }),
+      },
+    },
+    ({ user, params, query }) => readMessages(services.db, user.id, params.id, query.before),
+  );
+}

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { followMembership } from '../chat/membership';
 import type { Db } from '../db/database';
 import type { Services } from '../services';
 import { membersWithAccounts, notMember } from './membership';
@@ -21,7 +22,7 @@ export async function changeProject<T>(
   projectId: string,
   job: (trx: Db, change: ProjectChange) => Promise<T>,
 ): Promise<T> {
-  const { result, before, after } = await db.transaction().execute(async (trx) => {
+  const { result, moved, chatters } = await db.transaction().execute(async (trx) => {
     const row = await trx
       .updateTable('projects')
       .set({ seq: sql`seq + 1` })
@@ -41,15 +42,17 @@ export async function changeProject<T>(
           .execute();
       },
     });
-    return { result, before, after: await membersWithAccounts(trx, projectId) };
+    const statusIn = (members: typeof before) => new Map(members.map(({ userId, status }) => [userId, status]));
+    const [was, is] = [statusIn(before), statusIn(await membersWithAccounts(trx, projectId))];
+    const moved = [...new Set([...was.keys(), ...is.keys()])].filter((id) => was.get(id) !== is.get(id));
+    const chatters: string[] = [];
+    for (const id of moved) chatters.push(...(await followMembership(trx, projectId, id, is.get(id) === 'accepted')));
+    return { result, moved, chatters };
   });
 
   events.publish({ kind: 'project', id: projectId });
-  const statusIn = (members: typeof before) => new Map(members.map(({ userId, status }) => [userId, status]));
-  const [was, is] = [statusIn(before), statusIn(after)];
-  for (const id of new Set([...was.keys(), ...is.keys()])) {
-    if (was.get(id) !== is.get(id)) events.publish({ kind: 'user', id });
-  }
+  for (const id of moved) events.publish({ kind: 'user', id });
+  for (const id of new Set(chatters)) events.publish({ kind: 'chats', id });
   return result;
 }
 

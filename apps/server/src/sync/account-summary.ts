@@ -1,5 +1,6 @@
 import type { AccountExchange } from '@team-gantt/core/sync/protocol';
 import { sql } from 'kysely';
+import { readableBy } from '../chat/membership';
 import type { Db } from '../db/database';
 import { entitlementJson } from './entitlement-json';
 
@@ -7,6 +8,8 @@ export interface AccountSummary extends Pick<AccountExchange, 'projects' | 'enti
   userId: string;
   /** Null before the user's first exchange. */
   stream: { epoch: string; seq: number } | null;
+  /** Changes whenever any of the user's conversations does. */
+  chats: string;
 }
 
 /** Where everything stands that each of the users follows. */
@@ -21,7 +24,8 @@ export async function summarizeAccounts(db: Db, userIds: string[]): Promise<Acco
         from memberships m join projects p on p.id = m.project_id
         where m.user_id = u.id and m.status = 'accepted') as projects,
       (select count(*) from memberships m join projects p on p.id = m.project_id
-        where m.email = u.email and m.status = 'invited' and p.deleted_at is null) as "pendingInvites"
+        where m.email = u.email and m.status = 'invited' and p.deleted_at is null) as "pendingInvites",
+      (select count(*) || ' ' || coalesce(sum(c.seq + m.read_to), 0) from ${readableBy(sql`u.id`)}) as chats
     from users u where u.id = any(${userIds}::uuid[])`.execute(db);
   return rows;
 }

@@ -24,6 +24,8 @@ interface Listener {
   projectIds: Set<string>;
   /** The account as the peers last heard of it. */
   told?: string;
+  /** The chats as of the last summary. */
+  chats?: string;
 }
 
 interface Watch {
@@ -32,7 +34,7 @@ interface Watch {
   userIds: Set<string>;
 }
 
-const outline = ({ projects, ...rest }: AccountSummary) =>
+const outline = ({ projects, chats: _chats, ...rest }: AccountSummary) =>
   JSON.stringify([rest, projects.map(({ id, deleted }) => [id, deleted])]);
 
 /** Turns events into frames for this node's sockets. */
@@ -69,6 +71,7 @@ export class Hub {
 
   hear({ kind, id }: ServerEvent): void {
     if (kind === 'session') this.endSession(id);
+    else if (kind === 'chats') this.send(id, encode({ type: 'chats' }));
     else if (kind === 'project' && this.watches.has(id)) void this.projectNews.request(id);
     else if (kind === 'user' && this.listeners.has(id)) {
       this.stirred.add(id);
@@ -89,6 +92,7 @@ export class Hub {
 
     for (const summary of await summarizeAccounts(db, [...this.listeners.keys()])) {
       if (this.listeners.get(summary.userId)?.told !== outline(summary)) void this.accountNews.request(summary.userId);
+      this.tellChats(summary);
       for (const { id, epoch, seq } of summary.projects) {
         const cursor = this.watches.get(id)?.cursor;
         if (cursor && (cursor.epoch !== epoch || cursor.seq < seq)) void this.projectNews.request(id);
@@ -119,6 +123,14 @@ export class Hub {
     if (watch?.userIds.delete(userId) && watch.userIds.size === 0) this.watches.delete(projectId);
   }
 
+  /** Covers lost events, and the chats that come and go with a project. */
+  private tellChats({ userId, chats }: AccountSummary): void {
+    const listener = this.listeners.get(userId);
+    if (!listener || listener.chats === chats) return;
+    listener.chats = chats;
+    this.send(userId, encode({ type: 'chats' }));
+  }
+
   private async tellAccount(userId: string): Promise<void> {
     const isStirred = this.stirred.delete(userId);
     const listener = this.listeners.get(userId);
@@ -139,6 +151,7 @@ export class Hub {
     }
     if (isStirred || listener.told !== outline(summary)) this.send(userId, encode({ type: 'account' }));
     listener.told = outline(summary);
+    this.tellChats(summary);
     for (const [peer, isReady] of listener.peers) {
       listener.peers.set(peer, true);
       if (!isReady) peer.send(encode({ type: 'ready' }));

@@ -1,5 +1,6 @@
 import { BATCH_TEXT } from '@team-gantt/core/sync/protocol';
 import { z } from 'zod';
+import { commentRoutes } from '../comments/routes';
 import type { Api } from '../http/api';
 import { requireMember } from '../projects/membership';
 import { projectRoutes } from '../projects/routes';
@@ -70,6 +71,7 @@ export async function planRoutes(app: Api, services: Services): Promise<void> {
   );
   partRoutes(app, services);
   projectRoutes(app, planning);
+  commentRoutes(app, planning);
   await socketRoute(app, services);
 
   await dropStale(services);

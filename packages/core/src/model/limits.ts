@@ -10,6 +10,8 @@ export const LIMITS = {
   attachmentBytes: 20 * 1024 * 1024,
   attachmentsPerPost: 10,
   chatName: 80,
+  /** Who may be added to a group at once. */
+  chatMembers: 1000,
   lagDays: 9999,
   tasksPerProject: 100_000,
   parentDepth: 32,

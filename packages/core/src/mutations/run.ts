@@ -1,6 +1,5 @@
 import type * as z from 'zod/mini';
 import type { Change } from '../model/records';
-import { problemOf } from '../model/schemas';
 import { allows, FEATURE_TIERS, type Feature } from '../rules/plans';
 import type { PlanReader } from '../state/reader';
 import { checkAccess } from './access';
@@ -10,6 +9,7 @@ import { importPlan } from './import-plan';
 import type { Context, Mutation, Scope } from './mutation';
 import { createProject, deleteProject, updateProject } from './projects';
 import { refuse, Refused, type Refusal } from './refusal';
+import { invalid } from './refusal-of';
 import { revert } from './revert';
 import { checkStructure } from './structure';
 import { editTasks } from './tasks';
@@ -50,9 +50,7 @@ export type Outcome = Applied | { refusal: Refusal };
 
 function parse(schema: z.ZodMiniType, args: unknown): unknown {
   const result = schema.safeParse(args);
-  if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  return refuse({ code: 'invalid', field: String(issue?.path.at(-1) ?? ''), problem: problemOf(issue?.message) });
+  return result.success ? result.data : refuse(invalid(result.error));
 }
 
 /** Works out what an edit changes, or why it is refused, without touching the state. Throws `NotLoaded`. */

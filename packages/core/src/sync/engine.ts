@@ -2,6 +2,8 @@
  * Keeps a replica and the server in step. One request is in flight per stream, and it both pushes and pulls. Every
  * tab may run an engine on the same outbox, since the server takes each operation once.
  */
+import type { Chats } from '../chat/chats';
+import type { ChatExchange } from '../chat/protocol';
 import type { Refusal } from '../mutations/refusal';
 import { mergeRows, noRows } from '../state/rows';
 import { prepareBatch } from './batch';
@@ -26,6 +28,8 @@ const POLL_MS = 60_000;
 /** An operation that another tab queued is left to that tab for this long. */
 const ADOPT_AFTER_MS = 3000;
 const PARALLEL_STREAMS = 4;
+/** All conversations share one lane. */
+export const CHATS = 'chats';
 const UNSENDABLE: Refusal = { code: 'invalid', field: '', problem: 'malformed' };
 
 export interface SyncStatus {
@@ -37,6 +41,7 @@ export interface SyncStatus {
 
 export interface EngineOptions {
   replica: Replica;
+  chats?: Chats;
   transport: Transport;
   clock: Clock;
   onStatus?: (status: SyncStatus) => void;
@@ -56,21 +61,26 @@ export class SyncEngine {
   private timerDue = Infinity;
   private readonly lanes = new Lanes(PARALLEL_STREAMS, (stream) => this.attempt(stream));
   private readonly socket: LiveSocket;
-  private readonly unsubscribe: () => void;
+  private readonly subscriptions: ((() => void) | undefined)[] = [];
 
   constructor(private readonly options: EngineOptions) {
-    const { replica, transport, clock } = options;
+    const { replica, chats, transport, clock } = options;
     this.socket = new LiveSocket(
       transport,
       clock,
       (frame) => this.onFrame(frame),
       () => this.onDrop(),
     );
-    this.unsubscribe = replica.subscribe((event) => {
+    const fromReplica = replica.subscribe((event) => {
       if (event.type === 'queued' && !this.failing.has(ACCOUNT_STREAM))
         for (const stream of new Set(event.streams)) void this.sync(stream);
       if (event.type === 'status') this.adoptLater();
     });
+    const fromChats = chats?.subscribe((event) => {
+      if (event === 'changed') this.adoptLater();
+      else if (!this.failing.has(ACCOUNT_STREAM)) void this.sync(CHATS);
+    });
+    this.subscriptions.push(fromReplica, fromChats);
   }
 
   /** The device says whether it has a network. Saying yes again, as on returning to the app, tries at once. */
@@ -86,7 +96,7 @@ export class SyncEngine {
   /** Nothing is written after this, whatever replies are still to come. */
   stop(): void {
     this.stopped = true;
-    this.unsubscribe();
+    for (const unsubscribe of this.subscriptions) unsubscribe?.();
     this.setConnected(false);
   }
 
@@ -104,6 +114,7 @@ export class SyncEngine {
   async syncAll(): Promise<boolean> {
     const streams = new Set([
       ACCOUNT_STREAM,
+      ...(this.options.chats ? [CHATS] : []),
       ...this.failing,
       ...this.options.replica.outbox.map((operation) => operation.stream),
     ]);
@@ -137,7 +148,8 @@ export class SyncEngine {
 
   /** For what is in the outbox with nothing under way: another tab's, or queued during a retry. */
   private adoptLater(): void {
-    if (this.failures === 0 && !this.lanes.busy && this.options.replica.outbox.length > 0)
+    const { replica, chats } = this.options;
+    if (this.failures === 0 && !this.lanes.busy && (replica.outbox.length > 0 || chats?.isWaiting))
       this.syncAllIn(ADOPT_AFTER_MS);
   }
 
@@ -156,6 +168,7 @@ export class SyncEngine {
     this.wasLive = true;
     if (frame.type === 'ready') this.setConnected(true);
     else if (frame.type === 'account') void this.sync(ACCOUNT_STREAM);
+    else if (frame.type === 'chats') void this.sync(CHATS);
     else if (frame.type === 'project') void this.sync(frame.projectId);
     else if (frame.type === 'update') {
       const { replica } = this.options;
@@ -174,7 +187,7 @@ export class SyncEngine {
 
   private async attempt(stream: string): Promise<boolean> {
     try {
-      if (!(await this.drain(stream))) return false;
+      if (!(await (stream === CHATS ? this.exchangeChats() : this.drain(stream)))) return false;
       this.failing.delete(stream);
       if (this.failing.size === 0) this.failures = 0;
       return true;
@@ -214,6 +227,25 @@ export class SyncEngine {
     return false;
   }
 
+  private async exchangeChats(): Promise<boolean> {
+    const { chats, transport } = this.options;
+    if (!this.connected) return false;
+    try {
+      await chats?.exchange((request) =>
+        transport.request<ChatExchange>('POST', '/chats/sync', request, this.timeoutMs),
+      );
+    } catch (error) {
+      // A server from before chats must not look offline.
+      if ((error as Partial<RequestFailure>).status !== 404 || chats?.isWaiting) throw error;
+    }
+    return true;
+  }
+
+  /** Each failure allows more time, or a slow link would never get a large reply through. */
+  private get timeoutMs(): number {
+    return TIMEOUT_MS * Math.min(8, 1 + this.failures);
+  }
+
   private async exchange(stream: string, waiting: readonly Operation[]): Promise<void> {
     const { replica, transport, clock } = this.options;
     const operations = await prepareBatch(transport, waiting);
@@ -229,13 +261,7 @@ export class SyncEngine {
 
   private post<Reply>(path: string, request: ExchangeRequest): Promise<Reply> {
     const isLong = request.page !== undefined || request.operations.some((operation) => operation.parts);
-    // Each failure allows more time, or a slow link would never get a large reply through.
-    return this.options.transport.request<Reply>(
-      'POST',
-      path,
-      request,
-      isLong ? LONG_TIMEOUT_MS : TIMEOUT_MS * Math.min(8, 1 + this.failures),
-    );
+    return this.options.transport.request<Reply>('POST', path, request, isLong ? LONG_TIMEOUT_MS : this.timeoutMs);
   }
 
   private async exchangeProject(projectId: string, request: ExchangeRequest): Promise<void> {

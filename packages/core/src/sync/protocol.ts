@@ -92,6 +92,8 @@ export type Frame =
   | { type: 'project'; projectId: string }
   /** The user's views, projects, plan or invites have changed. */
   | { type: 'account' }
+  /** One of the user's conversations has changed. */
+  | { type: 'chats' }
   /** Sent every `HEARTBEAT_MS`, so that a device can tell a quiet socket from a dead one. */
   | { type: 'heartbeat' };
 

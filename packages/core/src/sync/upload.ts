@@ -38,16 +38,14 @@ export function copyOf(
       lag,
     })),
     comments: nodes.flatMap((node) =>
-      tree.comments
-        .of(node.task.id)
-        .map(({ body, attachments, copiedFrom, createdAt }) => ({
-          id: newId(),
-          taskId: idOf(node),
-          body,
-          attachments,
-          copiedFrom,
-          createdAt,
-        })),
+      tree.comments.of(node.task.id).map(({ body, attachments, copiedFrom, createdAt }) => ({
+        id: newId(),
+        taskId: idOf(node),
+        body,
+        attachments,
+        copiedFrom,
+        createdAt,
+      })),
     ),
   };
 }

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { isLive, type Link, type Project, type Task } from '@team-gantt/core/model/records';
+import { isLive, type Comment, type Link, type Project, type Task } from '@team-gantt/core/model/records';
 import { isMember } from '@team-gantt/core/rules/access';
 import { flatten } from '@team-gantt/core/state/nodes';
 import type { PlanState } from '@team-gantt/core/state/plan-state';
@@ -12,6 +12,8 @@ interface Plan {
   project: Project;
   tasks: Task[];
   links: Link[];
+  /** Of the live tasks. */
+  comments: Comment[];
 }
 
 const byId = <Row extends { id: string }>(rows: readonly Row[]) => rows.toSorted((a, b) => (a.id < b.id ? -1 : 1));
@@ -19,7 +21,8 @@ const byId = <Row extends { id: string }>(rows: readonly Row[]) => rows.toSorted
 function planIn(state: PlanState, project: Project): Plan {
   const tree = state.tree(project.id);
   const tasks = flatten(tree?.roots ?? []).map(({ task }) => task);
-  return { project, tasks: byId(tasks), links: byId([...(tree?.edges() ?? [])].map(({ link }) => link)) };
+  const comments = byId(tasks.flatMap(({ id }) => tree?.comments.of(id) ?? []));
+  return { project, comments, tasks: byId(tasks), links: byId([...(tree?.edges() ?? [])].map(({ link }) => link)) };
 }
 
 function assertNoLoop(ids: string[], nextOf: (id: string) => string[], path: string[] = []): void {
@@ -47,8 +50,14 @@ export function assertScreenSound({ replica: { state } }: Tab): void {
 }
 
 /** The model knows neither members' names nor when someone was unassigned. */
-const asModelled = ({ project: { members: _members, ownerPlan: _plan, ...project }, tasks, links }: Plan) => ({
+const asModelled = ({
+  project: { members: _members, ownerPlan: _plan, ...project },
+  tasks,
+  links,
+  comments,
+}: Plan) => ({
   project,
+  comments,
   tasks: tasks.map(({ updatedAt: _, ...task }) => task),
   links,
 });
@@ -57,8 +66,11 @@ export async function assertConverged({ services }: Cluster, model: Model, tabs:
   const plans: Plan[] = [];
   for (const project of byId(model.state.projects())) {
     const { update } = (await pull(services, project.id, { cursor: null })) ?? assert.fail('A project is missing');
-    const { tasks, links } = update;
-    const plan = { project: update.project, tasks: byId(tasks.filter(isLive)), links: byId(links.filter(isLive)) };
+    const [tasks, links] = [byId(update.tasks.filter(isLive)), byId(update.links.filter(isLive))];
+    const comments = (update.comments ?? []).filter(
+      (each) => isLive(each) && tasks.some(({ id }) => id === each.taskId),
+    );
+    const plan = { project: update.project, tasks, links, comments: byId(comments) };
     assertSound(plan);
     assert.deepEqual(asModelled(plan), asModelled(planIn(model.state, project)), 'The server differs from the model');
     for (const { assigneeId } of plan.tasks) assert(!assigneeId || isMember(plan.project, assigneeId));

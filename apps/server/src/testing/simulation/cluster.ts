@@ -1,5 +1,7 @@
 import type { Member } from '@team-gantt/core/model/records';
 import type { SentOperation } from '@team-gantt/core/sync/protocol';
+import { chatRequest, exchangeChats } from '../../chat/exchange';
+import { readMessages } from '../../chat/read';
 import type { Events } from '../../events/events';
 import { leaveProject, putInvite } from '../../invites/memberships';
 import { changeProject } from '../../projects/change-project';
@@ -65,6 +67,11 @@ export class Cluster {
   }
 
   async handle({ cache }: Node, userId: string, path: string, json: string): Promise<object> {
+    if (path === '/chats/sync') return exchangeChats(this.services, userId, chatRequest.parse(JSON.parse(json)));
+    if (path.startsWith('/chats/')) {
+      const [, , id = '', , before] = path.split(/[/=]/);
+      return readMessages(this.services.db, userId, id, Number(before));
+    }
     const request = exchangeRequest.parse(JSON.parse(json));
     const projectId = path.split('/')[2];
     if (!projectId) return exchangeAccount(this.services, userId, request);

@@ -1,3 +1,4 @@
+import { LINK_TYPES } from '@team-gantt/core/model/schemas';
 import type { Outcome, ArgsOf, MutationName } from '@team-gantt/core/mutations/run';
 import { fieldsAt, projectKeyAt, shifted } from '@team-gantt/core/rules/placement';
 import { flatten, type TaskNode } from '@team-gantt/core/state/nodes';
@@ -47,6 +48,23 @@ export function editAtRandom({ replica, history }: Tab, userIds: string[], rando
     [3, () => set({ assigneeId: random.pick([null, ...userIds]) })],
     [9, () => edit({ addLinks: [{ id: random.id(), fromTaskId: id, toTaskId: other.task.id }] })],
     [2, () => edit({ removeLinks: one.edges.map(({ link }) => link.id) })],
+    [2, () => set({ milestone: random.chance(0.5) })],
+    [
+      3,
+      () =>
+        edit({
+          updateLinks: one.edges.map(({ link }) => ({
+            id: link.id,
+            fields: { type: random.pick([...LINK_TYPES]), lag: random.below(3) },
+          })),
+        }),
+    ],
+    [
+      5,
+      () => mutate('addComment', { projectId: project.id, id: random.id(), taskId: id, body: 'Said', attachments: [] }),
+    ],
+    [2, () => mutate('removeComment', { projectId: project.id, id: tree.comments.of(id)[0]?.id ?? id })],
+    [1, () => setProject({ workDays: random.pick([31, 63]) })],
     [3, () => edit({ remove: [id] })],
     [6, () => history.step('undo')],
     [3, () => history.step('redo')],

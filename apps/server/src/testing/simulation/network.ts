@@ -38,7 +38,7 @@ export function faultyTransport({ cluster, timeline, weather }: World, person: P
             const reply = JSON.stringify(await cluster.handle(random.pick(cluster.nodes), person.id, path, json));
             carry(random, () => resolve(JSON.parse(reply) as Reply));
           } catch (error) {
-            if (!(error instanceof HttpError) || error.code !== 'not_member') throw error;
+            if (!(error instanceof HttpError) || error.status !== 403) throw error;
             carry(random, () => reject(error));
           }
         });

@@ -2,6 +2,7 @@ import { isMember } from '@team-gantt/core/rules/access';
 import { sql } from 'kysely';
 import { unlock } from '../../billing/entitlements';
 import type { Services } from '../../services';
+import { assertChatsConverged, chatAtRandom } from './chat';
 import { assertConverged, assertScreenSound } from './checks';
 import { Cluster, type Person } from './cluster';
 import { editAtRandom, newTask } from './edits';
@@ -10,7 +11,7 @@ import { Random } from './random';
 import { newDevice, Tab } from './tab';
 import { Timeline } from './timeline';
 
-const STEPS = 24;
+const STEPS = 30;
 /** Longer than the longest timeout, backoff and poll together. */
 const CALM_MS = 200_000;
 
@@ -20,7 +21,7 @@ export type Tally = Record<string, number>;
 async function play(services: Services, people: [Person, Person, Person], random: Random): Promise<Tally> {
   const [owner, ...guests] = people;
   const [timeline, weather] = [new Timeline(), { faults: 0 }];
-  const model = new Model((userId) => (userId === owner.id ? 'pro' : 'free'));
+  const model = new Model((userId) => (userId === guests[1].id ? 'free' : 'pro'));
   const cluster = new Cluster(services, model, timeline, weather, random.fork());
   const devices = people.map((person) => newDevice(person, random));
   const shared = random.pick(devices);
@@ -49,6 +50,8 @@ async function play(services: Services, people: [Person, Person, Person], random
     else if (roll < 40) {
       const [guest, project] = [random.pick(guests), model.state.project(projectId)];
       await cluster.setMember(projectId, guest, project && isMember(project, guest.id) ? 'left' : 'accepted');
+    } else if (roll < 55) {
+      for (let count = 1 + random.below(4); count > 0; count--) await chatAtRandom(tab, random);
     } else {
       if (random.chance(0.9)) await tab.replica.loadAll();
       for (let count = 1 + random.below(4); count > 0; count--) tab.note(editAtRandom(tab, userIds, random));
@@ -64,6 +67,7 @@ async function play(services: Services, people: [Person, Person, Person], random
   await cluster.sweep();
   await timeline.pass(5000);
   await assertConverged(cluster, model, tabs);
+  await assertChatsConverged(cluster, model, tabs, timeline);
 
   const tally: Tally = {};
   for (const { refusal } of model.results.values()) {
@@ -87,7 +91,7 @@ export async function simulate(services: Services, seed: number): Promise<Tally>
       .insertInto('sessions')
       .values(sessions.map((session) => ({ ...session, last_used_at: 0 })))
       .execute();
-    await unlock(db, people[0].id, 'pro');
+    for (const { id } of people.slice(0, 2)) await unlock(db, id, 'pro');
     return await play(services, people, random);
   } catch (cause) {
     throw new Error(`Seed ${seed} failed. Repeat it with: npm run simulate -- --from ${seed} --seeds 1`, { cause });

@@ -1,7 +1,9 @@
+import { Chats } from '@team-gantt/core/chat/chats';
 import type { Outcome } from '@team-gantt/core/mutations/run';
 import { SyncEngine } from '@team-gantt/core/sync/engine';
 import { History } from '@team-gantt/core/sync/history';
 import { Replica, type Made } from '@team-gantt/core/sync/replica';
+import type { Transport } from '@team-gantt/core/sync/transport';
 import { memoryDevice } from '@team-gantt/core/testing/memory-store';
 import type { Person } from './cluster';
 import { faultyTransport, type World } from './network';
@@ -24,6 +26,10 @@ export type Device = ReturnType<typeof newDevice>;
 export class Tab {
   replica!: Replica;
   history!: History;
+  chats!: Chats;
+  transport!: Transport;
+  /** The ids of the messages that the user was shown as on their way, and has not discarded. */
+  readonly said = new Set<string>();
   online = true;
   /** The ids of the edits to projects that the user was shown as made. */
   readonly made: string[] = [];
@@ -41,6 +47,7 @@ export class Tab {
     const { world, device, random } = this;
     const { timeline } = world;
     this.engine?.stop();
+    await this.chats?.close();
     const now = () => timeline.now + device.skew;
     // It leaves the plan's limits to the server, as a device with an outdated plan would.
     this.replica = new Replica({ now, newId: () => random.id(), tierOf: () => 'pro' });
@@ -53,9 +60,12 @@ export class Tab {
       return store.write(...args);
     };
     await this.replica.open({ ...store, write }, device.person.id);
+    this.chats = new Chats({ store: { ...store, write }, userId: device.person.id, now, newId: () => random.id() });
+    this.transport = faultyTransport(world, device.person, random.fork());
     this.engine = new SyncEngine({
       replica: this.replica,
-      transport: faultyTransport(world, device.person, random.fork()),
+      chats: this.chats,
+      transport: this.transport,
       clock: { now, after: (ms, run) => timeline.after(ms, run), random: () => random.next() },
     });
     this.engine.setConnected(this.online);
