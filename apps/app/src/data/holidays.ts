@@ -22,7 +22,10 @@ const useLoaded = create<{ days: ReadonlyMap<string, RegionHolidays>; regions: r
   }),
 );
 
-async function loadRegion(region: string): Promise<void> {
+/** Undefined until the region has been loaded. */
+export const loadedHolidays = (region: string): RegionHolidays | undefined => useLoaded.getState().days.get(region);
+
+export async function loadRegion(region: string): Promise<void> {
   if (useLoaded.getState().days.has(region) || !HOLIDAY_COUNTRIES.includes(countryOf(region))) return;
   const holidays = holidaysByDay(await holidayFiles.country(countryOf(region)), region);
   const names = new Map([...holidays].map(([day, { name }]) => [day, name]));

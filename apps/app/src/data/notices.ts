@@ -1,9 +1,16 @@
 import { create } from 'zustand';
 
+interface NoticeAction {
+  label: string;
+  run: () => void;
+}
+
 export interface Notice {
   text: string;
   tone?: 'error';
-  action?: { label: string; run: () => void };
+  action?: NoticeAction;
+  /** A next step, shown before the action. */
+  offer?: NoticeAction;
 }
 
 /** The toast on show. A new one replaces it. */

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Appear } from './layers/Appear';
 import { CONTROL } from './metrics';
 import { Text } from './Text';
@@ -14,17 +15,19 @@ interface ToastProps {
 export function Toast({ message, actions = [] }: ToastProps) {
   const styles = useStyles();
   return (
-    <Appear motion="pop" style={styles.toast}>
+    <Appear motion="pop" style={[styles.toast, actions.length > 1 && styles.wrapping]}>
       <Text tone="onInverse" variant="control" style={styles.message}>
         {message}
       </Text>
-      {actions.map(({ label, onPress }) => (
-        <Touchable key={label} filled onPress={onPress} style={styles.action}>
-          <Text variant="strong" tone="accentOnInverse">
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+      <View style={styles.actions}>
+        {actions.map(({ label, onPress }) => (
+          <Touchable key={label} filled onPress={onPress} style={styles.action}>
+            <Text variant="strong" tone="accentOnInverse">
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </Appear>
   );
 }
@@ -40,6 +43,8 @@ const useStyles = makeStyles(({ color }) => ({
     backgroundColor: color.inverse,
     boxShadow: SHADOW.floating,
   },
+  wrapping: { flexWrap: 'wrap' },
+  actions: { flexDirection: 'row', marginStart: 'auto' },
   message: { flexShrink: 1, paddingHorizontal: 8, paddingVertical: 12, fontWeight: '400' },
   action: {
     minHeight: CONTROL,

@@ -6,6 +6,8 @@ import { useLayout } from '@/ui/theme';
 import { Toast } from '@/ui/Toast';
 
 const SHOWN_MS = 7000;
+/** An offer needs a decision, and a look at the chart first. */
+const OFFERED_MS = 15_000;
 
 /** Shows the latest notice for a few seconds. */
 export function NoticeHost() {
@@ -16,18 +18,20 @@ export function NoticeHost() {
     if (!notice) return undefined;
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.text);
-    const timer = setTimeout(() => notify(null), SHOWN_MS);
+    const timer = setTimeout(() => notify(null), notice.offer ? OFFERED_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [notice]);
 
-  const action = notice?.action;
+  const actions = [notice?.offer, notice?.action].flatMap((each) =>
+    each ? { label: each.label, onPress: each.run } : [],
+  );
   return (
     <View
       role="status"
       aria-live="polite"
       style={[styles.host, phone && styles.besideAdd, { bottom: insets.bottom + (phone ? 72 : 24) }]}
     >
-      {notice && <Toast message={notice.text} actions={action && [{ label: action.label, onPress: action.run }]} />}
+      {notice && <Toast message={notice.text} actions={actions} />}
     </View>
   );
 }
