@@ -1,6 +1,7 @@
 import type { SignedIn } from '@team-gantt/core/api/account';
 import { StorageError } from '@team-gantt/core/sync/key-value';
 import { ApiError, request } from '@/data/api';
+import { runAccountJobs } from '@/data/device-data';
 import { carryOverUnlock, entitlements, forgetAccountEntitlement } from '@/data/entitlements';
 import { eraseAccountData, replica } from '@/data/replica';
 import { accountKey, endSession, startSession, useSession } from '@/data/session';
@@ -20,7 +21,7 @@ export async function leaveAccount(): Promise<void> {
   const account = accountKey(useSession.getState());
   if (!account) return;
   const failure = await endSession();
-  await Promise.all([eraseAccountData(account), forgetAccountEntitlement()]);
+  await Promise.all([eraseAccountData(account), forgetAccountEntitlement(), runAccountJobs(account)]);
   if (failure) throw new StorageError(failure);
 }
 

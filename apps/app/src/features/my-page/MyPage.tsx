@@ -14,7 +14,16 @@ import { WeekStartRow } from './WeekStartRow';
 const HOLIDAY_SOURCE = 'https://github.com/commenthol/date-holidays';
 const HOLIDAY_LICENCE = 'https://creativecommons.org/licenses/by-sa/4.0/';
 
-export function MyPage({ account }: { account: ReactNode }) {
+/** Other features' parts, which the route composes. */
+interface MyPageProps {
+  account: ReactNode;
+  /** `ListRow`s for this device's settings, such as notifications. */
+  device?: ReactNode;
+  /** `ListRow`s that take the user's data out or bring it back. */
+  data?: ReactNode;
+}
+
+export function MyPage({ account, device, data }: MyPageProps) {
   const { t } = useLingui();
   return (
     <Screen title={t`My Page`}>
@@ -24,6 +33,8 @@ export function MyPage({ account }: { account: ReactNode }) {
         <ListRow icon={CalendarDays} title={t`Calendar access`} onPress={() => router.push('/calendar-access')} />
         <WeekStartRow />
       </ListSection>
+      {device && <ListSection title={t`This device`}>{device}</ListSection>}
+      {data && <ListSection title={t`Your data`}>{data}</ListSection>}
       <ListSection title={t`Help`}>
         <ListRow icon={CircleQuestionMark} title={t`How to use`} onPress={reopenTour} />
       </ListSection>

@@ -29,8 +29,14 @@ export const describeFeatures = (): Record<Feature, FeatureWords> => ({
     limit: FREE_LIMITS.tasks,
   },
   invites: { name: t`Inviting members`, reason: t`Inviting people comes with the Starter Pack.` },
+  nearby: { name: t`Nearby sharing`, reason: t`Sending a task to a nearby device comes with the Starter Pack.` },
+  comments: { name: t`Writing comments`, reason: t`Writing comments comes with the Starter Pack.` },
   descriptions: { name: t`Descriptions`, reason: t`Task descriptions come with Pro.` },
   parents: { name: t`Parent tasks`, reason: t`Parent tasks and subtasks come with Pro.` },
+  chat: { name: t`Writing in chats`, reason: t`Writing in chats comes with Pro.` },
+  attachments: { name: t`Photos and files`, reason: t`Attaching photos and files comes with Pro.` },
+  backup: { name: t`Backup and restore`, reason: t`Encrypted backup and restore come with Pro.` },
+  export: { name: t`Export`, reason: t`Exporting your data comes with Pro.` },
 });
 
 export function describeFailure(error: unknown): string {
