@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useLayoutEffect, useRef, useState, type KeyboardEvent } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
+import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showPanel } from '@/data/panel';
 import { Banner } from '@/ui/Banner';
@@ -75,24 +75,57 @@ interface PanelProps extends Pick<SheetContentProps, 'title' | 'heading' | 'chil
   onDelete?: () => void;
   /** In place of Delete, for what belongs to someone else. */
   onLeave?: () => void;
+  /** Small buttons, beside Save. */
+  actions?: ReactNode;
+  /** Stays in view above the content. */
+  tabs?: ReactNode;
+  /** With tabs: shown in place of the form and its footer. It fills the panel, and does its own scrolling. */
+  cover?: ReactNode;
 }
 
 /** The frame of a form: beside the chart on desktop, where it belongs at the end of a row, and a sheet elsewhere. */
-export function Panel({ dirty, error, onSave, onDelete, onLeave, ...content }: PanelProps) {
+export function Panel({
+  dirty,
+  error,
+  onSave,
+  onDelete,
+  onLeave,
+  actions,
+  tabs,
+  cover,
+  children,
+  ...content
+}: PanelProps) {
   const { t } = useLingui();
   const styles = useStyles();
   const Frame = useLayout() === 'desktop' ? SidePanel : Sheet;
-  const footer = (error ?? onSave ?? onDelete ?? onLeave) && (
+  const footer = !cover && Boolean(error ?? onSave ?? onDelete ?? onLeave ?? actions) && (
     <>
       {error && <Banner inset tone="error" message={error} style={styles.error} />}
       {onDelete && <Button variant="danger" icon={Trash} label={t`Delete`} onPress={onDelete} style={styles.remove} />}
       {onLeave && <Button variant="danger" icon={LogOut} label={t`Leave`} onPress={onLeave} style={styles.remove} />}
+      {actions && <View style={styles.actions}>{actions}</View>}
       {onSave && <Button variant="primary" label={t`Save`} onPress={onSave} />}
     </>
   );
   return (
     <>
-      <Frame {...content} footer={footer} onClose={leave} />
+      <Frame {...content} {...(tabs ? { tall: true, scroll: false } : null)} footer={footer} onClose={leave}>
+        {tabs ? (
+          <>
+            <View style={styles.tabs}>{tabs}</View>
+            {cover ? (
+              <View style={styles.cover}>{cover}</View>
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+                {children}
+              </ScrollView>
+            )}
+          </>
+        ) : (
+          children
+        )}
+      </Frame>
       {dirty && <LeaveGuard />}
     </>
   );
@@ -107,6 +140,10 @@ const useStyles = makeStyles(({ color }) => ({
     borderColor: color.line,
     backgroundColor: color.surface,
   },
+  tabs: { paddingHorizontal: 20, paddingBottom: 8 },
+  cover: { flex: 1 },
+  form: { paddingHorizontal: 20, paddingTop: 4, paddingBottom: 20, gap: 16 },
+  actions: { flexDirection: 'row' },
   error: { width: '100%' },
   remove: { marginStart: -8, marginEnd: 'auto' },
 }));

@@ -22,6 +22,11 @@ export function describeProblem(field: string, problem: Problem): string {
     }
     case 'out_of_range':
       if (field === 'progress') return t`Enter a whole number from 0 to 100.`;
+      if (field === 'lag') {
+        const limit = i18n.number(LIMITS.lagDays);
+        return t`Enter a whole number from −${limit} to ${limit}.`;
+      }
+      if (field === 'workDays') return t`Choose at least one working day.`;
       return t`Dates must be between ${FIRST_YEAR} and ${LAST_YEAR}.`;
     case 'end_before_start':
       return t`The end cannot be before the start.`;

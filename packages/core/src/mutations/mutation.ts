@@ -73,6 +73,9 @@ export function winning<Fields extends object>(
   return Object.fromEntries(Object.entries(fields).filter(([name]) => !lost.has(name))) as Partial<Fields>;
 }
 
+export const holds = (row: object, fields: object): boolean =>
+  Object.entries(fields).every(([name, value]) => fieldOf(row, name) === value);
+
 /** The row with the fields written, or null if it holds them already. */
 export function patched<Row extends { updatedAt: number }>(
   row: Row,

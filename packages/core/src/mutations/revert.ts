@@ -5,7 +5,7 @@ import { isLive, type Change, type Link, type Project } from '../model/records';
 import { id, linkFields, projectFields, viewFields } from '../model/schemas';
 import { isMember } from '../rules/access';
 import { putLinks, removeLinks } from './links';
-import { defineMutation, editableProject, joinedProject, patched, winning, type Scope } from './mutation';
+import { defineMutation, editableProject, holds, joinedProject, patched, winning, type Scope } from './mutation';
 import { removeTasks, taskPatch } from './tasks';
 import { DEFAULT_VIEW, writeView } from './views';
 
@@ -30,9 +30,6 @@ type Fields = Record<string, unknown>;
 
 const pick = (row: object, names: readonly string[]): Fields =>
   Object.fromEntries(names.map((name) => [name, fieldOf(row, name)]));
-
-const holds = (row: object, fields: object) =>
-  Object.entries(fields).every(([name, value]) => fieldOf(row, name) === value);
 
 /** The arguments that take an edit back, or null if it changed nothing that undo covers. */
 export function inverseOf(of: string, changes: readonly Change[]): RevertArgs | null {

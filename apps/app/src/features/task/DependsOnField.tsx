@@ -1,16 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
+import { isBroken } from '@team-gantt/core/rules/link-rules';
+import type { WorkingCalendar } from '@team-gantt/core/rules/working-days';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
 import { Labelled } from '@/ui/Labelled';
-import { CONTROL } from '@/ui/metrics';
 import { Picker } from '@/ui/Picker';
-import { Text } from '@/ui/Text';
-import { makeStyles } from '@/ui/theme';
-import { RADIUS } from '@/ui/tokens';
+import { DependencyChip } from './DependencyChip';
 import type { Target } from './task-edit';
 import { searchTasks } from './task-search';
 import type { TaskForm } from './use-task-form';
@@ -21,20 +18,21 @@ const CHIPS_AT_ONCE = 20;
 interface DependsOnFieldProps {
   form: TaskForm;
   target: Target;
+  calendar: WorkingCalendar;
   readOnly: boolean;
 }
 
-export function DependsOnField({ form, target: { tree, taskId }, readOnly }: DependsOnFieldProps) {
+export function DependsOnField({ form, target: { tree, taskId }, calendar, readOnly }: DependsOnFieldProps) {
   const { t } = useLingui();
-  const styles = useStyles();
   const addButton = useRef<View>(null);
   const [picking, setPicking] = useState(false);
   const [room, setRoom] = useState(CHIPS_AT_ONCE);
   const hidden = Math.max(0, form.dependsOn.length - room);
+  const dates = form.start === null || form.end === null ? null : { startDate: form.start, endDate: form.end };
   const label = t`Depends on`;
 
   function search(query: string) {
-    const taken = new Set([taskId, ...form.dependsOn]);
+    const taken = new Set([taskId, ...form.dependsOn.map(({ from }) => from.task.id)]);
     return searchTasks(tree.roots, query, { offer: (id) => !taken.has(id) });
   }
 
@@ -48,17 +46,17 @@ export function DependsOnField({ form, target: { tree, taskId }, readOnly }: Dep
     <Labelled label={label} error={form.pickError.dependsOn}>
       <View role="group" aria-label={label} style={styles.chips}>
         {hidden > 0 && <Button variant="quiet" label={t`${hidden} more`} onPress={() => setRoom(room * 2)} />}
-        {form.dependsOn.slice(hidden).map((id) => {
-          const title = tree.node(id)?.task.title;
-          return (
-            <View key={id} style={[styles.chip, readOnly && styles.fixed]}>
-              <Text variant="control" numberOfLines={1} style={styles.title}>
-                {title}
-              </Text>
-              {!readOnly && <IconButton small icon={X} label={t`Remove ${title}`} onPress={() => remove(id)} />}
-            </View>
-          );
-        })}
+        {form.dependsOn.slice(hidden).map(({ from, link }) => (
+          <DependencyChip
+            key={from.task.id}
+            title={from.task.title}
+            link={link}
+            broken={dates !== null && isBroken(link, from.summary, dates, calendar)}
+            readOnly={readOnly}
+            onChange={(fields) => form.editDependency(from.task.id, fields)}
+            onRemove={() => remove(from.task.id)}
+          />
+        ))}
         {!readOnly && (
           <Button
             ref={addButton}
@@ -84,17 +82,7 @@ export function DependsOnField({ form, target: { tree, taskId }, readOnly }: Dep
   );
 }
 
-const useStyles = makeStyles(({ color }) => ({
+const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  chip: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingStart: 12,
-    borderRadius: RADIUS.control,
-    backgroundColor: color.hover,
-  },
-  fixed: { minHeight: CONTROL, paddingEnd: 16 },
-  title: { flexShrink: 1, marginEnd: -4 },
   alone: { marginStart: -8 },
-}));
+});

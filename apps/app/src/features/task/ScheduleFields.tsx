@@ -8,6 +8,7 @@ import { Input } from '@/ui/Input';
 import { Labelled } from '@/ui/Labelled';
 import { IS_TOUCH } from '@/ui/metrics';
 import { Slider } from '@/ui/Slider';
+import { Switch } from '@/ui/Switch';
 import { Text } from '@/ui/Text';
 import { dayText, pickStart } from './task-form';
 import type { TaskForm } from './use-task-form';
@@ -22,7 +23,7 @@ interface ScheduleFieldsProps {
   children: ReactNode;
 }
 
-/** Start, end and progress. */
+/** Start, end, milestone and progress. */
 export function ScheduleFields({ form, derived, readOnly, onSubmit, children }: ScheduleFieldsProps) {
   const { t } = useLingui();
   const { start, end, values } = form;
@@ -43,28 +44,41 @@ export function ScheduleFields({ form, derived, readOnly, onSubmit, children }: 
       <View style={styles.dates}>
         <DateField
           {...typed('startDate')}
-          label={t`Start`}
-          pickLabel={t`Choose the first day`}
+          label={values.milestone ? t`Date` : t`Start`}
+          pickLabel={values.milestone ? t`Choose the day` : t`Choose the first day`}
           hint={weekday(start)}
           error={form.errorOf('startDate')}
           range={range}
           onPick={(day) => form.edit(pickStart(form, form.edits, day))}
           style={styles.date}
         />
-        <DateField
-          {...typed('endDate')}
-          label={t`End`}
-          pickLabel={t`Choose the last day`}
-          hint={days ? `${weekday(end)} · ${plural(days, { one: '# day', other: '# days' })}` : weekday(end)}
-          error={form.errorOf('endDate')}
-          range={range}
-          onPick={(day) => {
-            form.edit({ endDate: dayText(day) });
-            form.commit('endDate');
-          }}
-          style={styles.date}
-        />
+        {!values.milestone && (
+          <DateField
+            {...typed('endDate')}
+            label={t`End`}
+            pickLabel={t`Choose the last day`}
+            hint={days ? `${weekday(end)} · ${plural(days, { one: '# day', other: '# days' })}` : weekday(end)}
+            error={form.errorOf('endDate')}
+            range={range}
+            onPick={(day) => {
+              form.edit({ endDate: dayText(day) });
+              form.commit('endDate');
+            }}
+            style={styles.date}
+          />
+        )}
       </View>
+      {!derived && (!readOnly || values.milestone) && (
+        <View style={styles.milestone}>
+          <Text>{t`Milestone`}</Text>
+          <Switch
+            label={t`Milestone`}
+            value={values.milestone}
+            disabled={readOnly}
+            onChange={(milestone) => form.edit({ milestone })}
+          />
+        </View>
+      )}
       {children}
       <Labelled
         label={t`Progress`}
@@ -96,6 +110,7 @@ export function ScheduleFields({ form, derived, readOnly, onSubmit, children }: 
 const styles = StyleSheet.create({
   dates: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   date: { flexGrow: 1, flexBasis: 156 },
+  milestone: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginVertical: -8 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   percentBox: { width: IS_TOUCH ? 76 : 64, paddingEnd: 10 },
   percent: { paddingStart: 4, paddingEnd: 2, textAlign: 'right' },

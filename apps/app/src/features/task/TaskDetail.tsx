@@ -1,34 +1,46 @@
 import { useLingui } from '@lingui/react/macro';
 import { canEditAll } from '@team-gantt/core/rules/access';
+import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useRef } from 'react';
+import { Suspense, useEffect, useRef, type ComponentType } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Panel } from '@/components/Panel';
 import { ProjectDot } from '@/components/ProjectDot';
+import { duplicateTasks } from '@/data/duplicate';
 import { mutate, reportRefusal } from '@/data/mutate';
-import { closePanel } from '@/data/panel';
+import { closePanel, showPanel } from '@/data/panel';
 import { useProjectPlan } from '@/data/project-plan';
 import { describeRefusal } from '@/data/refusals';
 import { useReplica, useUserId } from '@/data/replica';
+import { reveal } from '@/data/reveal';
+import { useWorkingCalendar } from '@/data/schedule';
 import { Banner } from '@/ui/Banner';
+import { IconButton } from '@/ui/IconButton';
 import { Select } from '@/ui/Select';
 import { Text } from '@/ui/Text';
 import { AssigneeField } from './AssigneeField';
 import { DependsOnField } from './DependsOnField';
 import { DescriptionField, ParentField } from './ProFields';
 import { ScheduleFields } from './ScheduleFields';
+import { SlackLine } from './SlackLine';
 import type { Target } from './task-edit';
+import { TaskTabs, useTaskTab } from './TaskTabs';
 import { TitleField } from './TitleField';
 import { useTaskForm } from './use-task-form';
 import { useTaskRights } from './use-task-rights';
 
-interface TaskDetailProps {
+/** What other features add to the panel. */
+export interface TaskSlots {
+  Comments?: ComponentType<{ projectId: string; taskId: string }>;
+}
+
+interface TaskDetailProps extends TaskSlots {
   target: Target;
   /** Moves a new task to another project. */
   onProjectChange: (projectId: string) => void;
 }
 
-export function TaskDetail({ target, onProjectChange }: TaskDetailProps) {
+export function TaskDetail({ target, onProjectChange, Comments }: TaskDetailProps) {
   const { t } = useLingui();
   const { projectId, taskId, tree, saved } = target;
   const form = useTaskForm(target);
@@ -37,6 +49,8 @@ export function TaskDetail({ target, onProjectChange }: TaskDetailProps) {
   const userId = useUserId();
   const may = useTaskRights(project, target);
   const plan = useProjectPlan(project);
+  const calendar = useWorkingCalendar(project);
+  const tab = useTaskTab();
   const inputs = { title: useRef<TextInput>(null), description: useRef<TextInput>(null) };
 
   // When the task is deleted elsewhere, the panel stays only to keep what was typed.
@@ -60,13 +74,26 @@ export function TaskDetail({ target, onProjectChange }: TaskDetailProps) {
     reportRefusal(await mutate('editTasks', { projectId, remove: [taskId] }, t`Task deleted.`));
   }
 
-  const destinations = projects.filter((each) => each.id === projectId || canEditAll(each, userId));
+  async function duplicate() {
+    const [copyId] = await duplicateTasks(projectId, [taskId]);
+    if (!copyId) return;
+    reveal({ projectId, taskId: copyId });
+    if (!form.dirty) await showPanel({ kind: 'task', projectId, taskId: copyId });
+  }
+
+  const exists = !saved.isNew && !gone;
+  const comments = exists && Comments && tab === 'comments' && (
+    <Suspense>
+      <Comments projectId={projectId} taskId={taskId} />
+    </Suspense>
+  );
+  const destinations = projects.filter((each) => each.id === projectId || (!each.archived && canEditAll(each, userId)));
   const choosesProject = saved.isNew && destinations.some(({ id }) => id !== projectId);
   const heading = project && !choosesProject && (
     <View style={styles.project}>
       <ProjectDot color={project.color} />
       <Text tone="muted" numberOfLines={1} style={styles.name}>
-        {project.name}
+        {comments ? saved.title : project.name}
       </Text>
     </View>
   );
@@ -78,7 +105,10 @@ export function TaskDetail({ target, onProjectChange }: TaskDetailProps) {
       dirty={form.dirty}
       error={error}
       onSave={may.edit || form.dirty ? save : undefined}
-      onDelete={saved.isNew || gone || !may.arrange ? undefined : remove}
+      onDelete={exists && may.arrange ? remove : undefined}
+      actions={exists && may.arrange && <IconButton icon={Copy} label={t`Duplicate`} onPress={duplicate} />}
+      tabs={exists && Comments && <TaskTabs comments={tree.comments.of(taskId).length} />}
+      cover={comments}
     >
       <TitleField
         ref={inputs.title}
@@ -109,7 +139,8 @@ export function TaskDetail({ target, onProjectChange }: TaskDetailProps) {
       <ScheduleFields form={form} derived={saved.isParent} readOnly={!may.edit} onSubmit={save}>
         <AssigneeField form={form} members={project?.members ?? []} readOnly={!may.arrange} />
       </ScheduleFields>
-      <DependsOnField form={form} target={target} readOnly={!may.arrange} />
+      <DependsOnField form={form} target={target} calendar={calendar} readOnly={!may.arrange} />
+      {exists && <SlackLine target={target} calendar={calendar} />}
       <ParentField form={form} target={target} plan={plan} readOnly={!may.arrange} />
       <DescriptionField form={form} input={inputs.description} plan={plan} readOnly={!may.edit} />
     </Panel>

@@ -6,7 +6,7 @@ import { newId, replica } from '@/data/replica';
 import { today } from '@/data/today';
 import type { Target } from './task-edit';
 import type { Saved } from './task-form';
-import { TaskDetail } from './TaskDetail';
+import { TaskDetail, type TaskSlots } from './TaskDetail';
 
 const NEW_TASK_DAYS = 3;
 
@@ -30,7 +30,7 @@ function savedTask(tree: ProjectTree, taskId: string): Saved | undefined {
   return { ...task, startDate, endDate, progress, isNew: false, isParent: Boolean(node?.children.length) };
 }
 
-function LiveTask(props: { projectId: string; taskId?: string }) {
+function LiveTask(props: TaskSlots & { projectId: string; taskId?: string }) {
   const [projectId, setProjectId] = useState(props.projectId);
   const [fresh] = useState(() => ({ id: newId(), task: blankTask(today()) }));
   // The tree changes in place, and the form reads many of its rows.
@@ -53,12 +53,13 @@ function LiveTask(props: { projectId: string; taskId?: string }) {
   useEffect(() => {
     last.current = target;
   });
-  return target && <TaskDetail target={target} onProjectChange={moveTo} />;
+  return target && <TaskDetail target={target} Comments={props.Comments} onProjectChange={moveTo} />;
 }
 
 /** Task Detail, for the task or the new task that `usePanel` names. */
-export default function TaskPanel() {
+export default function TaskPanel(slots: TaskSlots) {
   const panel = usePanel();
-  if (panel?.kind === 'task') return <LiveTask key={panel.taskId} projectId={panel.projectId} taskId={panel.taskId} />;
+  if (panel?.kind === 'task')
+    return <LiveTask key={panel.taskId} projectId={panel.projectId} taskId={panel.taskId} {...slots} />;
   return panel?.kind === 'newTask' && <LiveTask key={panel.projectId} projectId={panel.projectId} />;
 }

@@ -1,11 +1,13 @@
-import type { TaskFields } from '@team-gantt/core/model/schemas';
+import type { LinkFields, TaskFields } from '@team-gantt/core/model/schemas';
+import { holds } from '@team-gantt/core/mutations/mutation';
 import type { ArgsOf } from '@team-gantt/core/mutations/run';
 import { fieldsAt, lastPlace } from '@team-gantt/core/rules/placement';
+import type { TaskNode } from '@team-gantt/core/state/nodes';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
 import type { Saved } from './task-form';
 
-/** A task's id → whether the user added it to "Depends on" or took it away. */
-export type LinkEdits = ReadonlyMap<string, boolean>;
+/** A predecessor's id → what the user has set on its link, or null if they took it away. */
+export type LinkEdits = ReadonlyMap<string, LinkFields | null>;
 
 export interface Target {
   projectId: string;
@@ -14,21 +16,29 @@ export interface Target {
   saved: Saved;
 }
 
-/** A predecessor's id → its link's id. */
-function linksInto({ tree, taskId }: Target): Map<string, string> {
-  const links = (tree.node(taskId)?.edges ?? []).map((edge) => edge.link).filter((link) => link.toTaskId === taskId);
-  return new Map(links.map((link) => [link.fromTaskId, link.id]));
+interface Dependency {
+  from: TaskNode;
+  link: LinkFields;
 }
 
-/** The tasks that "Depends on" shows, and how that differs from the plan. */
-export function reviewLinks(target: Target, edits: LinkEdits) {
-  const stored = linksInto(target);
-  const added = [...edits.keys()].filter((id) => edits.get(id) && !stored.has(id) && target.tree.node(id));
-  return {
-    shown: [...stored.keys()].filter((id) => edits.get(id) !== false).concat(added),
-    added,
-    removedLinks: [...stored].filter(([id]) => edits.get(id) === false).map(([, linkId]) => linkId),
-  };
+/** The links that "Depends on" shows, and how they differ from the plan. */
+export function reviewLinks({ tree, taskId }: Target, edits: LinkEdits) {
+  const stored = (tree.node(taskId)?.edges ?? []).filter(({ link }) => link.toTaskId === taskId);
+  const shown: Dependency[] = [];
+  const updated: { id: string; fromTaskId: string; fields: LinkFields }[] = [];
+  const removed: string[] = [];
+  for (const { from, link } of stored) {
+    const fields = edits.get(link.fromTaskId);
+    if (fields === null) removed.push(link.id);
+    else shown.push({ from, link: { ...link, ...fields } });
+    if (fields && !holds(link, fields)) updated.push({ id: link.id, fromTaskId: link.fromTaskId, fields });
+  }
+  const linked = new Set(stored.map(({ from }) => from));
+  const added = [...edits].flatMap(([id, link]): Dependency | [] => {
+    const from = tree.node(id);
+    return from && link && !linked.has(from) ? { from, link } : [];
+  });
+  return { shown: shown.concat(added), added, updated, removed };
 }
 
 /** The one edit that saves the form. A new or re-parented task goes last among its siblings. */
@@ -39,13 +49,14 @@ export function taskEdit(
   newId: () => string,
 ): ArgsOf<'editTasks'> {
   const { projectId, taskId, tree, saved } = target;
-  const { added, removedLinks } = reviewLinks(target, links);
+  const { added, updated, removed } = reviewLinks(target, links);
   const { parentId } = changed;
   const lastKey = () => fieldsAt(tree, lastPlace(tree, (parentId && tree.node(parentId)) || null)).sortIndex;
   const linkEdits = {
     projectId,
-    addLinks: added.map((fromTaskId) => ({ id: newId(), fromTaskId, toTaskId: taskId })),
-    removeLinks: removedLinks,
+    addLinks: added.map(({ from, link }) => ({ ...link, id: newId(), fromTaskId: from.task.id, toTaskId: taskId })),
+    updateLinks: updated.map(({ id, fields }) => ({ id, fields })),
+    removeLinks: removed,
   };
   if (saved.isNew) {
     const { title, startDate, endDate } = saved;

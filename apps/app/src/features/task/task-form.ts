@@ -1,6 +1,7 @@
 import { clampDay, type Day } from '@team-gantt/core/model/day';
-import { problemOf, type Problem, type TaskFields } from '@team-gantt/core/model/schemas';
+import { linkFields, problemOf, type Problem, type TaskFields } from '@team-gantt/core/model/schemas';
 import { taskPatch } from '@team-gantt/core/mutations/tasks';
+import { marksMilestone } from '@team-gantt/core/rules/milestone';
 import { formatDay } from '@/i18n/dates';
 import { readTypedDay, type TypedDayProblem } from '@/i18n/typed-day';
 
@@ -16,6 +17,7 @@ export interface Values extends Pick<TaskFields, 'title' | 'description' | 'pare
   startDate: string;
   endDate: string;
   progress: string;
+  milestone: boolean;
 }
 
 /** Only the controls that the user has changed. The others follow the plan. */
@@ -49,12 +51,22 @@ function readPercent(text: string): number {
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
+/** Null unless it is a lag that can be saved. */
+export function readLag(text: string): number | null {
+  const digits = text.normalize('NFKC').replace('−', '-').trim();
+  const lag = /^([+-]?\d+)?$/.test(digits) ? Number(digits) || 0 : NaN;
+  return linkFields.safeParse({ lag }).success ? lag : null;
+}
+
 export function review(saved: Saved, allEdits: Edits): Review {
-  const { startDate, endDate, progress, ...wordEdits } = allEdits;
+  const { startDate, endDate, progress, milestone: marked, ...wordEdits } = allEdits;
   const edits: Edits = saved.isParent ? wordEdits : { startDate, endDate, progress, ...wordEdits };
+  const wasMilestone = !saved.isParent && marksMilestone(saved);
+  const milestone = !saved.isParent && (marked ?? wasMilestone);
   const readStart = edits.startDate === undefined ? saved.startDate : readTypedDay(edits.startDate);
   const start = asDay(readStart);
-  const readEnd = edits.endDate === undefined ? followingEnd(saved, start) : readTypedDay(edits.endDate);
+  const typedEnd = edits.endDate === undefined ? followingEnd(saved, start) : readTypedDay(edits.endDate);
+  const readEnd = milestone ? readStart : typedEnd;
   const end = asDay(readEnd);
   const values: Values = {
     title: saved.title,
@@ -65,6 +77,7 @@ export function review(saved: Saved, allEdits: Edits): Review {
     startDate: edits.startDate ?? dayText(saved.startDate),
     endDate: edits.endDate ?? dayText(followingEnd(saved, start)),
     progress: edits.progress ?? String(saved.progress),
+    milestone,
   };
 
   const problems: Review['problems'] = {};
@@ -87,6 +100,11 @@ export function review(saved: Saved, allEdits: Edits): Review {
   offer({ assigneeId: values.assigneeId });
   offer({ progress: readPercent(values.progress) });
   if (start !== null && end !== null) offer({ startDate: start, endDate: end });
+  // A flag left on a longer task would make it a milestone again once it lasted a day.
+  if (milestone !== wasMilestone || (saved.milestone && changed.startDate !== undefined)) {
+    changed.milestone = milestone;
+    dirty = true;
+  }
   return { values, start, end, changed, problems, dirty };
 }
 

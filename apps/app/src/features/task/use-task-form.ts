@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { dayOf } from '@team-gantt/core/model/day';
+import type { LinkFields } from '@team-gantt/core/model/schemas';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { useRef, useState } from 'react';
 import { mutate } from '@/data/mutate';
@@ -7,6 +8,7 @@ import { closePanel } from '@/data/panel';
 import { describeProblem, describeRefusal } from '@/data/refusals';
 import { newId, replica } from '@/data/replica';
 import { reveal } from '@/data/reveal';
+import { offerShift } from '@/data/schedule';
 import { reviewLinks, taskEdit, type LinkEdits, type Target } from './task-edit';
 import { dayText, review, type Edits, type FormProblem, type Values } from './task-form';
 
@@ -47,6 +49,13 @@ export function useTaskForm(target: Target) {
     setRefusal(null);
   }
 
+  /** The tasks whose links the form may have broken. */
+  const pressing = () => [
+    ...(state.changed.startDate === undefined && state.changed.parentId === undefined ? [] : [target.taskId]),
+    ...links.added.map(({ from }) => from.task.id),
+    ...links.updated.map(({ fromTaskId }) => fromTaskId),
+  ];
+
   /** Resolves to the first field that stands in the way. */
   async function save(): Promise<FieldName | undefined> {
     const invalid = Object.keys(state.problems) as FieldName[];
@@ -60,6 +69,7 @@ export function useTaskForm(target: Target) {
     if (!refused) {
       closePanel();
       reveal({ projectId: target.projectId, taskId: target.taskId });
+      offerShift(target.projectId, pressing());
     } else if (refused.code === 'loop')
       setPickError({ [links.added.length > 0 ? 'dependsOn' : 'parentId']: describeRefusal(refused) });
     else setRefusal(refused);
@@ -69,7 +79,7 @@ export function useTaskForm(target: Target) {
   return {
     ...state,
     edits,
-    dirty: state.dirty || links.added.length > 0 || links.removedLinks.length > 0,
+    dirty: state.dirty || links.added.length + links.updated.length + links.removed.length > 0,
     dependsOn: links.shown,
     pickError,
     refusal,
@@ -87,11 +97,13 @@ export function useTaskForm(target: Target) {
       if (!error) edit({ parentId });
     },
     setDependency(taskId: string, wanted: boolean) {
-      const next = new Map(linkEdits).set(taskId, wanted);
+      const next = new Map(linkEdits).set(taskId, wanted ? {} : null);
       const error = wanted ? structuralError(target, state.values.parentId, next) : undefined;
       setPickError({ dependsOn: error });
       if (!error) setLinkEdits(next);
     },
+    editDependency: (taskId: string, fields: LinkFields) =>
+      setLinkEdits((before) => new Map(before).set(taskId, { ...before.get(taskId), ...fields })),
     /** For a move to another project, where these tasks and people do not exist. */
     forgetRelations() {
       edit({ parentId: null, assigneeId: null });

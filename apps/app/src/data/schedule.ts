@@ -1,0 +1,82 @@
+import { plural, t } from '@lingui/core/macro';
+import type { Project } from '@team-gantt/core/model/records';
+import { canEditAll, canEditTask } from '@team-gantt/core/rules/access';
+import { criticalPath, type CriticalPath } from '@team-gantt/core/rules/critical-path';
+import { canShift, shiftFollowing } from '@team-gantt/core/rules/shift';
+import { WorkingCalendar } from '@team-gantt/core/rules/working-days';
+import type { ProjectTree } from '@team-gantt/core/state/project-tree';
+import { loadedHolidays, useHolidays, type RegionHolidays } from './holidays';
+import { mutate, reportRefusal } from './mutate';
+import { notify, useNotice } from './notices';
+import { replica } from './replica';
+
+type CalendarFields = Pick<Project, 'workDays' | 'holidayRegion'>;
+
+const NO_HOLIDAYS: RegionHolidays = new Map();
+const calendars = new Map<RegionHolidays, Map<number | undefined, WorkingCalendar>>();
+
+/** The same object until the project's week or region changes, or the region's holidays arrive. */
+export function calendarOf({ workDays, holidayRegion }: CalendarFields): WorkingCalendar {
+  const holidays = (holidayRegion !== null && loadedHolidays(holidayRegion)) || NO_HOLIDAYS;
+  const byWeek = calendars.get(holidays) ?? new Map<number | undefined, WorkingCalendar>();
+  const calendar = byWeek.get(workDays) ?? new WorkingCalendar(workDays, holidays.keys());
+  calendars.set(holidays, byWeek.set(workDays, calendar));
+  return calendar;
+}
+
+/** Also loads the region's holidays, and renders again when they arrive. */
+export function useWorkingCalendar(project: CalendarFields = { holidayRegion: null }): WorkingCalendar {
+  const region = project.holidayRegion;
+  useHolidays(region === null ? [] : [region]);
+  return calendarOf(project);
+}
+
+const paths = new WeakMap<
+  ProjectTree,
+  Pick<ProjectTree, 'summary'> & { calendar: WorkingCalendar; path: CriticalPath }
+>();
+
+/** The same object until the project's tasks, links or calendar change. Working it out again reads the whole project. */
+export function criticalPathOf(tree: ProjectTree, calendar: WorkingCalendar): CriticalPath {
+  // Every write gives a tree a new summary.
+  const { summary } = tree;
+  const known = paths.get(tree);
+  if (known?.summary === summary && known.calendar === calendar) return known.path;
+  const path = criticalPath(tree, calendar);
+  paths.set(tree, { summary, calendar, path });
+  return path;
+}
+
+function moveOf(projectId: string, taskIds: readonly string[]) {
+  const project = replica.state.project(projectId);
+  const tree = replica.state.tree(projectId);
+  if (!project || !tree) return null;
+  return { project, tree, moved: taskIds.flatMap((id) => tree.node(id) ?? []), calendar: calendarOf(project) };
+}
+
+/** Whether there is something to shift after these tasks, and the user may edit all of it. */
+export function mayShift(projectId: string, taskIds: readonly string[]): boolean {
+  const move = moveOf(projectId, taskIds);
+  if (!move || !canShift(move.moved, move.calendar)) return false;
+  const { project, tree, moved, calendar } = move;
+  return (
+    canEditAll(project, replica.userId) ||
+    shiftFollowing(tree, moved, calendar).every(({ id }) => canEditTask(project, replica.userId, tree.task(id)!))
+  );
+}
+
+/** Shifts what follows these tasks, from the plan as it is now, in one edit. */
+export async function shiftAfter(projectId: string, taskIds: readonly string[]): Promise<void> {
+  const move = moveOf(projectId, taskIds);
+  const update = move ? shiftFollowing(move.tree, move.moved, move.calendar) : [];
+  if (update.length === 0) return notify({ text: t`There is nothing left to shift.` });
+  const notice = plural(update.length, { one: 'Shifted # task.', other: 'Shifted # tasks.' });
+  reportRefusal(await mutate('editTasks', { projectId, update }, notice));
+}
+
+/** Adds "Shift following" to the toast of a move that has just been made, if `mayShift`. A parent stands for its tasks. */
+export function offerShift(projectId: string, taskIds: readonly string[]): void {
+  const notice = useNotice.getState();
+  if (!notice || !mayShift(projectId, taskIds)) return;
+  notify({ ...notice, offer: { label: t`Shift following`, run: () => void shiftAfter(projectId, taskIds) } });
+}
