@@ -4,7 +4,7 @@ import { hasLoop, type TaskGraph } from '../rules/loops';
 import type { PlanReader } from '../state/reader';
 import { refuse } from './refusal';
 
-function graphOf(reader: PlanReader, projectId: string): TaskGraph<string> {
+export function graphOf(reader: PlanReader, projectId: string): TaskGraph<string> {
   const linked = (taskId: string, here: 'fromTaskId' | 'toTaskId', there: 'fromTaskId' | 'toTaskId') =>
     reader
       .linksOf(projectId, taskId)

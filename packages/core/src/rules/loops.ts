@@ -77,9 +77,13 @@ interface Visit<Id> extends Point<Id> {
 
 /**
  * Links that, taken away, leave no loop. Each lies on one, and leads back towards the earlier of `tasks`.
- * The parents must have no loop of their own. It takes one pass over the graph.
+ * The parents, with the links that `mayGo` spares, must have no loop of their own. It takes one pass over the graph.
  */
-export function linksClosingLoops<Id>(graph: Omit<TaskGraph<Id>, 'predecessors'>, tasks: Iterable<Id>) {
+export function linksClosingLoops<Id>(
+  graph: Omit<TaskGraph<Id>, 'predecessors'>,
+  tasks: Iterable<Id>,
+  mayGo: (from: Id, to: Id) => boolean = () => true,
+) {
   const entries = new Map<Id, Visit<Id>>();
   const exits = new Map<Id, Visit<Id>>();
   const successors = (task: Id) => graph.successors(task);
@@ -97,7 +101,8 @@ export function linksClosingLoops<Id>(graph: Omit<TaskGraph<Id>, 'predecessors'>
   const path: Visit<Id>[] = [];
   const enter = (visit: Visit<Id>) => path.push(Object.assign(visit, { open: true }));
   const leave = () => void (path.pop()!.open = false);
-  const isOnLink = ({ leaving, next }: Visit<Id>) => leaving && !next.at(-1)!.leaving;
+  const isOnLink = ({ task, leaving, next }: Visit<Id>) =>
+    leaving && !next.at(-1)!.leaving && mayGo(task, next.at(-1)!.task);
 
   for (const task of tasks) {
     enter(visitOf(entering(task)));
