@@ -2,27 +2,16 @@ import { INVITE_LIMITS } from '@team-gantt/core/api/invites';
 import { sql } from 'kysely';
 import type { User } from '../auth/sessions';
 import type { Db } from '../db/database';
-import type { Mail } from '../mail/mailer';
+import { inLanguage } from '../i18n/languages';
+import { inviteMail } from '../mail/messages';
+import { languageOf } from '../notifications/devices';
+import { announceNotices, queueNotices } from '../notifications/queue';
 import { changeProject } from '../projects/change-project';
 import type { Services } from '../services';
 import { membershipOf, putInvite } from './memberships';
 import { refusal } from './refusals';
 
 const DAY_MS = 86_400_000;
-
-/** A name cannot start a line of its own and pass for our words. */
-const oneLine = (text: string) => text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ');
-
-const inviteMail = (to: string, sender: User, projectName: string, origin: string): Mail => ({
-  to,
-  subject: `${sender.email} invited you to a project on Team Gantt`,
-  text: [
-    `${sender.email}, who goes by “${oneLine(sender.displayName)}”, invited you to the project “${oneLine(projectName)}”.`,
-    `To accept or decline, sign in as ${to} at\n${origin}/invites`,
-    'If you do not know the sender, you can ignore this message.\n',
-  ].join('\n\n'),
-  consoleLine: `${to} has an invite waiting at ${origin}/invites`,
-});
 
 async function countSending(trx: Db, senderId: string, email: string, now: number): Promise<void> {
   // The project's lock does not cover the sender's other projects.
@@ -45,16 +34,18 @@ interface EmailInvite {
   email: string;
   /** Where the mail sends its reader. */
   origin: string;
+  /** The sender's, for an address whose own language is unknown. */
+  language?: string;
 }
 
 /** Resolves to the membership's id. Repeating an open invite changes nothing and mails nothing. */
 export async function inviteByEmail(services: Services, invite: EmailInvite): Promise<string> {
-  const { projectId, sender, email, origin } = invite;
+  const { projectId, sender, email, origin, language } = invite;
   const now = services.now();
-  const { id, mail } = await changeProject(services, projectId, async (trx, { project }) => {
+  const { id, mail, readers } = await changeProject(services, projectId, async (trx, { project }) => {
     const present = await membershipOf(trx, projectId, email);
     if (present?.status === 'accepted') throw refusal('already_member');
-    if (present?.status === 'invited') return { id: present.id, mail: null };
+    if (present?.status === 'invited') return { id: present.id, mail: null, readers: [] };
 
     const open = await trx
       .selectFrom('memberships')
@@ -66,9 +57,11 @@ export async function inviteByEmail(services: Services, invite: EmailInvite): Pr
     await countSending(trx, sender.id, email, now);
     return {
       id: await putInvite(trx, { projectId, email }, now),
-      mail: inviteMail(email, sender, project.name, origin),
+      mail: inviteMail(inLanguage((await languageOf(trx, email)) ?? language), email, sender, project.name, origin),
+      readers: await queueNotices(trx, { actorId: sender.id, projectId, now, invited: email }),
     };
   });
+  announceNotices(services.events, readers);
   // The invite is in the inbox either way, so the reply does not wait for a mail server.
   if (mail) {
     services.mailer

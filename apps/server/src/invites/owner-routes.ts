@@ -29,13 +29,14 @@ export function ownerInviteRoutes(app: Api, services: Services): void {
         },
       },
     },
-    async ({ user, params: { projectId }, body: { email }, protocol, host }) => {
+    async ({ user, params: { projectId }, body: { email }, protocol, host, headers }) => {
       await requireOwner(db, projectId, user.id);
       await requireInvitingPlan(services, user.id);
       // Without PUBLIC_URL, only a local Host gets this far.
       const origin = settings.publicUrl ?? `${protocol}://${host}`;
       if (email === undefined) return createLink(services, projectId, origin);
-      return { id: await inviteByEmail(services, { projectId, sender: user, email, origin }) };
+      const language = headers['accept-language'];
+      return { id: await inviteByEmail(services, { projectId, sender: user, email, origin, language }) };
     },
   );
 

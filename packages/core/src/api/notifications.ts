@@ -19,8 +19,8 @@ export type Destination = z.infer<typeof destination>;
 export interface NoticeSettings {
   language: string;
   kinds: NoticeKind[];
-  /** Without one, the device takes its notices itself while it is open. */
-  pushToken: string | null;
+  /** Without one, the device takes its notices itself while it is open. Left out, it stays as it is. */
+  pushToken?: string | null;
 }
 
 /** A notice in its reader's language. */

@@ -1,0 +1,45 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { setupI18n, type I18n } from '@lingui/core';
+import { compileMessage } from '@lingui/message-utils/compileMessage';
+import PO from 'pofile';
+
+const SOURCE_LANGUAGE = 'en';
+/** Codes that browsers still send for languages that we file under another. */
+const ALIASES: Record<string, string> = { no: 'nb', nn: 'nb' };
+
+/** The catalog names that would suit a tag: zh-TW reads zh-Hant, and pt-BR reads pt. */
+function namesFor(tag: string): string[] {
+  try {
+    const { language, script } = new Intl.Locale(tag).maximize();
+    return [`${language}-${script}`, ALIASES[language] ?? language];
+  } catch {
+    return [];
+  }
+}
+
+function readCatalog(file: URL, locale: string): I18n {
+  const translated = PO.parse(readFileSync(file, 'utf8')).items.filter(
+    ({ msgstr, obsolete, flags }) => msgstr[0] && !obsolete && !flags.fuzzy,
+  );
+  const messages = Object.fromEntries(translated.map(({ msgid, msgstr }) => [msgid, compileMessage(msgstr.join(''))]));
+  // A message's id is its English text, which stands in where a translation is missing.
+  return setupI18n({ locale, messages: { [locale]: messages } }).setMessagesCompiler(compileMessage);
+}
+
+/** Takes a language tag or an Accept-Language header. Without a match, it speaks English. */
+export type Translator = (wanted?: string) => I18n;
+
+/** Each LANGUAGE.po in the folder is a language. It is read when it is first wanted. */
+export function translatorOf(folder: URL): Translator {
+  const files = new Set(readdirSync(folder));
+  const loaded = new Map<string, I18n>();
+  return (wanted = '') => {
+    const names = wanted.split(',', 20).flatMap((entry) => namesFor(entry.replace(/;.*/, '').trim()));
+    const language = names.find((name) => files.has(`${name}.po`)) ?? SOURCE_LANGUAGE;
+    const i18n = loaded.get(language) ?? readCatalog(new URL(`${language}.po`, folder), language);
+    loaded.set(language, i18n);
+    return i18n;
+  };
+}
+
+export const inLanguage = translatorOf(new URL('catalogs/', import.meta.url));
