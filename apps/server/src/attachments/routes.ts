@@ -1,4 +1,77 @@
+import { NOT_UPLOADED } from '@team-gantt/core/api/attachments';
+import { DOWNLOAD_TYPE, isPlainImage } from '@team-gantt/core/formats/image-type';
+import contentDisposition from 'content-disposition';
+import { z } from 'zod';
 import type { Api } from '../http/api';
+import { HttpError } from '../http/errors';
+import { anyCaseId, projectParams } from '../projects/schemas';
 import type { Services } from '../services';
+import { noSuchFile, requireReadable } from './access';
+import { diskStorage } from './disk-storage';
+import { receive } from './receive';
+import { sweep, type Filing } from './sweep';
 
-export function attachmentRoutes(_app: Api, _services: Services): void {}
+const PATH = '/attachments/:projectId/:id';
+const params = projectParams.extend({ id: anyCaseId });
+
+const FIRST_SWEEP_MS = 60_000;
+const SWEEP_MS = 3600_000;
+
+function uploadRoute(app: Api, filing: Filing): void {
+  // The body is the file, whatever type it claims, and is left unread for the handler to stream.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', (_request, _body, done) => done(null));
+  const summary = "Upload a file's bytes as the request's body";
+  app.put(PATH, { schema: { summary, params, response: { 200: z.object({ bytes: z.int() }) } } }, async (request) => {
+    const { raw, headers, user } = request;
+    try {
+      return await receive(filing, {
+        key: request.params,
+        userId: user.id,
+        declaredBytes: Number(headers['content-length'] ?? 0),
+        content: raw.iterator({ destroyOnReturn: false }),
+      });
+    } catch (error) {
+      throw raw.errored ? new HttpError(400, 'bad_request', 'The upload broke off.') : error;
+    } finally {
+      // A sender that is still writing reads no refusal until it has finished.
+      raw.resume();
+    }
+  });
+}
+
+function downloadRoute(app: Api, { db, storage }: Filing): void {
+  app.get(PATH, { schema: { summary: "A file's bytes", params } }, async ({ params: key, user }, reply) => {
+    const { name, bytes, served_as: type } = await requireReadable(db, key, user.id);
+    if (bytes === null) throw new HttpError(404, NOT_UPLOADED, 'The sender has not uploaded this file yet.');
+    const disposition = contentDisposition(name ?? key.id, { type: isPlainImage(type) ? 'inline' : 'attachment' });
+    const content = await storage.read(key);
+    if (!content) throw noSuchFile();
+    return reply
+      .headers({
+        'content-type': type ?? DOWNLOAD_TYPE,
+        'content-length': bytes,
+        'content-disposition': disposition,
+        'content-security-policy': "sandbox; default-src 'none'",
+        'x-content-type-options': 'nosniff',
+      })
+      .send(content);
+  });
+}
+
+function sweepHourly(app: Api, filing: Filing): void {
+  let running = Promise.resolve();
+  const run = () => void (running = running.then(() => sweep(filing)).catch(console.error));
+  const timers = [setTimeout(run, FIRST_SWEEP_MS).unref(), setInterval(run, SWEEP_MS).unref()];
+  app.addHook('onClose', async () => {
+    timers.forEach(clearTimeout);
+    await running;
+  });
+}
+
+export async function attachmentRoutes(app: Api, services: Services): Promise<void> {
+  const filing = { ...services, storage: diskStorage(services.settings.dataDir) };
+  await app.register(async (scope: Api) => uploadRoute(scope, filing));
+  downloadRoute(app, filing);
+  sweepHourly(app, filing);
+}
