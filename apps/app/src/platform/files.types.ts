@@ -4,6 +4,8 @@ export interface PickedFile {
   size: number;
   /** The content as UTF-8, less its byte-order mark. Bytes that are not UTF-8 come out as U+FFFD. */
   text(): Promise<string>;
+  /** A part of it, read from disk by itself. It is shorter if the file ends sooner. */
+  read(start: number, end: number): Promise<Uint8Array<ArrayBuffer>>;
 }
 
 export interface PickOptions {

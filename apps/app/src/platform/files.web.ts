@@ -1,8 +1,15 @@
-import type { PickFiles, WatchFileDrops } from './files.types';
+import type { PickedFile, PickFiles, PickOptions, WatchFileDrops } from './files.types';
 
-export type { PickedFile } from './files.types';
+export type { PickedFile };
 
-export const pickFiles: PickFiles = ({ types, multiple = false }) =>
+export const toPickedFile = (file: File): PickedFile => ({
+  name: file.name,
+  size: file.size,
+  text: () => file.text(),
+  read: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
+});
+
+export const chooseFiles = ({ types, multiple = false }: PickOptions): Promise<File[]> =>
   new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
@@ -21,7 +28,13 @@ export const pickFiles: PickFiles = ({ types, multiple = false }) =>
     input.click();
   });
 
-export const watchFileDrops: WatchFileDrops = ({ onHover, onDrop }) => {
+export const pickFiles: PickFiles = async (options) => (await chooseFiles(options)).map(toPickedFile);
+
+export function watchDropsOn(
+  target: HTMLElement,
+  onHover: (hovering: boolean) => void,
+  onDrop: (files: File[]) => void,
+): () => void {
   const watching = new AbortController();
   const on = (type: 'dragenter' | 'dragover' | 'dragleave' | 'drop', handle: (files: FileList) => void) => {
     const listener = (event: DragEvent) => {
@@ -30,7 +43,7 @@ export const watchFileDrops: WatchFileDrops = ({ onHover, onDrop }) => {
       event.preventDefault();
       handle(event.dataTransfer.files);
     };
-    document.addEventListener(type, listener, { signal: watching.signal });
+    target.addEventListener(type, listener, { signal: watching.signal });
   };
   // A drag enters the next element before it leaves the last one.
   let entered = 0;
@@ -43,4 +56,7 @@ export const watchFileDrops: WatchFileDrops = ({ onHover, onDrop }) => {
     onDrop(Array.from(files));
   });
   return () => watching.abort();
-};
+}
+
+export const watchFileDrops: WatchFileDrops = ({ onHover, onDrop }) =>
+  watchDropsOn(document.documentElement, onHover, (files) => onDrop(files.map(toPickedFile)));
