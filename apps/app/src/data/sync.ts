@@ -3,6 +3,7 @@ import type { Clock } from '@team-gantt/core/sync/transport';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { watchNetwork } from '@/platform/network';
+import { useChats } from './chat';
 import { setAccountEntitlement } from './plan';
 import { followSession, replica, useOpenAccount } from './replica';
 import { accountKey, useSession, type Session } from './session';
@@ -28,6 +29,7 @@ const clock: Clock = {
 function start(session: Session) {
   const engine = new SyncEngine({
     replica,
+    chats: useChats.getState() ?? undefined,
     clock,
     transport: transportFor(session),
     onStatus: (status) => useSync.setState(status),

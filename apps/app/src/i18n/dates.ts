@@ -56,3 +56,12 @@ export function formatDay(day: Day, style: DayStyle): string {
   }
   return text;
 }
+
+/** The time of day where the user is, such as 9:41 AM. */
+export function formatTime(instant: number): string {
+  const locale = formatLocale();
+  let formatter = formatters.get(locale);
+  if (!formatter)
+    formatters.set(locale, (formatter = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' })));
+  return formatter.format(instant);
+}

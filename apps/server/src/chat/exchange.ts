@@ -8,6 +8,7 @@ import { BATCH_OPERATIONS, type SentOperation } from '@team-gantt/core/sync/prot
 import { z } from 'zod';
 import { entitlementOf } from '../billing/entitlements';
 import type { Db } from '../db/database';
+import { announceNotices, queueNotices } from '../notifications/queue';
 import type { Services } from '../services';
 import { isId, malformed, OperationLog, runOperations } from '../sync/operations';
 import { membersOf } from './membership';
@@ -42,10 +43,17 @@ async function admittedTo(trx: Db, conversationId: string, operations: Operation
   return [...named, own?.project_id].filter(isId);
 }
 
+/** What else new messages bring about in their transaction. Resolves to who has notices to read. */
+async function followSent(trx: Db, { id: conversationId, head, sent }: OpenConversation, actorId: string, now: number) {
+  if (!head) return [];
+  const messages = sent.map((message) => ({ ...message, conversationId }));
+  return queueNotices(trx, { actorId, projectId: head.project_id, now, messages });
+}
+
 async function push(services: Services, userId: string, conversationId: string, operations: Operations) {
   const { db, events } = services;
   const now = services.now();
-  const { results, hearers } = await db.transaction().execute(async (trx) => {
+  const { results, hearers, readers } = await db.transaction().execute(async (trx) => {
     const tier = tierOf(await entitlementOf(trx, userId), now);
     const conversation = new OpenConversation(trx, conversationId, userId, now);
     await conversation.lock(await admittedTo(trx, conversationId, operations));
@@ -66,9 +74,15 @@ async function push(services: Services, userId: string, conversationId: string, 
       };
     });
     await conversation.save();
-    return { results, hearers: conversation.hasChanged ? [userId, ...(await membersOf(trx, [conversationId]))] : [] };
+    const readers = await followSent(trx, conversation, userId, now);
+    return {
+      results,
+      readers,
+      hearers: conversation.hasChanged ? [userId, ...(await membersOf(trx, [conversationId]))] : [],
+    };
   });
   for (const hearer of new Set(hearers)) events.publish({ kind: 'chats', id: hearer });
+  announceNotices(events, readers);
   return results.map(({ id: operationId, refusal }) => ({ id: operationId, refusal }));
 }
 

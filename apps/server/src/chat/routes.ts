@@ -7,13 +7,13 @@ import { readMessages } from './read';
 
 export function chatRoutes(app: Api, services: Services): void {
   app.post(
-    '/chats/sync',
+    '/conversations/sync',
     { schema: { summary: "Push and pull the user's conversations", body: chatRequest } },
     ({ user, body }) => exchangeChats(services, user.id, body),
   );
 
   app.get(
-    '/chats/:id/messages',
+    '/conversations/:id/messages',
     {
       schema: {
         summary: 'Up to 100 messages, oldest first: the newest, or those before the one numbered "before"',

@@ -3,9 +3,11 @@ import { isMember } from '@team-gantt/core/rules/access';
 import { allows, tierOf, type Entitlement, type Tier } from '@team-gantt/core/rules/plans';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
+import { announceNotices } from '../notifications/queue';
 import { membersWithAccounts, notMember, refuseIfErased, requireMember } from '../projects/membership';
 import type { Services } from '../services';
 import { entitlementJson } from './entitlement-json';
+import { followSave } from './follow-save';
 import type { ProjectCache } from './project-cache';
 import { ProjectCopy } from './project-copy';
 import { after, projectJson, readPage, type Page } from './read-page';
@@ -95,7 +97,7 @@ export function openProject<T>(
   return cache.use(projectId, async (cached, keep) => {
     let copy = cached;
     try {
-      const { result, listed } = await db.transaction().execute(async (trx) => {
+      const { result, listed, readers } = await db.transaction().execute(async (trx) => {
         const owner = visit.adds ? await lockOwner(trx, visit, now()) : undefined;
         const head = await trx
           .selectFrom('projects')
@@ -125,12 +127,14 @@ export function openProject<T>(
         const { project } = copy;
         if (!project || copy.isSaved) return { result };
         await saveProject(trx, copy, project);
+        const readers = await followSave(trx, copy, userId, now());
         const isListedAnew = before?.deletedAt !== project.deletedAt;
-        return { result, listed: isListedAnew ? await membersWithAccounts(trx, projectId) : [] };
+        return { result, readers, listed: isListedAnew ? await membersWithAccounts(trx, projectId) : [] };
       });
       copy?.markSaved();
       if (listed) events.publish({ kind: 'project', id: projectId });
       for (const member of listed ?? []) events.publish({ kind: 'user', id: member.userId });
+      announceNotices(events, readers ?? []);
       return result;
     } finally {
       if (copy?.project && copy.isSaved) keep(copy);

@@ -1,7 +1,6 @@
 import type { Refusal } from '../mutations/refusal';
 import { refusalOf } from '../mutations/refusal-of';
 import { failureOf, type KeyValueStore, type StorageFailure } from '../sync/key-value';
-import type { Transport } from '../sync/transport';
 import { ChatStore, heldKey, lengthOf, queuedKey, type Queued } from './chat-store';
 import { isStillAsked, isWorthKeeping, requestOf, writesOf } from './exchange';
 import type { Writes } from './mirror';
@@ -10,7 +9,6 @@ import { PAGE_MESSAGES, type ChatExchange, type ChatRequest, type MessagePage } 
 import { shownConversations, shownMessages, type ShownConversation, type ShownMessage } from './shown';
 
 const FIRST_WINDOW = 50;
-const PAGE_TIMEOUT_MS = 30_000;
 
 export interface ChatsOptions {
   store: KeyValueStore;
@@ -28,8 +26,10 @@ export interface Thread {
 /** `queued`: there is something to tell the server. */
 export type ChatsEvent = 'changed' | 'queued';
 
-export const fetchOlder = (transport: Pick<Transport, 'request'>, id: string, before: number): Promise<MessagePage> =>
-  transport.request('GET', `/chats/${id}/messages?before=${before}`, undefined, PAGE_TIMEOUT_MS);
+/** Fetches a path from the server, as the account's user. */
+export type GetPage = (path: string) => Promise<MessagePage>;
+
+export const pagePath = (id: string, before: number): string => `/conversations/${id}/messages?before=${before}`;
 
 /** One account's chats on one device. An action shows once the store has it, and waits there for the server. */
 export class Chats {
@@ -101,10 +101,10 @@ export class Chats {
   }
 
   /** Shows a page more, from the device or else the server. Rejects if neither can give it. */
-  async showOlder(id: string, transport: Pick<Transport, 'request'>): Promise<void> {
+  async showOlder(id: string, get: GetPage): Promise<void> {
     const from = this.thread(id)?.messages[0]?.n ?? 1;
     if (from > 1 && this.store.conversation(id)?.oldest === from)
-      await this.keepOlder(id, from, await fetchOlder(transport, id, from));
+      await this.keepOlder(id, from, await get(pagePath(id, from)));
     await this.run(async () => {
       if (this.windows.has(id)) this.setWindow(id, from - PAGE_MESSAGES);
     });
@@ -207,7 +207,7 @@ export class Chats {
   }
 
   private write(build: () => Writes | Promise<Writes>): Promise<void> {
-    return this.run(() => this.store.write(build));
+    return this.run(() => this.store.write(() => (this.closed ? new Map() : build())));
   }
 
   private async change(build: () => Writes): Promise<StorageFailure | null> {

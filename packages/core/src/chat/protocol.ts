@@ -45,7 +45,7 @@ export interface Conversation extends ChatCursor {
 
 export const MAX_UNREAD = 100;
 
-/** `POST /chats/sync` pushes operations, and pulls each conversation that differs from `known`. */
+/** `POST /conversations/sync` pushes operations, and pulls each conversation that differs from `known`. */
 export interface ChatRequest {
   known: Record<string, ChatCursor>;
   operations: ChatOperation[];
@@ -69,7 +69,7 @@ export interface ChatExchange {
 
 export const PAGE_MESSAGES = 100;
 
-/** `GET /chats/{id}/messages?before=N`: up to `PAGE_MESSAGES`, oldest first, as of `(epoch, seq)`. */
+/** `GET /conversations/{id}/messages?before=N`: up to `PAGE_MESSAGES`, oldest first, as of `(epoch, seq)`. */
 export interface MessagePage {
   epoch: string;
   seq: number;

@@ -29,7 +29,7 @@ const POLL_MS = 60_000;
 const ADOPT_AFTER_MS = 3000;
 const PARALLEL_STREAMS = 4;
 /** All conversations share one lane. */
-export const CHATS = 'chats';
+const CHATS = 'chats';
 const UNSENDABLE: Refusal = { code: 'invalid', field: '', problem: 'malformed' };
 
 export interface SyncStatus {
@@ -232,7 +232,7 @@ export class SyncEngine {
     if (!this.connected) return false;
     try {
       await chats?.exchange((request) =>
-        transport.request<ChatExchange>('POST', '/chats/sync', request, this.timeoutMs),
+        transport.request<ChatExchange>('POST', '/conversations/sync', request, this.timeoutMs),
       );
     } catch (error) {
       // A server from before chats must not look offline.

@@ -67,9 +67,12 @@ export class Replica {
 
   /** Edits to projects that the server has not answered yet. */
   get unsent(): number {
-    return this.userId === LOCAL_USER
-      ? 0
-      : this.copy.pending.filter(({ operation }) => operation.stream !== ACCOUNT_STREAM).length;
+    return this.pending.filter(({ stream }) => stream !== ACCOUNT_STREAM).length;
+  }
+
+  /** The edits that the server has not answered, saved or not. */
+  get pending(): Operation[] {
+    return this.userId === LOCAL_USER ? [] : this.copy.pending.map((edit) => edit.operation);
   }
 
   get outbox(): Operation[] {

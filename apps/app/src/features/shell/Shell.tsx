@@ -4,7 +4,9 @@ import { Tabs } from 'expo-router/js-tabs';
 import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Inbox from 'lucide-react-native/icons/inbox';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ColorValue } from 'react-native';
+import { useChat } from '@/data/chat';
 import { useSync } from '@/data/sync';
 import type { Icon } from '@/ui/icon';
 import { useLayout, useTheme } from '@/ui/theme';
@@ -24,6 +26,11 @@ export function Shell() {
     tabBarBadge: invites,
     tabBarAccessibilityLabel: plural(invites, { one: 'Invites, # waiting', other: 'Invites, # waiting' }),
   };
+  const chats = useChat(({ list }) => list.filter(({ unread, muted }) => unread > 0 && !muted).length) ?? 0;
+  const unread = chats > 0 && {
+    tabBarBadge: chats,
+    tabBarAccessibilityLabel: plural(chats, { one: 'Chats, # unread', other: 'Chats, # unread' }),
+  };
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
@@ -31,6 +38,7 @@ export function Shell() {
       screenOptions={{ headerShown: false, tabBarPosition, sceneStyle: { backgroundColor: color.surface } }}
     >
       <Tabs.Screen name="index" options={tab(t`Planner`, ChartNoAxesGantt)} />
+      <Tabs.Screen name="chats" options={{ ...tab(t`Chats`, MessageCircle), ...unread }} />
       <Tabs.Screen name="invites" options={{ ...tab(t`Invites`, Inbox), ...waiting }} />
       <Tabs.Screen name="my-page" options={tab(t`My Page`, CircleUser)} />
     </Tabs>

@@ -12,6 +12,8 @@ export function describeOperation({ name, args, about: { project, task, taskCoun
     return t`Create the project “${project}”`;
   if (name === 'deleteProject') return t`Delete the project “${project}”`;
   if (name === 'revert') return t`Undo an edit in “${project}”`;
+  if (name === 'addComment') return t`Comment on “${task}” in “${project}”`;
+  if (name === 'removeComment') return t`Delete a comment in “${project}”`;
   if (taskCount > 1)
     return plural(taskCount, { one: `Change # task in “${project}”`, other: `Change # tasks in “${project}”` });
   if (task === null) return t`Change the project “${project}”`;
@@ -36,5 +38,6 @@ export function operationAsText(operation: Operation): string {
       .filter(Boolean)
       .join(' · '),
   );
-  return [describeOperation(operation), ...lines.filter(Boolean)].join('\n');
+  const { body } = operation.args as { body?: string };
+  return [describeOperation(operation), body, ...lines].filter(Boolean).join('\n');
 }

@@ -8,7 +8,7 @@ import type { Tab } from './tab';
 import type { Timeline } from './timeline';
 
 /** Does something in a chat that the tab shows, or starts one. */
-export async function chatAtRandom({ chats, replica, said, transport }: Tab, random: Random): Promise<unknown> {
+export async function chatAtRandom({ chats, replica, said, getPage }: Tab, random: Random): Promise<unknown> {
   const { userId, state } = replica;
   const conversation = chats.list.length > 0 && random.chance(0.8) ? random.pick(chats.list) : undefined;
   const project = conversation ? state.project(conversation.projectId) : state.projects()[0];
@@ -41,7 +41,7 @@ export async function chatAtRandom({ chats, replica, said, transport }: Tab, ran
   if (roll < 41) return act({ name: 'leave', args: {} });
   // More than a new device is first given, so that it has older pages to fetch.
   if (roll < 44) return act(...Array.from({ length: 55 }, send));
-  if (roll < 55) return void chats.showOlder(id, transport).catch(() => undefined);
+  if (roll < 55) return void chats.showOlder(id, getPage).catch(() => undefined);
   return act(send());
 }
 
@@ -66,7 +66,7 @@ export async function assertChatsConverged(
     assert(!active || (project && isMember(project, user_id)), 'Someone who left is still in a chat');
   }
 
-  for (const { chats, replica, said, transport } of tabs) {
+  for (const { chats, replica, said, getPage } of tabs) {
     assert(!chats.isWaiting, 'Messages are stuck');
     const own = seats.filter(
       (seat) =>
@@ -77,7 +77,7 @@ export async function assertChatsConverged(
 
     for (const { id } of chats.list) await chats.open(id);
     for (const { id, muted, read_to } of own) {
-      while (chats.thread(id)?.hasOlder) await Promise.all([chats.showOlder(id, transport), timeline.pass(1000)]);
+      while (chats.thread(id)?.hasOlder) await Promise.all([chats.showOlder(id, getPage), timeline.pass(1000)]);
       const messages = stored.filter((message) => message.conversation_id === id);
       assert.deepEqual(
         chats

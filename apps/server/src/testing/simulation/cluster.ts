@@ -67,8 +67,9 @@ export class Cluster {
   }
 
   async handle({ cache }: Node, userId: string, path: string, json: string): Promise<object> {
-    if (path === '/chats/sync') return exchangeChats(this.services, userId, chatRequest.parse(JSON.parse(json)));
-    if (path.startsWith('/chats/')) {
+    if (path === '/conversations/sync')
+      return exchangeChats(this.services, userId, chatRequest.parse(JSON.parse(json)));
+    if (path.startsWith('/conversations/')) {
       const [, , id = '', , before] = path.split(/[/=]/);
       return readMessages(this.services.db, userId, id, Number(before));
     }

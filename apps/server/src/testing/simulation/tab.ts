@@ -1,9 +1,8 @@
-import { Chats } from '@team-gantt/core/chat/chats';
+import { Chats, type GetPage } from '@team-gantt/core/chat/chats';
 import type { Outcome } from '@team-gantt/core/mutations/run';
 import { SyncEngine } from '@team-gantt/core/sync/engine';
 import { History } from '@team-gantt/core/sync/history';
 import { Replica, type Made } from '@team-gantt/core/sync/replica';
-import type { Transport } from '@team-gantt/core/sync/transport';
 import { memoryDevice } from '@team-gantt/core/testing/memory-store';
 import type { Person } from './cluster';
 import { faultyTransport, type World } from './network';
@@ -27,7 +26,7 @@ export class Tab {
   replica!: Replica;
   history!: History;
   chats!: Chats;
-  transport!: Transport;
+  getPage!: GetPage;
   /** The ids of the messages that the user was shown as on their way, and has not discarded. */
   readonly said = new Set<string>();
   online = true;
@@ -61,11 +60,12 @@ export class Tab {
     };
     await this.replica.open({ ...store, write }, device.person.id);
     this.chats = new Chats({ store: { ...store, write }, userId: device.person.id, now, newId: () => random.id() });
-    this.transport = faultyTransport(world, device.person, random.fork());
+    const transport = faultyTransport(world, device.person, random.fork());
+    this.getPage = (path) => transport.request('GET', path, undefined, 8000);
     this.engine = new SyncEngine({
       replica: this.replica,
       chats: this.chats,
-      transport: this.transport,
+      transport,
       clock: { now, after: (ms, run) => timeline.after(ms, run), random: () => random.next() },
     });
     this.engine.setConnected(this.online);

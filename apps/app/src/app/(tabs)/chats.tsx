@@ -1,0 +1,1 @@
+export { LazyChats as default } from '@/features/talk/lazy-screens';

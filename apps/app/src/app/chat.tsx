@@ -1,0 +1,1 @@
+export { LazyThread as default } from '@/features/talk/lazy-screens';
