@@ -3,8 +3,8 @@ import { usePanel } from '@/data/panel';
 import { CalendarBanner } from '@/features/calendar/CalendarBanner';
 import { EmptyPlanner } from '@/features/planner-empty/EmptyPlanner';
 import { Planner } from '@/features/planner/Planner';
-
 import { SyncIndicator } from '@/features/sync/SyncIndicator';
+import { LazyComments } from '@/features/talk/lazy-screens';
 import { deferred } from '@/ui/deferred';
 
 const DayAgenda = deferred(() => import('@/features/calendar/DayAgenda'));
@@ -17,7 +17,7 @@ function OpenPanel() {
   const kind = usePanel((panel) => panel?.kind);
   return (
     <Suspense>
-      {(kind === 'task' || kind === 'newTask') && <TaskPanel />}
+      {(kind === 'task' || kind === 'newTask') && <TaskPanel Comments={LazyComments} />}
       {(kind === 'project' || kind === 'newProject') && <ProjectPanel />}
       {kind === 'import' && <ImportSheet />}
     </Suspense>

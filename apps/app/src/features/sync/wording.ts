@@ -12,11 +12,11 @@ export function describeOperation({ name, args, about: { project, task, taskCoun
     return t`Create the project “${project}”`;
   if (name === 'deleteProject') return t`Delete the project “${project}”`;
   if (name === 'revert') return t`Undo an edit in “${project}”`;
-  if (name === 'addComment') return t`Comment on “${task}” in “${project}”`;
   if (name === 'removeComment') return t`Delete a comment in “${project}”`;
   if (taskCount > 1)
     return plural(taskCount, { one: `Change # task in “${project}”`, other: `Change # tasks in “${project}”` });
   if (task === null) return t`Change the project “${project}”`;
+  if (name === 'addComment') return t`Comment on “${task}” in “${project}”`;
   const { add, remove } = args as ArgsOf<'editTasks'>;
   if (add?.length) return t`Add “${task}” to “${project}”`;
   if (remove?.length) return t`Delete “${task}” from “${project}”`;

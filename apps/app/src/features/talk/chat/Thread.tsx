@@ -64,7 +64,7 @@ export function Thread({ id, onBack, onLeft }: ThreadProps) {
   const { conversation, posts, hasOlder, firstNewId } = useThread(id);
   const mayArrive = useSync(({ busy }) => busy);
   const retry = useCallback(
-    (post: Post) => void mayPost(post).then((may) => may && chats?.retry(id, post.id)),
+    (post: Post) => void mayPost(post).then((may) => (may ? chats?.retry(id, post.id) : null)),
     [chats, id],
   );
 
