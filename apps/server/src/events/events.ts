@@ -1,7 +1,7 @@
 /** Says only what has changed. Listeners read the rest from the database. */
 export interface ServerEvent {
   /** A `session` event means that the session has ended. A `chats` event names a user. */
-  kind: 'project' | 'user' | 'chats' | 'session';
+  kind: 'project' | 'user' | 'chats' | 'notices' | 'session';
   id: string;
 }
 

@@ -71,7 +71,7 @@ export class Hub {
 
   hear({ kind, id }: ServerEvent): void {
     if (kind === 'session') this.endSession(id);
-    else if (kind === 'chats') this.send(id, encode({ type: 'chats' }));
+    else if (kind === 'chats' || kind === 'notices') this.send(id, encode({ type: kind }));
     else if (kind === 'project' && this.watches.has(id)) void this.projectNews.request(id);
     else if (kind === 'user' && this.listeners.has(id)) {
       this.stirred.add(id);

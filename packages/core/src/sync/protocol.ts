@@ -94,6 +94,8 @@ export type Frame =
   | { type: 'account' }
   /** One of the user's conversations has changed. */
   | { type: 'chats' }
+  /** Notices wait for the user's devices: see `api/notifications`. */
+  | { type: 'notices' }
   /** Sent every `HEARTBEAT_MS`, so that a device can tell a quiet socket from a dead one. */
   | { type: 'heartbeat' };
 
