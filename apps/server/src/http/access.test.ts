@@ -30,6 +30,8 @@ const PERSONAL = [
   'DELETE /me',
   'GET /me/invites',
   'POST /me/invites',
+  'PUT /me/notifications',
+  'POST /me/notifications/take',
   'GET /sessions',
   'DELETE /sessions/:id',
   'POST /auth/sign-out',
