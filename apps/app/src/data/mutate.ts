@@ -58,6 +58,13 @@ async function run<Name extends MutationName>(
   }
 }
 
+function record(edits: Made[], notice: string | undefined): void {
+  if (!history.record(...edits)) return;
+  publishHistory();
+  // An older toast's Undo would now take back this edit instead of its own.
+  notify(notice ? { text: notice, action: { label: t`Undo`, run: () => stepHistory('undo') } } : null);
+}
+
 /**
  * The one way to edit. The edit shows before this returns, unless a project must be loaded or a plan unlocked first.
  * `notice` is the toast, which offers Undo. Resolves to the refusal, if any, for the caller to show.
@@ -66,13 +73,22 @@ export const mutate = <Name extends MutationName>(
   name: Name,
   args: ArgsOf<Name>,
   notice?: string,
-): Promise<Refusal | null> =>
-  run(name, args, (edit) => {
-    if (!history.record(edit)) return;
-    publishHistory();
-    // An older toast's Undo would now take back this edit instead of its own.
-    notify(notice ? { text: notice, action: { label: t`Undo`, run: () => stepHistory('undo') } } : null);
-  });
+): Promise<Refusal | null> => run(name, args, (edit) => record([edit], notice));
+
+/** As `mutate`, for one edit to each of several loaded projects: all are made or none, and they undo as one step. */
+export async function mutateProjects(edits: readonly ArgsOf<'editTasks'>[], notice: string): Promise<Refusal | null> {
+  if (edits.length < 2) return edits[0] ? mutate('editTasks', edits[0], notice) : null;
+  for (const args of edits) {
+    const { refusal } = replica.check('editTasks', args);
+    if (refusal?.code === 'plan' && (await unlock(refusal.feature, args.projectId)))
+      return mutateProjects(edits, notice);
+    if (refusal) return refusal;
+  }
+  const outcomes = edits.map((args) => replica.mutate('editTasks', args));
+  const made = outcomes.flatMap((outcome) => (outcome.refusal ? [] : outcome));
+  record(made, notice);
+  return outcomes.find((outcome) => outcome.refusal)?.refusal ?? null;
+}
 
 /** As `mutate`, for what undo must not take back. */
 export const mutateUnrecorded = <Name extends MutationName>(name: Name, args: ArgsOf<Name>): Promise<Refusal | null> =>
