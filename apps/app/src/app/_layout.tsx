@@ -1,5 +1,6 @@
 import { I18nProvider } from '@lingui/react';
 import { Stack } from 'expo-router';
+import '@/data/attachments/upkeep';
 import '@/data/sync';
 import '@/data/upload';
 import { SessionBanner } from '@/features/account/SessionBanner';

@@ -8,6 +8,7 @@ import { commitToErase } from '@team-gantt/core/sync/receive';
 import { LOCAL_USER, Replica } from '@team-gantt/core/sync/replica';
 import { copyOf } from '@team-gantt/core/sync/upload';
 import { idSeries } from '@/platform/id-series';
+import { carryAttachments, discardAttachments, dropLocalAttachments } from './attachments/send';
 import { mutateUnrecorded, reportRefusal } from './mutate';
 import { planStoreOf } from './plan-stores';
 import { followSession, newId, replica, useOpenAccount } from './replica';
@@ -69,12 +70,17 @@ export async function uploadLocalProjects(): Promise<void> {
     const [project, tree] = [source.state.project(id), source.state.tree(id)];
     if (!account || !project || !tree) break;
     const args = copyOf(project, tree, projectKeyAt(replica.state), idSeries());
+    const files = (args.comments ?? []).flatMap((comment) => comment.attachments);
+    await carryAttachments(id, args.projectId, files);
     await planStoreOf(account).write(new Map([[NOTES + args.projectId, id]]));
     if (useOpenAccount.getState() !== account) break;
     awaited.set(args.projectId, id);
     const refusal = await mutateUnrecorded('importPlan', args);
     reportRefusal(refusal);
-    if (refusal) break;
+    if (refusal) {
+      await discardAttachments(args.projectId, files);
+      break;
+    }
     copies.set(id, args.projectId);
   }
 }
@@ -85,7 +91,9 @@ let awaited = new Map<string, string>();
 async function dropUploaded(account: string, copyId: string, originalId: string): Promise<void> {
   const source = await localReplica();
   const dropped = await source.record(() => commitToErase(source, originalId));
-  if (dropped) await planStoreOf(account).write(new Map([[NOTES + copyId, null]]));
+  if (!dropped) return;
+  await dropLocalAttachments(originalId);
+  await planStoreOf(account).write(new Map([[NOTES + copyId, null]]));
 }
 
 function dropAllUploaded(): void {
