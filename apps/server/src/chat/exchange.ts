@@ -6,6 +6,7 @@ import { invalid } from '@team-gantt/core/mutations/refusal-of';
 import { allows, tierOf } from '@team-gantt/core/rules/plans';
 import { BATCH_OPERATIONS, type SentOperation } from '@team-gantt/core/sync/protocol';
 import { z } from 'zod';
+import { claimAttachments } from '../attachments/claim';
 import { entitlementOf } from '../billing/entitlements';
 import type { Db } from '../db/database';
 import { announceNotices, queueNotices } from '../notifications/queue';
@@ -46,8 +47,16 @@ async function admittedTo(trx: Db, conversationId: string, operations: Operation
 /** What else new messages bring about in their transaction. Resolves to who has notices to read. */
 async function followSent(trx: Db, { id: conversationId, head, sent }: OpenConversation, actorId: string, now: number) {
   if (!head) return [];
+  const projectId = head.project_id;
+  for (const { id: messageId, attachments } of sent)
+    await claimAttachments(trx, {
+      projectId,
+      authorId: actorId,
+      parent: { type: 'message', id: messageId, conversationId },
+      attachments,
+    });
   const messages = sent.map((message) => ({ ...message, conversationId }));
-  return queueNotices(trx, { actorId, projectId: head.project_id, now, messages });
+  return queueNotices(trx, { actorId, projectId, now, messages });
 }
 
 async function push(services: Services, userId: string, conversationId: string, operations: Operations) {

@@ -43,6 +43,9 @@ const PERSONAL = [
   'POST /entitlements/purchase',
   'GET /projects',
   'POST /sync',
+  // A conversation's own members decide these: see the tests of chats.
+  'POST /conversations/sync',
+  'GET /conversations/:id/messages',
 ];
 
 const MEMBERS = ['member', 'owner'];
@@ -53,6 +56,9 @@ const IN_PROJECT = {
   'PUT ': { who: ['owner'], body: () => ({ name: 'Renamed' }) },
   'GET /tasks': { who: MEMBERS },
   'PUT /tasks': { who: MEMBERS, body: (scene) => retitle(scene.membersTask) },
+  'GET /tasks/:id/comments': { who: MEMBERS, ids: { id: 'ownersTask' } },
+  'PUT /comments/:id': { who: MEMBERS, body: (scene) => ({ taskId: scene.ownersTask, body: 'Hello' }) },
+  'DELETE /comments/:id': { who: ['owner'], ids: { id: 'comment' } },
   'POST /sync': { who: MEMBERS, body: () => exchange() },
   'GET /operations/:id/parts': { who: MEMBERS, ids: { id: 'upload' } },
   'PUT /operations/:id/parts/:n': { who: MEMBERS, ids: { id: 'upload' }, body: () => ({ text: 'x' }) },
@@ -139,7 +145,7 @@ describe.each(DRIVERS)('on %s', (driver) => {
 
   test('personal routes tell of a project only its members, and the invited its name', async () => {
     const { team } = await newScene(server, people);
-    for (const route of PERSONAL.filter((each) => each.startsWith('GET') || each === 'POST /sync')) {
+    for (const route of PERSONAL.filter((each) => /^GET [^:]+$/.test(each) || each === 'POST /sync')) {
       const [method, url] = route.split(' ');
       const told = [];
       for (const role of ROLES) {

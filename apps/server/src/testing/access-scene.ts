@@ -40,7 +40,18 @@ export async function newScene(server: TestServer, { owner, invited, declined, l
   const upload = randomUUID();
   await must(owner, 'PUT', `${team.path}/operations/${upload}/parts/0`, { text: SECRET_TITLE });
 
-  const ids = { memberId, membersTask, ownersTask, upload, dependency: link.id, operation: linking.operations[0]?.id };
+  const comment = randomUUID();
+  await must(owner, 'PUT', `${team.path}/comments/${comment}`, { taskId: ownersTask, body: SECRET_TITLE });
+
+  const ids = {
+    comment,
+    memberId,
+    membersTask,
+    ownersTask,
+    upload,
+    dependency: link.id,
+    operation: linking.operations[0]?.id,
+  };
   return { team, ...ids, inviteLink: (await team.link()).id };
 }
 

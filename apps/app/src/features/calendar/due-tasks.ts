@@ -11,7 +11,7 @@ export interface DueTask {
 /** The unfinished tasks that end on each day of the range, project by project. A parent ends with its subtasks. */
 export function dueTasksByDay(state: PlanState, { firstDay, lastDay }: DayRange): Map<Day, DueTask[]> {
   const byDay = new Map<Day, DueTask[]>();
-  for (const project of state.projects()) {
+  for (const project of state.projects().filter(({ archived }) => !archived)) {
     const tree = state.tree(project.id);
     for (const node of tree?.nodes ?? []) {
       const { endDate, progress } = node.summary;

@@ -6,7 +6,6 @@ import { allows } from '@team-gantt/core/rules/plans';
 import { usePathname } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { mutate, reportRefusal } from '@/data/mutate';
 import { useTier } from '@/data/plan';
 import { describeRefusal } from '@/data/refusals';
@@ -40,13 +39,11 @@ export function Comments({ projectId, taskId }: { projectId: string; taskId: str
 
   const posts = useMemo(
     () =>
-      comments
-        .slice(from)
-        .map((comment): Post => ({
-          ...comment,
-          deleted: false,
-          state: unsent.includes(comment.id) ? 'sending' : 'sent',
-        })),
+      comments.slice(from).map((comment): Post => ({
+        ...comment,
+        deleted: false,
+        state: unsent.includes(comment.id) ? 'sending' : 'sent',
+      })),
     [comments, from, unsent],
   );
 
@@ -57,31 +54,31 @@ export function Comments({ projectId, taskId }: { projectId: string; taskId: str
       : { sent: true };
   }
 
-  return (
-    <View style={styles.fill}>
-      {comments.length === 0 ? (
-        <EmptyState
-          icon={MessageSquare}
-          title={t`No comments yet`}
-          message={t`Questions and decisions written here stay with the task.`}
-        />
-      ) : (
-        <PostList
-          named
-          label={t`Comments`}
-          {...{ projectId, posts }}
-          showOlder={from > 0 ? async () => setFrom(Math.max(0, from - PAGE)) : undefined}
-          mayDelete={({ authorId }) => authorId === userId || (!!project && isOwner(project, userId))}
-          onDelete={({ id }) => void mutate('removeComment', { projectId, id }).then(reportRefusal)}
-        />
-      )}
-      {mayWrite ? (
-        <Composer threadId={taskId} projectId={projectId} label={t`Write a comment`} onSend={send} />
-      ) : (
-        <UpgradeBanner feature="comments" message={t`Writing comments needs the Starter Pack.`} />
-      )}
-    </View>
+  const thread =
+    comments.length === 0 ? (
+      <EmptyState
+        icon={MessageSquare}
+        title={t`No comments yet`}
+        message={t`Questions and decisions written here stay with the task.`}
+      />
+    ) : (
+      <PostList
+        named
+        label={t`Comments`}
+        {...{ projectId, posts }}
+        showOlder={from > 0 ? async () => setFrom(Math.max(0, from - PAGE)) : undefined}
+        mayDelete={({ authorId }) => authorId === userId || (!!project && isOwner(project, userId))}
+        onDelete={({ id }) => void mutate('removeComment', { projectId, id }).then(reportRefusal)}
+      />
+    );
+  return mayWrite ? (
+    <Composer threadId={taskId} projectId={projectId} label={t`Write a comment`} onSend={send}>
+      {thread}
+    </Composer>
+  ) : (
+    <>
+      {thread}
+      <UpgradeBanner feature="comments" message={t`Writing comments needs the Starter Pack.`} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -2,8 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import { BLANK_POST, type PostFields } from '@team-gantt/core/model/posts';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, View, type TextInput } from 'react-native';
+import { AttachButton } from '@/components/attachments/AttachButton';
+import { AttachmentDropZone } from '@/components/attachments/AttachmentDropZone';
+import { DraftAttachments } from '@/components/attachments/DraftAttachments';
+import { useAttachmentDraft } from '@/components/attachments/use-attachment-draft';
+import { sendAttachments } from '@/data/attachments/send';
+import { requirePlan } from '@/data/plan';
 import { i18n } from '@/i18n/setup';
 import { IconButton } from '@/ui/IconButton';
 import { Input } from '@/ui/Input';
@@ -13,6 +19,7 @@ import { CONTROL, IS_TOUCH, TYPE } from '@/ui/metrics';
 import { makeStyles } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 import { draftOf, editDraft, isBlank, useDraft } from './drafts';
+import { describeChatFailure } from './wording';
 
 /** `problem` is left out when the user has been told already, as by the Paywall. */
 export type SendOutcome = { sent: true } | { sent: false; problem?: string };
@@ -24,12 +31,17 @@ interface ComposerProps {
   label: string;
   autoFocus?: boolean;
   onSend: (post: PostFields) => Promise<SendOutcome>;
+  /** The thread above it, where files can be dropped too. */
+  children: ReactNode;
 }
 
-export function Composer({ threadId, label, autoFocus, onSend }: ComposerProps) {
+export function Composer({ threadId, projectId, label, autoFocus, onSend, children }: ComposerProps) {
   const { t } = useLingui();
   const styles = useStyles();
   const draft = useDraft(threadId);
+  const files = useAttachmentDraft(projectId, draft.attachments, (change) =>
+    editDraft(threadId, { attachments: change(draftOf(threadId).attachments) }),
+  );
   const input = useRef<TextInput>(null);
   const [problem, setProblem] = useState<string>();
 
@@ -41,16 +53,24 @@ export function Composer({ threadId, label, autoFocus, onSend }: ComposerProps) 
     box.style.height = `${box.scrollHeight}px`;
   });
 
+  async function deliver(post: PostFields): Promise<SendOutcome> {
+    if (post.attachments.length > 0 && !(await requirePlan('attachments'))) return { sent: false };
+    return sendAttachments(projectId, post.attachments).then(
+      () => onSend(post),
+      () => ({ sent: false, problem: describeChatFailure('failed') }),
+    );
+  }
+
   async function send() {
     const post = draftOf(threadId);
-    if (isBlank(post)) return;
+    if (isBlank(post) || files.preparing > 0) return;
     const limit = i18n.number(LIMITS.post);
     if (Array.from(post.body.trim()).length > LIMITS.post) return setProblem(t`Use at most ${limit} characters.`);
     // Emptied first, so that the next words can be typed at once, and a second press sends nothing.
     editDraft(threadId, BLANK_POST);
-    const outcome = await onSend({ ...post, body: post.body.trim() });
+    const outcome = await deliver({ ...post, body: post.body.trim() });
     setProblem(outcome.sent ? undefined : outcome.problem);
-    if (outcome.sent) return;
+    if (outcome.sent) return files.dismissProblems();
     const since = draftOf(threadId);
     editDraft(threadId, { body: post.body + since.body, attachments: [...post.attachments, ...since.attachments] });
   }
@@ -64,39 +84,45 @@ export function Composer({ threadId, label, autoFocus, onSend }: ComposerProps) 
   }
 
   return (
-    <View style={styles.composer}>
-      {problem && <FieldError>{problem}</FieldError>}
-      <View style={styles.row}>
-        <Input
-          ref={input}
-          multiline
-          label={label}
-          placeholder={label}
-          autoFocus={autoFocus}
-          {...webProps({ rows: 1, onKeyPress })}
-          value={draft.body}
-          onChangeText={(body) => editDraft(threadId, { body })}
-          boxStyle={styles.box}
-          style={styles.text}
-        />
-        <IconButton
-          filled
-          icon={ArrowUp}
-          tone="onAccent"
-          label={t`Send`}
-          disabled={isBlank(draft)}
-          // Keeping the focus in the box keeps a phone's keyboard up.
-          {...webProps({ onMouseDown: (event: MouseEvent) => event.preventDefault() })}
-          onPress={send}
-          style={styles.send}
-        />
+    <AttachmentDropZone draft={files} style={styles.zone}>
+      {children}
+      <View style={styles.composer}>
+        {problem && <FieldError>{problem}</FieldError>}
+        <DraftAttachments draft={files} />
+        <View style={styles.row}>
+          <AttachButton draft={files} />
+          <Input
+            ref={input}
+            multiline
+            label={label}
+            placeholder={label}
+            autoFocus={autoFocus}
+            {...webProps({ rows: 1, onKeyPress })}
+            value={draft.body}
+            onChangeText={(body) => editDraft(threadId, { body })}
+            boxStyle={styles.box}
+            style={styles.text}
+          />
+          <IconButton
+            filled
+            icon={ArrowUp}
+            tone="onAccent"
+            label={t`Send`}
+            disabled={isBlank(draft) || files.preparing > 0}
+            // Keeping the focus in the box keeps a phone's keyboard up.
+            {...webProps({ onMouseDown: (event: MouseEvent) => event.preventDefault() })}
+            onPress={send}
+            style={styles.send}
+          />
+        </View>
       </View>
-    </View>
+    </AttachmentDropZone>
   );
 }
 
 const useStyles = makeStyles(({ color }) => ({
-  composer: { gap: 8, padding: 12, paddingTop: 10 },
+  zone: { flex: 1 },
+  composer: { gap: 4, padding: 12, paddingTop: 10 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   box: { flex: 1, minHeight: CONTROL, borderRadius: CONTROL / 2 },
   text: {

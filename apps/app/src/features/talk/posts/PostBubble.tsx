@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useRef, useState, type RefObject } from 'react';
 import { Pressable, View } from 'react-native';
+import { PostAttachments } from '@/components/attachments/PostAttachments';
 import { Avatar } from '@/components/Avatar';
 import { formatTime } from '@/i18n/dates';
 import { Button } from '@/ui/Button';
@@ -44,7 +45,7 @@ function Delivery({ state }: Pick<Post, 'state'>) {
 }
 
 export const PostBubble = memo(function PostBubble(props: PostBubbleProps) {
-  const { post, author, own, leads, named, onMenu, onRetry } = props;
+  const { post, projectId, author, own, leads, named, onMenu, onRetry } = props;
   const { t } = useLingui();
   const styles = useStyles();
   const anchor = useRef<View>(null);
@@ -68,7 +69,12 @@ export const PostBubble = memo(function PostBubble(props: PostBubbleProps) {
           accessible={false}
           tabIndex={-1}
           onLongPress={openMenu}
-          style={[styles.bubble, own && styles.own, post.deleted && styles.deleted]}
+          style={[
+            styles.bubble,
+            own && styles.own,
+            post.deleted && styles.deleted,
+            post.attachments.length > 0 && styles.withFiles,
+          ]}
         >
           {showsAuthor && leads && (
             <Text variant="label" tone="accent" numberOfLines={1}>
@@ -80,6 +86,12 @@ export const PostBubble = memo(function PostBubble(props: PostBubbleProps) {
               {t`Restored copy, first written by ${original}`}
             </Text>
           )}
+          <PostAttachments
+            projectId={projectId}
+            attachments={post.attachments}
+            onLongPress={openMenu}
+            style={styles.files}
+          />
           <View style={styles.words}>
             <View style={styles.text}>
               {post.deleted ? (
@@ -142,6 +154,8 @@ const useStyles = makeStyles(({ color }) => ({
   },
   own: { backgroundColor: color.accentTint },
   deleted: { backgroundColor: 'transparent', borderWidth: 1, borderColor: color.line },
+  withFiles: { width: 288 },
+  files: { width: 'auto', maxWidth: 280, marginHorizontal: -8, marginTop: -3 },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: 8 },
   text: { flexShrink: 1, maxWidth: '100%' },
   italic: { fontStyle: 'italic' },

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { View } from 'react-native';
+import { discardAttachments } from '@/data/attachments/send';
 import { nameIn } from '@/data/people';
 import { useReplica, useUserId } from '@/data/replica';
 import { useToday } from '@/data/today';
@@ -68,6 +69,11 @@ export function PostList(props: PostListProps) {
     if (ownLastId) list.current?.toEnd();
   }, [ownLastId]);
 
+  function remove(post: Post) {
+    onDelete(post);
+    void discardAttachments(projectId, post.attachments);
+  }
+
   const draw = ({ post, day, leads }: PostRow) => (
     <View>
       {day !== null && (
@@ -120,7 +126,7 @@ export function PostList(props: PostListProps) {
           key={menu.key}
           post={menu.post}
           anchor={menu.anchor}
-          onDelete={mayDelete(menu.post) ? () => onDelete(menu.post) : undefined}
+          onDelete={mayDelete(menu.post) ? () => remove(menu.post) : undefined}
         />
       )}
     </View>
