@@ -10,6 +10,7 @@ import type { Context, Mutation, Scope } from './mutation';
 import { createProject, deleteProject, updateProject } from './projects';
 import { refuse, Refused, type Refusal } from './refusal';
 import { invalid } from './refusal-of';
+import { restorePlan } from './restore';
 import { revert } from './revert';
 import { checkStructure } from './structure';
 import { editTasks } from './tasks';
@@ -22,6 +23,7 @@ const MUTATIONS = {
   arrange,
   editTasks,
   importPlan,
+  restorePlan,
   revert,
   addComment,
   removeComment,

@@ -11,6 +11,7 @@ export function describeOperation({ name, args, about: { project, task, taskCoun
   if (name === 'createProject' || (name === 'importPlan' && (args as ArgsOf<'importPlan'>).newProject))
     return t`Create the project “${project}”`;
   if (name === 'deleteProject') return t`Delete the project “${project}”`;
+  if (name === 'restorePlan') return t`Restore “${project}” from a backup`;
   if (name === 'revert') return t`Undo an edit in “${project}”`;
   if (name === 'removeComment') return t`Delete a comment in “${project}”`;
   if (taskCount > 1)
