@@ -1,9 +1,11 @@
-import { CODE_MINUTES, emailAddress } from '@team-gantt/core/api/account';
+import { emailAddress } from '@team-gantt/core/api/account';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { HttpError } from '../http/errors';
 import { perNetwork } from '../http/rate-limit';
+import { inLanguage } from '../i18n/languages';
 import type { Mail } from '../mail/mailer';
+import { codeMail } from '../mail/messages';
 import type { Services } from '../services';
 import { admissionOf, spendLink } from './admission';
 import { randomCode, storeCode, spendCode } from './codes';
@@ -19,13 +21,6 @@ const asking = z.object({
     .max(100)
     .default('')
     .describe("An invite link's secret, which may admit an address that SIGNUP does not"),
-});
-
-const codeMail = (to: string, code: string): Mail => ({
-  to,
-  subject: `${code} is your Team Gantt sign-in code`,
-  text: `Your sign-in code is ${code}\n\nIt works once, within ${CODE_MINUTES} minutes.\nIf you did not ask for it, you can ignore this message.\n`,
-  consoleLine: `Sign-in code for ${to}: ${code}`,
 });
 
 export function codeRoutes(app: Api, services: Services): void {
@@ -48,10 +43,10 @@ export function codeRoutes(app: Api, services: Services): void {
         response: { 202: z.object({}) },
       },
     },
-    async ({ body: { email, invite } }, reply) => {
+    async ({ body: { email, invite }, headers }, reply) => {
       const code = (await admissionOf(services, email, invite)) === 'refused' ? null : randomCode();
       await storeCode(services, email, code);
-      const sending = code === null ? undefined : send(codeMail(email, code));
+      const sending = code === null ? undefined : send(codeMail(inLanguage(headers['accept-language']), email, code));
       // With a list, waiting for the mail server would show who is on it.
       if (services.settings.signup === 'open' && !(await sending)) {
         throw new HttpError(503, 'mail_unavailable', "The code could not be mailed. The server's log has the cause.");
