@@ -2,12 +2,13 @@ import type { SignedIn } from '@team-gantt/core/api/account';
 import { StorageError } from '@team-gantt/core/sync/key-value';
 import { ApiError, request } from '@/data/api';
 import { runAccountJobs } from '@/data/device-data';
+import { unsentUploads } from '@/data/attachments/uploads';
 import { carryOverUnlock, entitlements, forgetAccountEntitlement } from '@/data/entitlements';
 import { eraseAccountData, replica } from '@/data/replica';
 import { accountKey, endSession, startSession, useSession } from '@/data/session';
 
-/** Edits that exist on this device alone: queued ones, and refused ones. */
-export const unsentCount = (): number => replica.unsent + replica.notSent.length;
+/** Edits that exist on this device alone: queued ones, refused ones, and files on their way up. */
+export const unsentCount = (): number => replica.unsent + replica.notSent.length + unsentUploads();
 
 /** Resolves to whether the token is now of no use to anyone. */
 export const revoke = (holder: { serverUrl: string; token: string }): Promise<boolean> =>
