@@ -52,6 +52,7 @@ test.each([
   [{ PUBLIC_URL: 'https://example.com', BILLING: 'free' }, 'SIGNUP'],
   [{ PUBLIC_URL: 'https://example.com', SIGNUP: 'open' }, 'BILLING'],
   [{ BILLING: 'paid' }, 'BILLING must be free or store'],
+  [{ APPLE_APP_ID: '1', APPLE_KEY_ID: 'A', APPLE_KEY_FILE: 'a.p8' }, 'also set APPLE_ISSUER_ID, APPLE_ROOT_FILE.'],
   [{ SIGNUP: 'example.com' }, 'SIGNUP must be'],
   [{ SIGNUP: 'open,@example.com' }, 'SIGNUP must be'],
   [{ SIGNUP: ',' }, 'SIGNUP must be'],

@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { emailAddress } from '@team-gantt/core/api/account';
 import envPaths from 'env-paths';
 import { z } from 'zod';
+import { storeEnvironment, storeSettings, type StoreSettings } from './billing/store-settings';
 import { isLoopback } from './loopback';
 import { SetupError } from './setup-error';
 
@@ -17,6 +18,7 @@ export interface Settings {
   smtpUrl: string | undefined;
   mailFrom: string;
   billing: 'free' | 'store';
+  stores: StoreSettings;
   /** Who may make an account: anyone, or these addresses and `@domains`. */
   signup: 'open' | string[];
   /** The phone builds that may use this server's passkeys. */
@@ -48,7 +50,7 @@ const listOf = (item: z.ZodType, rule: string) =>
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith('/0'));
 const addressOrDomain = z.string().refine((text) => emailAddress.safeParse(text.replace(/^@/, 'a@')).success);
 
-const environment = z.object({
+const environment = storeEnvironment.extend({
   PORT: z.string().regex(/^\d+$/, PORT_RULE).transform(Number).pipe(z.number().max(65535, PORT_RULE)).default(4280),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: z
@@ -136,6 +138,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM ?? `no-reply@${values.PUBLIC_URL?.hostname ?? 'localhost'}`,
     billing: values.BILLING ?? 'free',
+    stores: storeSettings(values, values.ANDROID_PACKAGE),
     signup: !values.SIGNUP || values.SIGNUP.includes('open') ? 'open' : values.SIGNUP,
     attachmentQuotaBytes: Math.round(values.ATTACHMENT_QUOTA_GB * 1024 ** 3),
     push: values.PUSH,

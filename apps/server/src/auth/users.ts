@@ -1,20 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import type { Account } from '@team-gantt/core/api/account';
 import { LIMITS } from '@team-gantt/core/model/limits';
+import { settle } from '../billing/entitlements';
 import { refreshProjectsOf, removeUserFromPlans } from '../projects/change-project';
 import type { Services } from '../services';
 
 export const ACCOUNT_COLUMNS = ['users.id', 'users.email', 'users.display_name as displayName'] as const;
 
 /** The account of a proven address, made now if this is its first sign-in. */
-export async function accountFor({ db, now }: Services, email: string): Promise<Account> {
+export async function accountFor(services: Services, email: string): Promise<Account> {
+  const { db, now } = services;
   const name = email.slice(0, Math.min(email.indexOf('@'), LIMITS.displayName));
   await db
     .insertInto('users')
     .values({ id: randomUUID(), email, display_name: name, created_at: now() })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .execute();
-  return db.selectFrom('users').select(ACCOUNT_COLUMNS).where('email', '=', email).executeTakeFirstOrThrow();
+  const account = await db
+    .selectFrom('users')
+    .select(ACCOUNT_COLUMNS)
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow();
+  // A grant may have been waiting for this address.
+  await settle(services, account.id);
+  return account;
 }
 
 export async function renameAccount(services: Services, id: string, name: string): Promise<void> {
@@ -28,6 +37,7 @@ export async function deleteAccount(services: Services, { id, email }: Account):
   const sessions = await services.db.transaction().execute(async (trx) => {
     const ended = await trx.deleteFrom('sessions').where('user_id', '=', id).returning('id').execute();
     await trx.deleteFrom('sign_in_codes').where('email', '=', email).execute();
+    await trx.deleteFrom('grants').where('email', '=', email).execute();
     await trx.deleteFrom('users').where('id', '=', id).execute();
     return ended;
   });

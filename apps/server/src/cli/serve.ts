@@ -3,6 +3,8 @@ import { createServer } from '../http/server';
 import { closeServices, openServices } from '../services';
 import { readSettings, type Settings } from '../settings';
 import { SetupError } from '../setup-error';
+import { jobFor } from './commands';
+import { answerRelayed } from './relay';
 
 function explainListenError(error: unknown, { host, port }: Settings): unknown {
   switch (error instanceof Error && 'code' in error ? error.code : undefined) {
@@ -36,8 +38,11 @@ export async function start(
   const services = await openServices(settings);
   let app: FastifyInstance | undefined;
   let stopping: Promise<void> | undefined;
-  const stop = () => (stopping ??= Promise.resolve(app?.close()).then(() => closeServices(services)));
+  let stopAnswering: (() => Promise<void>) | undefined;
+  const stop = () => (stopping ??= Promise.all([app?.close(), stopAnswering?.()]).then(() => closeServices(services)));
   try {
+    if (!settings.databaseUrl)
+      stopAnswering = await answerRelayed(settings.dataDir, (words) => jobFor(words)(services));
     app = await createServer(services, { webRoot });
     return { url: await listen(app, settings), stop };
   } catch (error) {

@@ -10,7 +10,8 @@ export const NO_ENTITLEMENT: Entitlement = { starter: false, proActive: false, p
 /** From least to most: each includes the ones before it. */
 export const TIERS = ['free', 'starter', 'pro'] as const;
 export type Tier = (typeof TIERS)[number];
-export type Product = Exclude<Tier, 'free'>;
+export const PRODUCTS = ['starter', 'pro'] as const satisfies Tier[];
+export type Product = (typeof PRODUCTS)[number];
 
 /** Live projects that a user owns, and the live tasks in them. The "Received" project is counted apart. */
 export const FREE_LIMITS = { projects: 1, tasks: 2, receivedTasks: 50 } as const;
