@@ -7,7 +7,6 @@ import { projectKeyAt } from '@team-gantt/core/rules/placement';
 import { commitToErase } from '@team-gantt/core/sync/receive';
 import { LOCAL_USER, Replica } from '@team-gantt/core/sync/replica';
 import { copyOf } from '@team-gantt/core/sync/upload';
-import { idSeries } from '@/platform/id-series';
 import { carryAttachments, discardAttachments, dropLocalAttachments } from './attachments/send';
 import { mutateUnrecorded, reportRefusal } from './mutate';
 import { planStoreOf } from './plan-stores';
@@ -69,7 +68,7 @@ export async function uploadLocalProjects(): Promise<void> {
     await source.load([id]);
     const [project, tree] = [source.state.project(id), source.state.tree(id)];
     if (!account || !project || !tree) break;
-    const args = copyOf(project, tree, projectKeyAt(replica.state), idSeries());
+    const args = copyOf(project, tree, projectKeyAt(replica.state), newId());
     const files = (args.comments ?? []).flatMap((comment) => comment.attachments);
     await carryAttachments(id, args.projectId, files);
     await planStoreOf(account).write(new Map([[NOTES + args.projectId, id]]));

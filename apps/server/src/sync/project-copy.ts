@@ -59,8 +59,8 @@ export class ProjectCopy {
     links: new Set<string>(),
     comments: new Set<string>(),
   };
-  /** What the open transaction's edits have changed, in order. */
-  changes: Change[] = [];
+  /** The open transaction's edits, in order. */
+  edits: { name: MutationName; changes: readonly Change[] }[] = [];
   private readonly state = new OneProject();
   readonly tree: ProjectTree;
 
@@ -86,7 +86,7 @@ export class ProjectCopy {
 
   markSaved(): void {
     for (const ids of Object.values(this.unsaved)) ids.clear();
-    this.changes = [];
+    this.edits = [];
   }
 
   setOtherProjects(others: readonly OtherProject[]): void {
@@ -122,9 +122,8 @@ export class ProjectCopy {
       this.stamps.record(win);
       if (win.table !== 'views') this.unsaved[win.table].add(win.id);
     }
-    for (const change of changes) {
-      const { table, before, after } = change;
-      this.changes.push(change);
+    this.edits.push({ name, changes });
+    for (const { table, before, after } of changes) {
       if (!before) this.stamps.record({ table, id: after.id, group: 'created', stamp: stampOf(after.id) });
       this.unsaved[table].add(after.id);
     }

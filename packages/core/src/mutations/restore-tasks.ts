@@ -61,7 +61,10 @@ export function restoreTasks(scope: Scope, project: Project, tasks: readonly Sav
   for (const saved of tasks) {
     const held = draft.task(project.id, saved.id);
     if (isLive(held)) continue;
-    returning.set(saved.id, held ?? withoutDefaults({ ...saved, projectId: project.id, updatedAt: stamp, deletedAt: null }));
+    returning.set(
+      saved.id,
+      held ?? withoutDefaults({ ...saved, projectId: project.id, updatedAt: stamp, deletedAt: null }),
+    );
   }
   putBack(scope, project, returning);
   for (const saved of tasks) {

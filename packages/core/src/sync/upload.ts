@@ -3,49 +3,30 @@ import type { ArgsOf } from '../mutations/run';
 import { flatten } from '../state/nodes';
 import type { ProjectTree } from '../state/project-tree';
 
-/** The edit that makes a copy of a project. All its ids are new, so a second upload can never collide with a first. */
+/**
+ * The edit that copies a project under a new id, so that a second upload can never collide with a first. Its rows keep
+ * their ids, by which a restore recognises them.
+ */
 export function copyOf(
   { name, color, holidayRegion, workDays, archived }: Project,
   tree: ProjectTree,
   sortIndex: string,
-  newId: () => string,
+  projectId: string,
 ): ArgsOf<'importPlan'> {
-  const nodes = flatten(tree.roots);
-  const ids = new Map(nodes.map((node) => [node, newId()]));
-  const idOf = (node: (typeof nodes)[number]) => ids.get(node) as string;
+  const tasks = flatten(tree.roots).map(({ task }) => task);
   return {
-    projectId: newId(),
+    projectId,
     newProject: { name, color, holidayRegion, workDays, archived, sortIndex },
-    tasks: nodes.map((node) => {
-      const { title, description, startDate, endDate, progress, milestone, sortIndex: key } = node.task;
-      return {
-        id: idOf(node),
-        title,
-        description,
-        startDate,
-        endDate,
-        progress,
-        milestone,
-        sortIndex: key,
-        parentId: node.parent && idOf(node.parent),
-      };
-    }),
-    links: [...tree.edges()].map(({ from, to, link: { type, lag } }) => ({
-      id: newId(),
-      fromTaskId: idOf(from),
-      toTaskId: idOf(to),
+    tasks: tasks.map(
+      ({ projectId: _project, assigneeId: _assignee, updatedAt: _updated, deletedAt: _deleted, ...task }) => task,
+    ),
+    links: [...tree.edges()].map(({ link: { id, fromTaskId, toTaskId, type, lag } }) => ({
+      id,
+      fromTaskId,
+      toTaskId,
       type,
       lag,
     })),
-    comments: nodes.flatMap((node) =>
-      tree.comments.of(node.task.id).map(({ body, attachments, copiedFrom, createdAt }) => ({
-        id: newId(),
-        taskId: idOf(node),
-        body,
-        attachments,
-        copiedFrom,
-        createdAt,
-      })),
-    ),
+    comments: tasks.flatMap(({ id }) => tree.comments.of(id)),
   };
 }

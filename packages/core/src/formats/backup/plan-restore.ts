@@ -39,7 +39,10 @@ function commentsOf(state: PlanState, restoring: Restoring) {
 }
 
 /** The edit, with only the rows that the device lacks, and the files to keep before it. The project must be loaded. */
-export function planRestore(state: PlanState, restoring: Restoring): { args: ArgsOf<'restorePlan'>; files: ReturningFile[] } {
+export function planRestore(
+  state: PlanState,
+  restoring: Restoring,
+): { args: ArgsOf<'restorePlan'>; files: ReturningFile[] } {
   const { plan, projectId, restorer } = restoring;
   const isMissing = (taskId: string | null) => taskId !== null && !isLive(state.task(projectId, taskId));
   const comments = commentsOf(state, restoring);

@@ -28,7 +28,8 @@ function addFrame(plans: SavedPlan[], files: Map<string, Span>, value: unknown, 
   };
   const plan = plans.at(-1);
   const chat = plan?.chats.at(-1);
-  if (type === 'project') plans.push({ ...parsed(HEADS.project, value), tasks: [], links: [], comments: [], chats: [] });
+  if (type === 'project')
+    plans.push({ ...parsed(HEADS.project, value), tasks: [], links: [], comments: [], chats: [] });
   else if (plan && type === 'tasks') all(ROWS.tasks, plan.tasks);
   else if (plan && type === 'links') all(ROWS.links, plan.links);
   else if (plan && type === 'comments') all(ROWS.comments, plan.comments);

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import { BLANK_POST, type PostFields } from '@team-gantt/core/model/posts';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, View, type TextInput } from 'react-native';
 import { AttachButton } from '@/components/attachments/AttachButton';
 import { AttachmentDropZone } from '@/components/attachments/AttachmentDropZone';
@@ -52,6 +52,11 @@ export function Composer({ threadId, projectId, label, autoFocus, onSend, childr
     box.style.height = 'auto';
     box.style.height = `${box.scrollHeight}px`;
   });
+
+  // A browser would put the caret before a draft.
+  useEffect(() => {
+    if (Platform.OS === 'web') (input.current as unknown as HTMLTextAreaElement).setSelectionRange(-1, -1);
+  }, []);
 
   async function deliver(post: PostFields): Promise<SendOutcome> {
     if (post.attachments.length > 0 && !(await requirePlan('attachments'))) return { sent: false };

@@ -52,7 +52,7 @@ export const PostBubble = memo(function PostBubble(props: PostBubbleProps) {
   const [pointedAt, setPointedAt] = useState(false);
   const [point, unpoint] = [() => setPointedAt(true), () => setPointedAt(false)];
   const openMenu = post.deleted ? undefined : () => onMenu(post, anchor);
-  const original = post.copiedFrom?.name;
+  const original = post.copiedFrom && (post.copiedFrom.name || t`Deleted user`);
   const showsAuthor = named && !own;
 
   return (
