@@ -1,15 +1,11 @@
 /** What a restore brings to one project's chats. Messages return as copies, in groups that only the restorer is in. */
 import type { ChatAction } from '../../chat/operations';
 import { LIMITS } from '../../model/limits';
+import type { HeldChat } from './chat-history';
 import type { SavedChat } from './contents';
 import { derivedId, firstFitting } from './derived-ids';
 import { isRestorer, type Restoring } from './plan-restore';
 import { missingPosts, rewritten, type ReturningFile } from './returning-posts';
-
-/** A conversation that the restorer can read, with its whole history. */
-export interface HeldChat extends SavedChat {
-  deletedIds: readonly string[];
-}
 
 export interface ReturningChat {
   conversationId: string;
@@ -27,9 +23,11 @@ function nameOf(restoring: Restoring, { name, memberIds, messages }: SavedChat, 
   return cut(mark(cut(title, LIMITS.chatName - mark('').length)), LIMITS.chatName);
 }
 
+/** `refusedIds` are those under which the server would start no group, as for a copy that the restorer has left. */
 export function chatRestore(
   restoring: Restoring,
   held: readonly HeldChat[],
+  refusedIds: ReadonlySet<string>,
   mark: (name: string) => string,
 ): ReturningChat[] {
   const { backup, plan, projectId, restorer } = restoring;
@@ -39,9 +37,8 @@ export function chatRestore(
 
   return plan.chats.flatMap((chat) => {
     // An earlier restore's group will do only while nobody else has been let in.
-    const conversationId = firstFitting(
-      derivedId(chat.id, projectId, restorer.userId),
-      (id) => heldAs(id)?.memberIds.every((userId) => userId === restorer.userId) ?? true,
+    const conversationId = firstFitting(derivedId(chat.id, projectId, restorer.userId), (id) =>
+      heldAs(id) ? heldAs(id)?.memberIds.join() === restorer.userId : !refusedIds.has(id),
     );
     const copy = heldAs(conversationId);
     const [deletedIds, liveIds] = [new Set(copy?.deletedIds), new Set(copy?.messages.map(({ id }) => id))];

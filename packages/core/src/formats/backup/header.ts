@@ -41,8 +41,13 @@ function costOf(header: Uint8Array): Cost {
     : unreadable('undecryptable');
 }
 
-/** Keyboards differ in how they compose accents, and in the width of letters and digits. */
-const normalized = (passphrase: string) => passphrase.normalize('NFKC');
+/** Keyboards differ in how they compose accents and in the width of letters, and iOS curls quotes and joins dashes. */
+const normalized = (passphrase: string) =>
+  passphrase
+    .normalize('NFKC')
+    .replace(/[‘’‚]/g, "'")
+    .replace(/[“”„«»]/g, '"')
+    .replaceAll('—', '--');
 
 export const isLongEnough = (passphrase: string): boolean =>
   Array.from(normalized(passphrase)).length >= MIN_PASSPHRASE;

@@ -10,7 +10,7 @@ import type { Backup } from './read-backup';
 import { missingPosts, rewritten, type ReturningFile } from './returning-posts';
 
 export interface Restoring {
-  backup: Pick<Backup, 'maker' | 'hasFile'>;
+  backup: Backup;
   plan: SavedPlan;
   /** From `targetOf`. */
   projectId: string;

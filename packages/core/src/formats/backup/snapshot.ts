@@ -1,9 +1,9 @@
 /** From the rows that a device holds to those of a backup. */
-import type { Conversation, Message } from '../../chat/protocol';
+import type { ShownMessage } from '../../chat/shown';
 import type { Project } from '../../model/records';
 import { flatten } from '../../state/nodes';
 import type { ProjectTree } from '../../state/project-tree';
-import { HEADS, ROWS, type SavedChat, type SavedPlan } from './contents';
+import { HEADS, ROWS, type SavedChat, type SavedPlan, type SavedPost } from './contents';
 
 /** Keeps the fields that the schema names. */
 function picker<Shape extends object>({ shape }: { shape: Shape }) {
@@ -15,26 +15,14 @@ function picker<Shape extends object>({ shape }: { shape: Shape }) {
   };
 }
 
-export const namesOf = ({ members }: Project): Record<string, string> =>
+const namesOf = ({ members }: Project): Record<string, string> =>
   Object.fromEntries(members.flatMap(({ userId, name }) => (userId && name ? [[userId, name]] : [])));
 
-export function snapshotOfChat(
-  { id, kind, name, memberIds, formerIds }: Pick<Conversation, 'id' | 'kind' | 'name' | 'memberIds' | 'formerIds'>,
-  messages: readonly Omit<Message, 'n'>[],
-): SavedChat {
-  const pick = picker(ROWS.messages);
-  const kept = messages.filter(({ deletedAt }) => deletedAt === null);
-  return {
-    id,
-    kind,
-    name,
-    memberIds: [...memberIds, ...formerIds],
-    messages: kept.map((message) => pick({ ...message, authorId: message.senderId })),
-  };
-}
+export const savedMessage = (message: ShownMessage): SavedPost =>
+  picker(ROWS.messages)({ ...message, authorId: message.senderId });
 
 /** The live rows alone. */
-export function snapshotOf(project: Project, tree: ProjectTree, chats: SavedChat[] = []): SavedPlan {
+export function snapshotOf(project: Project, tree: ProjectTree, chats: readonly SavedChat[] = []): SavedPlan {
   const tasks = flatten(tree.roots).map(({ task }) => task);
   return {
     id: project.id,
@@ -44,6 +32,6 @@ export function snapshotOf(project: Project, tree: ProjectTree, chats: SavedChat
     tasks: tasks.map(picker(ROWS.tasks)),
     links: [...tree.edges()].map(({ link }) => link).map(picker(ROWS.links)),
     comments: tasks.flatMap(({ id }) => tree.comments.of(id)).map(picker(ROWS.comments)),
-    chats,
+    chats: chats.map(({ id, kind, name, memberIds, messages }) => ({ id, kind, name, memberIds, messages })),
   };
 }

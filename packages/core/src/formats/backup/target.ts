@@ -2,7 +2,7 @@
 import { isLive, type Project } from '../../model/records';
 import { isOwner } from '../../rules/access';
 import type { PlanState } from '../../state/plan-state';
-import type { SavedPlan } from './contents';
+import type { Contents, SavedPlan } from './contents';
 import { derivedId, firstFitting } from './derived-ids';
 
 /**
@@ -20,11 +20,18 @@ function isSameProject(state: PlanState, project: Project, { fields, tasks }: Sa
 }
 
 /** An own project, live or deleted, or else an id that is free. The user's live projects must be loaded. */
-export function targetOf(state: PlanState, plan: SavedPlan, userId: string): string {
+export function targetOf(
+  state: PlanState,
+  { plans }: Pick<Contents, 'plans'>,
+  plan: SavedPlan,
+  userId: string,
+): string {
   const homeId = firstFitting(homeIdOf(plan, userId), (id) => {
     const project = state.project(id);
     return !project || isOwner(project, userId);
   });
   if (isLive(state.project(homeId))) return homeId;
-  return state.projectsOwnedBy(userId).find((project) => isSameProject(state, project, plan))?.id ?? homeId;
+  const spokenFor = new Set(plans.map((other) => homeIdOf(other, userId)));
+  const own = state.projectsOwnedBy(userId).filter(({ id }) => !spokenFor.has(id));
+  return own.find((project) => isSameProject(state, project, plan))?.id ?? homeId;
 }

@@ -1,0 +1,56 @@
+import { t } from '@lingui/core/macro';
+import type { Feature } from '@team-gantt/core/rules/plans';
+import { useEffect, useRef, useState } from 'react';
+import { requirePlan } from '@/data/plan';
+import { useOpenAccount } from '@/data/replica';
+import { Job, type Progress } from './job';
+import { describeFailure } from './wording';
+
+export interface JobState {
+  /** Null while nothing runs. */
+  progress: Progress | null;
+  error: string | null;
+}
+
+const IDLE: JobState = { progress: null, error: null };
+
+/** Runs one job at a time, once the plan has the feature. Closing the screen or a change of account cancels it. */
+export function useJob(feature: Feature) {
+  const [state, setState] = useState(IDLE);
+  const running = useRef<AbortController>(null);
+
+  function cancel(): void {
+    running.current?.abort();
+    running.current = null;
+    setState(IDLE);
+  }
+  useEffect(() => {
+    const stopWatching = useOpenAccount.subscribe(cancel);
+    return () => {
+      stopWatching();
+      cancel();
+    };
+  }, []);
+
+  /** `onDone` is not called for a job that failed or was cancelled. */
+  async function run<T>(work: (job: Job) => Promise<T>, onDone: (result: T) => void): Promise<void> {
+    if (running.current) return;
+    const { signal } = (running.current = new AbortController());
+    const job = new Job(signal, (progress) => setState({ progress, error: null }));
+    let error: string | null = null;
+    try {
+      if (await requirePlan(feature)) {
+        job.report(t`Getting ready…`);
+        const result = await work(job);
+        if (!signal.aborted) onDone(result);
+      }
+    } catch (failure) {
+      error = describeFailure(failure);
+    }
+    if (signal.aborted) return;
+    running.current = null;
+    setState({ progress: null, error });
+  }
+
+  return { ...state, run, cancel };
+}

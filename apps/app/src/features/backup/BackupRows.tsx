@@ -1,0 +1,31 @@
+import { useLingui } from '@lingui/react/macro';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { FeatureRow } from '@/components/job/FeatureRow';
+import { deferred } from '@/ui/deferred';
+
+// One chunk for both, or the code that they share would join the first screen's.
+const BackupSheet = deferred(async () => ({ default: (await import('./sheets')).BackupSheet }));
+const RestoreSheet = deferred(async () => ({ default: (await import('./sheets')).RestoreSheet }));
+
+export function BackupRows() {
+  const { t } = useLingui();
+  return (
+    <>
+      <FeatureRow
+        feature="backup"
+        icon={LockKeyhole}
+        title={t`Back up`}
+        subtitle={t`Everything in one encrypted file`}
+        sheet={BackupSheet}
+      />
+      <FeatureRow
+        feature="backup"
+        icon={ArchiveRestore}
+        title={t`Restore a backup`}
+        subtitle={t`Bring back what is missing`}
+        sheet={RestoreSheet}
+      />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { BackupSheet } from './BackupSheet';
+export { RestoreSheet } from './RestoreSheet';

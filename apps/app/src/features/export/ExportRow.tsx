@@ -1,0 +1,19 @@
+import { useLingui } from '@lingui/react/macro';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import { FeatureRow } from '@/components/job/FeatureRow';
+import { deferred } from '@/ui/deferred';
+
+const ExportSheet = deferred(() => import('./ExportSheet'));
+
+export function ExportRow() {
+  const { t } = useLingui();
+  return (
+    <FeatureRow
+      feature="export"
+      icon={FileOutput}
+      title={t`Export`}
+      subtitle={t`A project’s plan or its conversations`}
+      sheet={ExportSheet}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { MessageDescriptor } from '@lingui/core';
+import type { Project } from '@team-gantt/core/model/records';
+import type { ProjectTree } from '@team-gantt/core/state/project-tree';
+import type { Job } from '@/components/job/job';
+import type { Archive } from '@/data/archive';
+import type { Icon } from '@/ui/icon';
+
+export interface Exporting {
+  project: Project;
+  tree: ProjectTree;
+  /** For progress and cancelling. Throw a `JobFailure` to say why there is no file. */
+  job: Job;
+  /** For chats and attachments. The sheet tells the user what it could not fetch. */
+  archive: Archive;
+  /** The project's name and today's date, without an extension. */
+  fileName: string;
+}
+
+export interface ExportFormat {
+  name: MessageDescriptor;
+  /** What it holds, or what it is for. */
+  about: MessageDescriptor;
+  icon: Icon;
+  /** Makes the file and hands it to the user. The plan has been checked. */
+  save(exporting: Exporting): Promise<void>;
+}
