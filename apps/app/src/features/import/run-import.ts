@@ -9,7 +9,7 @@ import { newId, replica } from '@/data/replica';
 import { reveal } from '@/data/reveal';
 import { today } from '@/data/today';
 import { idSeries } from '@/platform/id-series';
-import { afterPaint } from './after-paint';
+import { afterPaint } from '@/ui/after-paint';
 import type { Destination } from './destination';
 
 const newProjectNamed = (name: string) => ({ ...blankProject(), name, sortIndex: projectKeyAt(replica.state) });

@@ -4,7 +4,7 @@ import type { Table } from '@team-gantt/core/formats/table/table';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { pickFiles, watchFileDrops, type PickedFile } from '@/platform/files';
-import { afterPaint } from './after-paint';
+import { afterPaint } from '@/ui/after-paint';
 import { describeRefusal } from './wording';
 
 // Android's providers each have their own name for CSV.

@@ -6,7 +6,7 @@ import type { DateOptions } from '@team-gantt/core/formats/table/read-dates';
 import { readPlan } from '@team-gantt/core/formats/table/read-plan';
 import type { Table } from '@team-gantt/core/formats/table/table';
 import { useEffect, useState } from 'react';
-import { afterPaint } from './after-paint';
+import { afterPaint } from '@/ui/after-paint';
 
 interface Choices extends DateOptions {
   mapping: Mapping;
