@@ -33,6 +33,8 @@ const PICTURES = [
   { path: 'public/icons/maskable-512.png', size: 512, svg: draw({ scale: 0.9 }) },
   { path: 'assets/icon.png', size: 1024, svg: draw({}) },
   { path: 'assets/adaptive-icon.png', size: 1024, svg: draw({ scale: 0.66, ground: 'none' }) },
+  { path: 'assets/splash-icon.png', size: 512, svg: rounded },
+  { path: 'assets/notification-icon.png', size: 96, svg: draw({ scale: 1.4, ground: 'none' }) },
 ];
 
 writeFileSync(join(APP, 'public/icons/icon.svg'), rounded);
