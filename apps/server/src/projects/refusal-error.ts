@@ -42,7 +42,7 @@ function messageOf(refusal: Refusal): string {
     case 'own_descendant':
       return 'A parent cannot be the task itself or one of its descendants.';
     case 'missing':
-      return 'A parent must be a task in this project.';
+      return 'A parent, and each end of a link, must be a task in this project.';
     case 'exists':
       return 'An id is used twice.';
     case 'not_assignable':

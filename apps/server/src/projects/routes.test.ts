@@ -139,6 +139,50 @@ describe.each(DRIVERS)('the REST routes on %s', (driver) => {
     ]);
   });
 
+  test('milestones, the working week and archiving come and go', async () => {
+    const { id, owner, put, list } = await project();
+    const change = async (fields) =>
+      (await owner.request('PUT', `/projects/${id}`, { name: 'Plan', ...fields })).json();
+    expect(await change({})).toMatchObject({ workDays: 31, archived: false });
+    await change({ workDays: 79, archived: true });
+    expect(await change({ archived: false })).toMatchObject({ workDays: 79, archived: false });
+    expect((await change({ workDays: 0 })).message).toBe('workDays is out of range.');
+
+    const [plain, gate] = [task(), task({ endDate: '2027-06-03', milestone: true })];
+    await put([plain, gate]);
+    expect(await list()).toMatchObject([{ milestone: false }, { milestone: true }]);
+    expect((await put([{ id: plain.id, milestone: true }])).json().message).toContain('on one day');
+    expect((await put([{ ...gate, endDate: '2027-06-04' }])).json().tasks).toMatchObject([{ milestone: false }]);
+  });
+
+  test('links are added, changed, paged and deleted under the rules', async () => {
+    const { id, owner, put } = await project();
+    const path = `/projects/${id}/links`;
+    const send = async (...links) => (await owner.request('PUT', path, { links })).json();
+    const tasks = Array.from({ length: 48 }, () => task());
+    await put(tasks);
+    const links = tasks.flatMap((to, i) =>
+      tasks.slice(0, i).map((from) => ({ id: randomUUID(), fromTaskId: from.id, toTaskId: to.id })),
+    );
+    const [first, second] = links;
+    expect((await send(...links)).links[0]).toEqual({ ...first, projectId: id, type: 'FS', lag: 0 });
+    await send({ id: first.id, type: 'SS' }, { id: second.id, deletedAt: '2027-01-01T00:00:00Z' });
+    expect((await send({ ...first, lag: -2 }, second)).links).toMatchObject([{ type: 'SS', lag: -2 }]);
+
+    expect((await send({ id: randomUUID(), fromTaskId: first.toTaskId, toTaskId: first.fromTaskId })).code).toBe(
+      'loop',
+    );
+    expect((await send({ id: first.id, toTaskId: tasks[5].id })).message).toContain('cannot change');
+    expect((await send({ id: first.id, lag: 0.5 })).message).toBe('lag is out of range.');
+    expect((await send({ id: randomUUID() })).message).toBe('fromTaskId is missing or malformed.');
+
+    const page = (await owner.request('GET', path)).json();
+    const rest = (await owner.request('GET', `${path}?cursor=${page.next}`)).json();
+    const listed = [...page.links, ...rest.links].map((link) => link.id);
+    expect(listed.sort()).toEqual(links.flatMap((link) => (link === second ? [] : link.id)).sort());
+    expect(rest.next).toBeUndefined();
+  });
+
   test('pages go on in order, also when the last task sent has gone', async () => {
     const { owner, path, put } = await project();
     const parent = task();

@@ -1,4 +1,5 @@
 import { PROJECT_COLORS } from '@team-gantt/core/model/colors';
+import { DEFAULTS } from '@team-gantt/core/model/defaults';
 import { isLive, type Project } from '@team-gantt/core/model/records';
 import type { MutationName } from '@team-gantt/core/mutations/run';
 import { keyBetween } from '@team-gantt/core/rules/order';
@@ -8,14 +9,26 @@ import { HttpError } from '../http/errors';
 import { openProject, type Planning } from '../sync/open-project';
 import type { Edit, ProjectCopy } from '../sync/project-copy';
 import { projectJson } from '../sync/read-page';
+import { linkEdits, linkJson, listLinks } from './links';
 import { listTasks, taskJson } from './list-tasks';
 import { notMember } from './membership';
 import { refusalError } from './refusal-error';
-import { projectBody, projectParams, projectReply, taskBody, taskReply } from './schemas';
+import {
+  linkBody,
+  linkReply,
+  pageQuery,
+  projectBody,
+  projectParams,
+  projectReply,
+  taskBody,
+  taskReply,
+} from './schemas';
 import { taskEdits } from './task-edits';
 
 /** The reply's schema leaves out the rest. */
-const withIsoTimes = (project: Project) => ({
+const replyOf = (project: Project) => ({
+  workDays: DEFAULTS.workDays,
+  archived: DEFAULTS.archived,
   ...project,
   createdAt: new Date(project.createdAt).toISOString(),
   updatedAt: new Date(project.updatedAt).toISOString(),
@@ -49,7 +62,7 @@ export function projectRoutes(app: Api, planning: Planning): void {
         .orderBy('p.created_at')
         .orderBy('p.id')
         .execute();
-      return { projects: rows.map(({ project }) => withIsoTimes(project)) };
+      return { projects: rows.map(({ project }) => replyOf(project)) };
     },
   );
 
@@ -69,7 +82,7 @@ export function projectRoutes(app: Api, planning: Planning): void {
         const defaults = { color: PROJECT_COLORS[0], holidayRegion: null, sortIndex: keyBetween(null, null) };
         if (copy.project) apply(copy, 'updateProject', { id: liveProject(copy).id, fields: body }, edit);
         else apply(copy, 'createProject', { ...defaults, ...body, id }, edit);
-        return withIsoTimes(liveProject(copy));
+        return replyOf(liveProject(copy));
       }),
   );
 
@@ -79,7 +92,7 @@ export function projectRoutes(app: Api, planning: Planning): void {
       schema: {
         summary: "A project's tasks in display order. A parent has its subtasks' dates and progress",
         params: projectParams,
-        querystring: z.object({ cursor: z.string().optional().describe('The "next" of the previous page') }),
+        querystring: pageQuery,
         response: { 200: z.object({ tasks: z.array(taskReply), next: z.string().optional() }) },
       },
     },
@@ -107,6 +120,41 @@ export function projectRoutes(app: Api, planning: Planning): void {
         const rowStamps = new Map(tasks.map(({ id, updatedAt = stamp }) => [id, Math.min(updatedAt, stamp)]));
         apply(copy, 'editTasks', taskEdits(projectId, copy.tree, tasks), { userId: user.id, tier, stamp, rowStamps });
         return { tasks: tasks.flatMap(({ id }) => copy.tree.node(id) ?? []).map((node) => taskJson(copy, node)) };
+      }),
+  );
+
+  app.get(
+    '/projects/:projectId/links',
+    {
+      schema: {
+        summary: "A project's dependencies",
+        params: projectParams,
+        querystring: pageQuery,
+        response: { 200: z.object({ links: z.array(linkReply), next: z.string().optional() }) },
+      },
+    },
+    ({ user, params: { projectId }, query }) =>
+      openProject(planning, { projectId, userId: user.id, adds: false }, ({ copy }) => {
+        liveProject(copy);
+        return listLinks(copy.tree, query.cursor);
+      }),
+  );
+
+  app.put(
+    '/projects/:projectId/links',
+    {
+      schema: {
+        summary: 'Add, change and delete dependencies, all or nothing. A second link between two tasks is left out',
+        params: projectParams,
+        body: z.object({ links: z.array(linkBody) }),
+        response: { 200: z.object({ links: z.array(linkReply).describe('The live ones, as they now stand') }) },
+      },
+    },
+    ({ user, params: { projectId }, body: { links } }) =>
+      openProject(planning, { projectId, userId: user.id, adds: false }, ({ copy, tier }) => {
+        liveProject(copy);
+        apply(copy, 'editTasks', linkEdits(projectId, copy.tree, links), { userId: user.id, tier, stamp: now() });
+        return { links: links.flatMap(({ id }) => copy.tree.edge(id) ?? []).map(({ link }) => linkJson(link)) };
       }),
   );
 }

@@ -1,7 +1,9 @@
+import { isMilestone } from '@team-gantt/core/rules/milestone';
 import { isSortKey, keyBetween } from '@team-gantt/core/rules/order';
 import type { TaskNode } from '@team-gantt/core/state/nodes';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
 import type { z } from 'zod';
+import { HttpError } from '../http/errors';
 import { refusalError } from './refusal-error';
 import type { taskBody } from './schemas';
 
@@ -20,6 +22,13 @@ function updateOf(sent: SentTask, { task, summary, children }: TaskNode) {
   const isRollup = children.length > 0 && startDate === summary.startDate && endDate === summary.endDate;
   if (isRollup || (startDate === undefined && endDate === undefined)) return { id: task.id, fields: rest };
   return { id: task.id, fields: { ...rest, startDate: startDate ?? task.startDate, endDate: endDate ?? task.endDate } };
+}
+
+/** The flag would be stored and then not count. A milestone that is sent back longer just stops being one. */
+function checkMilestone({ milestone, startDate, endDate }: SentTask, node: TaskNode | undefined): void {
+  if (!milestone || (node && isMilestone(node))) return;
+  if (node?.children.length || (startDate ?? node?.task.startDate) !== (endDate ?? node?.task.endDate))
+    throw new HttpError(400, 'invalid', 'A milestone starts and ends on one day, and has no subtasks.');
 }
 
 /** Gives a key to each new task that has none, after its siblings both stored and sent. */
@@ -45,6 +54,7 @@ export function taskEdits(projectId: string, tree: ProjectTree, sent: SentTask[]
   const [add, update, remove]: [object[], object[], string[]] = [[], [], []];
   for (const task of sent) {
     const node = tree.node(task.id);
+    if (node || !tree.task(task.id)) checkMilestone(task, node);
     if (typeof task.deletedAt === 'number') remove.push(task.id);
     else if (node) update.push(updateOf(task, node));
     else if (!tree.task(task.id))
