@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
+import { DEFAULTS, fieldOf } from '@team-gantt/core/model/defaults';
 import { isLive } from '@team-gantt/core/model/records';
 import type { ProjectFields } from '@team-gantt/core/model/schemas';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { isOwner } from '@team-gantt/core/rules/access';
 import { projectKeyAt } from '@team-gantt/core/rules/placement';
 import { useEffect, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { LeaveProjectDialog } from '@/components/LeaveProjectDialog';
 import { Panel } from '@/components/Panel';
 import { blankProject } from '@/data/blank-project';
@@ -16,10 +17,13 @@ import { newId, replica, useReplica, useUserId } from '@/data/replica';
 import { reveal } from '@/data/reveal';
 import { Field } from '@/ui/Field';
 import { IS_TOUCH } from '@/ui/metrics';
+import { ArchivedProjects } from './ArchivedProjects';
 import { ColorField } from './ColorField';
 import { DeleteProjectDialog } from './DeleteProjectDialog';
 import { MembersRow } from './MembersRow';
+import { ProjectActions } from './ProjectActions';
 import { RegionField } from './RegionField';
+import { WorkingWeekField } from './WorkingWeekField';
 
 function ProjectEdit({ projectId }: { projectId?: string }) {
   const { t } = useLingui();
@@ -36,7 +40,7 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
 
   const saved = project ?? blank;
   const values = { ...saved, ...edits };
-  const changed = Object.entries(edits).filter(([name, value]) => value !== saved[name as keyof ProjectFields]);
+  const changed = Object.entries(edits).filter(([name, value]) => value !== fieldOf(saved, name));
   const dirty = changed.length > 0;
   const gone = projectId !== undefined && !isLive(project);
   useEffect(() => {
@@ -54,7 +58,7 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
       : await mutate('createProject', { ...values, id, sortIndex: projectKeyAt(replica.state) }, t`Project added.`);
     if (refused) {
       setRefusal(refused.code === 'plan' ? null : refused);
-      if (refused.code === 'invalid') nameInput.current?.focus();
+      if (refused.code === 'invalid' && refused.field === 'name') nameInput.current?.focus();
       return;
     }
     closePanel();
@@ -62,13 +66,13 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
   }
 
   const error = refusal ? describeRefusal(refusal) : undefined;
-  const aboutName = refusal?.code === 'invalid' && refusal.field === 'name';
+  const faulty = refusal?.code === 'invalid' ? refusal.field : null;
   return (
     <>
       <Panel
         title={readOnly ? t`Project` : projectId ? t`Edit project` : t`New project`}
         dirty={dirty}
-        error={aboutName ? undefined : error}
+        error={faulty === 'name' || faulty === 'workDays' ? undefined : error}
         onSave={readOnly ? undefined : save}
         onDelete={isLive(project) && !readOnly ? () => setAsking('delete') : undefined}
         onLeave={readOnly ? () => setAsking('leave') : undefined}
@@ -80,7 +84,7 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
           readOnly={readOnly}
           hint={readOnly ? t`Only the owner can change this project.` : undefined}
           value={values.name}
-          error={aboutName ? error : undefined}
+          error={faulty === 'name' ? error : undefined}
           onChangeText={(name) => edit({ name })}
           onSubmitEditing={readOnly ? undefined : save}
           returnKeyType="done"
@@ -93,7 +97,18 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
           readOnly={readOnly}
           onChange={(holidayRegion) => edit({ holidayRegion })}
         />
-        {isLive(project) && <MembersRow project={project} dirty={dirty} />}
+        <WorkingWeekField
+          value={values.workDays ?? DEFAULTS.workDays}
+          error={faulty === 'workDays' ? error : undefined}
+          readOnly={readOnly}
+          onChange={(workDays) => edit({ workDays })}
+        />
+        {isLive(project) && (
+          <View>
+            <MembersRow project={project} dirty={dirty} />
+            <ProjectActions project={project} owned={!readOnly} />
+          </View>
+        )}
       </Panel>
       {asking === 'delete' && project && <DeleteProjectDialog project={project} onCancel={() => setAsking(null)} />}
       {asking === 'leave' && project && <LeaveProjectDialog project={project} onCancel={() => setAsking(null)} />}
@@ -101,9 +116,10 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
   );
 }
 
-/** Project Edit, for the project or the new project that `usePanel` names. */
+/** Project Edit, for the project or the new project that `usePanel` names, or the archived projects. */
 export default function ProjectPanel() {
   const panel = usePanel();
   if (panel?.kind === 'project') return <ProjectEdit key={panel.projectId} projectId={panel.projectId} />;
+  if (panel?.kind === 'archived') return <ArchivedProjects />;
   return panel?.kind === 'newProject' && <ProjectEdit />;
 }

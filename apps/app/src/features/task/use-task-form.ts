@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { dayOf } from '@team-gantt/core/model/day';
 import type { LinkFields } from '@team-gantt/core/model/schemas';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { useRef, useState } from 'react';
+import { describeTypedDay } from '@/components/typed-day-wording';
 import { mutate } from '@/data/mutate';
 import { closePanel } from '@/data/panel';
 import { describeProblem, describeRefusal } from '@/data/refusals';
@@ -10,16 +10,14 @@ import { newId, replica } from '@/data/replica';
 import { reveal } from '@/data/reveal';
 import { offerShift } from '@/data/schedule';
 import { reviewLinks, taskEdit, type LinkEdits, type Target } from './task-edit';
-import { dayText, review, type Edits, type FormProblem, type Values } from './task-form';
+import { review, type Edits, type FormProblem, type Values } from './task-form';
 
 type FieldName = keyof Values;
 
 function describe(field: FieldName, problem: FormProblem): string {
-  const example = dayText(dayOf(2027, 6, 25));
-  if (problem === 'unreadable') return t`Enter a date like ${example}.`;
-  if (problem === 'no_such_day') return t`There is no such day. Enter a date like ${example}.`;
-  if (problem === 'empty') return describeProblem(field, 'required');
-  return describeProblem(field, problem === 'year_out_of_range' ? 'out_of_range' : problem);
+  const isTyped =
+    problem === 'unreadable' || problem === 'no_such_day' || problem === 'empty' || problem === 'year_out_of_range';
+  return isTyped ? describeTypedDay(problem) : describeProblem(field, problem);
 }
 
 /** Why the plan's shape would not allow this parent and these links. What the user's tier allows is left for Save. */
