@@ -56,6 +56,8 @@ export function describeRefusal(refusal: Refusal): string {
       return t`This has been added already.`;
     case 'not_assignable':
       return t`That person is no longer a member of the project.`;
+    case 'received_only':
+      return t`This project takes only tasks that others share with you.`;
     case 'forbidden':
       return t`You are not allowed to change this.`;
   }

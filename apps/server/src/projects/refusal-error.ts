@@ -47,6 +47,8 @@ function messageOf(refusal: Refusal): string {
       return 'An id is used twice.';
     case 'not_assignable':
       return 'An assignee must be a member of the project.';
+    case 'received_only':
+      return 'This project takes only tasks that are shared from another device.';
     case 'forbidden':
       return 'Your role in this project does not allow this change.';
   }

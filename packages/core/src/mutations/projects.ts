@@ -3,12 +3,17 @@ import { withoutDefaults } from '../model/defaults';
 import type { Project } from '../model/records';
 import { id, projectFields, taskFields } from '../model/schemas';
 import { FREE_LIMITS, NO_ENTITLEMENT } from '../rules/plans';
+import { countedProjects } from '../rules/room';
 import { defineMutation, deleted, editableProject, patched, winning } from './mutation';
 import { refuse } from './refusal';
 import { writeView } from './views';
 
 export const createProject = defineMutation(
-  z.extend(z.partial(projectFields, { membersCanEdit: true }), { id, sortIndex: taskFields.shape.sortIndex }),
+  z.extend(z.partial(projectFields, { membersCanEdit: true }), {
+    id,
+    sortIndex: taskFields.shape.sortIndex,
+    received: z.optional(z.boolean()),
+  }),
   (scope, { sortIndex, ...fields }) => {
     const { draft, userId, stamp } = scope;
     if (draft.project(fields.id)) refuse({ code: 'exists' });
@@ -24,7 +29,8 @@ export const createProject = defineMutation(
     };
     draft.putProject(project);
     writeView(scope, project.id, { sortIndex });
-    if (draft.projectsOwnedBy(userId).length > FREE_LIMITS.projects) scope.need(project, 'moreProjects');
+    if (!project.received && countedProjects(draft, userId).length > FREE_LIMITS.projects)
+      scope.need(project, 'moreProjects');
   },
 );
 

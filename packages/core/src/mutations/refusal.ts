@@ -14,6 +14,8 @@ export type Refusal =
   | { code: 'exists' }
   /** The assignee is not a member of the project. */
   | { code: 'not_assignable' }
+  /** The "Received" project takes only tasks that someone has shared. */
+  | { code: 'received_only' }
   | { code: 'forbidden' };
 
 export class Refused extends Error {

@@ -2,13 +2,12 @@ import * as z from 'zod/mini';
 import { isLive, type Project, type Task } from '../model/records';
 import { datesAgree, id, taskFields, type TaskFields } from '../model/schemas';
 import { compareOrder, keysBetween } from '../rules/order';
-import { FREE_LIMITS } from '../rules/plans';
-import { ownedTaskCount } from '../state/reader';
+import { freeRoom } from '../rules/room';
 import { addLinks, linkEdit, newLink, removeLinks, updateLinks } from './links';
 import { defineMutation, deleted, editableProject, liveTask, patched, winning, type Scope } from './mutation';
 import { refuse } from './refusal';
 
-const newTask = z
+export const newTask = z
   .extend(z.partial(taskFields, { description: true, parentId: true, assigneeId: true, progress: true }), { id })
   .check(datesAgree);
 export const taskPatch = z.partial(taskFields).check(datesAgree);
@@ -24,7 +23,7 @@ function needLockedFields(scope: Scope, project: Project, before: Pick<Task, 'de
   if (after.parentId !== before.parentId) scope.need(project, 'parents');
 }
 
-function addTasks(scope: Scope, project: Project, tasks: readonly NewTask[]): void {
+export function addTasks(scope: Scope, project: Project, tasks: readonly NewTask[]): void {
   const { draft, stamp } = scope;
   for (const fields of tasks) {
     if (draft.task(project.id, fields.id)) refuse({ code: 'exists' });
@@ -46,7 +45,7 @@ function addTasks(scope: Scope, project: Project, tasks: readonly NewTask[]): vo
     needLockedFields(scope, project, NEW_TASK, task);
     draft.putTask(task);
   }
-  if (tasks.length > 0 && ownedTaskCount(draft, project.ownerId) > FREE_LIMITS.tasks) scope.need(project, 'moreTasks');
+  if (tasks.length > 0 && freeRoom(draft, project) < 0) scope.need(project, 'moreTasks');
 }
 
 /** Deletes the tasks and their links. Subtasks that stay take the place of their deleted ancestor. */
@@ -92,6 +91,7 @@ export const editTasks = defineMutation(
   }),
   (scope, args) => {
     const project = editableProject(scope, args.projectId);
+    if (project.received && args.add?.length) refuse({ code: 'received_only' });
     addTasks(scope, project, args.add ?? []);
     for (const edit of args.update ?? []) {
       const before = liveTask(scope, project.id, edit.id);
