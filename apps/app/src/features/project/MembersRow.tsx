@@ -2,8 +2,8 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Project } from '@team-gantt/core/model/records';
 import Users from 'lucide-react-native/icons/users';
+import { openMembers } from '@/data/open-members';
 import { ListRow } from '@/ui/ListRow';
-import { openMembers } from './open-members';
 
 export function MembersRow({ project, dirty }: { project: Project; dirty: boolean }) {
   const { t } = useLingui();

@@ -1,21 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import { canEditAll } from '@team-gantt/core/rules/access';
-import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import { Suspense, useEffect, useRef, type ComponentType } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Panel } from '@/components/Panel';
 import { ProjectDot } from '@/components/ProjectDot';
-import { duplicateTasks } from '@/data/duplicate';
 import { mutate, reportRefusal } from '@/data/mutate';
-import { closePanel, showPanel } from '@/data/panel';
+import { closePanel } from '@/data/panel';
 import { useProjectPlan } from '@/data/project-plan';
 import { describeRefusal } from '@/data/refusals';
 import { useReplica, useUserId } from '@/data/replica';
-import { reveal } from '@/data/reveal';
 import { useWorkingCalendar } from '@/data/schedule';
 import { Banner } from '@/ui/Banner';
-import { IconButton } from '@/ui/IconButton';
 import { Select } from '@/ui/Select';
 import { Text } from '@/ui/Text';
 import { AssigneeField } from './AssigneeField';
@@ -24,6 +20,7 @@ import { DescriptionField, ParentField } from './ProFields';
 import { ScheduleFields } from './ScheduleFields';
 import { SlackLine } from './SlackLine';
 import type { Target } from './task-edit';
+import { TaskActions } from './TaskActions';
 import { TaskTabs, useTaskTab } from './TaskTabs';
 import { TitleField } from './TitleField';
 import { useTaskForm } from './use-task-form';
@@ -74,20 +71,15 @@ export function TaskDetail({ target, onProjectChange, Comments }: TaskDetailProp
     reportRefusal(await mutate('editTasks', { projectId, remove: [taskId] }, t`Task deleted.`));
   }
 
-  async function duplicate() {
-    const [copyId] = await duplicateTasks(projectId, [taskId]);
-    if (!copyId) return;
-    reveal({ projectId, taskId: copyId });
-    if (!form.dirty) await showPanel({ kind: 'task', projectId, taskId: copyId });
-  }
-
   const exists = !saved.isNew && !gone;
   const comments = exists && Comments && tab === 'comments' && (
     <Suspense>
       <Comments projectId={projectId} taskId={taskId} />
     </Suspense>
   );
-  const destinations = projects.filter((each) => each.id === projectId || (!each.archived && canEditAll(each, userId)));
+  const destinations = projects.filter(
+    (each) => each.id === projectId || (!each.archived && !each.received && canEditAll(each, userId)),
+  );
   const choosesProject = saved.isNew && destinations.some(({ id }) => id !== projectId);
   const heading = project && !choosesProject && (
     <View style={styles.project}>
@@ -106,7 +98,7 @@ export function TaskDetail({ target, onProjectChange, Comments }: TaskDetailProp
       error={error}
       onSave={may.edit || form.dirty ? save : undefined}
       onDelete={exists && may.arrange ? remove : undefined}
-      actions={exists && may.arrange && <IconButton icon={Copy} label={t`Duplicate`} onPress={duplicate} />}
+      actions={exists && <TaskActions project={project} taskId={taskId} dirty={form.dirty} />}
       tabs={exists && Comments && <TaskTabs comments={tree.comments.of(taskId).length} />}
       cover={comments}
     >

@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import type { Project } from '@team-gantt/core/model/records';
-import { showMembers } from '@/data/members';
-import { notify } from '@/data/notices';
-import { showPanel, usePanel } from '@/data/panel';
-import { useSession } from '@/data/session';
-import { requireSignIn } from '@/data/sign-in';
-import { uploadedAs } from '@/data/upload';
+import { showMembers } from './members';
+import { notify } from './notices';
+import { showPanel, usePanel } from './panel';
+import { useSession } from './session';
+import { requireSignIn } from './sign-in';
+import { uploadedAs } from './upload';
 
 /** A project made without an account first has to get into one. `dirty` is whether its form has unsaved changes. */
 export async function openMembers(project: Project, dirty: boolean): Promise<void> {
