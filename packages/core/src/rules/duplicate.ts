@@ -9,7 +9,7 @@ import { fieldsAt } from './placement';
 import type { WorkingCalendar } from './working-days';
 
 /** The tasks, all that is below them and the links among those, under new ids. `copies` is in display order. */
-export function copyTasks(roots: readonly TaskNode[], newId: () => string) {
+function copyTasks(roots: readonly TaskNode[], newId: () => string) {
   const copies = new Map<TaskNode | null, NewTask>();
   const nodes = flatten(roots);
   for (const node of nodes) {

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { LinkFields } from '@team-gantt/core/model/schemas';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { useRef, useState } from 'react';
-import { describeTypedDay } from '@/components/typed-day-wording';
+import { describeTypedDay } from '@/components/use-typed-day';
 import { mutate } from '@/data/mutate';
 import { closePanel } from '@/data/panel';
 import { describeProblem, describeRefusal } from '@/data/refusals';

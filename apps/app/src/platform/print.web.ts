@@ -1,0 +1,35 @@
+import type { Printer } from './print.types';
+
+const ID = 'printout';
+
+// The pages go in the app's own document, because phones' browsers print that even when a frame asks.
+const IN_PLACE_OF_THE_APP = `
+#${ID} { display: none }
+@media print {
+  html, body { display: block !important; position: static !important; height: auto !important; margin: 0 !important;
+    overflow: visible !important; background: #fff !important; color-scheme: light !important }
+  body > :not(#${ID}) { display: none !important }
+  #${ID} { display: block }
+}`;
+
+let appTitle: string | null = null;
+
+function tidy(): void {
+  document.getElementById(ID)?.remove();
+  if (appTitle !== null) document.title = appTitle;
+  appTitle = null;
+}
+
+export const printer: Printer = {
+  async print({ name, css, body }, language) {
+    tidy();
+    const pages = Object.assign(document.createElement('div'), { id: ID, lang: language, innerHTML: body });
+    pages.append(Object.assign(document.createElement('style'), { textContent: IN_PLACE_OF_THE_APP + css }));
+    document.body.append(pages);
+    // The title names the PDF.
+    appTitle = document.title;
+    document.title = name;
+    window.print();
+  },
+  tidy,
+};
