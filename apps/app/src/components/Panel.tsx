@@ -56,7 +56,7 @@ function SidePanel(content: SheetContentProps) {
       tabIndex={-1}
       aria-label={content.title}
       {...webProps({ onKeyDownCapture: leaveOnEscape })}
-      style={[styles.side, { paddingTop: insets.top + 4, paddingBottom: insets.bottom }]}
+      style={[styles.side, { paddingTop: 4, paddingBottom: insets.bottom }]}
     >
       <KeyboardSpace>
         <SheetContent {...content} />
