@@ -20,7 +20,7 @@ export type EnvelopeProblem = 'not_an_offer' | 'damaged' | 'too_large' | 'newer_
 export type Opened = Envelope | { problem: EnvelopeProblem };
 
 const label = z.object({ format: z.literal(FORMAT), version: z.int().check(z.gte(1)) });
-const isInstant = (text: string) => /^[\d-]{10}T[\d:.]+Z$/.test(text) && Date.parse(text) > 0;
+const isInstant = (text: string) => /^[\d-]{10}T[\d:.]+(Z|[+-]\d\d:\d\d)$/.test(text) && Date.parse(text) > 0;
 const contents = z.object({ expiresAt: z.string().check(z.refine(isInstant)), offer: offerSchema });
 
 const written = ({ offer, expiresAt }: Envelope) => ({
@@ -56,7 +56,3 @@ export const openOfferFile = (text: string): Opened =>
 
 export const openOfferFragment = (fragment: string): Opened =>
   open(fragment.length, () => utf8.encode(base64urlnopad.decode(fragment)), 'damaged');
-
-/** The fragment of an offer's link of any origin or scheme, also among other words. */
-export const offerFragmentOf = (text: string): string | null =>
-  /\/nearby\/?(?:\?[^#\s]*)?#([\w-]+)/.exec(text)?.[1] ?? null;
