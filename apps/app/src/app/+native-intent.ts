@@ -1,3 +1,3 @@
-import { routeOf } from '@/features/invites/app-link';
+import { routeOf } from '@/data/app-links';
 
 export const redirectSystemPath = ({ path }: { path: string }): string => routeOf(path);

@@ -7,6 +7,9 @@ export const copyText = (text: string): Promise<boolean> => setStringAsync(text)
 /** Whether there is a share sheet. Most desktop browsers have none. */
 export const CAN_SHARE = Platform.OS !== 'web' || 'share' in navigator;
 
+/** Whether this page could hand a link to the phone app. */
+export const IN_PHONE_BROWSER = Platform.OS === 'web' && /Android|iPhone|iPad/.test(navigator.userAgent);
+
 /** Opens the system's share sheet. A browser rejects when the sheet is only closed, so nothing is reported. */
 export async function shareLink(url: string): Promise<void> {
   // Android shares only the message.

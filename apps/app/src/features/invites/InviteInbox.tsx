@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useSession } from '@/data/session';
 import { Screen } from '@/ui/Screen';
 import { InviteList } from './InviteList';
-import { SignInFirst } from './SignInFirst';
+import { SignInFirst } from '@/components/SignInFirst';
 
 export function InviteInbox() {
   const { t } = useLingui();

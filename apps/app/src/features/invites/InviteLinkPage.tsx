@@ -4,22 +4,21 @@ import Server from 'lucide-react-native/icons/server';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useEffect, useSyncExternalStore } from 'react';
 import { Linking, Platform } from 'react-native';
+import { appLink } from '@/data/app-links';
 import { useHeldInvite } from '@/data/held-invite';
 import { useOpenAccount } from '@/data/replica';
 import { chooseServer, serverUrl, watchServer } from '@/data/server';
 import { useSession } from '@/data/session';
 import { useSignInRequest } from '@/data/sign-in';
 import { useInviteCall } from '@/data/use-invite-call';
+import { IN_PHONE_BROWSER } from '@/platform/share';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { FieldError } from '@/ui/Labelled';
 import { Screen } from '@/ui/Screen';
-import { appLink } from './app-link';
 import { ClaimLink } from './ClaimLink';
-import { SignInFirst } from './SignInFirst';
+import { SignInFirst } from '@/components/SignInFirst';
 import { Waiting } from './Waiting';
-
-const inPhoneBrowser = Platform.OS === 'web' && /Android|iPhone|iPad/.test(navigator.userAgent);
 
 /** A link's secret goes to the server that made it and no other, and only the user moves the app to that server. */
 function OtherServer({ server, signedIn }: { server: string; signedIn: boolean }) {
@@ -73,7 +72,7 @@ export function InviteLinkPage() {
         title={t`You are invited to a project`}
         message={t`Sign in with your email address to see the invite. Joining is free.`}
       >
-        {inPhoneBrowser && present && (
+        {IN_PHONE_BROWSER && present && (
           <Button
             variant="plain"
             label={t`Open in the app`}

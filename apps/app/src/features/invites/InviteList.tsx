@@ -6,7 +6,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { Unreachable } from './Unreachable';
+import { Unreachable } from '@/components/Unreachable';
 import { api } from '@/data/api';
 import { notify } from '@/data/notices';
 import { useServerData } from '@/data/server-data';

@@ -3,9 +3,11 @@ import { INVITE_LINK_DAYS, type InviteLink, type NewInviteLink } from '@team-gan
 import type { Project } from '@team-gantt/core/model/records';
 import LinkIcon from 'lucide-react-native/icons/link';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import Radar from 'lucide-react-native/icons/radar';
 import { useEffect, useState } from 'react';
 import { api } from '@/data/api';
 import { useServerData } from '@/data/server-data';
+import { share } from '@/data/sharing';
 import { useSync } from '@/data/sync';
 import { useInviteCall } from '@/data/use-invite-call';
 import { formatLocale } from '@/i18n/dates';
@@ -18,7 +20,7 @@ import { NewLink } from './NewLink';
 const format = (time: string, options?: Intl.DateTimeFormatOptions) =>
   new Date(time).toLocaleString(formatLocale(), { month: 'short', day: 'numeric', calendar: 'gregory', ...options });
 
-export function InviteLinks({ project: { id: projectId, members } }: { project: Project }) {
+export function InviteLinks({ project: { id: projectId, name, members } }: { project: Project }) {
   const { t } = useLingui();
   const path = `/projects/${projectId}/invites`;
   const online = useSync((sync) => sync.online);
@@ -33,6 +35,12 @@ export function InviteLinks({ project: { id: projectId, members } }: { project: 
 
   async function create() {
     setMade(await invite<NewInviteLink>(projectId, {}));
+    await reload();
+  }
+
+  async function offer() {
+    const link = await invite<NewInviteLink>(projectId, {});
+    if (link) await share({ invite: { projectName: name, url: link.url } });
     await reload();
   }
 
@@ -57,6 +65,12 @@ export function InviteLinks({ project: { id: projectId, members } }: { project: 
         title={t`Link or QR code`}
         subtitle={t`For one person, within ${INVITE_LINK_DAYS} days.`}
         trailing={<Button label={t`Create link`} busy={busy === 'create'} onPress={() => run('create', create)} />}
+      />
+      <ListRow
+        icon={Radar}
+        title={t`Someone nearby`}
+        subtitle={t`Hands a new link to their device.`}
+        trailing={<Button label={t`Send nearby`} busy={busy === 'offer'} onPress={() => run('offer', offer)} />}
       />
       {listed.data?.links.map(({ id, createdAt, expiresAt }) => {
         const created = format(createdAt, { hour: 'numeric', minute: '2-digit' });

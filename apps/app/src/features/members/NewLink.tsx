@@ -4,12 +4,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { QrCode } from '@/components/QrCode';
 import { CAN_SHARE, copyText, shareLink } from '@/platform/share';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { QrCode } from './QrCode';
 
 /** A link that has just been made, which is the only time that it can be shown. */
 export function NewLink({ url, lastDay, onClose }: { url: string; lastDay: string; onClose: () => void }) {

@@ -1,6 +1,6 @@
 import { inviteUrl } from '@team-gantt/core/api/invites';
 import { expect, test } from 'vitest';
-import { appLink, routeOf } from './app-link';
+import { appLink, routeOf } from './app-links';
 
 const SECRET = 'Zm9v-YmFy_MDEyMzQ1Njc4OWFiY2RlZg';
 const SERVER = 'https://plan.example.com:8443';
@@ -14,4 +14,9 @@ test('a link keeps its secret and its server, by either scheme', () => {
 
 test('other addresses pass unchanged', () => {
   for (const url of ['teamgantt://', 'teamgantt://my-page', '/invites']) expect(routeOf(url)).toBe(url);
+});
+
+test('an offer keeps its fragment, by either scheme and through a tracker', () => {
+  for (const start of ['teamgantt://nearby', `${SERVER}/nearby`, `${SERVER}/nearby/?utm_source=chat`])
+    expect(routeOf(`${start}#eyJ-_9`)).toBe('/nearby#eyJ-_9');
 });

@@ -3,10 +3,17 @@ import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
 
+export interface QrProps {
+  text: string;
+  label: string;
+  width: number;
+}
+
 /** Black on white in either theme, with the standard's margin of four modules, since some scanners need both. */
-export function QrCode({ text, label, width }: { text: string; label: string; width: number }) {
+export default function QrDrawing({ text, label, width }: QrProps) {
   const { size, path } = useMemo(() => {
-    const code = encode(text, { ecc: 'M', border: 4 });
+    // A screen does not get scratched, so a long text gains more from larger modules than from redundancy.
+    const code = encode(text, { ecc: text.length > 200 ? 'L' : 'M', border: 4 });
     const squares = code.data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')));
     return { size: code.size, path: squares.join('') };
   }, [text]);
