@@ -5,7 +5,7 @@ import { isOwner } from '@team-gantt/core/rules/access';
 import { StyleSheet, View } from 'react-native';
 import { Panel } from '@/components/Panel';
 import { ProjectDot } from '@/components/ProjectDot';
-import { setArchived } from '@/data/archive';
+import { setArchived } from '@/data/archived-projects';
 import { closePanel, showPanel } from '@/data/panel';
 import { useReplica, useUserId } from '@/data/replica';
 import { Button } from '@/ui/Button';

@@ -4,7 +4,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
-import { setArchived } from '@/data/archive';
+import { setArchived } from '@/data/archived-projects';
 import { showPanel, usePanel } from '@/data/panel';
 import { ListRow } from '@/ui/ListRow';
 import { DuplicateSheet } from './DuplicateSheet';
