@@ -14,12 +14,14 @@ import { activateLanguage, i18n } from '@/i18n/setup';
 import { AppRoot } from '@/platform/AppRoot';
 import { deviceRegion } from '@/platform/locale';
 import { LayerHost } from '@/ui/layers/Layer';
+import { useTheme } from '@/ui/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/features/status/CrashScreen';
 
 activateLanguage(deviceRegion());
 
 export default function RootLayout() {
+  const { color } = useTheme();
   return (
     <I18nProvider i18n={i18n}>
       <AppRoot>
@@ -27,7 +29,7 @@ export default function RootLayout() {
           <StorageBanner />
           <UpdateBanner />
           <SessionBanner />
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: color.surface } }} />
           <NoticeHost />
           <TourHost />
           <PaywallHost />

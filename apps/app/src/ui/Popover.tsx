@@ -3,6 +3,7 @@ import { useWindowDimensions, type View } from 'react-native';
 import { Appear } from './layers/Appear';
 import { Backdrop } from './layers/Backdrop';
 import { Layer } from './layers/Layer';
+import { useKeyboardCover } from './layers/use-keyboard-cover';
 import { place, type Rect } from './placement';
 import { Sheet } from './Sheet';
 import { makeStyles, useLayout } from './theme';
@@ -37,7 +38,9 @@ function Floating({ label, anchor, width = 240, height = 320, onClose, children 
 
   const rect = 'current' in anchor ? measured : { ...anchor, width: 0, height: 0 };
   const size = { width: Math.max(width, rect.width), height };
-  const { below, x, edge, maxHeight } = place(rect, size, window);
+  // A layer ends where the keyboard begins.
+  const free = { width: window.width, height: window.height - useKeyboardCover() };
+  const { below, x, edge, maxHeight } = place({ ...rect, y: Math.min(rect.y, free.height) }, size, free);
   // Window coordinates run from the left in every language.
   const position = { left: x, width: size.width, maxHeight, ...(below ? { top: edge } : { bottom: edge }) };
   return (

@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Appear } from './layers/Appear';
 import { Backdrop } from './layers/Backdrop';
 import { Layer } from './layers/Layer';
+import { useKeyboardCover } from './layers/use-keyboard-cover';
 import { Text } from './Text';
 import { makeStyles, useLayout } from './theme';
 import { RADIUS, SHADOW } from './tokens';
@@ -23,12 +24,19 @@ export interface SheetContentProps {
   children: ReactNode;
 }
 
+/** Whether the keyboard leaves room for little more than the field, as on a phone held sideways. */
+function useCramped(): boolean {
+  const keyboard = useKeyboardCover();
+  return useWindowDimensions().height - keyboard < 280 && keyboard > 0;
+}
+
 export function SheetContent({ title, heading, onClose, footer, scroll = true, children }: SheetContentProps) {
   const { t } = useLingui();
   const styles = useStyles();
+  const cramped = useCramped() && styles.hidden;
   return (
     <>
-      <View style={styles.header}>
+      <View style={[styles.header, cramped]}>
         <View style={styles.heading}>
           {heading ?? (
             <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
@@ -45,7 +53,7 @@ export function SheetContent({ title, heading, onClose, footer, scroll = true, c
       ) : (
         <View style={styles.plainBody}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, cramped]}>{footer}</View>}
     </>
   );
 }
@@ -85,6 +93,7 @@ const useStyles = makeStyles(({ color }) => ({
   wide: { maxWidth: 840 },
   tall: { flexGrow: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingStart: 20, paddingEnd: 10, paddingVertical: 8 },
+  hidden: { display: 'none' },
   heading: { flex: 1 },
   body: { paddingHorizontal: 20, paddingTop: 4, paddingBottom: 20, gap: 16 },
   plainBody: { flexGrow: 1, flexShrink: 1 },

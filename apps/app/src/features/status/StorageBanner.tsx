@@ -35,7 +35,8 @@ export function StorageBanner() {
       icon={TriangleAlert}
       message={describe(failure, unsaved)}
       action={{ label: t`Try again`, onPress: () => void retry() }}
-      style={{ paddingTop: insets.top }}
+      // The screen below leaves room for the status bar too, and the banner lies over that room.
+      style={{ paddingTop: insets.top, marginBottom: -insets.top, zIndex: 1 }}
     />
   );
 }
