@@ -16,7 +16,10 @@ test('a long press lifts a row with a tick, and dropping it reorders', async () 
   await finger.press('C');
   await wait(400);
   expect(screen.getByTestId('lifted-row')).toBeOnTheScreen();
-  expect(require('expo-haptics').selectionAsync).toHaveBeenCalledTimes(1);
+  const { selectionAsync, performAndroidHapticsAsync } = require('expo-haptics');
+  expect(
+    require('react-native').Platform.OS === 'ios' ? selectionAsync : performAndroidHapticsAsync,
+  ).toHaveBeenCalledTimes(1);
   await finger.moveBy(0, -2 * ROW_HEIGHT);
   await finger.release();
   expect((await openPlanner()).titles()).toEqual(['C', 'A', 'B']);

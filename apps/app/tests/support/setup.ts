@@ -20,7 +20,11 @@ jest.mock('expo-secure-store', () => require('./device').secureStore);
 jest.mock('expo-clipboard', () => require('./device').clipboard);
 jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
 jest.mock('react-native-passkeys', () => require('./device').passkeys);
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+jest.mock('expo-haptics', () => ({
+  AndroidHaptics: { Long_Press: 'long-press' },
+  selectionAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
+}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
