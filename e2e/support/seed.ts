@@ -1,8 +1,9 @@
+/// <reference lib="dom" />
 import type { Page } from '@playwright/test';
 import { storedPlans, type ProjectSketch } from '../../packages/core/src/testing/projects';
 
 /** Runs in the page. */
-function writeStore([name, entries]: readonly [string, [string, string][]]) {
+export function writeStore([name, entries]: readonly [string, [string, string][]]) {
   return new Promise((resolve, reject) => {
     const opening = indexedDB.open(`team-gantt-${name}`, 1);
     opening.onupgradeneeded = () => opening.result.createObjectStore('entries');
@@ -39,7 +40,7 @@ export async function seed(page: Page, { projects = [], tier = 'pro', device = {
   );
   await page.evaluate(writeStore, [
     'device',
-    Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]),
-  ]);
+    Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)] as [string, string]),
+  ] as const);
   return ids;
 }
