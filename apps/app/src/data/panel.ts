@@ -6,6 +6,7 @@ export type Panel =
   | { kind: 'newTask'; projectId: string }
   | { kind: 'project'; projectId: string }
   | { kind: 'newProject' }
+  | { kind: 'archived' }
   | { kind: 'import' };
 
 export const usePanel = create<Panel | null>(() => null);
@@ -24,8 +25,10 @@ export function guardPanel(mayLeave: LeaveGuard): () => void {
 
 /** Opens a panel, or closes it with null, if the open one agrees. */
 export async function showPanel(panel: Panel | null): Promise<void> {
-  if (JSON.stringify(panel) === JSON.stringify(usePanel.getState())) return;
-  if (!guard || (await guard())) usePanel.setState(panel, true);
+  const open = usePanel.getState();
+  if (JSON.stringify(panel) === JSON.stringify(open)) return;
+  const keepsForm = panel?.kind === 'task' && open?.kind === 'task' && panel.taskId === open.taskId;
+  if (keepsForm || !guard || (await guard())) usePanel.setState(panel, true);
 }
 
 /** Closes the panel without asking, as after a save. */

@@ -62,6 +62,8 @@ const IN_PROJECT = {
   'GET /tasks/:id/comments': { who: MEMBERS, ids: { id: 'ownersTask' } },
   'PUT /comments/:id': { who: MEMBERS, body: (scene) => ({ taskId: scene.ownersTask, body: 'Hello' }) },
   'DELETE /comments/:id': { who: ['owner'], ids: { id: 'comment' } },
+  'GET /links': { who: MEMBERS },
+  'PUT /links': { who: ['owner'], body: (scene) => ({ links: [{ id: scene.dependency, lag: 2 }] }) },
   'POST /sync': { who: MEMBERS, body: () => exchange() },
   'GET /operations/:id/parts': { who: MEMBERS, ids: { id: 'upload' } },
   'PUT /operations/:id/parts/:n': { who: MEMBERS, ids: { id: 'upload' }, body: () => ({ text: 'x' }) },

@@ -18,7 +18,7 @@ function OpenPanel() {
   return (
     <Suspense>
       {(kind === 'task' || kind === 'newTask') && <TaskPanel Comments={LazyComments} />}
-      {(kind === 'project' || kind === 'newProject') && <ProjectPanel />}
+      {(kind === 'project' || kind === 'newProject' || kind === 'archived') && <ProjectPanel />}
       {kind === 'import' && <ImportSheet />}
     </Suspense>
   );

@@ -1,9 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
+import Archive from 'lucide-react-native/icons/archive';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, StyleSheet } from 'react-native';
 import { arrowPath, Bar, Box, Stage, Stroke } from '@/components/drawing/shapes';
 import { column, Week } from '@/components/drawing/Week';
+import { useHasArchived } from '@/data/archived-projects';
+import { showPanel } from '@/data/panel';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { useLayout, useTheme } from '@/ui/theme';
@@ -31,6 +34,7 @@ function FirstBars() {
 export function EmptyPlanner({ onCreate, onImport }: { onCreate: () => void; onImport: () => void }) {
   const { t } = useLingui();
   const width = useLayout() === 'phone' ? 272 : 340;
+  const archived = useHasArchived();
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <EmptyState
@@ -42,8 +46,21 @@ export function EmptyPlanner({ onCreate, onImport }: { onCreate: () => void; onI
         title={t`Your plan starts here`}
         message={t`Add a project and its tasks, and see them on one timeline with your calendar.`}
       >
-        <Button variant="primary" icon={Plus} label={t`Create your first project`} onPress={onCreate} />
+        <Button
+          variant="primary"
+          icon={Plus}
+          label={archived ? t`New project` : t`Create your first project`}
+          onPress={onCreate}
+        />
         <Button variant="plain" icon={FileUp} label={t`Import a plan`} onPress={onImport} />
+        {archived && (
+          <Button
+            variant="plain"
+            icon={Archive}
+            label={t`Archived projects`}
+            onPress={() => showPanel({ kind: 'archived' })}
+          />
+        )}
       </EmptyState>
     </ScrollView>
   );
