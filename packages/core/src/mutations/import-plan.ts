@@ -4,6 +4,7 @@ import { saysSomething } from '../model/posts';
 import { newComment, putComment } from './comments';
 import { defineMutation } from './mutation';
 import { createProject } from './projects';
+import { addReceivedTasks } from './receive-task';
 import { editTasks } from './tasks';
 
 /** Adds a whole plan as one edit. With `newProject`, that project is created first, under `projectId`. */
@@ -17,7 +18,8 @@ export const importPlan = defineMutation(
   }),
   (scope, { projectId, newProject, tasks, links, comments = [] }) => {
     if (newProject) createProject.run(scope, { ...newProject, id: projectId });
-    editTasks.run(scope, { projectId, add: tasks, addLinks: links });
+    if (newProject?.received) addReceivedTasks(scope, projectId, tasks ?? []);
+    editTasks.run(scope, { projectId, add: newProject?.received ? [] : tasks, addLinks: links });
     for (const comment of comments) putComment(scope, projectId, comment, comment.createdAt);
   },
 );

@@ -8,6 +8,7 @@ import { Draft } from './draft';
 import { importPlan } from './import-plan';
 import type { Context, Mutation, Scope } from './mutation';
 import { createProject, deleteProject, updateProject } from './projects';
+import { receiveTask } from './receive-task';
 import { refuse, Refused, type Refusal } from './refusal';
 import { invalid } from './refusal-of';
 import { restorePlan } from './restore';
@@ -24,6 +25,7 @@ const MUTATIONS = {
   editTasks,
   importPlan,
   restorePlan,
+  receiveTask,
   revert,
   addComment,
   removeComment,

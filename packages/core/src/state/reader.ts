@@ -23,6 +23,6 @@ export interface PlanReader {
   nextSortIndex(task: Task): string | null;
 }
 
-/** The live tasks in all of a user's own projects, which is what the free limit counts. */
+/** The live tasks in a user's own projects but for "Received", which is what the free limit counts. */
 export const ownedTaskCount = (reader: PlanReader, userId: string): number =>
-  reader.projectsOwnedBy(userId).reduce((sum, { id }) => sum + reader.taskCount(id), 0);
+  reader.projectsOwnedBy(userId).reduce((sum, { id, received }) => sum + (received ? 0 : reader.taskCount(id)), 0);

@@ -8,7 +8,7 @@ import type { ProjectTree } from '../state/project-tree';
  * their ids, by which a restore recognises them.
  */
 export function copyOf(
-  { name, color, holidayRegion, workDays, archived }: Project,
+  { name, color, holidayRegion, workDays, archived, received }: Project,
   tree: ProjectTree,
   sortIndex: string,
   projectId: string,
@@ -16,7 +16,7 @@ export function copyOf(
   const tasks = flatten(tree.roots).map(({ task }) => task);
   return {
     projectId,
-    newProject: { name, color, holidayRegion, workDays, archived, sortIndex },
+    newProject: { name, color, holidayRegion, workDays, archived, received, sortIndex },
     tasks: tasks.map(
       ({ projectId: _project, assigneeId: _assignee, updatedAt: _updated, deletedAt: _deleted, ...task }) => task,
     ),

@@ -19,7 +19,7 @@ export function describeOperation({ name, args, about: { project, task, taskCoun
   if (task === null) return t`Change the project “${project}”`;
   if (name === 'addComment') return t`Comment on “${task}” in “${project}”`;
   const { add, remove } = args as ArgsOf<'editTasks'>;
-  if (add?.length) return t`Add “${task}” to “${project}”`;
+  if (add?.length || name === 'receiveTask') return t`Add “${task}” to “${project}”`;
   if (remove?.length) return t`Delete “${task}” from “${project}”`;
   return taskCount === 0 ? t`Change the links of “${task}” in “${project}”` : t`Change “${task}” in “${project}”`;
 }
@@ -27,7 +27,9 @@ export function describeOperation({ name, args, about: { project, task, taskCoun
 /** What the user typed or chose, a line per task, to paste elsewhere. */
 export function operationAsText(operation: Operation): string {
   const { add = [], tasks = [], update = [] } = operation.args as ArgsOf<'editTasks'> & ArgsOf<'importPlan'>;
-  const written = operation.name === 'revert' ? [] : [...add, ...tasks, ...update.map((edit) => edit.fields)];
+  const received = operation.name === 'receiveTask' ? [(operation.args as ArgsOf<'receiveTask'>).task] : [];
+  const written =
+    operation.name === 'revert' ? [] : [...add, ...tasks, ...received, ...update.map((edit) => edit.fields)];
   const lines = written.map(({ title, startDate, endDate, progress, description }) =>
     [
       title,
