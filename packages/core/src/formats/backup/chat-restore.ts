@@ -41,17 +41,16 @@ export function chatRestore(
       heldAs(id) ? heldAs(id)?.memberIds.join() === restorer.userId : !refusedIds.has(id),
     );
     const copy = heldAs(conversationId);
-    const [deletedIds, liveIds] = [new Set(copy?.deletedIds), new Set(copy?.messages.map(({ id }) => id))];
+    const usedIds = new Set(copy && [...copy.deletedIds, ...copy.messages.map(({ id }) => id)]);
     const posts = chat.messages
       .filter((saved) => missing.has(saved))
       .flatMap((saved) =>
         rewritten(saved, {
-          id: firstFitting(derivedId(conversationId, saved.id), (id) => !deletedIds.has(id)),
+          id: firstFitting(derivedId(conversationId, saved.id), (id) => !usedIds.has(id)),
           copyOf: plan.names[saved.authorId] ?? '',
           hasFile: (fileId) => backup.hasFile(plan.id, fileId),
         }),
-      )
-      .filter(({ post }) => !liveIds.has(post.id));
+      );
     if (posts.length === 0) return [];
 
     const actions = posts.map(({ post }): ChatAction => ({ name: 'send', args: post }));

@@ -184,7 +184,10 @@ describe('other accounts', () => {
     const { replica, projectId, comment } = await launch([{ title: 'A' }, { title: 'B', after: ['A'] }]);
     comment('A', 'Before signing in');
     const account = await device(ANN);
-    account.mutate('importPlan', copyOf(replica.state.project(projectId), replica.state.tree(projectId), 'a0', nextId));
+    account.mutate(
+      'importPlan',
+      copyOf(replica.state.project(projectId), replica.state.tree(projectId), 'a0', nextId()),
+    );
     expect(restoreInto(account, await backupOf(replica)).changes).toEqual([]);
   });
 
