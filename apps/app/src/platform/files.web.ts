@@ -41,6 +41,8 @@ export function watchDropsOn(
       if (!event.dataTransfer?.types.includes('Files')) return;
       // Or the browser would leave the app to open the file.
       event.preventDefault();
+      // The innermost watcher takes the files.
+      event.stopPropagation();
       handle(event.dataTransfer.files);
     };
     target.addEventListener(type, listener, { signal: watching.signal });

@@ -14,6 +14,7 @@ import { sweep, type Filing } from './sweep';
 const PATH = '/attachments/:projectId/:id';
 const params = projectParams.extend({ id: anyCaseId });
 
+const SILENCE_MS = 120_000;
 const FIRST_SWEEP_MS = 60_000;
 const SWEEP_MS = 3600_000;
 
@@ -22,22 +23,28 @@ function uploadRoute(app: Api, filing: Filing): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_request, _body, done) => done(null));
   const summary = "Upload a file's bytes as the request's body";
-  app.put(PATH, { schema: { summary, params, response: { 200: z.object({ bytes: z.int() }) } } }, async (request) => {
-    const { raw, headers, user } = request;
-    try {
-      return await receive(filing, {
-        key: request.params,
-        userId: user.id,
-        declaredBytes: Number(headers['content-length'] ?? 0),
-        content: raw.iterator({ destroyOnReturn: false }),
-      });
-    } catch (error) {
-      throw raw.errored ? new HttpError(400, 'bad_request', 'The upload broke off.') : error;
-    } finally {
-      // A sender that is still writing reads no refusal until it has finished.
-      raw.resume();
-    }
-  });
+  app.put(
+    PATH,
+    { schema: { summary, params, response: { 200: z.object({ bytes: z.int() }) } } },
+    async (request, reply) => {
+      const { raw, headers, user } = request;
+      // A phone that has lost its network never closes the connection.
+      reply.raw.setTimeout(SILENCE_MS);
+      try {
+        return await receive(filing, {
+          key: request.params,
+          userId: user.id,
+          declaredBytes: Number(headers['content-length'] ?? 0),
+          content: raw.iterator({ destroyOnReturn: false }),
+        });
+      } catch (error) {
+        throw raw.errored ? new HttpError(400, 'bad_request', 'The upload broke off.') : error;
+      } finally {
+        // A sender that is still writing reads no refusal until it has finished.
+        raw.resume();
+      }
+    },
+  );
 }
 
 function downloadRoute(app: Api, { db, storage }: Filing): void {

@@ -41,12 +41,12 @@ function Item({ draft, attachment, onView }: Props & { attachment: Attachment; o
   const { t } = useLingui();
   const styles = useStyles();
   const { color } = useTheme();
-  const { id, name } = attachment;
+  const { name } = attachment;
   return (
     <View role="listitem">
       {isPicture(attachment) ? (
         <Touchable filled aria-label={t`View ${name}`} onPress={onView} style={styles.thumbnail}>
-          <Picture projectId={draft.projectId} id={id} fit="cover" tint={color.muted} small />
+          <Picture projectId={draft.projectId} picture={attachment} fit="cover" tint={color.muted} small />
         </Touchable>
       ) : (
         <View style={styles.file}>

@@ -37,8 +37,9 @@ export function FileRow({ projectId, attachment, onLongPress }: Props) {
       return { badge: <ProgressRing share={saving} color={color.accent} label={t`Downloading`} /> };
     if (saving) return { note: saving.note, noteTone: saving.failed ? ('late' as const) : undefined };
     if (upload === null) return {};
-    const badge = <UploadMark status={upload} color={color.accent} />;
-    if (typeof upload !== 'number') return { badge, note: upload === 'queued' ? t`Waiting to upload` : undefined };
+    const failed = typeof upload !== 'number' && upload !== 'queued';
+    const badge = <UploadMark status={upload} color={failed ? color.late : color.accent} />;
+    if (typeof upload !== 'number') return { badge, note: failed ? undefined : t`Waiting to upload` };
     const share = formatShare(upload);
     return { badge, note: t`Uploading, ${share}` };
   }

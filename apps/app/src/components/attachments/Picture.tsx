@@ -8,6 +8,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { showAttachment } from '@/data/attachments/read';
 import type { DownloadFailure } from '@/data/attachments/replies';
 import { Text } from '@/ui/Text';
+import { THEMES } from '@/ui/tokens';
 import { describeDownloadFailure } from './wording';
 
 const ICONS = { waiting: Clock, unreachable: CloudOff, gone: ImageOff };
@@ -16,7 +17,7 @@ export const isPicture = ({ mime }: Attachment): boolean => isPlainImage(mime);
 
 interface Props {
   projectId: string;
-  id: string;
+  picture: Attachment;
   fit: 'cover' | 'contain';
   /** The colour of what stands in for it. */
   tint: string;
@@ -24,7 +25,7 @@ interface Props {
   small?: boolean;
 }
 
-function Loading({ projectId, id, fit, tint, small }: Props) {
+function Loading({ projectId, picture: { id, mime }, fit, tint, small }: Props) {
   const [state, setState] = useState<{ uri: string } | DownloadFailure | null>(null);
   useEffect(() => {
     const leaving = new AbortController();
@@ -47,7 +48,7 @@ function Loading({ projectId, id, fit, tint, small }: Props) {
         // Android would otherwise hold every thumbnail at full size.
         resizeMethod={fit === 'cover' ? 'resize' : 'none'}
         onError={() => setState('gone')}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, mime !== 'image/jpeg' && styles.backing]}
       />
     );
   }
@@ -65,9 +66,11 @@ function Loading({ projectId, id, fit, tint, small }: Props) {
 }
 
 /** Fills its parent with an attached image, as soon as there is one to be had, and until then says why not. */
-export const Picture = (props: Props) => <Loading key={`${props.projectId} ${props.id}`} {...props} />;
+export const Picture = (props: Props) => <Loading key={`${props.projectId} ${props.picture.id}`} {...props} />;
 
 const styles = StyleSheet.create({
   standIn: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', gap: 4, padding: 8 },
+  // Behind what is clear in it, so that both black and white lines show in either theme.
+  backing: { backgroundColor: THEMES.light.color.edge },
   words: { textAlign: 'center' },
 });

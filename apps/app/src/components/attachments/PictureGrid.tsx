@@ -30,14 +30,15 @@ const ratioOf = ({ width = 4, height = 3 }: Attachment, least: number) =>
 
 type TileProps = Omit<Props, 'pictures'> & { picture: Attachment; ratio: number; onPress: () => void };
 
-function Tile({ projectId, picture: { id, name }, ratio, ...presses }: TileProps) {
+function Tile({ projectId, picture, ratio, ...presses }: TileProps) {
   const { t } = useLingui();
   const styles = useStyles();
   const { color } = useTheme();
+  const { id, name } = picture;
   const upload = useUploadStatus(projectId, id);
   return (
     <Touchable filled aria-label={t`View ${name}`} {...presses} style={[styles.tile, { aspectRatio: ratio }]}>
-      <Picture projectId={projectId} id={id} fit="cover" tint={color.muted} />
+      <Picture projectId={projectId} picture={picture} fit="cover" tint={color.muted} />
       {upload !== null && (
         <View style={styles.mark}>
           <UploadMark status={upload} color={color.onInverse} />
@@ -76,7 +77,7 @@ export function PictureGrid({ projectId, pictures, onLongPress }: Props) {
 const useStyles = makeStyles(({ color }) => ({
   grid: { gap: 2, overflow: 'hidden', borderRadius: RADIUS.card, borderWidth: 1, borderColor: color.line },
   row: { flexDirection: 'row', gap: 2 },
-  tile: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: color.chip },
+  tile: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: color.sunken },
   mark: {
     width: 40,
     height: 40,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -15,19 +15,20 @@ function within(value: number, limit: number): number {
 
 /** The picture under the fingers: a pinch or a double tap zooms, and a drag pans it, or swipes it when it is whole. */
 export function Stage({ picture, onTurn, onClose, children }: StageProps): ReactNode {
-  const frame = useSharedValue({ width: 0, height: 0 });
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
   const scale = useSharedValue(1);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
   const pinched = useSharedValue(false);
   const ratio = (picture.width ?? 1) / (picture.height ?? 1);
+  const fitted = Math.min(frame.width, frame.height * ratio);
   const swiped = (byX: number, byY: number) => endSwipe(byX, byY, { onTurn, onClose });
 
   /** Comes to rest with no gap between the picture and an edge that it could cover. */
   const settle = (to: number, atX: number, atY: number) => {
     'worklet';
-    const { width, height } = frame.get();
-    const shown = Math.min(width, height * ratio) * to;
+    const { width, height } = frame;
+    const shown = fitted * to;
     scale.set(withTiming(to));
     x.set(withTiming(within(atX, Math.max(0, shown - width) / 2)));
     y.set(withTiming(within(atY, Math.max(0, shown / ratio - height) / 2)));
@@ -39,8 +40,8 @@ export function Stage({ picture, onTurn, onClose, children }: StageProps): React
       const by = Math.max(1, Math.min(MOST_ZOOM, scale.get() * scaleChange)) / scale.get();
       pinched.set(true);
       scale.set(scale.get() * by);
-      x.set(x.get() * by + (focalX - frame.get().width / 2) * (1 - by));
-      y.set(y.get() * by + (focalY - frame.get().height / 2) * (1 - by));
+      x.set(x.get() * by + (focalX - frame.width / 2) * (1 - by));
+      y.set(y.get() * by + (focalY - frame.height / 2) * (1 - by));
     })
     .onEnd(() => settle(scale.get(), x.get(), y.get()));
 
@@ -62,7 +63,7 @@ export function Stage({ picture, onTurn, onClose, children }: StageProps): React
     .maxDistance(24)
     .onEnd((tap) => {
       const to = scale.get() > 1 ? 1 : TAP_ZOOM;
-      settle(to, (tap.x - frame.get().width / 2) * (1 - to), (tap.y - frame.get().height / 2) * (1 - to));
+      settle(to, (tap.x - frame.width / 2) * (1 - to), (tap.y - frame.height / 2) * (1 - to));
     });
 
   const moved = useAnimatedStyle(() => ({
@@ -76,13 +77,13 @@ export function Stage({ picture, onTurn, onClose, children }: StageProps): React
         role="img"
         aria-label={picture.name}
         collapsable={false}
-        onLayout={({ nativeEvent: { layout } }) => frame.set({ width: layout.width, height: layout.height })}
-        style={styles.fill}
+        onLayout={({ nativeEvent: { layout } }) => setFrame({ width: layout.width, height: layout.height })}
+        style={styles.frame}
       >
-        <Animated.View style={[styles.fill, moved]}>{children}</Animated.View>
+        <Animated.View style={[{ width: fitted, height: fitted / ratio }, moved]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ frame: { flex: 1, alignItems: 'center', justifyContent: 'center' } });

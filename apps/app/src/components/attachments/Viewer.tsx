@@ -71,7 +71,7 @@ function Page({ projectId, pictures, picture, onTurn, onClose }: Omit<Props, 'fi
       </View>
       <View style={styles.middle}>
         <Stage key={picture.id} picture={picture} onTurn={onTurn} onClose={onClose}>
-          <Picture projectId={projectId} id={picture.id} fit="contain" tint={color.muted} />
+          <Picture projectId={projectId} picture={picture} fit="contain" tint={color.muted} />
         </Stage>
         {count > 1 && (
           <>

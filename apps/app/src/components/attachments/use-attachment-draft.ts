@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import type { Attachment } from '@team-gantt/core/model/posts';
-import pLimit from 'p-limit';
 import { useRef, useState } from 'react';
 import { keepDraft } from '@/data/attachments/draft';
 import { cleanName } from '@/data/attachments/prepare';
@@ -10,9 +9,6 @@ import { requirePlan } from '@/data/plan';
 import { media } from '@/platform/media';
 import type { MediaSource, Picked } from '@/platform/media.types';
 import { describeDraftProblem, describeTooMany } from './wording';
-
-/** A decoded photo takes tens of megabytes. This also keeps files in the order they were picked. */
-const oneAtATime = pLimit(1);
 
 export interface AttachmentDraft {
   projectId: string;
@@ -64,7 +60,7 @@ export function useAttachmentDraft(
       room.current -= taken.length;
       if (taken.length < files.length) report(describeTooMany(files.length - taken.length));
       setPreparing((count) => count + taken.length);
-      await Promise.all(taken.map((file) => oneAtATime(attach, file)));
+      await Promise.all(taken.map(attach));
     }
     for (const file of files) file.dispose();
   }
