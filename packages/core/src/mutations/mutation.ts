@@ -63,10 +63,11 @@ export function winning<Fields extends object>(
   id: string,
   fields: Fields,
 ): Partial<Fields> {
+  if (!scope.wins) return fields;
   const lost = new Set<string>();
   for (const group of FIELD_GROUPS[table]) {
     const isSet = group.some((name) => fields[name as keyof Fields] !== undefined);
-    if (isSet && scope.wins?.(table, id, group[0]) === false) for (const name of group) lost.add(name);
+    if (isSet && !scope.wins(table, id, group[0])) for (const name of group) lost.add(name);
   }
   if (lost.size === 0) return fields;
   scope.skip();
@@ -82,12 +83,14 @@ export function patched<Row extends { updatedAt: number }>(
   fields: NoInfer<Partial<Row>>,
   stamp: number,
 ): Row | null {
-  const differing = Object.entries(fields).filter(
-    ([name, value]) => value !== undefined && value !== fieldOf(row, name),
-  );
-  return differing.length === 0
-    ? null
-    : withoutDefaults({ ...row, ...Object.fromEntries(differing), updatedAt: stamp });
+  let result: Row | null = null;
+  for (const name in fields) {
+    const value = fields[name];
+    if (value === undefined || value === fieldOf(row, name)) continue;
+    result ??= { ...row, updatedAt: stamp };
+    result[name] = value;
+  }
+  return result && withoutDefaults(result);
 }
 
 export const deleted = <Row extends object>(row: Row, stamp: number) => ({

@@ -28,8 +28,11 @@ export type RevertArgs = z.input<typeof revertArgs>;
 
 type Fields = Record<string, unknown>;
 
-const pick = (row: object, names: readonly string[]): Fields =>
-  Object.fromEntries(names.map((name) => [name, fieldOf(row, name)]));
+function pick(row: object, names: readonly string[]): Fields {
+  const fields: Fields = {};
+  for (const name of names) fields[name] = fieldOf(row, name);
+  return fields;
+}
 
 /** The arguments that take an edit back, or null if it changed nothing that undo covers. */
 export function inverseOf(of: string, changes: readonly Change[]): RevertArgs | null {
@@ -57,10 +60,9 @@ export function inverseOf(of: string, changes: readonly Change[]): RevertArgs | 
       args[table][isLive(after) ? 'remove' : 'restore'].push(after.id);
     else if (old) {
       for (const group of FIELD_GROUPS[table]) {
-        const from = pick(after, group);
         // Collapsing is a way of looking, not an edit.
-        if (group[0] !== 'collapsed' && !holds(old, from))
-          args[table].fields.push({ id: after.id, from, to: pick(old, group) });
+        if (group[0] !== 'collapsed' && group.some((name) => fieldOf(old, name) !== fieldOf(after, name)))
+          args[table].fields.push({ id: after.id, from: pick(after, group), to: pick(old, group) });
       }
     }
   }

@@ -9,15 +9,16 @@ const A_MONDAY = -3;
 /** The weekday's bit in a project's `workDays`. */
 export const weekdayBit = (weekday: Weekday): number => 1 << ((weekday + 6) % 7);
 
-/** A project's working week, less its holidays. Every answer takes one binary search of the holidays per day given. */
+/** A project's working week, less its holidays. Counting takes constant time, and finding a day a binary search. */
 export class WorkingCalendar {
   /** The week's working days, as days after its Monday. */
   private readonly offsets: number[] = [];
   /** For each day from Monday on, how many working days of its week come before it. */
   private readonly earlier: number[] = [];
-  /** Those that would be working days, in order. */
-  private readonly holidays: Day[];
-  /** For each of those, the rank of the working day after it. */
+  private readonly firstHoliday: Day;
+  /** For each day from the first holiday to the day after the last, how many working days they have taken before it. */
+  private readonly taken: Int32Array;
+  /** For each holiday that takes one, the rank of the working day after it. */
   private readonly holidayRanks: number[];
 
   constructor(
@@ -28,10 +29,13 @@ export class WorkingCalendar {
       this.earlier.push(this.offsets.length);
       if (workDays & (1 << offset)) this.offsets.push(offset);
     }
-    this.holidays = [...new Set(holidays)]
+    const days = [...new Set(holidays)]
       .filter((day) => this.rankInWeeks(day + 1) > this.rankInWeeks(day))
       .sort((a, b) => a - b);
-    this.holidayRanks = this.holidays.map((day, passed) => this.rankInWeeks(day) - passed);
+    const first = (this.firstHoliday = days[0] ?? 0);
+    this.taken = new Int32Array((days.at(-1) ?? first) - first + 2);
+    days.forEach((day, i) => this.taken.fill(i + 1, day + 1 - first, (days[i + 1] ?? Infinity) + 1 - first));
+    this.holidayRanks = days.map((day, passed) => this.rankInWeeks(day) - passed);
   }
 
   isWorking(day: Day): boolean {
@@ -72,7 +76,7 @@ export class WorkingCalendar {
 
   /** Working days are numbered in order. A day off has the number of the next one. */
   private rank(day: Day): number {
-    return this.rankInWeeks(day) - firstIndexWhere(this.holidays, (holiday) => holiday >= day);
+    return this.rankInWeeks(day) - this.taken[Math.max(0, Math.min(this.taken.length - 1, day - this.firstHoliday))]!;
   }
 
   private dayAt(rank: number): Day {
