@@ -21,8 +21,8 @@ const FILE_ERRORS: Record<string, string> = {
   EACCES: 'permission is denied',
 };
 
-/** Reads a file as the app does: its size is checked first, then it is decoded as UTF-8. */
-export async function readInput(file: string): Promise<string> {
+/** Reads a file as the app does: its size is checked first. */
+export async function readBytes(file: string): Promise<Uint8Array> {
   // npm runs scripts in the package's root, and keeps the user's own folder in INIT_CWD.
   const path = resolve(process.env.INIT_CWD ?? '.', file);
   const refuse = (error: NodeJS.ErrnoException): never => {
@@ -32,5 +32,7 @@ export async function readInput(file: string): Promise<string> {
   if (size > LIMITS.importBytes) {
     throw new Refusal(`${file} is ${Math.ceil(size / MEGABYTE)} MB. The limit is ${LIMITS.importBytes / MEGABYTE} MB.`);
   }
-  return new TextDecoder().decode(await readFile(path).catch(refuse));
+  return readFile(path).catch(refuse);
 }
+
+export const readInput = async (file: string): Promise<string> => new TextDecoder().decode(await readBytes(file));

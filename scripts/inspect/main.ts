@@ -11,7 +11,7 @@ const USAGE = [
   "Prints, as JSON, what the app's own readers make of a file.",
   '',
   'Usage: npm run -s inspect -- COMMAND',
-  ...Object.entries(COMMANDS).map(([name, command]) => `  ${synopsis(name, command).padEnd(24)}${command.summary}`),
+  ...Object.entries(COMMANDS).map(([name, command]) => `  ${synopsis(name, command).padEnd(30)}${command.summary}`),
 ].join('\n');
 
 async function inspect([name, ...args]: string[]): Promise<string> {

@@ -25,8 +25,8 @@ it('prints the tasks and the warnings as JSON', () => {
   expect(status).toBe(0);
   expect(JSON.parse(stdout)).toEqual({
     tasks: [
-      { title: 'A', start: '2027-06-03', end: '2027-06-05', progress: 0, parent: null, dependsOn: [] },
-      { title: 'B', start: null, end: null, progress: 0, parent: null, dependsOn: [0] },
+      { title: 'A', start: '2027-06-03', end: '2027-06-05', progress: 0, parent: null, dependsOn: [], critical: true },
+      { title: 'B', start: null, end: null, progress: 0, parent: null, dependsOn: [0], critical: false },
     ],
     warnings: [
       expect.stringMatching(/^1 task has no dates\..* Row 3: B\.$/),

@@ -30,6 +30,12 @@ describe('a file as people save it reads like a clean one', () => {
   });
 });
 
+it('reads rows that span the pieces in which a long file is parsed', () => {
+  const notes = Array.from({ length: 60 }, (_, index) => 'a "b",\n'.repeat(index * 40) + index);
+  const rows = notes.map((text, index) => `\uFEFFT${index},"${text.replaceAll('"', '""')}"`);
+  expect(planOf(['title,notes', ...rows]).each('notes')).toEqual(notes);
+});
+
 it('reads semicolons with German dates as one task', () => {
   expect(planOf(['title;start;end', 'Dach;03.06.2027;25.06.2027']).tasks).toMatchObject([
     { title: 'Dach', start: '2027-06-03', end: '2027-06-25' },
@@ -93,22 +99,19 @@ it('lists the rows and cells that it leaves out', () => {
 });
 
 describe('refusals name the cause and the row', () => {
-  const decoded = (bytes) => new TextDecoder().decode(bytes);
   it.each([
     [{ code: 'empty' }, ' \n,,\n'],
     [{ code: 'no_tasks' }, [CLEAN[0]]],
     [{ code: 'no_title_column' }, ['Dear Mia,', 'see you soon']],
     [{ code: 'no_title_column' }, ['start,end,assignee', '2027-06-03,2027-06-04,']],
-    [{ code: 'not_a_table' }, '<?xml version="1.0"?>\n<project name="a"/>'],
-    [{ code: 'not_a_table' }, 'BEGIN:VCALENDAR'],
-    [{ code: 'binary' }, 'PK\u0003\u0004\u0014\0\0\0'],
-    [{ code: 'binary' }, decoded(Buffer.from(CLEAN.join('\n'), 'utf16le'))],
-    [{ code: 'not_utf8', row: 3 }, decoded(Buffer.from('title\nRoof\nFaçade', 'latin1'))],
+    [{ code: 'not_a_table' }, '[{"title": "A"}]'],
+    [{ code: 'calendar' }, 'BEGIN:VCALENDAR'],
+    [{ code: 'bad_encoding', row: 3 }, 'title\nRoof\nFa\uFFFDade'],
     [{ code: 'unclosed_quote', row: 4 }, [...CLEAN, '"Paint,2027-06-03', 'Clean,2027-06-04']],
     [{ code: 'unclosed_quote', row: 2 }, ['title', '"Roof', '"Walls"']],
     [{ code: 'title_too_long', row: 3, limit: 500 }, ['title', '🏠'.repeat(500), 'x'.repeat(501)]],
     [{ code: 'notes_too_long', row: 2 }, ['title,notes', `A,${'x'.repeat(20_001)}`]],
-    [{ code: 'notes_too_long', row: 2 }, ['title,notes', `A,"${'"" '.repeat(5e6)}"`]],
+    [{ code: 'row_too_long', row: 2, limit: 2e6 }, ['title,notes', `A,"${'"" '.repeat(1e6)}"`]],
     [{ code: 'too_many_columns', row: 1 }, ','.repeat(20_000)],
   ])('%j', (refusal, lines) => expect(refusalOf(lines)).toMatchObject(refusal));
 

@@ -2,41 +2,45 @@ import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { View } from 'react-native';
+import { ProgressBar } from '@/components/job/ProgressBar';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { IS_TOUCH } from '@/ui/metrics';
+import { CONTROL, IS_TOUCH } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
-import type { PlanFile } from './use-plan-file';
+import { EncodingChoice } from './FileChoices';
+import type { usePlanFile } from './use-plan-file';
 
-interface ChooseFileProps {
-  file: PlanFile;
-  /** A file is being dragged over the window. */
-  hovering: boolean;
-  onChoose: () => void;
-}
-
-export function ChooseFile({ file, hovering, onChoose }: ChooseFileProps) {
+export function ChooseFile({ file, hovering, choose, paste, clear }: ReturnType<typeof usePlanFile>) {
   const { t } = useLingui();
   const styles = useStyles();
-  const name = file.status === 'reading' ? file.name : null;
-  const invitation = IS_TOUCH ? t`Start from a CSV file` : t`Drop a CSV file here`;
   return (
     <>
       {file.status === 'failed' && <Banner inset tone="error" icon={CircleAlert} message={file.message} />}
+      {file.status === 'failed' && file.reopen && <EncodingChoice value={null} reopen={file.reopen} />}
       <View style={[styles.zone, !IS_TOUCH && styles.dropZone, hovering && styles.hovering]}>
         <EmptyState
           icon={FileSpreadsheet}
-          title={name === null ? invitation : t`Reading ${name}…`}
-          message={t`From Excel, Google Sheets, Jira, Asana, GanttProject or MS Project.`}
+          title={IS_TOUCH ? t`Start from a file` : t`Drop a file here`}
+          message={t`An Excel workbook, CSV, MS Project XML or a GanttProject file. Or paste rows from a spreadsheet.`}
         >
-          <Button variant="primary" label={t`Choose a file`} busy={name !== null} onPress={onChoose} />
+          {file.status === 'reading' ? (
+            <View style={styles.reading}>
+              <ProgressBar {...file.progress} />
+              <Button variant="plain" label={t`Cancel`} onPress={clear} />
+            </View>
+          ) : (
+            <>
+              <Button variant="primary" label={t`Choose a file`} onPress={choose} />
+              <Button variant="plain" label={t`Paste rows`} onPress={paste} />
+            </>
+          )}
         </EmptyState>
       </View>
       <Text variant="caption" tone="muted" style={styles.note}>
-        {t`One row for each task, with its title and dates. Progress, subtasks, links and notes come along. You see a preview before anything changes.`}
+        {t`Subtasks, links, milestones, progress, notes and assignees come along. You see a preview before anything changes.`}
       </Text>
     </>
   );
@@ -46,5 +50,6 @@ const useStyles = makeStyles(({ color }) => ({
   zone: { paddingVertical: 8, borderRadius: RADIUS.card },
   dropZone: { borderWidth: 1, borderStyle: 'dashed', borderColor: color.edge },
   hovering: { borderColor: color.accent, backgroundColor: color.accentTint },
+  reading: { width: 260, minHeight: CONTROL * 2 + 8, justifyContent: 'space-between' },
   note: { textAlign: 'center' },
 }));

@@ -35,6 +35,9 @@ function useRoleOptions(): Option<Role | null>[] {
     outline: t`Outline number`,
     level: t`Outline level`,
     dependsOn: t`Depends on`,
+    milestone: t`Milestone`,
+    assignee: t`Assignee`,
+    email: t`Assignee’s e-mail`,
     notes: t`Notes`,
   };
   return [{ value: null, label: t`Leave out` }, ...ROLES.map((role) => ({ value: role, label: names[role] }))];

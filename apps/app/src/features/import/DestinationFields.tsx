@@ -17,7 +17,9 @@ interface DestinationFieldsProps {
 export function DestinationFields({ value, onChange }: DestinationFieldsProps) {
   const { t } = useLingui();
   const userId = useUserId();
-  const projects = useReplica((state) => state.projects()).filter((project) => canEditAll(project, userId));
+  const projects = useReplica((state) => state.projects()).filter(
+    (project) => canEditAll(project, userId) && !project.archived && !project.received,
+  );
   const options: Option<string>[] = [
     { value: '', label: t`A new project` },
     ...projects.map(({ id, name, color }) => ({

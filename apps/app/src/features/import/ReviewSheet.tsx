@@ -1,69 +1,88 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { Table } from '@team-gantt/core/formats/table/table';
+import { isUnicode } from '@team-gantt/core/formats/encodings';
+import { DEFAULTS } from '@team-gantt/core/model/defaults';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from '@/components/job/ProgressBar';
 import { closePanel } from '@/data/panel';
+import { useReplica } from '@/data/replica';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
-import { makeStyles, useLayout, useTheme } from '@/ui/theme';
+import { Text } from '@/ui/Text';
+import { makeStyles, useLayout } from '@/ui/theme';
 import { ColumnRoles } from './ColumnRoles';
 import { DateOrderQuestion, DayCountChoice } from './DateChoices';
 import { projectNameOf, type Destination } from './destination';
 import { DestinationFields } from './DestinationFields';
+import { EncodingChoice, SheetChoice } from './FileChoices';
 import { TaskPreview } from './TaskPreview';
 import { UnlockNotice } from './UnlockNotice';
 import { useImport } from './use-import';
-import { usePlanReading } from './use-plan-reading';
+import type { OpenedFile } from './use-plan-file';
+import { useReview } from './use-review';
 import { Warnings } from './Warnings';
-import { describeRefusal } from './wording';
+import { formatWeek } from './week';
+import { describeRefusal } from './wording/describe';
 
 interface ReviewSheetProps {
-  fileName: string;
-  table: Table;
-  onChooseFile: () => void;
+  file: OpenedFile;
+  /** Null until the user has changed the destination. */
+  chosen: Destination | null;
+  onChoose: (destination: Destination) => void;
+  onChangeFile: () => void;
 }
 
 /** Shows what a file will bring, lets the user amend how it is read, and imports it. */
-export function ReviewSheet({ fileName, table, onChooseFile }: ReviewSheetProps) {
+export function ReviewSheet({ file, chosen, onChoose, onChangeFile }: ReviewSheetProps) {
   const { t, i18n } = useLingui();
   const styles = useStyles();
-  const { color } = useTheme();
   const phone = useLayout() === 'phone';
-  const [destination, setDestination] = useState<Destination>({ projectId: null, name: projectNameOf(fileName) });
-  const { plan, refusal, question, choices, busy, answer, assign } = usePlanReading(table);
-  const { locked, own, importing, error, start } = useImport(plan, destination);
+  const { name: fileName, source, reopen } = file;
+  const name = projectNameOf(fileName ?? t`Pasted plan`, source.plan?.name);
+  const destination = useMemo(() => chosen ?? { projectId: null, name }, [chosen, name]);
+  const project = useReplica((state) => (destination.projectId ? state.project(destination.projectId) : undefined));
+  const { review, refusal, question, choices, progress: checking, answer, assign } = useReview(source, project);
+  const { locked, own, progress: importing, error, start, cancel } = useImport(review, destination, project);
 
   const problem =
     refusal?.code === 'no_title_column'
       ? t`Under Columns, choose the one that holds the tasks’ titles.`
       : refusal && refusal.code !== 'ambiguous_dates' && describeRefusal(i18n, refusal);
   const message = problem || error;
+  const progress = importing ?? checking;
   const usesDurations =
-    choices.dayCount !== undefined || plan?.warnings.some(({ code }) => code === 'from_working_days');
-  const count = plan?.tasks.length ?? 0;
-  const action = importing
-    ? t`Importing…`
-    : plural(count, { 0: 'Import', one: 'Import # task', other: 'Import # tasks' });
+    choices.dayCount !== undefined || review?.warnings.some(({ code }) => code === 'from_working_days');
+  const encodingInDoubt = source.encoding && (!isUnicode(source.encoding) || refusal?.code === 'bad_encoding');
+  const workDays = source.plan?.workDays;
+  const week = workDays && workDays !== (project?.workDays ?? DEFAULTS.workDays) ? formatWeek(workDays) : null;
+  const count = review?.plan.tasks.length ?? 0;
 
   return (
     <Sheet
       wide
       tall
-      title={t`Import ${fileName}`}
+      title={fileName === null ? t`Import pasted rows` : t`Import ${fileName}`}
       onClose={closePanel}
       footer={
         <>
+          {progress && <ProgressBar {...progress} />}
           {/* Here it stays in view while the user scrolls to the columns to mend it. */}
-          {message && <Banner inset tone="error" icon={CircleAlert} message={message} style={styles.error} />}
-          <Button label={t`Change file`} disabled={importing} onPress={onChooseFile} />
+          {!progress && message && (
+            <Banner inset tone="error" icon={CircleAlert} message={message} style={styles.error} />
+          )}
+          {importing ? (
+            <Button label={t`Cancel`} onPress={cancel} />
+          ) : (
+            <Button label={fileName === null ? t`Back` : t`Change file`} onPress={onChangeFile} />
+          )}
           <Button
             variant="primary"
-            label={action}
-            disabled={!plan}
-            busy={importing || (busy && plan !== undefined)}
+            label={plural(count, { 0: 'Import', one: 'Import # task', other: 'Import # tasks' })}
+            disabled={!review}
+            busy={progress !== null && review !== undefined}
             onPress={start}
             style={phone && styles.grow}
           />
@@ -71,7 +90,10 @@ export function ReviewSheet({ fileName, table, onChooseFile }: ReviewSheetProps)
       }
     >
       <UnlockNotice locked={locked} own={own} />
-      <DestinationFields value={destination} onChange={setDestination} />
+      <DestinationFields value={destination} onChange={onChoose} />
+      <SheetChoice {...file} />
+      {encodingInDoubt && <EncodingChoice value={source.encoding ?? null} reopen={reopen} />}
+      {week && !project && <Text variant="caption" tone="muted">{t`Working week, from the file: ${week}`}</Text>}
       <View style={phone ? styles.stack : styles.panes}>
         <View style={[styles.stack, !phone && styles.main]}>
           {question && (
@@ -81,14 +103,15 @@ export function ReviewSheet({ fileName, table, onChooseFile }: ReviewSheetProps)
               onChange={(dateOrder) => answer({ dateOrder })}
             />
           )}
-          {plan && <Warnings warnings={plan.warnings} />}
+          {review && <Warnings review={review} lostWeek={project ? week : null} />}
           {usesDurations && <DayCountChoice value={choices.dayCount} onChange={(dayCount) => answer({ dayCount })} />}
-          {plan && <TaskPreview plan={plan} />}
-          {!plan && busy && <ActivityIndicator aria-label={t`Reading`} color={color.accent} style={styles.spinner} />}
+          {review && <TaskPreview review={review} />}
         </View>
-        <View style={!phone && styles.side}>
-          <ColumnRoles table={table} mapping={choices.mapping} onAssign={assign} />
-        </View>
+        {source.table && (
+          <View style={!phone && styles.side}>
+            <ColumnRoles table={source.table} mapping={choices.mapping} onAssign={assign} />
+          </View>
+        )}
       </View>
     </Sheet>
   );
@@ -101,5 +124,4 @@ const useStyles = makeStyles(() => ({
   side: { width: 264 },
   grow: { flexGrow: 1 },
   error: { width: '100%', marginBottom: 4 },
-  spinner: { padding: 32 },
 }));

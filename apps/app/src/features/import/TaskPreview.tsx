@@ -1,21 +1,22 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { Plan } from '@team-gantt/core/formats/plan/plan';
+import type { Plan, PlanLink } from '@team-gantt/core/formats/plan/plan';
 import { partsOf } from '@team-gantt/core/model/day';
 import type { Dates } from '@team-gantt/core/model/records';
 import { lengthOf } from '@team-gantt/core/rules/rollup';
-import { useMemo } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import { useToday } from '@/data/today';
 import { formatDay } from '@/i18n/dates';
 import { Text } from '@/ui/Text';
 import { makeStyles, useLayout } from '@/ui/theme';
-import { firstRows, type PreviewRow } from './preview-rows';
+import type { PreviewRow } from './preview-rows';
+import type { Review } from './review';
 import { Section } from './Section';
+
+const ROWS_ON_PHONES = 6;
 
 const percent = (part: number, whole: number): DimensionValue => `${(part / whole) * 100}%`;
 
-function Bar({ row: { summary, isParent }, span }: { row: PreviewRow; span: Dates }) {
+function Bar({ row: { task, summary, isParent }, span }: { row: PreviewRow; span: Dates }) {
   const styles = useStyles();
   const place = {
     marginStart: percent(summary.startDate - span.startDate, lengthOf(span)),
@@ -23,9 +24,15 @@ function Bar({ row: { summary, isParent }, span }: { row: PreviewRow; span: Date
   };
   return (
     <View aria-hidden style={styles.track}>
-      <View style={[styles.bar, isParent && styles.parentBar, place]}>
-        <View style={[styles.done, { width: percent(summary.progress, 100) }]} />
-      </View>
+      {task.milestone ? (
+        <View style={{ marginStart: place.marginStart }}>
+          <View style={styles.diamond} />
+        </View>
+      ) : (
+        <View style={[styles.bar, isParent && styles.parentBar, place]}>
+          <View style={[styles.done, { width: percent(summary.progress, 100) }]} />
+        </View>
+      )}
     </View>
   );
 }
@@ -36,19 +43,28 @@ function formatDates({ startDate, endDate }: Dates): string {
   return startDate === endDate ? end : `${formatDay(startDate, sameYear ? 'short' : 'medium')} – ${end}`;
 }
 
-function Row({ row, plan, span }: { row: PreviewRow; plan: Plan; span: Dates }) {
+/** As planners write it: `Walls`, or `Walls (SS+2)`. */
+function formatLink({ tasks }: Plan, { from, type, lag }: PlanLink): string {
+  const { title } = tasks[from]!;
+  return type === 'FS' && lag === 0 ? title : `${title} (${type}${lag > 0 ? '+' : ''}${lag || ''})`;
+}
+
+function Row({ row, review, span }: { row: PreviewRow; review: Review; span: Dates }) {
   const { t, i18n } = useLingui();
   const styles = useStyles();
   const { task, depth, isParent, summary } = row;
   const placed = !task.dates && !isParent;
   const dates = formatDates(summary);
-  const titles = task.dependsOn
+  const titles = task.links
     .slice(0, 5)
-    .map((index) => plan.tasks[index]!.title)
+    .map((link) => formatLink(review.plan, link))
     .join(', ');
+  const assignee = review.members.find(({ userId }) => userId === review.assigneeIds[row.index]);
   const details = [
     placed ? t`No dates: placed on ${dates}` : dates,
+    task.milestone && t`Milestone`,
     summary.progress > 0 && i18n.number(summary.progress / 100, { style: 'percent' }),
+    assignee && (assignee.name || assignee.email),
     titles && t`after ${titles}`,
   ];
   return (
@@ -67,35 +83,28 @@ function Row({ row, plan, span }: { row: PreviewRow; plan: Plan; span: Dates }) 
 }
 
 /** The first rows as the timeline will have them. */
-export function TaskPreview({ plan }: { plan: Plan }) {
+export function TaskPreview({ review }: { review: Review }) {
   const { t } = useLingui();
   const styles = useStyles();
-  const today = useToday();
-  const limit = useLayout() === 'phone' ? 6 : 11;
-  const { rows, subtasks, links } = useMemo(
-    () => ({
-      rows: firstRows(plan, today, limit),
-      subtasks: plan.tasks.filter(({ parent }) => parent !== null).length,
-      links: plan.tasks.reduce((sum, { dependsOn }) => sum + dependsOn.length, 0),
-    }),
-    [plan, today, limit],
-  );
+  const { subtasks, links, milestones } = review;
+  const rows = useLayout() === 'phone' ? review.rows.slice(0, ROWS_ON_PHONES) : review.rows;
   const span = {
     startDate: Math.min(...rows.map(({ summary }) => summary.startDate)),
     endDate: Math.max(...rows.map(({ summary }) => summary.endDate)),
   };
-  const count = plan.tasks.length;
+  const count = review.plan.tasks.length;
   const more = count - rows.length;
   const counts = [
     plural(count, { one: '# task', other: '# tasks' }),
     subtasks > 0 && plural(subtasks, { one: '# nested', other: '# nested' }),
     links > 0 && plural(links, { one: '# link', other: '# links' }),
+    milestones > 0 && plural(milestones, { one: '# milestone', other: '# milestones' }),
   ];
   return (
     <Section title={t`Preview`} note={counts.filter(Boolean).join(' · ')}>
       <View role="list">
         {rows.map((row) => (
-          <Row key={row.task.row} {...{ row, plan, span }} />
+          <Row key={row.index} {...{ row, review, span }} />
         ))}
       </View>
       {more > 0 && (
@@ -115,6 +124,7 @@ const useStyles = makeStyles(({ color }) => ({
   track: { width: '28%', height: 12, justifyContent: 'center' },
   bar: { minWidth: 3, height: 12, overflow: 'hidden', borderRadius: 3, backgroundColor: `${color.accent}55` },
   parentBar: { height: 4 },
+  diamond: { width: 8, height: 8, marginStart: -4, backgroundColor: color.accent, transform: [{ rotate: '45deg' }] },
   done: { height: '100%', backgroundColor: color.accent },
   more: { paddingTop: 8 },
 }));

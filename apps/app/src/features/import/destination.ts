@@ -1,9 +1,10 @@
-import type { Plan } from '@team-gantt/core/formats/plan/plan';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import { problemOf, projectFields, type Problem } from '@team-gantt/core/model/schemas';
 import { allows, FREE_LIMITS, type Feature, type Tier } from '@team-gantt/core/rules/plans';
+import { countedProjects } from '@team-gantt/core/rules/room';
 import type { PlanState } from '@team-gantt/core/state/plan-state';
 import { ownedTaskCount } from '@team-gantt/core/state/reader';
+import type { Review } from './review';
 
 /** A project that exists or, when `projectId` is null, a new one called `name`. */
 export interface Destination {
@@ -11,8 +12,9 @@ export interface Destination {
   name: string;
 }
 
-export function projectNameOf(fileName: string): string {
-  const stem = fileName.replace(/\.[a-z]{3}$/i, '').trim() || fileName;
+/** What the plan calls itself, or else its file's name. */
+export function projectNameOf(fileName: string, ownName?: string): string {
+  const stem = ownName || fileName.replace(/\.[a-z]{3,4}$/i, '').trim() || fileName;
   return Array.from(stem.normalize()).slice(0, LIMITS.projectName).join('').trim();
 }
 
@@ -23,16 +25,16 @@ export function nameProblem({ projectId, name }: Destination): Problem | null {
 
 /** What the import needs beyond the owner's tier, the dearest first. The mutation decides; this only foretells it. */
 export function lockedFeatures(
-  { tasks }: Plan,
+  { plan, subtasks, notes }: Review,
   { projectId }: Destination,
   state: PlanState,
   owner: { id: string; tier: Tier },
 ): Feature[] {
-  const projects = state.projectsOwnedBy(owner.id);
-  const taskCount = ownedTaskCount(state, owner.id) + tasks.length;
+  const projects = countedProjects(state, owner.id);
+  const taskCount = ownedTaskCount(state, owner.id) + plan.tasks.length;
   const needs: [Feature, boolean][] = [
-    ['parents', tasks.some(({ parent }) => parent !== null)],
-    ['descriptions', tasks.some(({ notes }) => notes !== '')],
+    ['parents', subtasks > 0],
+    ['descriptions', notes > 0],
     ['moreTasks', taskCount > FREE_LIMITS.tasks],
     ['moreProjects', projectId === null && projects.length >= FREE_LIMITS.projects],
   ];

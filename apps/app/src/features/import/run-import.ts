@@ -1,32 +1,35 @@
-import { plural } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { importRows } from '@team-gantt/core/formats/plan/import-args';
-import type { Plan } from '@team-gantt/core/formats/plan/plan';
+import { between } from '@team-gantt/core/model/steps';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { projectKeyAt } from '@team-gantt/core/rules/placement';
+import type { Job } from '@/components/job/job';
 import { blankProject } from '@/data/blank-project';
 import { mutate } from '@/data/mutate';
 import { newId, replica } from '@/data/replica';
 import { reveal } from '@/data/reveal';
 import { today } from '@/data/today';
 import { idSeries } from '@/platform/id-series';
-import { afterPaint } from '@/ui/after-paint';
 import type { Destination } from './destination';
+import type { Review } from './review';
+import { runSteps } from './run-steps';
 
-const newProjectNamed = (name: string) => ({ ...blankProject(), name, sortIndex: projectKeyAt(replica.state) });
-
-/** Adds the plan as one edit and brings it into view. Until that edit is made, `signal` can call it off. */
-export async function runImport(plan: Plan, destination: Destination, signal: AbortSignal): Promise<Refusal | null> {
-  const existing = destination.projectId;
-  await Promise.all([replica.load(existing ? [existing] : []), afterPaint()]);
+/** Adds the plan as one edit and brings it into view. Until that edit is made, the job can be cancelled. */
+export async function runImport({ plan, assigneeIds }: Review, to: Destination, job: Job): Promise<Refusal | null> {
+  const label = t`Importing…`;
+  const existing = to.projectId;
+  job.report(label, 0);
+  await replica.load(existing ? [existing] : []);
   const after = (existing && replica.state.tree(existing)?.roots.at(-1)?.task.sortIndex) ?? null;
-  const rows = importRows(plan, { after, today: today(), newId: idSeries() });
-  await afterPaint();
-  if (signal.aborted) return null;
+  const landing = { after, today: today(), assigneeIds, newId: idSeries() };
+  const rows = await runSteps(job, label, between(0, 0.2, importRows(plan, landing)));
 
   const projectId = existing ?? newId();
-  const newProject = existing ? undefined : newProjectNamed(destination.name);
+  const newProject = existing
+    ? undefined
+    : { ...blankProject(), name: to.name, workDays: plan.workDays, sortIndex: projectKeyAt(replica.state) };
   const notice = plural(plan.tasks.length, { one: 'Imported # task.', other: 'Imported # tasks.' });
   const refusal = await mutate('importPlan', { projectId, newProject, ...rows }, notice);
-  if (!refusal) reveal({ projectId, taskId: existing ? rows.tasks?.[0]?.id : undefined });
+  if (!refusal) reveal({ projectId, taskId: existing ? rows.tasks[0]?.id : undefined });
   return refusal;
 }

@@ -1,28 +1,30 @@
-import type { Plan } from '@team-gantt/core/formats/plan/plan';
+import type { Project } from '@team-gantt/core/model/records';
 import { useEffect, useRef, useState } from 'react';
+import { Job, type Progress } from '@/components/job/job';
 import { closePanel } from '@/data/panel';
 import { requirePlan } from '@/data/plan';
 import { useProjectPlan } from '@/data/project-plan';
 import { describeRefusal } from '@/data/refusals';
-import { replica, useReplica, useUserId } from '@/data/replica';
+import { replica, useUserId } from '@/data/replica';
 import { lockedFeatures, nameProblem, type Destination } from './destination';
+import type { Review } from './review';
 import { runImport } from './run-import';
 
 /** The Import button's work. Closing the sheet calls off an import that has not been made yet. */
-export function useImport(plan: Plan | undefined, destination: Destination) {
+export function useImport(review: Review | undefined, destination: Destination, project: Project | undefined) {
   const userId = useUserId();
-  const project = useReplica((state) => (destination.projectId ? state.project(destination.projectId) : undefined));
   const { tier, own } = useProjectPlan(project);
   const running = useRef<AbortController>(null);
-  const [importing, setImporting] = useState(false);
-  const [failure, setFailure] = useState<{ plan: Plan; destination: Destination; message: string } | null>(null);
+  const [progress, setProgress] = useState<Progress | null>(null);
+  const [failure, setFailure] = useState<{ review: Review; destination: Destination; message: string } | null>(null);
   useEffect(() => () => running.current?.abort(), []);
 
-  const locked = plan ? lockedFeatures(plan, destination, replica.state, { id: project?.ownerId ?? userId, tier }) : [];
+  const owner = { id: project?.ownerId ?? userId, tier };
+  const locked = review ? lockedFeatures(review, destination, replica.state, owner) : [];
 
   async function run(): Promise<void> {
-    if (!plan || running.current) return;
-    const fail = (message: string) => setFailure({ plan, destination, message });
+    if (!review || running.current) return;
+    const fail = (message: string) => setFailure({ review, destination, message });
     const problem = nameProblem(destination);
     if (problem) return fail(describeRefusal({ code: 'invalid', field: 'name', problem }));
     if (locked[0] && !own) return fail(describeRefusal({ code: 'plan', feature: locked[0] }));
@@ -31,16 +33,18 @@ export function useImport(plan: Plan | undefined, destination: Destination) {
     try {
       // Asked for here, so that a large plan is not worked through once only to be refused.
       if (locked[0] && !(await requirePlan(locked[0]))) return;
-      setImporting(true);
-      const refusal = await runImport(plan, destination, signal);
+      const refusal = await runImport(review, destination, new Job(signal, setProgress));
       if (refusal) fail(describeRefusal(refusal));
-      else if (!signal.aborted) closePanel();
+      else closePanel();
+    } catch (error) {
+      if (!signal.aborted) throw error;
     } finally {
       running.current = null;
-      setImporting(false);
+      setProgress(null);
     }
   }
 
-  const stillApplies = failure?.plan === plan && failure?.destination === destination;
-  return { locked, own, importing, error: stillApplies ? failure.message : null, start: () => void run() };
+  const stillApplies = failure?.review === review && failure?.destination === destination;
+  const error = stillApplies ? failure.message : null;
+  return { locked, own, progress, error, start: () => void run(), cancel: () => running.current?.abort() };
 }

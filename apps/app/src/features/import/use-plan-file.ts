@@ -1,70 +1,102 @@
 import { useLingui } from '@lingui/react/macro';
-import { readCsv } from '@team-gantt/core/formats/csv';
-import type { Table } from '@team-gantt/core/formats/table/table';
-import { LIMITS } from '@team-gantt/core/model/limits';
+import { openInput, type Input, type OpenOptions, type Source } from '@team-gantt/core/formats/open-file';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { pickFiles, watchFileDrops, type PickedFile } from '@/platform/files';
-import { afterPaint } from '@/ui/after-paint';
-import { describeRefusal } from './wording';
+import { Job, JobFailure, type Progress } from '@/components/job/job';
+import { pickFiles, watchFileDrops } from '@/platform/files';
+import { readClipboard, watchPastes } from '@/platform/pasting';
+import { inputOf } from './input';
+import { useOffered, type Offer } from './offered';
+import { runSteps } from './run-steps';
+import { describeRefusal } from './wording/describe';
 
-// Android's providers each have their own name for CSV.
-const TYPES = [
-  '.csv',
-  '.tsv',
-  '.txt',
-  'text/csv',
-  'text/comma-separated-values',
-  'text/tab-separated-values',
-  'text/plain',
-  'application/csv',
-  'application/vnd.ms-excel',
-];
+/** Phones filter by MIME type, and have none for .gan, so they offer every file. */
+const TYPES = ['.csv', '.tsv', '.tab', '.txt', '.xlsx', '.xlsm', '.xml', '.mspdi', '.gan'];
+/** These can be picked too, so that the refusal can say what to do. */
+const REFUSED_TYPES = ['.xls', '.xlsb', '.ods', '.mpp'];
 
-const MEGABYTE = 1024 * 1024;
+export interface OpenedFile {
+  /** Null for pasted rows. */
+  name: string | null;
+  source: Source;
+  /** Reads it again in another way. */
+  reopen: (options: OpenOptions) => void;
+}
 
 export type PlanFile =
   | { status: 'none' }
-  | { status: 'reading'; name: string }
-  | { status: 'failed'; message: string }
-  | { status: 'read'; name: string; table: Table };
+  | { status: 'reading'; progress: Progress }
+  | { status: 'failed'; message: string; reopen?: OpenedFile['reopen'] }
+  | ({ status: 'read' } & OpenedFile);
 
-/** The file that the user picked or dropped, read as far as its table. */
+/** The file that the user picked or dropped, or the rows that they pasted, read as far as its table or plan. */
 export function usePlanFile() {
   const { t, i18n } = useLingui();
   const [file, setFile] = useState<PlanFile>({ status: 'none' });
   const [hovering, setHovering] = useState(false);
-  const latest = useRef<PickedFile>(null);
+  const running = useRef<AbortController>(null);
 
-  async function read(picked: PickedFile): Promise<PlanFile> {
-    const { name } = picked;
-    const failed = (cause: string): PlanFile => ({ status: 'failed', message: t`Could not import ${name}. ${cause}` });
-    if (picked.size > LIMITS.importBytes) {
-      const size = i18n.number(Math.ceil(picked.size / MEGABYTE));
-      const limit = i18n.number(LIMITS.importBytes / MEGABYTE);
-      return failed(t`It is ${size} MB, and the limit is ${limit} MB.`);
+  async function read(name: string | null, input: Promise<Input>, options: OpenOptions = {}): Promise<void> {
+    running.current?.abort();
+    const { signal } = (running.current = new AbortController());
+    const job = new Job(signal, (progress) => setFile({ status: 'reading', progress }));
+    const label = name === null ? t`Reading the rows…` : t`Reading ${name}…`;
+    const reopen = (chosen: OpenOptions) => void read(name, input, chosen);
+    const failed = (cause: string) => ({
+      status: 'failed' as const,
+      message: name === null ? cause : t`Could not import ${name}. ${cause}`,
+    });
+    try {
+      job.report(label);
+      const { value: source, refusal } = await runSteps(job, label, openInput(await input, options));
+      if (source) return setFile({ status: 'read', name, source, reopen });
+      const failure = failed(describeRefusal(i18n, refusal));
+      // After a poor choice of encoding, the user can make another.
+      setFile(options.encoding || refusal.code === 'bad_encoding' ? { ...failure, reopen } : failure);
+    } catch (error) {
+      if (signal.aborted) return;
+      setFile(failed(error instanceof JobFailure ? error.message : t`It could not be read.`));
+      if (!(error instanceof JobFailure)) throw error;
     }
-    setFile({ status: 'reading', name });
-    const [text] = await Promise.all([picked.text().catch(() => null), afterPaint()]);
-    if (text === null) return failed(t`It could not be opened. It may be a folder, or have been moved.`);
-    const { value: table, refusal } = readCsv(text);
-    return refusal ? failed(describeRefusal(i18n, refusal)) : { status: 'read', name, table };
   }
 
-  async function open([picked, ...others]: PickedFile[]): Promise<void> {
-    if (!picked) return;
-    latest.current = picked;
-    const result: PlanFile =
-      others.length > 0 ? { status: 'failed', message: t`Import one file at a time.` } : await read(picked);
-    if (latest.current === picked) setFile(result);
+  function open(offer: Offer): void {
+    if ('files' in offer && offer.files.length === 0) return;
+    void read('files' in offer && offer.files.length === 1 ? offer.files[0]!.name : null, inputOf(offer));
   }
+
+  const fail = (message: string) => setFile({ status: 'failed', message });
 
   const choose = () =>
-    void pickFiles({ types: TYPES }).then(open, () =>
-      setFile({ status: 'failed', message: t`The file could not be fetched. Try again, or choose another.` }),
+    void pickFiles({ types: [...TYPES, ...REFUSED_TYPES] }).then(
+      (files) => open({ files }),
+      () => fail(t`The file could not be fetched. Try again, or choose another.`),
     );
 
-  const onDrop = useEffectEvent((files: PickedFile[]) => void open(files));
-  useEffect(() => watchFileDrops({ onHover: setHovering, onDrop }), []);
+  const paste = () =>
+    void readClipboard().then(
+      (pasted) =>
+        pasted.trim() ? open({ pasted }) : fail(t`Nothing to paste. Copy the rows in your spreadsheet first.`),
+      () => fail(t`The clipboard could not be read. Paste with Ctrl+V or ⌘V instead.`),
+    );
 
-  return { file, hovering, choose };
+  function clear(): void {
+    running.current?.abort();
+    setFile({ status: 'none' });
+  }
+
+  const onOffer = useEffectEvent(open);
+  useEffect(() => {
+    const offered = useOffered.getState();
+    useOffered.setState(null, true);
+    if (offered) onOffer(offered);
+    const stopDrops = watchFileDrops({ onHover: setHovering, onDrop: (files) => onOffer({ files }) });
+    const stopPastes = watchPastes((pasted) => onOffer({ pasted }));
+    return () => {
+      stopDrops();
+      stopPastes();
+      running.current?.abort();
+    };
+  }, []);
+
+  return { file, hovering, choose, paste, clear };
 }

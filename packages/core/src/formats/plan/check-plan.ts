@@ -1,9 +1,16 @@
 import { LIMITS } from '../../model/limits';
 import { taskFields } from '../../model/schemas';
-import { linksClosingLoops } from '../../rules/loops';
-import type { Plan, PlanTask } from './plan';
+import { between, eachInSteps, type Steps } from '../../model/steps';
+import { cutLinkLoops } from './link-loops';
+import type { Plan, PlanDetails, PlanLink, PlanTask } from './plan';
 import { refuse } from './refusal';
 import type { WarningLog } from './warnings';
+
+/** Called for each task that a file with its own structure opens, so that a huge one is refused early. */
+export function checkRoom(tasksSoFar: number): void {
+  const limit = LIMITS.tasksPerProject;
+  if (tasksSoFar >= limit) refuse({ code: 'too_many_tasks', row: limit + 1, limit });
+}
 
 function checkLengths({ row, title, notes }: PlanTask): void {
   // The schemas count characters, of which there are never more than `length` says.
@@ -34,63 +41,38 @@ function checkDepth(tasks: PlanTask[], { parent, row }: PlanTask): void {
   }
 }
 
-function isAncestor(tasks: PlanTask[], ancestor: number, task: number): boolean {
-  const { parent } = tasks[task]!;
-  return parent !== null && (parent === ancestor || isAncestor(tasks, ancestor, parent));
-}
-
-/** Whether each link leads from a task and its subtasks to others wholly further down. Then no path can come back. */
-function linksRunDown(tasks: PlanTask[]): boolean {
-  const first = new Int32Array(tasks.length).fill(tasks.length);
-  const last = new Int32Array(tasks.length);
-  tasks.forEach((_, index) => {
-    for (let task: number | null = index; task !== null; task = tasks[task]!.parent) {
-      first[task] = Math.min(first[task]!, index);
-      last[task] = index;
+/** Two tasks have one link at most, so the first one stays. */
+function dropRepeatedLinks(tasks: PlanTask[], task: PlanTask, warnings: WarningLog): void {
+  if (task.links.length < 2) return;
+  const firsts = new Map<number, PlanLink>();
+  for (const link of task.links) {
+    const first = firsts.get(link.from);
+    if (!first) firsts.set(link.from, link);
+    else if (first.type !== link.type || first.lag !== link.lag) {
+      warnings.add('repeated_link', task.row, `${tasks[link.from]!.title} → ${task.title}`);
     }
-  });
-  return tasks.every(({ dependsOn }, to) => dependsOn.every((from) => last[from]! < first[to]!));
-}
-
-function cutLinkLoops(tasks: PlanTask[], warnings: WarningLog): void {
-  const cut = new Map<number, Set<number>>();
-  const cutLink = (from: number, to: number) => cut.set(to, (cut.get(to) ?? new Set<number>()).add(from));
-  const children = tasks.map((): number[] => []);
-  const successors = tasks.map((): number[] => []);
-  tasks.forEach(({ parent, dependsOn }, to) => {
-    if (parent !== null) children[parent]!.push(to);
-    for (const from of dependsOn) {
-      // These are loops by themselves. Left in, they could have a sound link cut for them.
-      if (isAncestor(tasks, from, to) || isAncestor(tasks, to, from)) cutLink(from, to);
-      else successors[from]!.push(to);
-    }
-  });
-  const graph = {
-    parent: (task: number) => tasks[task]!.parent,
-    children: (task: number) => children[task]!,
-    successors: (task: number) => successors[task]!,
-  };
-  for (const { from, to } of linksClosingLoops(graph, tasks.keys())) cutLink(from, to);
-
-  tasks.forEach((task, to) => {
-    const froms = cut.get(to);
-    if (!froms) return;
-    task.dependsOn = task.dependsOn.filter((from) => !froms.has(from));
-    for (const from of froms) warnings.add('link_loop', task.row, `${tasks[from]!.title} → ${task.title}`);
-  });
+  }
+  task.links = [...firsts.values()];
 }
 
 /** The last step of every format's reader: refuses what is past a limit, and takes out loops. Changes `tasks`. */
-export function checkPlan(tasks: PlanTask[], warnings: WarningLog): Plan {
-  tasks.forEach(checkLengths);
+export function* checkPlan(tasks: PlanTask[], warnings: WarningLog, details: PlanDetails = {}): Steps<Plan> {
+  if (tasks.length === 0) refuse({ code: 'no_tasks' });
   cutParentLoops(tasks, warnings);
-  for (const task of tasks) checkDepth(tasks, task);
-  if (!linksRunDown(tasks)) cutLinkLoops(tasks, warnings);
-
-  // A parent needs no dates: its bar spans its children.
   const parents = new Set(tasks.map(({ parent }) => parent));
-  tasks.forEach(({ row, title, dates }, index) => {
+  const checks = eachInSteps(tasks, (task, index) => {
+    checkLengths(task);
+    checkDepth(tasks, task);
+    dropRepeatedLinks(tasks, task, warnings);
+    const { row, title, dates } = task;
+    // A parent needs no dates: its bar spans its children.
     if (!dates && !parents.has(index)) warnings.add('no_dates', row, title);
+    if (task.milestone && (parents.has(index) || dates?.startDate !== dates?.endDate)) {
+      task.milestone = false;
+      if (!parents.has(index)) warnings.add('long_milestone', row, title);
+    }
   });
-  return { tasks, warnings: warnings.list() };
+  yield* between(0, 0.5, checks);
+  yield* between(0.5, 1, cutLinkLoops(tasks, warnings));
+  return { ...details, tasks, warnings: warnings.list() };
 }

@@ -3,13 +3,14 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, it } from 'vitest';
 import { dayOf, FIRST_DAY, LAST_DAY, toIso } from '../../model/day';
+import { finish } from '../../model/steps';
 import { runMutation } from '../../mutations/run';
 import { PlanState } from '../../state/plan-state';
 import { planOf, readLines } from '../../testing/plans';
 import { importRows } from './import-args';
 
 const TODAY = dayOf(2027, 1, 6);
-const rowsOf = (plan) => importRows(plan, { after: null, today: TODAY, newId: randomUUID });
+const rowsOf = (plan) => finish(importRows(plan, { after: null, today: TODAY, newId: randomUUID }));
 
 function runImport(plan) {
   const newProject = { name: 'Plan', color: 'blue', holidayRegion: null, sortIndex: 'a0' };
@@ -72,9 +73,12 @@ it('makes any tangle of parents and links acceptable, and cuts nothing from a so
     const plan = readLines(['id;title;parent;depends on', ...lines]).value;
     expect(runImport(plan).refusal).toBeNull();
 
-    const uncut = { ...plan, tasks: plan.tasks.map((task, index) => ({ ...task, dependsOn: rows[index].dependsOn })) };
+    const uncut = {
+      ...plan,
+      tasks: plan.tasks.map((task, index) => ({ ...task, links: rows[index].dependsOn.map((from) => ({ from })) })),
+    };
     const cut = plan.warnings.find(({ code }) => code === 'link_loop')?.count ?? 0;
-    const links = ({ tasks }) => tasks.flatMap(({ dependsOn }) => dependsOn).length;
+    const links = ({ tasks }) => tasks.flatMap((task) => task.links).length;
     expect(links(plan) + cut).toBe(links(uncut));
     expect(cut > 0).toBe(runImport(uncut).refusal?.code === 'loop');
   });

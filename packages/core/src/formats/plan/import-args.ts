@@ -1,13 +1,18 @@
 import type { Day } from '../../model/day';
+import { withoutDefaults } from '../../model/defaults';
 import type { Dates } from '../../model/records';
-import type { ArgsOf } from '../../mutations/run';
-import { keysBetween } from '../../rules/order';
+import { between, eachInSteps, mapInSteps, type Steps } from '../../model/steps';
+import type { NewLink } from '../../mutations/links';
+import type { NewTask } from '../../mutations/tasks';
+import { keyBetween } from '../../rules/order';
 import type { Plan } from './plan';
 
 export interface Landing {
   /** The `sortIndex` of the last top-level task that the project has already. */
   after: string | null;
   today: Day;
+  /** For each task. */
+  assigneeIds?: readonly (string | null)[];
   newId(): string;
 }
 
@@ -23,24 +28,32 @@ export function placedDates({ tasks }: Plan, today: Day): Dates[] {
 }
 
 /** The last stage of an import: a plan as the `importPlan` mutation takes it. */
-export function importRows(plan: Plan, landing: Landing): Pick<ArgsOf<'importPlan'>, 'tasks' | 'links'> {
-  const ids = plan.tasks.map(() => landing.newId());
+export function* importRows(plan: Plan, landing: Landing): Steps<{ tasks: NewTask[]; links: NewLink[] }> {
+  const ids = yield* between(
+    0,
+    0.3,
+    mapInSteps(plan.tasks, () => landing.newId()),
+  );
   const dates = placedDates(plan, landing.today);
-  // One rising series keeps every group of siblings in file order.
-  const keys = keysBetween(landing.after, null, ids.length);
-  return {
-    tasks: plan.tasks.map(({ title, notes, parent, progress }, index) => ({
-      id: ids[index]!,
-      title,
-      description: notes,
-      parentId: parent === null ? null : ids[parent]!,
-      startDate: dates[index]!.startDate,
-      endDate: dates[index]!.endDate,
-      progress,
-      sortIndex: keys[index]!,
-    })),
-    links: plan.tasks.flatMap(({ dependsOn }, index) =>
-      dependsOn.map((from) => ({ id: landing.newId(), fromTaskId: ids[from]!, toTaskId: ids[index]! })),
-    ),
-  };
+  const tasks: NewTask[] = [];
+  const links: NewLink[] = [];
+  let key = landing.after;
+  // Fields that hold their defaults are left out, since the edit is stored and sent as it is.
+  const rows = eachInSteps(plan.tasks, ({ title, notes, parent, progress, milestone, links: toHere }, index) => {
+    const id = ids[index]!;
+    const { startDate, endDate } = dates[index]!;
+    // One rising series keeps every group of siblings in file order.
+    key = keyBetween(key, null);
+    const task: NewTask = { id, title, startDate, endDate, progress, sortIndex: key };
+    if (notes) task.description = notes;
+    if (parent !== null) task.parentId = ids[parent];
+    if (milestone) task.milestone = true;
+    if (landing.assigneeIds?.[index]) task.assigneeId = landing.assigneeIds[index];
+    tasks.push(task);
+    for (const { from, type, lag } of toHere) {
+      links.push(withoutDefaults({ id: landing.newId(), fromTaskId: ids[from]!, toTaskId: id, type, lag }));
+    }
+  });
+  yield* between(0.3, 1, rows);
+  return { tasks, links };
 }

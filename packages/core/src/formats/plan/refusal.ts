@@ -1,4 +1,5 @@
 import { FIRST_YEAR, LAST_YEAR, type Day } from '../../model/day';
+import type { Steps } from '../../model/steps';
 import type { Spot } from './warnings';
 
 /** Which of day, month and year comes first in a date such as 03/04/27. */
@@ -13,10 +14,13 @@ export interface DateQuestion extends Spot {
 /** Why a file cannot be imported. */
 export type PlanRefusal =
   | { code: 'empty' | 'binary' | 'not_a_table' | 'no_title_column' | 'no_tasks' }
-  | { code: 'not_utf8' | 'unclosed_quote'; row: number }
+  | { code: 'xls' | 'xlsb' | 'ods' | 'mpp' | 'other_zip' | 'other_xml' | 'calendar' | 'protected' }
+  | { code: 'damaged_zip' | 'zip_bomb' | 'broken_xml' | 'xml_entities' }
+  | { code: 'unpacks_too_large'; megabytes: number }
+  | { code: 'bad_encoding' | 'unclosed_quote'; row: number }
   | { code: 'too_many_tasks' | 'too_many_columns' | 'too_deep'; row: number; limit: number }
-  | { code: 'title_too_long' | 'notes_too_long'; row: number; limit: number }
-  | ({ code: 'bad_date' | 'end_before_start' | 'bad_duration' | 'bad_progress' | 'bad_level' } & Spot)
+  | { code: 'title_too_long' | 'notes_too_long' | 'row_too_long'; row: number; limit: number }
+  | ({ code: 'bad_date' | 'end_before_start' | 'bad_duration' | 'bad_progress' | 'bad_level' | 'bad_link' } & Spot)
   | ({ code: 'bad_year'; firstYear: number; lastYear: number } & Spot)
   | ({ code: 'mixed_date_order'; otherRow: number; otherText: string } & Spot)
   | ({ code: 'ambiguous_dates' } & DateQuestion);
@@ -42,9 +46,9 @@ export function refuse(refusal: PlanRefusal): never {
 }
 
 /** Each stage's entry point runs in this, so that callers get refusals as values. */
-export function attempt<T>(read: () => T): Reading<T> {
+export function* attempt<T>(steps: Steps<T>): Steps<Reading<T>> {
   try {
-    return { value: read() };
+    return { value: yield* steps };
   } catch (error) {
     if (error instanceof Refused) return { refusal: error.refusal };
     throw error;

@@ -56,8 +56,9 @@ export function guessMapping(table: Table): Mapping {
   }
   // Any text has words in it: only dates show that this is a plan. Words after them are seldom the titles.
   const firstDate = roles.findIndex((role) => role === 'start' || role === 'end');
+  const isBareList = firstDate < 0 && table.headers.every((header) => header === '');
   const holdsTitles = (sample: string[], column: number) =>
-    (column < firstDate || firstDate === 0) && holdsWords(sample);
+    (column < firstDate || firstDate === 0 || isBareList) && holdsWords(sample);
   guess('title', holdsTitles);
   guess('title', holdsTitles, 'notes');
   return { roles, guessed };

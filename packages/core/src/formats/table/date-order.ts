@@ -1,4 +1,5 @@
 import { FIRST_YEAR, LAST_YEAR, validDay, weekdayOf, type Day } from '../../model/day';
+import { mapInSteps, type Steps } from '../../model/steps';
 import { badYear, DATE_ORDERS, refuse, type DateOrder, type DateQuestion } from '../plan/refusal';
 import type { Spot } from '../plan/warnings';
 import { parseDate, type WrittenDate } from './date-text';
@@ -9,8 +10,8 @@ interface DateCell extends Spot {
   days: Record<DateOrder, Day | null>;
 }
 
-function readCell(spot: Spot): DateCell {
-  const written = parseDate(spot.text) ?? refuse({ code: 'bad_date', ...spot });
+function readCell(spot: Spot, from1904: boolean): DateCell {
+  const written = parseDate(spot.text, from1904) ?? refuse({ code: 'bad_date', ...spot });
   const [dmy, mdy, ymd] = DATE_ORDERS.map((order) => ('parts' in written ? written.parts : written.byOrder[order]));
   const days = { dmy: dmy ? validDay(dmy) : null, mdy: mdy ? validDay(mdy) : null, ymd: ymd ? validDay(ymd) : null };
   if (DATE_ORDERS.every((order) => days[order] === null)) {
@@ -66,8 +67,8 @@ function likelyOrders(cells: DateCell[], possible: DateOrder[]): DateOrder[] {
  * Reads all of a file's dates in one order of day, month and year, and gives the day for each text.
  * When the file leaves the order open and none is `chosen`, the refusal holds the question to ask.
  */
-export function readDays(spots: Spot[], chosen?: DateOrder): Map<string, Day> {
-  const cells = spots.map(readCell);
+export function* readDays(spots: Spot[], from1904: boolean, chosen?: DateOrder): Steps<Map<string, Day>> {
+  const cells = yield* mapInSteps(spots, (spot) => readCell(spot, from1904));
 
   const possible = possibleOrders(cells);
   const orders = chosen && possible.includes(chosen) ? [chosen] : likelyOrders(cells, possible);
@@ -78,8 +79,9 @@ export function readDays(spots: Spot[], chosen?: DateOrder): Map<string, Day> {
 
 /** Asks about the first date that tells the most orders apart. */
 function questionAbout(cells: DateCell[], orders: DateOrder[]): DateQuestion | null {
+  if (orders.length === 1) return null;
   const meanings = ({ days }: DateCell) => new Set(orders.map((order) => days[order])).size;
   const cell = cells.find((each) => meanings(each) === orders.length) ?? cells.find((each) => meanings(each) > 1);
-  if (!cell || orders.length === 1) return null;
+  if (!cell) return null;
   return { row: cell.row, text: cell.text, readings: orders.map((order) => ({ order, day: cell.days[order]! })) };
 }

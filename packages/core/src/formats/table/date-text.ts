@@ -1,4 +1,4 @@
-import { dayOf, partsOf, type DayParts, type Weekday } from '../../model/day';
+import { dayOf, partsOf, type Day, type DayParts, type Weekday } from '../../model/day';
 import type { DateOrder } from '../plan/refusal';
 import { fold } from './cell-text';
 
@@ -42,7 +42,8 @@ const FILLER = new RegExp(
 const TIME = /(t|\s)(上午|下午|午前|午後|오전|오후)?\s?\d{1,2}:\d{2}.*$/;
 const CJK_WEEKDAY = /\(.{1,3}\)|(星期|周|週).|.(曜日|요일)/g;
 
-const EXCEL_EPOCH = dayOf(1899, 12, 30);
+/** The day that a spreadsheet gives the number 0. */
+export const dayZero = (from1904: boolean): Day => (from1904 ? dayOf(1904, 1, 1) : dayOf(1899, 12, 30));
 
 const fullYear = (digits: string) => Number(digits) + (digits.length > 2 ? 0 : Number(digits) < 70 ? 2000 : 1900);
 
@@ -78,14 +79,14 @@ function fromMonthName([a, b]: [string, string], words: string[]): WrittenDate |
 }
 
 /** Null for text that is no date. */
-export function parseDate(cell: string): WrittenDate | null {
+export function parseDate(cell: string, from1904 = false): WrittenDate | null {
   if (cell.length > 80) return null;
   const text = fold(cell).replace(/^'/, '').replace(TIME, '').replace(CJK_WEEKDAY, '').trim();
 
   const compact = /^(\d{4})(\d{2})(\d{2})(t\d+z?)?$/.exec(text);
   if (compact) return { parts: partsFrom(compact[1]!, compact[2]!, compact[3]!) };
   // A spreadsheet's day number, from a cell that lost its format.
-  if (/^\d{5}([.,]\d+)?$/.test(text)) return { parts: partsOf(EXCEL_EPOCH + Number.parseInt(text, 10)) };
+  if (/^\d{5}([.,]\d+)?$/.test(text)) return { parts: partsOf(dayZero(from1904) + Number.parseInt(text, 10)) };
 
   if (/[^\da-z\s.,/\-\u2010-\u2015\u2212年月日년월일]/.test(text)) return null;
   const words = text.match(/[a-z]+/g) ?? [];

@@ -14,6 +14,7 @@ const UNITS: [RegExp, Record<DayCount, number>][] = [
   [/^(|d|dys?|days?|t|tage?|j|jrs?|jours?|dias?|日間?|일|天|个?工作日|個工作日)$/, { working: 1, calendar: 1 }],
   [/^(w|wks?|weeks?|wochen?|sem|semaines?|semanas?|週間?|周|주)$/, { working: 5, calendar: 7 }],
   [/^(h|hrs?|hours?|std|stunden?|heures?|horas?|時間|小时|小時|시간)$/, { working: 1 / 8, calendar: 1 / 24 }],
+  [/^(mins?|minutes?|minuten|minutos?|分|分钟|분)$/, { working: 1 / 480, calendar: 1 / 1440 }],
   [/^(mo|mons?|months?|monate?|mois|mes|meses|[かヶ个個]月|개월)$/, { working: 20, calendar: 30 }],
 ];
 
@@ -21,15 +22,20 @@ const UNITS: [RegExp, Record<DayCount, number>][] = [
 const MAX_AMOUNT = 1e7;
 
 /** Reads `5`, `5 days`, `1,5 Wochen`, and MS Project's `2 wks?` (estimated) and `3 edays` (elapsed). */
-export function parseDuration(text: string, usual: DayCount): Duration | null {
+export function parseDays(text: string, usual: DayCount): Duration | null {
   const [, digits = '', word = ''] = /^([\d.,]+)\s*([^\d\s.,?]*)\.?\??$/.exec(fold(text)) ?? [];
   const amount = decimal(digits);
   const elapsed = /^e./.test(word);
   const unit = UNITS.find(([pattern]) => pattern.test(elapsed ? word.slice(1) : word));
   if (amount === null || amount > MAX_AMOUNT || !unit) return null;
   const count = elapsed ? 'calendar' : usual;
-  // A milestone, or a task of a few hours, still takes its day.
-  return { days: Math.max(1, Math.ceil(amount * unit[1][count])), count };
+  return { days: amount * unit[1][count], count };
+}
+
+/** In whole days: a milestone, or a task of a few hours, still takes its day. */
+export function parseDuration(text: string, usual: DayCount): Duration | null {
+  const duration = parseDays(text, usual);
+  return duration && { ...duration, days: Math.max(1, Math.ceil(duration.days)) };
 }
 
 /** The other end of a task that starts (`direction` 1) or ends (-1) on `day`, which counts as one of its days. */

@@ -1,5 +1,6 @@
 import { FIRST_DAY, LAST_DAY } from '../../model/day';
 import type { Dates } from '../../model/records';
+import { between, eachInSteps, mapInSteps, type Steps } from '../../model/steps';
 import { badYear, refuse, type DateOrder } from '../plan/refusal';
 import { isBlank } from './cell-text';
 import { readDays } from './date-order';
@@ -14,7 +15,7 @@ export interface DateOptions {
 }
 
 /** Each task's dates. A duration is used only in place of a missing date. */
-export function readDates(sheet: Sheet, { dateOrder, dayCount = 'working' }: DateOptions): (Dates | null)[] {
+export function* readDates(sheet: Sheet, { dateOrder, dayCount = 'working' }: DateOptions): Steps<(Dates | null)[]> {
   const [starts = []] = sheet.columns('start');
   const [ends = []] = sheet.columns('end');
   const [durations = []] = sheet.columns('duration');
@@ -22,14 +23,15 @@ export function readDates(sheet: Sheet, { dateOrder, dayCount = 'working' }: Dat
   // A long plan has the same dates many times over.
   const firstRows = new Map<string, number>();
   const note = (row: number, text = '') => firstRows.has(text) || firstRows.set(text, row);
-  sheet.rows.forEach((row, task) => {
+  const noting = eachInSteps(sheet.rows, (row, task) => {
     note(row, starts[task]);
     note(row, ends[task]);
   });
+  yield* between(0, 0.3, noting);
   const spots = Array.from(firstRows, ([text, row]) => ({ text, row })).filter(({ text }) => !isBlank(text));
-  const days = readDays(spots, dateOrder);
+  const days = yield* between(0.3, 0.6, readDays(spots, sheet.from1904, dateOrder));
 
-  return sheet.rows.map((row, task) => {
+  const dates = mapInSteps(sheet.rows, (row, task) => {
     const start = days.get(starts[task] ?? '');
     const end = days.get(ends[task] ?? '');
     if (start !== undefined && end !== undefined) {
@@ -51,4 +53,5 @@ export function readDates(sheet: Sheet, { dateOrder, dayCount = 'working' }: Dat
     sheet.warnings.add(`from_${duration.count}_days`, row, `${sheet.titles[task]} (${text})`);
     return { startDate: Math.min(known, other), endDate: Math.max(known, other) };
   });
+  return yield* between(0.6, 1, dates);
 }

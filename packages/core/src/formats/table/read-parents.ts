@@ -1,16 +1,16 @@
 import { LIMITS } from '../../model/limits';
+import { mapInSteps, type Steps } from '../../model/steps';
+import { parentsByDepth, type Parents } from '../plan/nesting';
 import { refuse } from '../plan/refusal';
 import { decimal, fold, isBlank } from './cell-text';
 import type { FindTask } from './references';
 import type { Sheet } from './sheet';
 
-type Parents = (number | null)[];
-
 const nestsAnything = (parents: Parents) => parents.some((parent) => parent !== null);
 
-function fromParentColumns(sheet: Sheet, findTask: FindTask): Parents {
+function* fromParentColumns(sheet: Sheet, findTask: FindTask): Steps<Parents> {
   const columns = sheet.columns('parent');
-  return sheet.rows.map((row, task) => {
+  return yield* mapInSteps(sheet.rows, (row, task) => {
     let unknown: string | undefined;
     for (const cells of columns) {
       const text = cells[task]!;
@@ -34,13 +34,13 @@ function outlineNumber(cell: string, row: number): string {
 }
 
 /** 1.2.3 goes under 1.2, or under 1 when there is no 1.2. */
-function fromOutlineNumbers({ columns, rows, warnings }: Sheet): Parents {
+function* fromOutlineNumbers({ columns, rows, warnings }: Sheet): Steps<Parents> {
   const [cells = []] = columns('outline');
-  const numbers = cells.map((cell, task) => outlineNumber(cell, rows[task]!));
+  const numbers = yield* mapInSteps(cells, (cell, task) => outlineNumber(cell, rows[task]!));
   // A number can repeat, as when a spreadsheet shortens 1.10 to 1.1: the last one above wins, or else the first below.
   const holders = new Map<string, number>();
   for (let task = numbers.length - 1; task >= 0; task--) holders.set(numbers[task]!, task);
-  const parents = numbers.map((number, task) => {
+  const parents = yield* mapInSteps(numbers, (number, task) => {
     holders.set(number, task);
     for (let dot = number.lastIndexOf('.'); dot > 0; dot = number.lastIndexOf('.', dot - 1)) {
       const parent = holders.get(number.slice(0, dot));
@@ -55,42 +55,29 @@ function fromOutlineNumbers({ columns, rows, warnings }: Sheet): Parents {
   return parents;
 }
 
-/** Each task goes under the last one above it whose depth is less by `step` or more. */
-function fromDepths(depths: number[], step: number): Parents {
-  const open: number[] = [];
-  return depths.map((depth, task) => {
-    while (open.length > 0 && depths[open.at(-1)!]! > depth - step) open.pop();
-    const parent = open.at(-1) ?? null;
-    open.push(task);
-    return parent;
-  });
-}
-
-function fromLevels(sheet: Sheet): Parents {
+function* fromLevels(sheet: Sheet): Steps<Parents> {
   const [cells = []] = sheet.columns('level');
-  const levels = cells.map((text, task) =>
+  const levels = yield* mapInSteps(cells, (text, task) =>
     isBlank(text) ? null : (decimal(text) ?? refuse({ code: 'bad_level', row: sheet.rows[task]!, text })),
   );
   const top = levels.reduce<number>((least, level) => Math.min(least, level ?? least), Infinity);
-  return top === Infinity
-    ? []
-    : fromDepths(
-        levels.map((level) => level ?? top),
-        1,
-      );
+  return top === Infinity ? [] : parentsByDepth(levels.map((level) => level ?? top));
 }
 
 /** One stray space is no indent. A tab or a full-width space is. */
-function fromIndentation({ titleCells }: Sheet): Parents {
-  const widths = titleCells.map((cell) => /^[ \t\u00A0\u3000]*/.exec(cell)![0].replace(/[\t\u3000]/g, '  ').length);
-  return fromDepths(widths, 2);
+function* fromIndentation({ titleCells }: Sheet): Steps<Parents> {
+  const widths = yield* mapInSteps(
+    titleCells,
+    (cell) => /^[ \t\u00A0\u3000]*/.exec(cell)![0].replace(/[\t\u3000]/g, '  ').length,
+  );
+  return parentsByDepth(widths, 2);
 }
 
 /** Each task's parent, from the most explicit source that nests anything. */
-export function readParents(sheet: Sheet, findTask: FindTask): Parents {
+export function* readParents(sheet: Sheet, findTask: FindTask): Steps<Parents> {
   for (const source of [fromParentColumns, fromOutlineNumbers, fromLevels, fromIndentation]) {
-    const parents = source(sheet, findTask);
+    const parents = yield* source(sheet, findTask);
     if (nestsAnything(parents)) return parents;
   }
-  return sheet.rows.map(() => null);
+  return parentsByDepth(sheet.levels);
 }

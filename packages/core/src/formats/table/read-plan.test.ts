@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { planOf, refusalOf } from '../../testing/plans';
-import { readCsv } from '../csv';
+import { finish } from '../../model/steps';
+import { open, planOf, refusalOf } from '../../testing/plans';
 import { assignRole, guessMapping } from './columns';
 import { readPlan } from './read-plan';
 
@@ -95,6 +95,33 @@ describe('links', () => {
     expect([plan.each('dependsOn'), plan.warnings]).toEqual([[[], [], [0, 1]], {}]);
   });
 
+  it.each([
+    ['1SS', 'SS 0'],
+    ['1 ff + 2 days', 'FF 2'],
+    ['1SF-1 wk', 'SF -5'],
+    ['1+16h', 'FS 2'],
+    ['1AA+3 Tage', 'SS 3'],
+    ['1DF-2 jours', 'SF -2'],
+    ['1-SS=P-2D', 'SS -2'],
+    ['1-FF>P3D', 'FF 3'],
+    ['A SS+1d', 'SS 1'],
+  ])('carries the type and lag of %s', (cell, link) => {
+    const plan = planOf(file('depends on', '', cell));
+    expect([plan.links, plan.warnings]).toEqual([[`0→1 ${link}`], {}]);
+  });
+
+  it('lists lags that are not whole working days, and links that repeat', () => {
+    const plan = planOf(
+      file('depends on', '', '1EA+0,5 Tage', '1FS+7 edays', '1SS+50%', '1+2 sols', '1FS+2,2', '1,1SS'),
+    );
+    expect(plan.links).toEqual(['0→1 FS 1', '0→2 FS 5', '0→3 SS 1', '0→4 FS 0', '0→5 FS 2', '1→5 FS 0', '0→6 FS 0']);
+    expect(plan.warnings).toEqual({
+      link_lag: ['3: 1EA+0,5 Tage → 1', '4: 1FS+7 edays → 5', '5: 1SS+50% → 1'],
+      unread_lag: ['6: 1+2 sols'],
+      repeated_link: ['8: A → G'],
+    });
+  });
+
   it('takes a number as an id where there are ids, never as a place', () => {
     const plan = planOf(file('id;depends on', '10;', '1;', '30;1,2,10-30'));
     expect(plan.each('dependsOn')).toEqual([[], [], [1]]);
@@ -133,10 +160,33 @@ describe('links', () => {
   });
 });
 
+describe('milestones', () => {
+  const rows = (header, oneDay, longer) => [
+    `title,start,end,${header}`,
+    `A,2027-06-03,2027-06-03,${oneDay}`,
+    `B,2027-06-01,2027-06-04,${longer}`,
+  ];
+
+  it.each([
+    ['Milestone', 'Yes', 'No'],
+    ['里程碑', '是', ''],
+    ['Duration', '0 days', '4 days'],
+  ])('come from %s', (...cells) => expect(planOf(rows(...cells)).each('milestone')).toEqual([true, false]));
+
+  it('do not come from a duration that is the end less the start', () => {
+    expect(planOf(rows('Duration', 0, 3)).each('milestone')).toEqual([false, false]);
+  });
+
+  it('last one day', () => {
+    const plan = planOf(rows('Milestone', '', 'x'));
+    expect([plan.each('milestone'), plan.warnings]).toEqual([[false, false], { long_milestone: ['3: B'] }]);
+  });
+});
+
 it('follows a reassigned column, which takes the role from the one that had it', () => {
-  const table = readCsv('title,start,end,Actual\nA,2027-06-03,2027-06-04,2027-06-09').value;
+  const { table } = open('title,start,end,Actual\nA,2027-06-03,2027-06-04,2027-06-09').value;
   const mapping = assignRole(guessMapping(table), 3, 'end');
   expect(mapping.roles).toEqual(['title', 'start', null, 'end']);
-  const [{ dates }] = readPlan(table, mapping).value.tasks;
+  const [{ dates }] = finish(readPlan(table, mapping)).value.tasks;
   expect(dates.endDate - dates.startDate).toBe(6);
 });

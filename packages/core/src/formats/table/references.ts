@@ -1,3 +1,4 @@
+import { between, eachInSteps, type Steps } from '../../model/steps';
 import { firstIndexWhere } from '../../rules/order';
 import { fold, titleText } from './cell-text';
 import type { Sheet } from './sheet';
@@ -10,9 +11,9 @@ type Index = Map<string, number[]>;
 /** A spreadsheet may turn the id 6 into 6.0, and people write #6. */
 const keyOf = (text: string) => (/^\d+$/.test(text) ? text : fold(text).replace(/^#?(\d+)(\.0+|,00+)?$/, '$1'));
 
-function indexOf(cells: string[]): Index {
+function* indexOf(cells: string[]): Steps<Index> {
   const index: Index = new Map();
-  cells.forEach((cell, task) => {
+  yield* eachInSteps(cells, (cell, task) => {
     if (cell === '') return;
     const key = keyOf(cell);
     const tasks = index.get(key);
@@ -32,14 +33,19 @@ function nearest(tasks: number[], from: number): number {
  * A reference is an id or key, a title, an outline number or, in a file with no numeric ids, a task's number
  * counted from the top.
  */
-export function taskFinder(sheet: Sheet): FindTask {
+export function* taskFinder(sheet: Sheet): Steps<FindTask> {
   const { rows, titles, warnings } = sheet;
+  const references = [...sheet.columns('parent'), ...sheet.columns('dependsOn')];
+  if (references.length === 0) return () => undefined;
   const ids = sheet.columns('id');
   const byPosition = !ids.some((cells) => cells.some((cell) => /^\d+$/.test(keyOf(cell))));
-  const outlines = sheet.columns('outline');
-  const sources = [...ids, titles, ...outlines];
-  // Built on first use: most files refer by id alone.
+  // "3" may be the third task or outline number 3: only dotted references show that the file uses the outline.
+  const usesOutline = references.some((cells) => cells.some((cell) => /^\d+\.[1-9]/.test(cell)));
+  const sources = [...ids, titles, ...(usesOutline ? sheet.columns('outline') : [])];
   const indexes: Index[] = [];
+  for (const [source, cells] of sources.entries()) {
+    indexes.push(yield* between(source / sources.length, (source + 1) / sources.length, indexOf(cells)));
+  }
 
   function atPosition(key: string, from: number): number | undefined {
     const task = byPosition && /^\d+$/.test(key) ? Number(key) - 1 : -1;
@@ -49,18 +55,10 @@ export function taskFinder(sheet: Sheet): FindTask {
     return task;
   }
 
-  // "3" may be the third task or outline number 3: only dotted references show that the file uses the outline.
-  const usesOutline =
-    outlines.length > 0 &&
-    [...sheet.columns('parent'), ...sheet.columns('dependsOn')].some((cells) =>
-      cells.some((cell) => /^\d+\.[1-9]/.test(cell)),
-    );
-
   return (reference, from) => {
     const key = keyOf(titleText(reference));
     for (const [source, cells] of sources.entries()) {
-      if (source > ids.length && !usesOutline) break;
-      const tasks = (indexes[source] ??= indexOf(cells)).get(key);
+      const tasks = indexes[source]!.get(key);
       if (!tasks) continue;
       if (tasks.length === 1) return tasks[0];
       const task = nearest(tasks, from);

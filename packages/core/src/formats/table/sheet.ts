@@ -7,6 +7,11 @@ export interface Sheet {
   titles: string[];
   /** The title cells as written, with their indentation. */
   titleCells: string[];
+  /** How deep a workbook has grouped each row. */
+  levels: number[];
+  /** The app's own export, whose cells mean just what they say. */
+  isOwnExport: boolean;
+  from1904: boolean;
   /** The trimmed cells of each column that has the role. */
   columns: (role: Role) => string[][];
   warnings: WarningLog;

@@ -1,0 +1,54 @@
+import type { XmlListener } from '../xml/read-xml';
+
+/** An element that has children. */
+export class XmlRecord {
+  /** The text of each child that has no children. */
+  readonly fields = new Map<string, string>();
+  readonly children: XmlRecord[] = [];
+
+  constructor(readonly name: string) {}
+
+  /** Trimmed, and '' when it is missing. */
+  text(field: string): string {
+    return this.fields.get(field)?.trim() ?? '';
+  }
+
+  isSet(field: string): boolean {
+    return /^(1|true)$/i.test(this.text(field));
+  }
+
+  isUnset(field: string): boolean {
+    return /^(0|false)$/i.test(this.text(field));
+  }
+
+  /** The records at a path below this one. */
+  all(name: string, ...deeper: string[]): XmlRecord[] {
+    const found = this.children.filter((child) => child.name === name);
+    const [next, ...rest] = deeper;
+    return next === undefined ? found : found.flatMap((child) => child.all(next, ...rest));
+  }
+}
+
+/** The root holds lists, and those hold the tasks, resources and so on. */
+const ITEM_DEPTH = 2;
+
+/** Hands over each item of the root's lists when it is whole, and keeps only the root's own fields. */
+export function recordListener(root: XmlRecord, onItem: (item: XmlRecord) => void): XmlListener {
+  const names: string[] = [];
+  // An element gets its record with its first child.
+  const open: (XmlRecord | undefined)[] = [root];
+  return {
+    open(name, _, depth) {
+      names[depth] = name;
+      if (depth === 0) return;
+      open[depth - 1] ??= new XmlRecord(names[depth - 1]!);
+      open[depth] = undefined;
+    },
+    close(name, text, depth) {
+      const record = open[depth];
+      if (!record) open[depth - 1]!.fields.set(name, text);
+      else if (depth === ITEM_DEPTH) onItem(record);
+      else if (depth > ITEM_DEPTH) open[depth - 1]!.children.push(record);
+    },
+  };
+}
