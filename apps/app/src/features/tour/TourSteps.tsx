@@ -6,7 +6,6 @@ import { Stage } from '@/components/drawing/shapes';
 import { Button } from '@/ui/Button';
 import { keyProps } from '@/ui/keys';
 import { Appear } from '@/ui/layers/Appear';
-import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { makeStyles, useLayout } from '@/ui/theme';
 import { RADIUS, SHADOW } from '@/ui/tokens';
@@ -68,7 +67,6 @@ export function TourSteps({ onReach, onFinish }: { onReach: (step: Step) => void
             <Text tone="muted" style={[styles.centred, styles.lead]}>
               {t(step.body)}
             </Text>
-            {step.coming && <Tag label={t`Coming soon`} />}
           </View>
         </Swipeable>
       </ScrollView>

@@ -10,8 +10,6 @@ export interface Step {
   body: MessageDescriptor;
   Picture: ComponentType;
   asksForCalendar?: boolean;
-  /** It shows something that this release does not have. */
-  coming?: boolean;
 }
 
 // The calendar comes second, so that the system's permission prompt is not the first thing a new user sees.
@@ -39,9 +37,8 @@ export const STEPS: readonly Step[] = [
   },
   {
     title: msg`Widgets for what is due`,
-    body: msg`A later update will put your next tasks on your phone’s home screen, and today’s count on its lock screen.`,
+    body: msg`Add your next tasks to your phone’s home screen. An iPhone’s lock screen and the desktop app’s icon count what is due today.`,
     Picture: WidgetsPicture,
-    coming: true,
   },
   {
     title: msg`Share with your team`,

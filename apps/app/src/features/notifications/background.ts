@@ -1,0 +1,39 @@
+import { i18n } from '@lingui/core';
+import { AppState } from 'react-native';
+import { goTo } from '@/data/destinations';
+import { onAccountErased, onReset } from '@/data/device-data';
+import { useSession } from '@/data/session';
+import { useSync } from '@/data/sync';
+import { notifications } from '@/platform/notifications';
+import { checkAccess, useAccess, useChoices } from './choices';
+import { offerNotifications } from './offer';
+import { keepRegistered } from './register';
+import { keepReminders } from './reminders';
+import { followThreadInView, showNotices } from './take';
+
+const dismissAll = () => notifications.dismiss(() => true);
+
+onAccountErased(dismissAll);
+onReset(dismissAll);
+
+/** All that notifications do while no screen of theirs is open. Returns how to stop. */
+export function start(): () => void {
+  // The user may have been to the system's settings.
+  const look = () => void checkAccess().then(keepRegistered, console.warn);
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && look());
+  look();
+  const stops = [
+    () => foreground.remove(),
+    i18n.on('change', look),
+    useSession.subscribe(keepRegistered),
+    useAccess.subscribe(keepRegistered),
+    useChoices.subscribe(keepRegistered),
+    useSync.subscribe((now, before) => now.online && !before.online && keepRegistered()),
+    notifications.onOpen((destination) => void goTo(destination)),
+    showNotices(),
+    followThreadInView(),
+    keepReminders(),
+    offerNotifications(),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

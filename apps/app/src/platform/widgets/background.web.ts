@@ -1,0 +1,2 @@
+// Browsers draw no widgets.
+export {};
