@@ -76,7 +76,7 @@ test('widgets and reminders follow the plan, turn at midnight without the app, o
 
   await act(async () => require('expo-router').router.navigate('/open?to=today'));
   await screen.findByText('1 task due today');
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: /^Wire Plan/ })));
+  await act(async () => fireEvent.press(screen.getByText('Wire')));
   await screen.findByDisplayValue('Wire');
 
   await act(() => require('@/data/device-data').runResetJobs());
