@@ -1,6 +1,6 @@
 /** Packages that ship only ES modules, which Jest cannot load as they are. */
 const ES_MODULES =
-  '@lingui|@messageformat|@formatjs|lucide-react-native|uuid|fractional-indexing|ical.js|@noble|@scure|p-limit|yocto-queue';
+  '@lingui|@messageformat|@formatjs|lucide-react-native|uuid|fractional-indexing|ical.js|saxen|@exodus|@noble|@scure|p-limit|yocto-queue';
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

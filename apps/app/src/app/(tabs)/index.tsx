@@ -1,6 +1,7 @@
 import { Suspense } from 'react';
 import { usePanel } from '@/data/panel';
 import { CalendarBanner } from '@/features/calendar/CalendarBanner';
+import { PlannerDrop } from '@/features/import/PlannerDrop';
 import { EmptyPlanner } from '@/features/planner-empty/EmptyPlanner';
 import { Planner } from '@/features/planner/Planner';
 import { SyncIndicator } from '@/features/sync/SyncIndicator';
@@ -26,12 +27,15 @@ function OpenPanel() {
 
 export default function PlannerRoute() {
   return (
-    <Planner
-      banner={<CalendarBanner />}
-      status={<SyncIndicator />}
-      panel={<OpenPanel />}
-      Empty={EmptyPlanner}
-      {...{ DayAgenda, MonthCalendar }}
-    />
+    <>
+      <Planner
+        banner={<CalendarBanner />}
+        status={<SyncIndicator />}
+        panel={<OpenPanel />}
+        Empty={EmptyPlanner}
+        {...{ DayAgenda, MonthCalendar }}
+      />
+      <PlannerDrop />
+    </>
   );
 }
