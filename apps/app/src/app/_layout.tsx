@@ -5,11 +5,13 @@ import '@/data/sync';
 import '@/data/upload';
 import { SessionBanner } from '@/features/account/SessionBanner';
 import { SignInHost } from '@/features/account/SignInHost';
+import { NotificationsHost } from '@/features/notifications/hosts';
 import { PaywallHost } from '@/features/paywall/PaywallHost';
 import { NoticeHost } from '@/features/status/NoticeHost';
 import { StorageBanner } from '@/features/status/StorageBanner';
 import { TourHost } from '@/features/tour/TourHost';
 import { UpdateBanner } from '@/features/update/UpdateBanner';
+import { WidgetsHost } from '@/features/widgets/WidgetsHost';
 import { activateLanguage, i18n } from '@/i18n/setup';
 import { AppRoot } from '@/platform/AppRoot';
 import { deviceRegion } from '@/platform/locale';
@@ -31,6 +33,8 @@ export default function RootLayout() {
           <SessionBanner />
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: color.surface } }} />
           <NoticeHost />
+          <NotificationsHost />
+          <WidgetsHost />
           <TourHost />
           <PaywallHost />
           <SignInHost />

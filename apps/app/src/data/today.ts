@@ -7,7 +7,7 @@ const MINUTE = 60_000;
 export const today = (): Day => localDay(new Date());
 
 /** Looks on every full minute: one long timer would miss midnight after sleep or a change of zone. */
-function subscribe(check: () => void) {
+export function watchClock(check: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const wait = () => {
     timer = setTimeout(
@@ -27,4 +27,4 @@ function subscribe(check: () => void) {
 }
 
 /** The viewer's local day. */
-export const useToday = (): Day => useSyncExternalStore(subscribe, today);
+export const useToday = (): Day => useSyncExternalStore(watchClock, today);

@@ -1,5 +1,6 @@
 import { resetDeviceCalendar } from './calendar';
 import { resetDevice } from './device';
+import { resetSystem } from './notifications';
 import { eraseDisk, loadSqlite } from './sqlite';
 
 // Only the device is faked. expo-localization brings its own stand-in: en-US, with weeks from Sunday.
@@ -33,3 +34,4 @@ beforeAll(loadSqlite);
 beforeEach(eraseDisk);
 beforeEach(resetDeviceCalendar);
 beforeEach(resetDevice);
+beforeEach(resetSystem);

@@ -61,7 +61,7 @@ export interface Snapshot {
 
 type Entries = ReadonlyMap<string, string>;
 
-const projectPrefix = (projectId: string) => `project/${projectId}/`;
+export const projectPrefix = (projectId: string): string => `project/${projectId}/`;
 const logKey = (version: number) => LOG + String(version).padStart(12, '0');
 
 /** The entries under a prefix, by the rest of their keys. */
