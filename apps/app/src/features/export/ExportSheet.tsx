@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { toIso } from '@team-gantt/core/model/day';
 import type { Project } from '@team-gantt/core/model/records';
 import FileOutput from 'lucide-react-native/icons/file-output';
-import { useState } from 'react';
+import { Suspense, useState } from 'react';
 import type { Job } from '@/components/job/job';
 import { JobSheet } from '@/components/job/JobSheet';
 import { useJob } from '@/components/job/use-job';
@@ -14,11 +14,11 @@ import { today } from '@/data/today';
 import { EmptyState } from '@/ui/EmptyState';
 import { Select } from '@/ui/Select';
 import { Sheet } from '@/ui/Sheet';
-import type { ExportFormat } from './format';
+import type { SavedFormat } from './format';
 import { FormatChoice } from './FormatChoice';
 import { FORMATS } from './formats';
 
-async function exportProject(project: Project, format: ExportFormat, job: Job): Promise<Gaps> {
+async function exportProject(project: Project, format: SavedFormat, job: Job): Promise<Gaps> {
   await loadProjects([project.id]);
   job.check();
   const archive = new Archive(job.signal);
@@ -33,6 +33,7 @@ export default function ExportSheet({ onClose }: { onClose: () => void }) {
   const [projectId, setProjectId] = useState<string>();
   const [format, setFormat] = useState(FORMATS[0]);
   const [warning, setWarning] = useState('');
+  const [handedOver, setHandedOver] = useState(false);
   const job = useJob('export');
   const project = projects.find(({ id }) => id === projectId) ?? projects[0];
   if (!project) {
@@ -47,6 +48,14 @@ export default function ExportSheet({ onClose }: { onClose: () => void }) {
     );
   }
 
+  if (handedOver && 'sheet' in format) {
+    return (
+      <Suspense>
+        <format.sheet project={project} onClose={onClose} />
+      </Suspense>
+    );
+  }
+
   function finish(gaps: Gaps) {
     const lacking = describeGaps(gaps);
     if (lacking) setWarning(t`The file is not complete. ${lacking}`);
@@ -54,14 +63,15 @@ export default function ExportSheet({ onClose }: { onClose: () => void }) {
   }
   const start = () => {
     setWarning('');
-    void job.run((running) => exportProject(project, format, running), finish);
+    if ('sheet' in format) setHandedOver(true);
+    else void job.run((running) => exportProject(project, format, running), finish);
   };
   const busy = job.progress !== null;
   return (
     <JobSheet
       title={t`Export`}
       job={job}
-      action={{ label: t`Export`, onPress: start }}
+      action={{ label: 'sheet' in format ? t`Next` : t`Export`, onPress: start }}
       warning={warning}
       onClose={onClose}
     >

@@ -1,6 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import type { Project } from '@team-gantt/core/model/records';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
+import type { ComponentType } from 'react';
 import type { Job } from '@/components/job/job';
 import type { Archive } from '@/data/archive';
 import type { Icon } from '@/ui/icon';
@@ -16,11 +17,21 @@ export interface Exporting {
   fileName: string;
 }
 
-export interface ExportFormat {
+interface Described {
   name: MessageDescriptor;
   /** What it holds, or what it is for. */
   about: MessageDescriptor;
   icon: Icon;
+}
+
+export interface SavedFormat extends Described {
   /** Makes the file and hands it to the user. The plan has been checked. */
   save(exporting: Exporting): Promise<void>;
 }
+
+/** It has choices of its own, and a sheet for them. */
+interface SheetFormat extends Described {
+  sheet: ComponentType<{ project: Project; onClose: () => void }>;
+}
+
+export type ExportFormat = SavedFormat | SheetFormat;

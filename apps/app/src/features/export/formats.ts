@@ -5,10 +5,12 @@ import { flatten } from '@team-gantt/core/state/nodes';
 import FileCode from 'lucide-react-native/icons/file-code';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Printer from 'lucide-react-native/icons/printer';
 import { loadRegion } from '@/data/holidays';
 import { nameIn } from '@/data/people';
 import { calendarOf } from '@/data/schedule';
 import { saveFile } from '@/platform/save-file';
+import { deferred } from '@/ui/deferred';
 import { saveConversations } from './conversations';
 import type { ExportFormat, Exporting } from './format';
 
@@ -35,6 +37,12 @@ export const FORMATS: readonly [ExportFormat, ...ExportFormat[]] = [
         ganttCsv(flatten(tree.roots), (userId) => nameIn(project, userId)),
       );
     },
+  },
+  {
+    name: msg`PDF or print`,
+    about: msg`The chart on pages, to hand out`,
+    icon: Printer,
+    sheet: deferred(() => import('@/components/pdf/PdfSheet')),
   },
   {
     name: msg`MS Project XML`,
