@@ -1,0 +1,1 @@
+export { NearbyRoute as default } from '@/features/nearby/entries';

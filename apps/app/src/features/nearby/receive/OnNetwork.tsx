@@ -1,0 +1,58 @@
+import { useLingui } from '@lingui/react/macro';
+import Radar from 'lucide-react-native/icons/radar';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { LocalNetwork } from '@/platform/nearby.types';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { useTheme } from '@/ui/theme';
+import { Code } from '../Code';
+import { NetworkProblem } from '../NetworkProblem';
+import { describeInterruption, nameOfDevice } from '../wording';
+import { OfferCard } from './OfferCard';
+import { useReceiver } from './use-receiver';
+
+export function OnNetwork({ network }: { network: LocalNetwork }) {
+  const { t } = useLingui();
+  const { color } = useTheme();
+  const { device, state, status, retry } = useReceiver(network);
+
+  if (state?.step === 'offered') {
+    return (
+      <OfferCard offer={state.offer} onAccepted={state.accept} onDecline={state.decline}>
+        <Code code={state.code} />
+      </OfferCard>
+    );
+  }
+  if (state?.step === 'comparing') {
+    return (
+      <EmptyState
+        picture={<Code code={state.code} />}
+        title={t`Compare the codes`}
+        message={t`Show this to the sender. Their screen must have the same code.`}
+      >
+        <Button label={t`Decline`} onPress={state.decline} />
+      </EmptyState>
+    );
+  }
+  if (status === 'denied' || status === 'failed') return <NetworkProblem status={status} onRetry={retry} />;
+
+  const interruption = state && describeInterruption(state.ending);
+  const name = nameOfDevice(device);
+  return (
+    <View style={styles.waiting}>
+      {interruption && <Banner inset tone="warning" message={interruption} />}
+      {status === 'starting' ? (
+        <ActivityIndicator aria-label={t`Connecting`} color={color.muted} style={styles.spinner} />
+      ) : (
+        <EmptyState
+          icon={Radar}
+          title={t`Visible as ${name}`}
+          message={t`Devices on this Wi-Fi can offer you a task or an invite while this screen is open.`}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ waiting: { minHeight: 224 }, spinner: { flexGrow: 1 } });
