@@ -1,10 +1,12 @@
 import { readEntitlement, type EntitlementReply } from '@team-gantt/core/api/account';
 import { NO_ENTITLEMENT, type Entitlement, type Product } from '@team-gantt/core/rules/plans';
 import { StorageError } from '@team-gantt/core/sync/key-value';
+import { create } from 'zustand';
 import { api, ApiError } from './api';
 import { persisted } from './persisted';
 import { billing, checkServer, serverLoaded, watchServer } from './server';
 import { accountKey, useSession, type Session } from './session';
+import { buyInStore, followStorePurchases, restoreFromStore } from './store-purchases';
 
 /** Each call resolves to what the user holds afterwards. A purchase that rejects has unlocked nothing. */
 export interface EntitlementService {
@@ -20,6 +22,19 @@ const onDevice = persisted('entitlement', NO_ENTITLEMENT);
 const ofAccount = persisted<{ plan: { account: string | null; entitlement: Entitlement } | null }>('account-plan', {
   plan: null,
 });
+/** Changes at the moment that Pro runs out, which no server may be there to say. */
+const useLapses = create(() => 0);
+let lapseTimer: ReturnType<typeof setTimeout> | undefined;
+
+function awaitLapse(): void {
+  clearTimeout(lapseTimer);
+  const left = (ofAccount.use.getState().plan?.entitlement.proExpiresAt ?? 0) - Date.now();
+  // A timer cannot run for a month, and stands still while the device sleeps.
+  if (left > 0) lapseTimer = setTimeout(awaitLapse, Math.min(left, 60_000));
+  else useLapses.setState((count) => count + 1);
+}
+ofAccount.use.subscribe(awaitLapse);
+
 const loaded = Promise.all([onDevice.loaded, ofAccount.loaded, serverLoaded]);
 
 /** What the signed-in account holds, as last heard; without an account, what was unlocked on this device. */
@@ -31,7 +46,10 @@ export function heldEntitlement(): Entitlement {
 }
 
 export function watchEntitlement(listener: () => void): () => void {
-  const stops = [onDevice.use.subscribe(listener), ofAccount.use.subscribe(listener), watchServer(listener)];
+  const stops = [
+    ...[onDevice.use, ofAccount.use, useLapses].map((each) => each.subscribe(listener)),
+    watchServer(listener),
+  ];
   return () => stops.forEach((stop) => stop());
 }
 
@@ -66,13 +84,25 @@ function backendService(session: Session): EntitlementService {
     setAccountEntitlement(readEntitlement(reply), session);
     return heldEntitlement();
   }
-  const restore = () => api<EntitlementReply>('GET', '/entitlements', undefined, { session }).then(keep);
+  const fetchHeld = () => api<EntitlementReply>('GET', '/entitlements', undefined, { session }).then(keep);
+  const unlock = (product: Product) =>
+    api<EntitlementReply>('POST', '/entitlements/purchase', { product }, { session });
   return {
-    getEntitlements: () => restore().catch(readHeld),
-    restore,
-    purchase: (product) => api<EntitlementReply>('POST', '/entitlements/purchase', { product }, { session }).then(keep),
+    getEntitlements: () => fetchHeld().catch(readHeld),
+    async restore() {
+      // First, so that a grant arrives even if the store then fails.
+      const held = await fetchHeld();
+      if (billing() !== 'store') return held;
+      await restoreFromStore(session, keep);
+      return heldEntitlement();
+    },
+    purchase: (product) => (billing() === 'store' ? buyInStore(session, product) : unlock(product)).then(keep),
   };
 }
+
+void loaded.then(() =>
+  followStorePurchases((reply, session) => setAccountEntitlement(readEntitlement(reply), session)),
+);
 
 async function service(): Promise<EntitlementService> {
   await loaded;

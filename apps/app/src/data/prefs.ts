@@ -9,9 +9,19 @@ export interface Prefs {
   weekStart: Weekday | null;
   /** Null is the layout's own width. */
   nameColumnWidth: number | null;
+  /** Null follows the system. */
+  theme: 'light' | 'dark' | null;
+  /** A key of `LANGUAGES`. Null follows the device. */
+  language: string | null;
 }
 
-const prefs = persisted<Prefs>('prefs', { tourSeenVersion: 0, weekStart: null, nameColumnWidth: null });
+const prefs = persisted<Prefs>('prefs', {
+  tourSeenVersion: 0,
+  weekStart: null,
+  nameColumnWidth: null,
+  theme: null,
+  language: null,
+});
 
 export const usePrefs = prefs.use;
 export const prefsLoaded = prefs.loaded;

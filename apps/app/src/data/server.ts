@@ -12,6 +12,8 @@ interface Stored {
   known: { url: string; billing: ServerInfo['billing'] } | null;
 }
 
+const ASSUMED_BILLING = process.env.EXPO_PUBLIC_BILLING === 'store' ? 'store' : null;
+
 const stored = persisted<Stored>('server', { chosen: null, known: null });
 
 export const serverLoaded: Promise<unknown> = Promise.all([stored.loaded, sessionLoaded]);
@@ -20,10 +22,10 @@ export const serverLoaded: Promise<unknown> = Promise.all([stored.loaded, sessio
 export const serverUrl = (): string | null =>
   useSession.getState()?.serverUrl ?? stored.use.getState().chosen ?? homeServer.url;
 
-/** Null until the server has said. */
+/** Until the server has said: null, or `store` in a build made for the stores. */
 export function billing(): ServerInfo['billing'] | null {
   const { known } = stored.use.getState();
-  return known && known.url === serverUrl() ? known.billing : null;
+  return known && known.url === serverUrl() ? known.billing : ASSUMED_BILLING;
 }
 
 /** Calls back when `serverUrl` or `billing` may have changed. Returns how to stop. */

@@ -1,12 +1,10 @@
 import './polyfills';
 import { i18n } from '@lingui/core';
-import { messages } from './catalogs/en.po';
-
-const LANGUAGE = 'en';
+import { SOURCE } from './languages';
 
 /** The words follow the app's language; dates and numbers follow the region as well. */
-export function activateLanguage(region: string | null): void {
-  i18n.loadAndActivate({ locale: LANGUAGE, locales: [region ? `${LANGUAGE}-${region}` : LANGUAGE], messages });
+export function activateLanguage(region: string | null, { language, messages } = SOURCE): void {
+  i18n.loadAndActivate({ locale: language, locales: [region ? `${language}-${region}` : language], messages });
 }
 
 activateLanguage(null);

@@ -1,5 +1,7 @@
 import { prefixEnd, StorageError, type KeyValueStore } from '@team-gantt/core/sync/key-value';
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { reloadAppAsync } from 'expo';
+import { Directory } from 'expo-file-system';
+import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 const SCHEMA = `
   PRAGMA journal_mode = WAL;
@@ -7,16 +9,42 @@ const SCHEMA = `
   CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);`;
 const IN_RANGE = 'FROM entries WHERE key >= ? AND key < ? ORDER BY key';
 
+const PREFIX = 'team-gantt-';
+
+let sealed = false;
+const closers = new Set<() => Promise<void>>();
+
+/**
+ * Deletes every store, also those that are not open. From the call on, no store reads, writes or answers, so work that
+ * is still under way can bring nothing back. Only `restartApp` ends that.
+ */
+export async function eraseAllStores(): Promise<void> {
+  sealed = true;
+  await Promise.all([...closers].map((close) => close()));
+  // By name, because `deleteDatabaseAsync` leaves the write-ahead log behind.
+  const folder = new Directory(`file://${encodeURI(defaultDatabaseDirectory as string)}`);
+  for (const file of folder.exists ? folder.list() : []) if (file.name.startsWith(PREFIX)) file.delete();
+}
+
+export const restartApp = (): Promise<void> => reloadAppAsync();
+
 /** Open each name once: the calls on one store take turns, and nothing else may write to it. */
 export function openStore(name: string): KeyValueStore {
   let database: SQLiteDatabase | undefined;
   let queue: Promise<unknown> = Promise.resolve();
 
+  closers.add(async () => {
+    await queue;
+    await database?.closeAsync();
+    database = undefined;
+  });
+
   function withDatabase<T>(job: (db: SQLiteDatabase) => Promise<T>): Promise<T> {
+    if (sealed) return new Promise(() => undefined);
     const result = queue.then(async () => {
       try {
         if (!database) {
-          const opened = await openDatabaseAsync(`team-gantt-${name}.db`);
+          const opened = await openDatabaseAsync(`${PREFIX}${name}.db`);
           await opened.execAsync(SCHEMA);
           database = opened;
         }

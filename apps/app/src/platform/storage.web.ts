@@ -1,5 +1,5 @@
 import { prefixEnd, StorageError, type KeyValueStore } from '@team-gantt/core/sync/key-value';
-import { openDB, type IDBPDatabase } from 'idb';
+import { deleteDB, openDB, type IDBPDatabase } from 'idb';
 import type * as Native from './storage';
 
 const ENTRIES = 'entries';
@@ -8,8 +8,39 @@ type Database = IDBPDatabase<{ entries: { key: string; value: string } }>;
 
 const rangeOf = (prefix: string) => IDBKeyRange.bound(prefix, prefixEnd(prefix));
 
+const PREFIX = 'team-gantt';
+
+let sealed = false;
+const closers = new Set<() => void>();
+
+function seal(): void {
+  sealed = true;
+  for (const close of closers) close();
+}
+
+export const eraseAllStores: typeof Native.eraseAllStores = async () => {
+  seal();
+  for (const key of Object.keys(localStorage)) if (key.startsWith(PREFIX)) localStorage.removeItem(key);
+  const names = (await indexedDB.databases()).flatMap(({ name }) => (name?.startsWith(PREFIX) ? name : []));
+  // All are asked for at once, so a tab that has already restarted waits behind each and finds it empty.
+  await Promise.all(names.map((name) => deleteDB(name)));
+};
+
+export const restartApp: typeof Native.restartApp = async () => {
+  // Nothing is left to save, so nothing may ask to stay.
+  addEventListener('beforeunload', (event) => event.stopImmediatePropagation(), { capture: true });
+  location.replace('/');
+};
+
+/** A database cannot be deleted until each tab that has it open has been through this, so none misses a reset. */
+function followReset(): void {
+  if (sealed) return;
+  seal();
+  void restartApp();
+}
+
 export const openStore: typeof Native.openStore = (name): KeyValueStore => {
-  const fullName = `team-gantt-${name}`;
+  const fullName = `${PREFIX}-${name}`;
   const tabs = new BroadcastChannel(fullName);
   let opening: Promise<Database> | null = null;
 
@@ -20,11 +51,14 @@ export const openStore: typeof Native.openStore = (name): KeyValueStore => {
     );
     opening = null;
   };
+  closers.add(close);
+
   async function withDatabase<T>(job: (database: Database) => Promise<T>): Promise<T> {
+    if (sealed) return new Promise(() => undefined);
     try {
       opening ??= openDB(fullName, 1, {
         upgrade: (database) => void database.createObjectStore(ENTRIES),
-        blocking: close,
+        blocking: (_, nextVersion) => (nextVersion === null ? followReset() : close()),
         terminated: close,
       });
       return await job(await opening);

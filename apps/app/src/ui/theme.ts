@@ -4,10 +4,12 @@ import { BREAKPOINTS, THEMES, type Theme } from './tokens';
 
 export type Layout = 'phone' | 'tablet' | 'desktop';
 
+let chosen: Theme['scheme'] | null = null;
+
 function readDevice(): { theme: Theme; layout: Layout } {
   const { width } = Dimensions.get('window');
   return {
-    theme: THEMES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'],
+    theme: THEMES[chosen ?? (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light')],
     layout: width < BREAKPOINTS.tablet ? 'phone' : width < BREAKPOINTS.desktop ? 'tablet' : 'desktop',
   };
 }
@@ -16,6 +18,12 @@ function readDevice(): { theme: Theme; layout: Layout } {
 const useDevice = create(readDevice);
 Appearance.addChangeListener(() => useDevice.setState(readDevice()));
 Dimensions.addEventListener('change', () => useDevice.setState(readDevice()));
+
+/** Null follows the system. */
+export function chooseScheme(scheme: Theme['scheme'] | null): void {
+  chosen = scheme;
+  useDevice.setState(readDevice());
+}
 
 export const useTheme = (): Theme => useDevice((device) => device.theme);
 

@@ -38,5 +38,7 @@ export function tierOf({ starter, proActive, proExpiresAt }: Entitlement, now: n
   return starter ? 'starter' : 'free';
 }
 
-export const allows = (tier: Tier, feature: Feature): boolean =>
-  TIERS.indexOf(tier) >= TIERS.indexOf(FEATURE_TIERS[feature]);
+/** Whether a plan has all that another has. */
+export const includes = (tier: Tier, other: Tier): boolean => TIERS.indexOf(tier) >= TIERS.indexOf(other);
+
+export const allows = (tier: Tier, feature: Feature): boolean => includes(tier, FEATURE_TIERS[feature]);

@@ -1,18 +1,25 @@
+import { Suspense } from 'react';
 import { AccountSection } from '@/features/account/AccountSection';
+import { ResetRow } from '@/features/account/reset/ResetRow';
 import { BackupRows } from '@/features/backup/BackupRows';
 import { ExportRow } from '@/features/export/ExportRow';
-import { MyPage } from '@/features/my-page/MyPage';
+import { deferred } from '@/ui/deferred';
+
+const MyPage = deferred(() => import('@/features/my-page/MyPage'));
 
 export default function MyPageRoute() {
   return (
-    <MyPage
-      data={
-        <>
-          <BackupRows />
-          <ExportRow />
-        </>
-      }
-      account={<AccountSection />}
-    />
+    <Suspense>
+      <MyPage
+        data={
+          <>
+            <BackupRows />
+            <ExportRow />
+            <ResetRow />
+          </>
+        }
+        account={<AccountSection />}
+      />
+    </Suspense>
   );
 }

@@ -2,17 +2,14 @@ import type { SignedIn } from '@team-gantt/core/api/account';
 import { StorageError } from '@team-gantt/core/sync/key-value';
 import { ApiError, request } from '@/data/api';
 import { runAccountJobs } from '@/data/device-data';
-import { unsentUploads } from '@/data/attachments/uploads';
 import { carryOverUnlock, entitlements, forgetAccountEntitlement } from '@/data/entitlements';
-import { eraseAccountData, replica } from '@/data/replica';
+import { eraseAccountData } from '@/data/replica';
 import { accountKey, endSession, startSession, useSession } from '@/data/session';
-
-/** Edits that exist on this device alone: queued ones, refused ones, and files on their way up. */
-export const unsentCount = (): number => replica.unsent + replica.notSent.length + unsentUploads();
+import { forgetSavedFiles } from '@/platform/save-file';
 
 /** Resolves to whether the token is now of no use to anyone. */
-export const revoke = (holder: { serverUrl: string; token: string }): Promise<boolean> =>
-  request(holder, 'POST', '/auth/sign-out', {}).then(
+export const revoke = (holder: { serverUrl: string; token: string }, timeoutMs?: number): Promise<boolean> =>
+  request(holder, 'POST', '/auth/sign-out', {}, { timeoutMs }).then(
     () => true,
     (error: unknown) => error instanceof ApiError && error.status === 401,
   );
@@ -22,7 +19,12 @@ export async function leaveAccount(): Promise<void> {
   const account = accountKey(useSession.getState());
   if (!account) return;
   const failure = await endSession();
-  await Promise.all([eraseAccountData(account), forgetAccountEntitlement(), runAccountJobs(account)]);
+  await Promise.all([
+    eraseAccountData(account),
+    forgetAccountEntitlement(),
+    runAccountJobs(account),
+    forgetSavedFiles(),
+  ]);
   if (failure) throw new StorageError(failure);
 }
 

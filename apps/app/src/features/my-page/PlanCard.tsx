@@ -8,6 +8,7 @@ import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
+import { SubscriptionStatus } from './SubscriptionStatus';
 
 export function PlanCard() {
   const { t } = useLingui();
@@ -17,8 +18,8 @@ export function PlanCard() {
   const tasks = plural(FREE_LIMITS.tasks, { one: '# task', other: '# tasks' });
   const includes = {
     free: t`${projects} and ${tasks}`,
-    starter: t`Unlimited projects and tasks`,
-    pro: t`Unlimited projects and tasks, descriptions and parent tasks`,
+    starter: t`Unlimited projects and tasks, sharing and comments`,
+    pro: t`Everything that Team Gantt can do`,
   };
   return (
     <View style={styles.card}>
@@ -26,6 +27,7 @@ export function PlanCard() {
         <Text variant="label" tone="accent">{t`Your plan`}</Text>
         <Text variant="title">{t(TIER_NAMES[tier])}</Text>
         <Text tone="muted">{includes[tier]}</Text>
+        <SubscriptionStatus />
       </View>
       {tier !== 'pro' && <Button variant="primary" label={t`Upgrade`} onPress={() => showPaywall(null)} />}
     </View>

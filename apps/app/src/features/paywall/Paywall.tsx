@@ -1,67 +1,59 @@
 import { useLingui } from '@lingui/react/macro';
-import { allows, FEATURE_TIERS, TIERS, type Product } from '@team-gantt/core/rules/plans';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { notify } from '@/data/notices';
-import { currentTier, entitlements, useTier, type PaywallRequest } from '@/data/plan';
+import { FEATURE_TIERS, includes, PRODUCTS, type Product } from '@team-gantt/core/rules/plans';
+import { useEffect, useSyncExternalStore } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTier, type PaywallRequest } from '@/data/plan';
 import { billing, checkServer, watchServer } from '@/data/server';
 import { useSession } from '@/data/session';
-import { requireSignIn } from '@/data/sign-in';
-import { TIER_NAMES } from '@/i18n/tiers';
+import { phoneStore } from '@/platform/purchases';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { PlanTable } from './PlanTable';
-import { describeFailure, describeFeatures } from './wording';
-
-type Action = Product | 'restore';
+import { StoreTerms } from './StoreTerms';
+import { usePrices } from './use-prices';
+import { useUnlock } from './use-unlock';
+import { describeFeatures } from './wording';
 
 export default function Paywall({ request }: { request: PaywallRequest }) {
   const { feature } = request;
   const { t } = useLingui();
   const tier = useTier();
-  const [busy, setBusy] = useState<Action | null>(null);
-  const [note, setNote] = useState<{ message: string; tone: 'info' | 'error' } | null>(null);
-  const suggested = feature ? FEATURE_TIERS[feature] : 'pro';
   const hasAccount = useSession((session) => session !== null);
   const paid = useSyncExternalStore(watchServer, billing) === 'store';
-  const offers = paid ? [] : (TIERS.slice(TIERS.indexOf(tier) + 1) as Product[]);
+  const store = paid ? phoneStore?.name : undefined;
+  const { prices, loading, retry } = usePrices(store !== undefined);
+  const { run, busy, note } = useUnlock(request);
+  const suggested = feature ? FEATURE_TIERS[feature] : 'pro';
+  const lacking = PRODUCTS.filter((product) => !includes(tier, product));
+  const offers = lacking.filter((product) => !paid || prices[product]);
 
   useEffect(() => void checkServer().catch(() => undefined), []);
 
-  function conclude() {
-    const held = currentTier();
-    const plan = t(TIER_NAMES[held]);
-    const unlocked = t`${plan} is unlocked.`;
-    if (feature ? allows(held, feature) : held !== tier) {
-      if (!feature) notify({ text: unlocked });
-      request.close();
-    } else setNote({ tone: 'info', message: held === tier ? t`There are no other purchases to restore.` : unlocked });
+  function labelOf(product: Product) {
+    const price = prices[product];
+    if (!price) return product === 'pro' ? t`Unlock Pro monthly` : t`Unlock Starter Pack`;
+    return product === 'pro' ? t`Subscribe to Pro for ${price} a month` : t`Buy Starter Pack for ${price}`;
   }
 
-  async function run(action: Action) {
-    if (busy || ((paid || hasAccount) && !(await requireSignIn()))) return;
-    setBusy(action);
-    setNote(null);
-    try {
-      await (action === 'restore' ? entitlements.restore() : entitlements.purchase(action));
-      conclude();
-    } catch (error) {
-      setNote({ tone: 'error', message: describeFailure(error) });
-    }
-    setBusy(null);
-  }
-
-  const labels = { starter: t`Unlock Starter Pack`, pro: t`Unlock Pro monthly` };
   const footer = (
     <View style={styles.actions}>
       {note && <Banner inset {...note} />}
+      {loading && <ActivityIndicator aria-label={t`Loading`} />}
+      {store && !loading && offers.length < lacking.length && (
+        <Banner
+          inset
+          tone="warning"
+          message={t`The store’s prices could not be loaded.`}
+          action={{ label: t`Try again`, onPress: retry }}
+        />
+      )}
       <View style={styles.offers}>
         {offers.map((product) => (
           <Button
             key={product}
-            label={labels[product]}
+            label={labelOf(product)}
             variant={product === suggested ? 'primary' : 'outline'}
             busy={busy === product}
             onPress={() => run(product)}
@@ -69,7 +61,13 @@ export default function Paywall({ request }: { request: PaywallRequest }) {
           />
         ))}
       </View>
-      <Button variant="quiet" label={t`Restore purchases`} busy={busy === 'restore'} onPress={() => run('restore')} />
+      {store && prices.pro && offers.includes('pro') && <StoreTerms store={store} price={prices.pro} />}
+      <Button
+        variant={paid && !store ? 'outline' : 'quiet'}
+        label={t`Restore purchases`}
+        busy={busy === 'restore'}
+        onPress={() => run('restore')}
+      />
     </View>
   );
 
@@ -77,7 +75,9 @@ export default function Paywall({ request }: { request: PaywallRequest }) {
   const freeTerms = hasAccount
     ? t`There is no charge. An upgrade unlocks at once, for your account.`
     : t`There is no charge. An upgrade unlocks at once, on this device.`;
-  const paidTerms = t`Upgrades on this server are paid, and cannot be bought in this version of the app. Whoever runs the server can add one to your account, and Restore purchases then brings it here.`;
+  const paidTerms = store
+    ? t`A plan belongs to your account, and works on all your devices.`
+    : t`Buy a plan in the Team Gantt phone app, signed in to the same account. It then works here too.`;
   return (
     <Sheet title={t`Upgrade`} onClose={() => request.close()} footer={footer}>
       <View style={styles.intro}>

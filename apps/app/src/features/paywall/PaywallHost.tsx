@@ -6,5 +6,5 @@ const Paywall = deferred(() => import('./Paywall'));
 
 export function PaywallHost() {
   const request = usePaywall();
-  return <Suspense>{request && <Paywall request={request} />}</Suspense>;
+  return <Suspense>{request && <Paywall key={request.feature} request={request} />}</Suspense>;
 }

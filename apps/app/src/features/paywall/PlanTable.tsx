@@ -65,7 +65,11 @@ export function PlanTable({ current, suggested, wanted }: PlanTableProps) {
       {FEATURES.map((feature) => (
         <View key={feature} role="row" style={[styles.row, styles.ruled]}>
           <View role="rowheader" style={styles.name}>
-            <Text variant="label" style={feature === wanted ? styles.bold : styles.regular}>
+            <Text
+              variant="label"
+              tone={feature === wanted ? 'accent' : 'text'}
+              style={feature === wanted ? styles.bold : styles.regular}
+            >
               {words[feature].name}
             </Text>
           </View>
@@ -87,10 +91,10 @@ export function PlanTable({ current, suggested, wanted }: PlanTableProps) {
 const useStyles = makeStyles(({ color }) => ({
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1, borderColor: color.line },
-  name: { flex: 1.35, justifyContent: 'center', paddingVertical: 4 },
-  cell: { flex: 1, minHeight: 48, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
+  name: { flex: 1.7, justifyContent: 'center', paddingVertical: 4 },
+  cell: { flex: 1, minHeight: 32, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
   head: {
-    paddingVertical: 12,
+    paddingVertical: 8,
     justifyContent: 'flex-end',
     borderTopStartRadius: RADIUS.card,
     borderTopEndRadius: RADIUS.card,

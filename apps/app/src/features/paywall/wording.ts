@@ -2,6 +2,8 @@ import { plural, t } from '@lingui/core/macro';
 import { FREE_LIMITS, type Feature } from '@team-gantt/core/rules/plans';
 import { failureOf } from '@team-gantt/core/sync/key-value';
 import { ApiError } from '@/data/api';
+import { Unconfirmed } from '@/data/store-purchases';
+import { StoreError, type StoreFailure } from '@/platform/purchases.types';
 
 interface FeatureWords {
   name: string;
@@ -39,13 +41,52 @@ export const describeFeatures = (): Record<Feature, FeatureWords> => ({
   export: { name: t`Export`, reason: t`Exporting your data comes with Pro.` },
 });
 
-export function describeFailure(error: unknown): string {
-  if (failureOf(error) === 'full')
-    return t`Nothing was unlocked, because this device’s storage is full. Free some space and try again.`;
-  const status = error instanceof ApiError ? error.status : null;
+export interface Note {
+  message: string;
+  tone: 'info' | 'error';
+}
+
+const describePending = (): Note => ({
+  tone: 'info',
+  message: t`The payment is waiting for approval. Your plan unlocks by itself once it has gone through.`,
+});
+
+function describeStoreFailure(failure: StoreFailure): Note {
+  if (failure === 'pending') return describePending();
+  if (failure === 'cancelled') return { tone: 'info', message: t`You cancelled, so nothing was charged or unlocked.` };
+  const message = {
+    owned: t`The store says that you own this already. Use Restore purchases.`,
+    offline: t`Nothing was unlocked, because the store cannot be reached. Try again once you are online.`,
+    unavailable: t`Nothing was unlocked, because the store is not available on this device right now.`,
+    declined: t`Nothing was unlocked, because the store declined the payment. Check your payment method there.`,
+  }[failure];
+  return { tone: 'error', message };
+}
+
+function describeRefusal({ status, code }: ApiError): string | undefined {
   if (status === 0)
     return t`Nothing was unlocked, because the server cannot be reached. Try again once you are online.`;
   if (status === 401) return t`Nothing was unlocked, because your session has ended. Try again to sign in.`;
-  if (status === 402) return t`Nothing was unlocked, because this server accepts only purchases from an app store.`;
-  return t`That did not go through, and nothing was unlocked. Try again.`;
+  const reasons: Record<string, string> = {
+    not_on_sale: t`This server does not sell plans through this store, so nothing was charged. Whoever runs it can add a plan to your account.`,
+    purchase_refused: t`Nothing was unlocked, because the server could not verify a store purchase.`,
+    purchase_ended: t`Nothing was unlocked, because that purchase has expired or was refunded.`,
+    purchase_taken: t`That purchase belongs to another Team Gantt account. Sign in to that one to use it.`,
+    store_unavailable: t`The server could not reach the store to check your purchases. Try again later.`,
+  };
+  return reasons[code];
+}
+
+export function describeFailure(error: unknown): Note {
+  if (error instanceof StoreError) return describeStoreFailure(error.failure);
+  if (error instanceof ApiError && error.code === 'purchase_pending') return describePending();
+  if (error instanceof Unconfirmed)
+    return {
+      tone: 'info',
+      message: t`The server could not confirm your purchase yet. Do not buy again: it unlocks the next time you open the app online.`,
+    };
+  const refusal = error instanceof ApiError ? describeRefusal(error) : undefined;
+  const full = t`Nothing was unlocked, because this device’s storage is full. Free some space and try again.`;
+  const other = t`That did not go through, and nothing was unlocked. Try again.`;
+  return { tone: 'error', message: refusal ?? (failureOf(error) === 'full' ? full : other) };
 }

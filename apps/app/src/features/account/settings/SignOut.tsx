@@ -1,25 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import { notify } from '@/data/notices';
-import { replica, useReplica } from '@/data/replica';
 import { useSession } from '@/data/session';
-import { requireSignIn } from '@/data/sign-in';
-import { syncNow } from '@/data/sync';
 import { Banner } from '@/ui/Banner';
-import { leaveAccount, revoke, unsentCount } from '../enter-and-leave';
+import { leaveAccount, revoke } from '../enter-and-leave';
 import { Step } from '../Step';
+import { syncFirst, useUnsent } from '../unsent';
 import { useAction } from '../use-action';
-import { describeUnsent, Explained } from '../wording';
+import { describeUnsent } from '../wording';
 
 export function SignOut({ onCancel }: { onCancel: () => void }) {
   const { t } = useLingui();
   const { run, busy, error } = useAction<'sync' | 'leave'>();
-  const unsent = useReplica(unsentCount);
-  const canSync = useReplica(() => replica.unsent > 0);
-
-  async function sync() {
-    if ((await requireSignIn()) && !(await syncNow()))
-      throw new Explained(t`The server cannot be reached. Your edits are still on this device.`);
-  }
+  const { unsent, canSync } = useUnsent();
 
   async function leave() {
     const session = useSession.getState();
@@ -35,7 +27,7 @@ export function SignOut({ onCancel }: { onCancel: () => void }) {
       message={t`Your account’s projects are removed from this device. They stay on the server, for when you sign in again.`}
       error={error}
       actions={[
-        canSync && { label: t`Sync first`, busy: busy === 'sync', onPress: () => run('sync', sync) },
+        canSync && { label: t`Sync first`, busy: busy === 'sync', onPress: () => run('sync', syncFirst) },
         {
           label: unsent > 0 ? t`Discard edits and sign out` : t`Sign out`,
           variant: canSync ? 'danger' : unsent > 0 ? 'destructive' : 'primary',

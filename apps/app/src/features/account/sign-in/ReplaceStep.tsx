@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useSession } from '@/data/session';
 import { Banner } from '@/ui/Banner';
-import { unsentCount } from '../enter-and-leave';
 import { Step } from '../Step';
+import { unsentCount } from '../unsent';
 import { useAction } from '../use-action';
 import { describeUnsent } from '../wording';
 

@@ -3,7 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useSession } from '@/data/session';
 import { localProjects, type LocalProject } from '@/data/upload';
 import { passkeys } from '@/platform/passkeys';
-import { enterAccount, replacesAccount, revoke, unsentCount } from '../enter-and-leave';
+import { enterAccount, replacesAccount, revoke } from '../enter-and-leave';
+import { unsentCount } from '../unsent';
 
 type Offer = 'name' | 'upload' | 'passkey';
 

@@ -1,0 +1,67 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useCalendars } from '@/data/calendar';
+import { carryOverUnlock } from '@/data/entitlements';
+import { useSession } from '@/data/session';
+import { requireSignIn } from '@/data/sign-in';
+import { uploadLocalProjects } from '@/data/upload';
+import { calendarSource } from '@/platform/calendar';
+import { Banner } from '@/ui/Banner';
+import { ProjectNames } from '../ProjectNames';
+import { useLocalProjects } from '../settings/use-local-projects';
+import { Step } from '../Step';
+import { syncFirst, useUnsent } from '../unsent';
+import { useAction } from '../use-action';
+import { describeUnsent } from '../wording';
+import { resetApp } from './reset-app';
+
+export function ResetForm({ onCancel }: { onCancel: () => void }) {
+  const { t } = useLingui();
+  const { run, busy, failed, error } = useAction<'sync' | 'reset'>();
+  const signedIn = useSession((session) => session !== null);
+  const [local, reloadLocal] = useLocalProjects();
+  const { unsent, canSync } = useUnsent();
+  const calendars = useCalendars((state) => (calendarSource.files ? state.calendars.length : 0));
+  const canSave = canSync || local.length > 0;
+  const stuck = failed === 'reset';
+
+  async function sync() {
+    if (!(await requireSignIn())) return;
+    // A first sign-in has just asked about the local projects.
+    if (signedIn) await carryOverUnlock().then(uploadLocalProjects);
+    await syncFirst().finally(reloadLocal);
+  }
+
+  const losses = [
+    local.length > 0 &&
+      plural(local.length, { one: '# project is only on this device.', other: '# projects are only on this device.' }),
+    unsent > 0 && describeUnsent(unsent),
+  ].filter(Boolean);
+  const message = [
+    t`This erases the projects, files, reminders and settings on this device, and cannot be undone.`,
+    calendars > 0 && plural(calendars, { one: '# calendar file is removed.', other: '# calendar files are removed.' }),
+    signedIn && t`You are signed out. What has reached the server stays there, and so does your plan.`,
+  ].filter(Boolean);
+
+  return (
+    <Step
+      message={message.join(' ')}
+      error={stuck ? t`Some files or reminders could not be removed. Everything else can still be erased.` : error}
+      actions={[
+        canSave && { label: t`Sync first`, busy: busy === 'sync', onPress: () => run('sync', sync) },
+        {
+          label: stuck ? t`Erase the rest` : t`Erase and reset`,
+          variant: canSave ? 'danger' : 'destructive',
+          busy: busy === 'reset',
+          onPress: () => run('reset', () => resetApp({ regardless: stuck })),
+        },
+        { label: t`Cancel`, disabled: busy === 'reset', onPress: onCancel },
+      ]}
+    >
+      {losses.length > 0 && (
+        <Banner inset tone="warning" message={[...losses, t`Resetting now loses that work.`].join(' ')} />
+      )}
+      {local.length > 0 && <ProjectNames projects={local} />}
+    </Step>
+  );
+}

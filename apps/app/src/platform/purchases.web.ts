@@ -1,0 +1,3 @@
+import type * as Native from './purchases';
+
+export const phoneStore: typeof Native.phoneStore = null;
