@@ -85,7 +85,10 @@ onEachDriver({ env }, (server) => {
       );
     const [apple, android] = await read();
     expect(apple.headers['content-type']).toContain('application/json');
-    expect(apple.json()).toEqual({ webcredentials: { apps: [env.IOS_APP_IDS] } });
+    expect(apple.json()).toEqual({
+      applinks: { details: [{ appIDs: [env.IOS_APP_IDS], components: [{ '/': '/invite' }, { '/': '/nearby' }] }] },
+      webcredentials: { apps: [env.IOS_APP_IDS] },
+    });
     expect(android.json()).toEqual([
       {
         relation: expect.arrayContaining(['delegate_permission/common.get_login_creds']),
