@@ -3,6 +3,7 @@ import { AccountSection } from '@/features/account/AccountSection';
 import { ResetRow } from '@/features/account/reset/ResetRow';
 import { BackupRows } from '@/features/backup/BackupRows';
 import { ExportRow } from '@/features/export/ExportRow';
+import { NotificationsRow } from '@/features/notifications/hosts';
 import { deferred } from '@/ui/deferred';
 
 const MyPage = deferred(() => import('@/features/my-page/MyPage'));
@@ -11,6 +12,8 @@ export default function MyPageRoute() {
   return (
     <Suspense>
       <MyPage
+        account={<AccountSection />}
+        device={<NotificationsRow />}
         data={
           <>
             <BackupRows />
@@ -18,7 +21,6 @@ export default function MyPageRoute() {
             <ResetRow />
           </>
         }
-        account={<AccountSection />}
       />
     </Suspense>
   );
