@@ -6,6 +6,8 @@ export interface Keys {
   sessions: webcrypto.CryptoKey;
   /** Keys the hashes of sign-in codes. */
   codes: Buffer;
+  /** Keys the seals of synced rows. */
+  seals: Buffer;
 }
 
 /** The first node to start makes the secret, and the others read it. */
@@ -24,5 +26,6 @@ export async function loadKeys(db: Db): Promise<Keys> {
   return {
     sessions: await webcrypto.subtle.importKey('raw', await secret(db, 'sessions'), hmac, false, ['sign', 'verify']),
     codes: await secret(db, 'codes'),
+    seals: await secret(db, 'seals'),
   };
 }
