@@ -3,6 +3,7 @@ import { AccountSection } from '@/features/account/AccountSection';
 import { ResetRow } from '@/features/account/reset/ResetRow';
 import { BackupRows } from '@/features/backup/BackupRows';
 import { ExportRow } from '@/features/export/ExportRow';
+import { NearbyRow } from '@/features/nearby/entries';
 import { NotificationsRow } from '@/features/notifications/hosts';
 import { deferred } from '@/ui/deferred';
 
@@ -13,7 +14,12 @@ export default function MyPageRoute() {
     <Suspense>
       <MyPage
         account={<AccountSection />}
-        device={<NotificationsRow />}
+        device={
+          <>
+            <NearbyRow />
+            <NotificationsRow />
+          </>
+        }
         data={
           <>
             <BackupRows />
