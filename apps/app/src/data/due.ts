@@ -9,6 +9,8 @@ import { today, watchClock } from './today';
 
 /** After the start and after the last edit, so that neither waits for this. */
 const QUIET_MS = 1000;
+/** A stream of edits puts it off no longer than this. */
+const PATIENCE_MS = 10_000;
 /** The longest that the reading holds the thread. */
 const BREATH_MS = 4;
 
@@ -35,6 +37,8 @@ export function openPlans(): Plans | undefined {
 const cache = new DueCache(breathe);
 const listeners = new Set<Listener>();
 let timer: ReturnType<typeof setTimeout> | undefined;
+/** Since when a refresh has been wanted, until it begins. */
+let wantedAt: number | undefined;
 let queue: Promise<unknown> = Promise.resolve();
 
 /** One round at a time, so that an older digest never lands after a newer. A failed one waits for the next change. */
@@ -46,8 +50,9 @@ const tell = (digest: DueDigest, told = [...listeners]) => Promise.all(told.map(
 
 function refresh(): void {
   clearTimeout(timer);
-  timer = undefined;
   void inTurn(async () => {
+    if (wantedAt === undefined) return;
+    wantedAt = undefined;
     const plans = listeners.size > 0 ? openPlans() : undefined;
     const digest = plans && (await cache.digest(plans, today()));
     if (digest && plans.state === replica.state) await tell(digest);
@@ -56,9 +61,10 @@ function refresh(): void {
 
 /** Tells the listeners again soon, as when a setting of theirs has changed. */
 export function refreshDue(): void {
-  clearTimeout(timer);
   if (listeners.size === 0) return;
-  if (isInFront()) timer = setTimeout(refresh, QUIET_MS);
+  wantedAt ??= Date.now();
+  clearTimeout(timer);
+  if (isInFront()) timer = setTimeout(refresh, Math.min(QUIET_MS, wantedAt + PATIENCE_MS - Date.now()));
   else refresh();
 }
 
@@ -80,7 +86,7 @@ export function watchDue(listener: Listener): () => void {
 replica.subscribe((event) => cache.hear(event, replica.state) && refreshDue());
 useOpenAccount.subscribe(refreshDue);
 // Leaving the app may be the last chance, and it may come back in another time zone.
-AppState.addEventListener('change', (state) => (state === 'active' ? refreshDue() : timer && refresh()));
+AppState.addEventListener('change', (state) => (state === 'active' ? refreshDue() : refresh()));
 
 onAccountErased(() => inTurn(() => tell(digestDue(today(), []))).then(refreshDue));
 onReset(() => {

@@ -14,7 +14,7 @@ export interface Plans {
 }
 
 /** A project that is not loaded has nothing in the log or the outbox, so its chunks are the whole of it. */
-async function storedLeaves(store: KeyValueStore, projectId: string, wanted: (task: Task) => boolean) {
+async function readStored(store: KeyValueStore, projectId: string, wanted: (task: Task) => boolean) {
   const tasks: Task[] = [];
   const parentIds = new Set<string | null>();
   for (const key of await store.keys(`${projectPrefix(projectId)}tasks/`)) {
@@ -24,7 +24,7 @@ async function storedLeaves(store: KeyValueStore, projectId: string, wanted: (ta
       if (wanted(task)) tasks.push(task);
     }
   }
-  return tasks.filter((task) => !parentIds.has(task.id));
+  return { tasks, parentIds };
 }
 
 /**
@@ -47,7 +47,8 @@ export async function readMyTasks(
       await take(leaves.map((node) => node.task));
     }
   } else {
-    const tasks = await storedLeaves(store, project.id, isMine);
-    for (let start = 0; start < tasks.length; start += SLICE) await take(tasks.slice(start, start + SLICE));
+    const { tasks, parentIds } = await readStored(store, project.id, isMine);
+    for (let start = 0; start < tasks.length; start += SLICE)
+      await take(tasks.slice(start, start + SLICE).filter((task) => !parentIds.has(task.id)));
   }
 }
