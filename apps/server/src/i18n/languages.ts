@@ -1,21 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { setupI18n, type I18n } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
+import { matchLanguage } from '@team-gantt/core/rules/languages';
 import PO from 'pofile';
 
 const SOURCE_LANGUAGE = 'en';
-/** Codes that browsers still send for languages that we file under another. */
-const ALIASES: Record<string, string> = { no: 'nb', nn: 'nb' };
-
-/** The catalog names that would suit a tag: zh-TW reads zh-Hant, and pt-BR reads pt. */
-function namesFor(tag: string): string[] {
-  try {
-    const { language, script } = new Intl.Locale(tag).maximize();
-    return [`${language}-${script}`, ALIASES[language] ?? language];
-  } catch {
-    return [];
-  }
-}
 
 function readCatalog(file: URL, locale: string): I18n {
   const translated = PO.parse(readFileSync(file, 'utf8')).items.filter(
@@ -34,8 +23,8 @@ export function translatorOf(folder: URL): Translator {
   const files = new Set(readdirSync(folder));
   const loaded = new Map<string, I18n>();
   return (wanted = '') => {
-    const names = wanted.split(',', 20).flatMap((entry) => namesFor(entry.replace(/;.*/, '').trim()));
-    const language = names.find((name) => files.has(`${name}.po`)) ?? SOURCE_LANGUAGE;
+    const tags = wanted.split(',', 20).map((entry) => entry.replace(/;.*/, '').trim());
+    const language = matchLanguage(tags, (name) => files.has(`${name}.po`)) ?? SOURCE_LANGUAGE;
     const i18n = loaded.get(language) ?? readCatalog(new URL(`${language}.po`, folder), language);
     loaded.set(language, i18n);
     return i18n;

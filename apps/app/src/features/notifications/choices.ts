@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { NoticeKind } from '@team-gantt/core/api/notifications';
 import { create } from 'zustand';
+import { appearanceLoaded } from '@/data/appearance';
 import { notify } from '@/data/notices';
 import { persisted } from '@/data/persisted';
 import { notifications } from '@/platform/notifications';
@@ -26,7 +27,6 @@ const choices = persisted<Choices>('notifications', {
 });
 
 export const useChoices = choices.use;
-export const choicesLoaded = choices.loaded;
 
 export async function choose(values: Partial<Choices>): Promise<void> {
   if (await choices.set(values)) notify({ text: t`This setting could not be saved on this device.`, tone: 'error' });
@@ -45,9 +45,9 @@ export const channelNames = (): Record<Channel, string> => ({
 export const useAccess = create<NotificationAccess | null>(() => null);
 
 export async function checkAccess(): Promise<void> {
+  await Promise.all([choices.loaded, appearanceLoaded]);
   const access = await notifications.access();
   if (access === 'granted') await notifications.nameChannels(channelNames());
-  await choicesLoaded;
   useAccess.setState(access, true);
 }
 
