@@ -13,7 +13,7 @@ interface SyncState extends SyncStatus {
   pendingInvites: number;
 }
 
-const IDLE: SyncState = { online: false, busy: false, pendingInvites: 0 };
+const IDLE: SyncState = { online: false, busy: false, outdated: false, pendingInvites: 0 };
 
 export const useSync = create<SyncState>(() => IDLE);
 

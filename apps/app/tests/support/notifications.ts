@@ -135,4 +135,7 @@ for (const [name, native] of Object.entries(NOTIFICATION_MODULES))
 jest.doMock('expo-widgets/build/ExpoWidgets', () => ({ __esModule: true, default: ExpoWidgets }));
 jest.doMock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({ AndroidWidget }));
 // jest-expo poses as Expo Go, in which the library refuses to push.
-jest.doMock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false, getExpoGoProjectConfig: () => null }));
+jest.doMock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => false,
+  getExpoGoProjectConfig: () => null,
+}));

@@ -10,6 +10,7 @@ import { claimAttachments } from '../attachments/claim';
 import { entitlementOf } from '../billing/entitlements';
 import type { Db } from '../db/database';
 import { announceNotices, queueNotices } from '../notifications/queue';
+import { restoredChats } from '../recovery/chat';
 import type { Services } from '../services';
 import { isId, malformed, OperationLog, runOperations } from '../sync/operations';
 import { membersOf } from './membership';
@@ -102,11 +103,13 @@ export async function exchangeChats(
   { known, operations }: Request,
 ): Promise<ChatExchange> {
   const { db, events } = services;
+  const restored = await restoredChats(db, known);
+  if (restored.length > 0) return { results: [], updates: [], gone: [], more: false, restored };
   const results: ChatExchange['results'] = [];
   for (const conversationId of new Set(operations.map((operation) => operation.conversationId))) {
     const own = operations.filter((operation) => operation.conversationId === conversationId);
     results.push(...(await push(services, userId, conversationId, own)));
   }
   if (await advanceReadMarks(db, userId, known)) events.publish({ kind: 'chats', id: userId });
-  return { results, ...(await pullChats(db, userId, known)) };
+  return { results, ...(await pullChats(services, userId, known)) };
 }

@@ -8,7 +8,7 @@ import { malformed } from '../sync/operations';
 import { readableBy } from './membership';
 import type { ChatTables } from './tables';
 
-type Head = ChatTables['conversations'];
+type Head = Omit<ChatTables['conversations'], 'restored_seq'>;
 type Args<Name> = Extract<ChatAction, { name: Name }>['args'];
 
 const MISSING: Refusal = { code: 'missing' };

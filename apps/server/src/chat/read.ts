@@ -8,6 +8,8 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
 import { HttpError } from '../http/errors';
+import { sealConversation, sealMessages } from '../recovery/chat';
+import type { Services } from '../services';
 import { readableBy } from './membership';
 
 /** A device that is further behind than this starts again from the newest messages. */
@@ -49,7 +51,7 @@ export async function advanceReadMarks(db: Db, userId: string, known: ChatReques
 
 /** How the user's chats differ from what the device knows, from one snapshot. */
 export async function pullChats(
-  db: Db,
+  { db, keys }: Services,
   userId: string,
   known: ChatRequest['known'],
 ): Promise<Omit<ChatExchange, 'results'>> {
@@ -81,17 +83,26 @@ export async function pullChats(
     ) as updates`.execute(db);
   const [readable, updates] = [new Set(rows[0]?.readable), rows[0]?.updates ?? []];
   return {
-    updates,
+    updates: updates.map(({ fresh, conversation, messages }) => ({
+      fresh,
+      conversation: sealConversation(keys.seals, conversation),
+      messages: sealMessages(keys.seals, conversation, messages),
+    })),
     gone: Object.keys(known).filter((id) => !readable.has(id)),
     more: updates.length === UPDATES_PER_REPLY,
   };
 }
 
-export async function readMessages(db: Db, userId: string, id: string, before?: number): Promise<MessagePage> {
+export async function readMessages(
+  { db, keys }: Services,
+  userId: string,
+  id: string,
+  before?: number,
+): Promise<MessagePage> {
   const end = sql`least(${before ?? null}::int8, c.length + 1)::int`;
   const { rows } = await sql<MessagePage>`
     select c.epoch, c.seq, ${messagesWhere(sql`x.n >= ${end} - ${PAGE_MESSAGES} and x.n < ${end}`)} as messages
     from ${readableBy(userId)} where c.id = ${id}`.execute(db);
   if (!rows[0]) throw new HttpError(403, 'forbidden', 'You are not in this conversation.');
-  return rows[0];
+  return { ...rows[0], messages: sealMessages(keys.seals, { ...rows[0], id }, rows[0].messages) };
 }

@@ -21,6 +21,6 @@ export function chatRoutes(app: Api, services: Services): void {
         querystring: z.object({ before: z.coerce.number().int().min(1).optional() }),
       },
     },
-    ({ user, params, query }) => readMessages(services.db, user.id, params.id, query.before),
+    ({ user, params, query }) => readMessages(services, user.id, params.id, query.before),
   );
 }

@@ -1,5 +1,5 @@
 import type { Attachment, CopiedFrom } from '@team-gantt/core/model/posts';
-import type { ColumnType } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 
 type Json<T> = ColumnType<T, string, string>;
 
@@ -14,6 +14,8 @@ export interface ChatTables {
     /** The `n` of its last message. */
     length: number;
     created_at: number;
+    /** The seq, in an earlier epoch, of the newest name and members that it has. */
+    restored_seq: Generated<number>;
   };
   conversation_members: {
     conversation_id: string;

@@ -5,6 +5,7 @@ import type { NotificationTables } from '../notifications/tables';
 import type { AuthTables } from '../auth/tables';
 import type { BillingTables } from '../billing/tables';
 import type { InviteTables } from '../invites/tables';
+import type { RecoveryTables } from '../recovery/epoch';
 import type { PlanTables } from '../sync/tables';
 
 /** Columns are snake_case. A time is an int8 of milliseconds, read as a number; a DATE is read as its text. */
@@ -14,7 +15,8 @@ export type Database = AuthTables &
   InviteTables &
   ChatTables &
   AttachmentTables &
-  NotificationTables;
+  NotificationTables &
+  RecoveryTables;
 
 /**
  * The database, or a transaction on it. Inside a transaction, query only through that transaction: the embedded

@@ -49,6 +49,9 @@ const PERSONAL = [
   // A conversation's own members decide these: see the tests of chats.
   'POST /conversations/sync',
   'GET /conversations/:id/messages',
+  // Seals decide these: see the tests of recovery.
+  'POST /conversations/:id/recovery',
+  'POST /projects/:projectId/recovery',
 ];
 
 const MEMBERS = ['member', 'owner'];

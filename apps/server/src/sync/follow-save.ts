@@ -21,8 +21,8 @@ export async function followSave(
   actorId: string,
   now: number,
 ): Promise<string[]> {
-  for (const { id, attachments } of newComments(edits.flatMap(({ changes }) => changes)))
-    await claimAttachments(trx, { projectId, authorId: actorId, parent: { type: 'comment', id }, attachments });
+  for (const { id, authorId, attachments } of newComments(edits.flatMap(({ changes }) => changes)))
+    await claimAttachments(trx, { projectId, authorId, parent: { type: 'comment', id }, attachments });
   // What a backup brings back is no news.
   const news = edits.flatMap(({ name, changes }) => (name === 'restorePlan' ? [] : changes));
   return queueNotices(trx, { actorId, projectId, now, assigned: newlyAssigned(news), comments: newComments(news) });

@@ -47,7 +47,7 @@ export class Hub {
   /** Users with an event that their peers have not yet been told of. */
   private readonly stirred = new Set<string>();
 
-  constructor(private readonly services: Pick<Services, 'db' | 'now'>) {}
+  constructor(private readonly services: Pick<Services, 'db' | 'now' | 'keys'>) {}
 
   /** The peer gets `ready` once its projects are watched, so a pull after that misses nothing. */
   join(peer: Peer): void {

@@ -13,7 +13,7 @@ import { ProjectCopy } from './project-copy';
 import { after, projectJson, readPage, type Page } from './read-page';
 import { saveProject } from './save-project';
 
-export interface Planning extends Pick<Services, 'db' | 'events' | 'now'> {
+export interface Planning extends Pick<Services, 'db' | 'events' | 'now' | 'keys'> {
   cache: ProjectCache;
 }
 
@@ -22,7 +22,11 @@ export interface Visit {
   userId: string;
   /** Whether an edit may add a task or the project itself. */
   adds: boolean;
+  /** If given, the project must be of this epoch. */
+  epoch?: string;
 }
+
+export class OtherEpoch extends Error {}
 
 export interface OpenProject {
   trx: Db;
@@ -109,6 +113,7 @@ export function openProject<T>(
           .forNoKeyUpdate()
           .executeTakeFirst();
 
+        if (visit.epoch !== undefined && visit.epoch !== head?.epoch) throw new OtherEpoch();
         if (!head) await refuseIfErased(trx, projectId);
         if (!head || copy?.epoch !== head.epoch || copy.seq > head.seq) {
           copy = new ProjectCopy(projectId, head?.epoch ?? randomUUID());

@@ -7,7 +7,7 @@ import { PlanState } from '@team-gantt/core/state/plan-state';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
 import { noRows, rowsOf } from '@team-gantt/core/state/rows';
 import type { Page } from './read-page';
-import { StampBook, type Win } from './stamps';
+import { StampBook, stampOf, type Win } from './stamps';
 
 export interface OtherProject {
   project: Project;
@@ -61,7 +61,7 @@ export class ProjectCopy {
   };
   /** The open transaction's edits, in order. */
   edits: { name: MutationName; changes: readonly Change[] }[] = [];
-  private readonly state = new OneProject();
+  readonly state = new OneProject();
   readonly tree: ProjectTree;
 
   constructor(
@@ -107,13 +107,13 @@ export class ProjectCopy {
 
   /** Runs a mutation and keeps what it wrote, less its views: a device sends those on its own stream. */
   apply(name: MutationName, args: unknown, { userId, tier, ownTier = 'free', stamp, rowStamps }: Edit): Outcome {
-    const stampOf = (id: string) => rowStamps?.get(id) ?? stamp;
+    const timeOf = (id: string) => rowStamps?.get(id) ?? stamp;
     const wins: Win[] = [];
     const outcome = attempt(this.state, name, args, {
       userId,
       stamp,
       tierOf: (project) => (project ? tier : ownTier),
-      wins: (table, id, group) => this.stamps.contest({ table, id, group, stamp: stampOf(id) }, wins),
+      wins: (table, id, group) => this.stamps.contest({ table, id, group, stamp: timeOf(id) }, wins),
     });
     if (outcome.refusal) return outcome;
 
@@ -122,13 +122,27 @@ export class ProjectCopy {
       this.stamps.record(win);
       if (win.table !== 'views') this.unsaved[win.table].add(win.id);
     }
-    this.edits.push({ name, changes });
     for (const { table, before, after } of changes) {
-      if (!before) this.stamps.record({ table, id: after.id, group: 'created', stamp: stampOf(after.id) });
-      this.unsaved[table].add(after.id);
+      const { id } = after;
+      if (!before) this.stamps.record({ table, id, group: 'created', stamp: timeOf(id) });
+      // Only a recovery reads this one. It never falls, so the later of two states always has the higher.
+      else if (isLive(before) !== isLive(after))
+        this.stamps.record({
+          table,
+          id,
+          group: 'deletedAt',
+          stamp: Math.max(stamp, stampOf(this.stamps.of(table, id), 'deletedAt')),
+        });
     }
-    this.state.write(rowsOf(changes));
+    this.keep(name, changes);
     return { ...outcome, changes };
+  }
+
+  /** Writes changes that have been checked. */
+  keep(name: MutationName, changes: readonly Change[]): void {
+    this.edits.push({ name, changes });
+    for (const { table, after } of changes) if (table !== 'views') this.unsaved[table].add(after.id);
+    this.state.write(rowsOf(changes));
   }
 
   /** Access is checked on changes alone, so anyone may "set" a field to its value. That must not outdate real edits. */

@@ -2,8 +2,10 @@ import { inverseOf } from '@team-gantt/core/mutations/revert';
 import { isMutationName, projectOf, type MutationName } from '@team-gantt/core/mutations/run';
 import { isMember } from '@team-gantt/core/rules/access';
 import type { ProjectExchange, SentOperation } from '@team-gantt/core/sync/protocol';
+import { HttpError } from '../http/errors';
+import { restoredSeq } from '../recovery/project';
 import { notMember, refuseIfErased } from '../projects/membership';
-import { openProject, type OpenProject, type Planning } from './open-project';
+import { openProject, OtherEpoch, type OpenProject, type Planning } from './open-project';
 import { isId, malformed, OperationLog, runOperations, type Ran, type Run } from './operations';
 import { parseJson } from './parse-json';
 import { takeParts } from './parts';
@@ -52,6 +54,28 @@ function runnerOn({ trx, copy, tier, ownTier }: OpenProject, userId: string): Ru
   };
 }
 
+async function pushAndPull(
+  planning: Planning,
+  userId: string,
+  projectId: string,
+  request: Exchange,
+): Promise<ProjectExchange> {
+  const arrival = planning.now();
+  const [{ operations }, epoch] = [request, request.cursor?.epoch];
+  const results =
+    operations.length === 0
+      ? []
+      : await openProject(planning, { projectId, userId, adds: operations.some(mayAdd), epoch }, (open) => {
+          const log = new OperationLog(open.trx, { userId, streamId: projectId });
+          return runOperations(log, request, arrival, runnerOn(open, userId));
+        });
+  const pulled = await pull(planning, projectId, request);
+  if (epoch !== undefined && epoch !== pulled?.update.cursor.epoch) throw new OtherEpoch();
+  if (!pulled) await refuseIfErased(planning.db, projectId);
+  if (pulled && !isMember(pulled.update.project, userId)) throw notMember();
+  return { results, update: null, ...pulled };
+}
+
 /** Pushes the request's operations in one transaction, then pulls from its cursor. */
 export async function exchangeProject(
   planning: Planning,
@@ -59,17 +83,15 @@ export async function exchangeProject(
   projectId: string,
   request: Exchange,
 ): Promise<ProjectExchange> {
-  const arrival = planning.now();
-  const { operations } = request;
-  const results =
-    operations.length === 0
-      ? []
-      : await openProject(planning, { projectId, userId, adds: operations.some(mayAdd) }, (open) => {
-          const log = new OperationLog(open.trx, { userId, streamId: projectId });
-          return runOperations(log, request, arrival, runnerOn(open, userId));
-        });
-  const pulled = await pull(planning, projectId, request);
-  if (!pulled) await refuseIfErased(planning.db, projectId);
-  if (pulled && !isMember(pulled.update.project, userId)) throw notMember();
-  return { results, update: null, ...pulled };
+  try {
+    return await pushAndPull(planning, userId, projectId, request);
+  } catch (error) {
+    if (!(error instanceof OtherEpoch)) throw error;
+  }
+  const since = await restoredSeq(planning.db, projectId);
+  if (since === null) return pushAndPull(planning, userId, projectId, { ...request, cursor: null });
+  // An app that cannot hand its rows back must not be made to drop them.
+  if ((request.protocol ?? 1) < 2)
+    throw new HttpError(426, 'outdated_app', 'This server needs a newer version of the app.');
+  return { results: [], update: null, restored: { since } };
 }

@@ -1,10 +1,12 @@
+import type { Table } from '@team-gantt/core/model/records';
 import type { Cursor, ProjectUpdate } from '@team-gantt/core/sync/protocol';
 import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import { pageToken } from '../projects/page-token';
+import { Sealer } from '../recovery/seals';
 import type { Services } from '../services';
 import { after, readPage, type PageSize } from './read-page';
-import { unstamped } from './stamps';
+import { unstamped, type Stamped } from './stamps';
 
 const key = z.tuple([z.int(), z.guid()]);
 const pages = pageToken(z.object({ epoch: z.string(), from: z.int(), tasks: key, links: key, comments: key }));
@@ -17,7 +19,7 @@ interface Pull {
 
 /** What came after the cursor, or null if there is no such project. The caller checks who may see it. */
 export async function pull(
-  services: Pick<Services, 'db' | 'now'>,
+  services: Pick<Services, 'db' | 'now' | 'keys'>,
   projectId: string,
   { cursor, page: token, size }: Pull,
 ): Promise<{ update: ProjectUpdate; next?: string } | null> {
@@ -32,14 +34,21 @@ export async function pull(
   if (!resumed && cursor && (cursor.epoch !== epoch || cursor.seq > seq)) {
     return pull(services, projectId, { cursor: null, size });
   }
+  const [sealer, seals] = [new Sealer(services.keys.seals, projectId, epoch), [] as string[]];
+  function sealed<Row>(table: Table, stamped: Stamped<Row>): Row {
+    const row = unstamped(stamped);
+    seals.push(sealer.seal(table, row, seq, stamped.stamps));
+    return row;
+  }
   return {
     update: {
       from,
       cursor: { epoch, seq, at: services.now() },
-      project: unstamped(project),
-      tasks: tasks.map(unstamped),
-      links: links.map(unstamped),
-      comments,
+      project: sealed('projects', project),
+      tasks: tasks.map((task) => sealed('tasks', task)),
+      links: links.map((link) => sealed('links', link)),
+      comments: comments.map((comment) => sealed('comments', { ...comment, stamps: {} })),
+      seals,
     },
     next: next ? pages.write({ epoch, from, ...next }) : undefined,
   };

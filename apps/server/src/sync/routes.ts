@@ -5,6 +5,7 @@ import type { Api } from '../http/api';
 import { requireMember } from '../projects/membership';
 import { projectRoutes } from '../projects/routes';
 import { anyCaseId, projectParams } from '../projects/schemas';
+import { recoveryRoutes } from '../recovery/routes';
 import type { Services } from '../services';
 import { exchangeAccount } from './account-exchange';
 import { isDone, listParts, putPart, type Upload } from './parts';
@@ -72,6 +73,7 @@ export async function planRoutes(app: Api, services: Services): Promise<void> {
   partRoutes(app, services);
   projectRoutes(app, planning);
   commentRoutes(app, planning);
+  recoveryRoutes(app, planning);
   await socketRoute(app, services);
 
   await dropStale(services);

@@ -14,6 +14,7 @@ export const sentOperation = z.object({
 });
 
 export const exchangeRequest = z.object({
+  protocol: z.int().optional(),
   cursor: z.object({ epoch: z.string(), seq: z.int().min(0) }).nullable(),
   page: z.string().optional(),
   clock: z.number(),

@@ -5,6 +5,8 @@ export type Stamps = Readonly<Record<string, number>>;
 
 export type Stamped<Row> = Row & { stamps: Stamps };
 
+export const stampOf = (stamps: Stamps, group: string): number => stamps[group] ?? stamps.created ?? 0;
+
 export const unstamped = <Row>({ stamps: _, ...row }: Stamped<Row>) => row as Row;
 
 export interface Win {
@@ -40,8 +42,7 @@ export class StampBook {
 
   /** Whether the write wins, as it does a tie. If so it joins `wins`, to be recorded unless its edit is refused. */
   contest(write: Win, wins: Win[]): boolean {
-    const stamps = this.of(write.table, write.id);
-    const won = write.stamp >= (stamps[write.group] ?? stamps.created ?? 0);
+    const won = write.stamp >= stampOf(this.of(write.table, write.id), write.group);
     if (won) wins.push(write);
     return won;
   }

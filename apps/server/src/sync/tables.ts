@@ -2,6 +2,7 @@ import type { Attachment, CopiedFrom } from '@team-gantt/core/model/posts';
 import type { LinkType } from '@team-gantt/core/model/schemas';
 import type { Member } from '@team-gantt/core/model/records';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
+import type { Generated } from 'kysely';
 import type { Stamps } from './stamps';
 
 interface Synced {
@@ -21,9 +22,13 @@ export interface PlanTables {
     color: string;
     holiday_region: string | null;
     members_can_edit: boolean;
-    work_days: number;
-    archived: boolean;
-    received: boolean;
+    work_days: Generated<number>;
+    archived: Generated<boolean>;
+    received: Generated<boolean>;
+    /** Its seq in the backup that it was last restored from. */
+    restored_seq: Generated<number>;
+    /** The seq, in an earlier epoch, of the newest list of members that it has taken on. */
+    members_seq: Generated<number>;
     /** Live ones. */
     task_count: number;
     created_at: number;

@@ -71,6 +71,12 @@ export class ChatStore extends Mirror {
     return this.pageKeys(held, from).flatMap((key) => this.get<Message[]>(key)?.filter(({ n }) => n >= from) ?? []);
   }
 
+  /** Straight from the store, so that they do not stay in memory. */
+  async allMessages(id: string): Promise<Message[]> {
+    const pages = await this.entries.read([pagePrefix(id)]);
+    return [...pages.values()].flatMap((json) => JSON.parse(json) as Message[]).sort((a, b) => a.n - b.n);
+  }
+
   async dropMessages(id: string, writes: Writes): Promise<void> {
     for (const key of await this.entries.keys(pagePrefix(id))) writes.set(key, null);
   }
@@ -99,7 +105,7 @@ export class ChatStore extends Mirror {
       writes,
     );
     // The user may have read on while the reply was under way.
-    const readTo = Math.max(conversation.readTo, held?.epoch === conversation.epoch ? held.readTo : 0);
+    const readTo = Math.max(conversation.readTo, Math.min(held?.readTo ?? 0, lengthOf(conversation)));
     const unread = Math.max(0, Math.min(conversation.unread, lengthOf(conversation) - readTo));
     writes.set(heldKey(id), { ...conversation, readTo, unread, oldest } satisfies Held);
   }

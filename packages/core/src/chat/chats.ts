@@ -1,11 +1,13 @@
 import type { Refusal } from '../mutations/refusal';
 import { refusalOf } from '../mutations/refusal-of';
 import { failureOf, type KeyValueStore, type StorageFailure } from '../sync/key-value';
+import type { Post } from '../sync/project-exchange';
 import { ChatStore, heldKey, lengthOf, queuedKey, type Queued } from './chat-store';
 import { isStillAsked, isWorthKeeping, requestOf, writesOf } from './exchange';
 import type { Writes } from './mirror';
+import { offersOf } from './offers';
 import { CHAT_ARGS, type ChatAction } from './operations';
-import { PAGE_MESSAGES, type ChatExchange, type ChatRequest, type MessagePage } from './protocol';
+import { PAGE_MESSAGES, type ChatExchange, type MessagePage } from './protocol';
 import { shownConversations, shownMessages, type ShownConversation, type ShownMessage } from './shown';
 
 const FIRST_WINDOW = 50;
@@ -159,17 +161,31 @@ export class Chats {
   }
 
   /** Pushes the outbox and pulls what has changed. Rejects if the server or the store fails. */
-  async exchange(post: (request: ChatRequest) => Promise<ChatExchange>): Promise<void> {
+  async exchange(post: Post, syncProject: (projectId: string) => Promise<boolean>): Promise<void> {
     for (let again = true; again && !this.closed;) {
       await this.run(() => this.store.load());
       const request = requestOf(this.store);
-      const reply = await post(request);
+      const reply = await post<ChatExchange>('/conversations/sync', request);
+      for (const id of reply.restored ?? []) await this.handBack(id, post, syncProject);
+      if (reply.restored) continue;
       await this.write(() => {
         again = !isStillAsked(this.store, request);
         return again ? new Map() : writesOf(this.store, reply);
       });
       again ||= reply.more || (this.isWaiting && reply.results.length > 0);
     }
+  }
+
+  /** Its project goes first, since a restored server may lack that too. */
+  private async handBack(id: string, post: Post, syncProject: (projectId: string) => Promise<boolean>): Promise<void> {
+    const held = this.store.conversation(id);
+    if (!held?.epoch) return;
+    if (!(await syncProject(held.projectId))) throw new Error('Its project could not be synced');
+    for (const offer of await offersOf(this.store, held)) await post(`/conversations/${id}/recovery`, offer, true);
+    await this.write(() => {
+      const now = this.store.conversation(id);
+      return new Map(now?.epoch === held.epoch ? [[heldKey(id), { ...now, epoch: '' }]] : []);
+    });
   }
 
   /** A page that is older than the cursor may lack a deletion that the device has passed over, and is not kept. */

@@ -15,10 +15,13 @@ export interface Message extends PostFields {
   createdAt: number;
   /** A deleted message keeps its place, and nothing of its content. */
   deletedAt: number | null;
+  /** The server's proof that it sent the rest, for handing it back after a restore. */
+  seal?: string;
 }
 
 /** How far a device has followed a conversation. */
 export interface ChatCursor {
+  /** Empty once the device has handed the conversation back to a restored server. */
   epoch: string;
   /** Rises by one with each change. */
   seq: number;
@@ -41,7 +44,20 @@ export interface Conversation extends ChatCursor {
   /** Up to `MAX_UNREAD`. */
   unread: number;
   muted: boolean;
+  /** Of its `sharedPartOf`. */
+  seal?: string;
 }
+
+/** What is the same for all its members. */
+export const sharedPartOf = ({ id, projectId, kind, name, memberIds, formerIds, createdAt }: Conversation) => ({
+  id,
+  projectId,
+  kind,
+  name,
+  memberIds,
+  formerIds,
+  createdAt,
+});
 
 export const MAX_UNREAD = 100;
 
@@ -65,6 +81,8 @@ export interface ChatExchange {
   gone: string[];
   /** More conversations have changed than one reply holds. */
   more: boolean;
+  /** The server has been restored since the device read these, and has done nothing else. Offer them to it. */
+  restored?: string[];
 }
 
 export const PAGE_MESSAGES = 100;

@@ -92,6 +92,10 @@ export class PlanState implements PlanReader {
     return this.projects().filter((project) => project.ownerId === userId);
   }
 
+  views(): View[] {
+    return [...this.viewRows.values()];
+  }
+
   view(id: string): View | undefined {
     return this.viewRows.get(id);
   }

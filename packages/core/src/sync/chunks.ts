@@ -1,4 +1,3 @@
-import type { Table, Tables } from '../model/records';
 import { firstIndexWhere } from '../rules/order';
 import { latestById } from '../state/rows';
 import type { KeyValueStore } from './key-value';
@@ -6,7 +5,10 @@ import type { KeyValueStore } from './key-value';
 const CHUNK_ROWS = 256;
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
-type Row = Tables[Table];
+interface Row {
+  id: string;
+  deletedAt?: number | null;
+}
 
 export interface Rewrite {
   entries: Map<string, string>;

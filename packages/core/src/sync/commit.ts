@@ -33,10 +33,18 @@ export interface StreamState {
   format?: number;
 }
 
+/** The server's proof that it sent the row with this id. It is read only after a restore: see `recovery`. */
+export interface Seal {
+  id: string;
+  seal: string;
+}
+
 /** One atomic step of a device's store. */
 export interface Commit {
   /** Confirmed rows. */
   rows: Rows;
+  /** Of those rows, by project. */
+  seals?: Record<string, Seal[]>;
   /** Added to the outbox. */
   queued?: Operation[];
   /** Ids that leave the outbox, because `rows` include them or they were refused. */

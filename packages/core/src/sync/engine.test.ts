@@ -89,7 +89,7 @@ it('gives a request 8 seconds, backs off while it fails, and tries at once when 
   line.answer = answer;
   engine.setConnected(true);
   await vi.advanceTimersByTimeAsync(0);
-  expect(line.status).toEqual({ online: true, busy: false });
+  expect(line.status).toEqual({ online: true, busy: false, outdated: false });
   expect(accountTimes().at(-1)).toBe(50_000);
 });
 

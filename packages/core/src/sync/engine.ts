@@ -3,21 +3,16 @@
  * tab may run an engine on the same outbox, since the server takes each operation once.
  */
 import type { Chats } from '../chat/chats';
-import type { ChatExchange } from '../chat/protocol';
 import type { Refusal } from '../mutations/refusal';
-import { mergeRows, noRows } from '../state/rows';
+import { noRows } from '../state/rows';
 import { prepareBatch } from './batch';
 import { ACCOUNT_STREAM, type Commit, type Operation } from './commit';
 import { Lanes } from './lanes';
 import { LiveSocket } from './live-socket';
-import {
-  BATCH_OPERATIONS,
-  type AccountExchange,
-  type ExchangeRequest,
-  type Frame,
-  type ProjectExchange,
-} from './protocol';
+import { BATCH_OPERATIONS, type AccountExchange, type ExchangeRequest, type Frame, PROTOCOL } from './protocol';
 import { commitFor, commitToErase, fitOf, updateOf } from './receive';
+import { exchangeProject, type Post } from './project-exchange';
+import { lostViews } from './recovery';
 import type { Replica } from './replica';
 import { backoff, MAX_BACKOFF_MS, type Clock, type RequestFailure, type Transport } from './transport';
 
@@ -37,6 +32,8 @@ export interface SyncStatus {
   online: boolean;
   /** Whether requests are under way. */
   busy: boolean;
+  /** The server needs a newer app. The queue is kept until then. */
+  outdated: boolean;
 }
 
 export interface EngineOptions {
@@ -54,6 +51,7 @@ export class SyncEngine {
   private stopped = false;
   private failures = 0;
   private readonly failing = new Set<string>();
+  private outdated = false;
   private wasLive = false;
   /** The pulls that the last account exchange started. */
   private projectPulls = Promise.resolve(true);
@@ -126,7 +124,11 @@ export class SyncEngine {
 
   private report(): void {
     if (!this.stopped)
-      this.options.onStatus?.({ online: this.connected && this.failures === 0, busy: this.lanes.busy });
+      this.options.onStatus?.({
+        online: this.connected && this.failures === 0,
+        busy: this.lanes.busy,
+        outdated: this.outdated,
+      });
   }
 
   private clearTimer(): void {
@@ -189,9 +191,10 @@ export class SyncEngine {
     try {
       if (!(await (stream === CHATS ? this.exchangeChats() : this.drain(stream)))) return false;
       this.failing.delete(stream);
-      if (this.failing.size === 0) this.failures = 0;
+      if (this.failing.size === 0) [this.failures, this.outdated] = [0, false];
       return true;
-    } catch {
+    } catch (error) {
+      this.outdated ||= (error as Partial<RequestFailure> | undefined)?.status === 426;
       this.failing.add(stream);
       // Streams that fail together count as one failure.
       if (this.timerDue > this.options.clock.now() + MAX_BACKOFF_MS || this.failures === 0) this.failures++;
@@ -228,12 +231,10 @@ export class SyncEngine {
   }
 
   private async exchangeChats(): Promise<boolean> {
-    const { chats, transport } = this.options;
+    const { chats } = this.options;
     if (!this.connected) return false;
     try {
-      await chats?.exchange((request) =>
-        transport.request<ChatExchange>('POST', '/conversations/sync', request, this.timeoutMs),
-      );
+      await chats?.exchange(this.post, (projectId) => this.sync(projectId));
     } catch (error) {
       // A server from before chats must not look offline.
       if ((error as Partial<RequestFailure>).status !== 404 || chats?.isWaiting) throw error;
@@ -241,55 +242,41 @@ export class SyncEngine {
     return true;
   }
 
-  /** Each failure allows more time, or a slow link would never get a large reply through. */
-  private get timeoutMs(): number {
-    return TIMEOUT_MS * Math.min(8, 1 + this.failures);
-  }
-
   private async exchange(stream: string, waiting: readonly Operation[]): Promise<void> {
     const { replica, transport, clock } = this.options;
     const operations = await prepareBatch(transport, waiting);
     const { cursor = null, floor = 0 } = replica.streams[stream] ?? {};
     const request = {
+      protocol: PROTOCOL,
       cursor: cursor && { epoch: cursor.epoch, seq: cursor.seq },
       clock: clock.now(),
       floor,
       operations,
     };
-    await (stream === ACCOUNT_STREAM ? this.exchangeAccount(request) : this.exchangeProject(stream, request));
+    if (stream === ACCOUNT_STREAM) return this.exchangeAccount(request);
+    await this.record(await exchangeProject(replica, this.post, stream, request));
   }
 
-  private post<Reply>(path: string, request: ExchangeRequest): Promise<Reply> {
-    const isLong = request.page !== undefined || request.operations.some((operation) => operation.parts);
-    return this.options.transport.request<Reply>('POST', path, request, isLong ? LONG_TIMEOUT_MS : this.timeoutMs);
-  }
-
-  private async exchangeProject(projectId: string, request: ExchangeRequest): Promise<void> {
-    const path = `/projects/${projectId}/sync`;
-    let reply = await this.post<ProjectExchange>(path, request);
-    const { results } = reply;
-    const pages = [reply.update];
-    while (reply.next !== undefined) {
-      reply = await this.post<ProjectExchange>(path, { ...request, operations: [], page: reply.next });
-      pages.push(reply.update);
-    }
-    const updates = pages.flatMap((page) => (page ? [updateOf(page)] : []));
-    const [first, last] = [updates[0], updates.at(-1)];
-    const update =
-      first && last
-        ? { from: first.from, cursor: last.cursor, rows: mergeRows(updates.map(({ rows }) => rows)) }
-        : null;
-    await this.record(() => commitFor(this.options.replica, projectId, update, results));
-  }
+  /** Each failure allows more time, or a slow link would never get a large reply through. */
+  private readonly post: Post = (path, body, isLong) =>
+    this.options.transport.request(
+      'POST',
+      path,
+      body,
+      isLong ? LONG_TIMEOUT_MS : TIMEOUT_MS * Math.min(8, 1 + this.failures),
+    );
 
   private async exchangeAccount(request: ExchangeRequest): Promise<void> {
     const { replica, onAccount } = this.options;
     const reply = await this.post<AccountExchange>('/sync', request);
     const { cursor, views, results, projects } = reply;
     const from = request.cursor?.epoch === cursor.epoch ? request.cursor.seq : 0;
-    await this.record(() =>
-      commitFor(replica, ACCOUNT_STREAM, { from, cursor, rows: { ...noRows(), views } }, results),
-    );
+    await this.record(() => {
+      const commit = commitFor(replica, ACCOUNT_STREAM, { from, cursor, rows: { ...noRows(), views } }, results);
+      const held = replica.streams[ACCOUNT_STREAM]?.cursor;
+      if (!commit || !held || held.epoch === cursor.epoch) return commit;
+      return { ...commit, queued: lostViews(replica.state, views, replica.options.newId) };
+    });
     if (this.stopped) return;
     onAccount?.(reply);
 

@@ -9,15 +9,16 @@
  *   account/not-sent/ID              a refused operation
  *   account/stream/STREAM            a stream's cursor
  *   project/ID/TABLE/FIRST_ID        a chunk of one project's tasks, links or comments
+ *   seal/ID/FIRST_ID                 a chunk of the seals of one project's rows
  *
- * Format 1 had no comments. It is read as it lies, and becomes format 2 with the next write.
+ * Format 1 had no comments or seals. It is read as it lies, and becomes format 2 with the next write.
  *
  * Every write replaces `head` and goes through only if `head` is as the writer last saw it.
  */
 import type { Table, Tables } from '../model/records';
-import { byProject, countRows, mergeRows, noRows, TABLES, type Rows } from '../state/rows';
+import { byProject, countRows, latestById, mergeRows, noRows, TABLES, type Rows } from '../state/rows';
 import { rewriteChunks } from './chunks';
-import { STORE_FORMAT, type Commit, type NotSent, type Operation, type StreamState } from './commit';
+import { STORE_FORMAT, type Commit, type NotSent, type Operation, type Seal, type StreamState } from './commit';
 import { StorageError, type KeyValueStore } from './key-value';
 
 const HEAD = 'head';
@@ -62,6 +63,7 @@ export interface Snapshot {
 type Entries = ReadonlyMap<string, string>;
 
 export const projectPrefix = (projectId: string): string => `project/${projectId}/`;
+const sealPrefix = (projectId: string) => `seal/${projectId}/`;
 const logKey = (version: number) => LOG + String(version).padStart(12, '0');
 
 /** The entries under a prefix, by the rest of their keys. */
@@ -114,11 +116,35 @@ export class PlanStore {
   ) {}
 
   async read(projectIds: readonly string[], withAccount: boolean): Promise<Snapshot> {
+    return (await this.readWith([], projectIds, withAccount)).snapshot;
+  }
+
+  /** A project's rows as the server confirmed them, with their seals. */
+  async confirmed(projectId: string): Promise<{ rows: Rows; seals: Seal[] }> {
+    const { snapshot, entries } = await this.readWith([sealPrefix(projectId)], [projectId], true);
+    const commits = snapshot.log.map(({ commit }) => commit);
+    const all = mergeRows([
+      snapshot.account?.commit.rows ?? noRows(),
+      ...snapshot.projects.values(),
+      ...commits.map(({ rows }) => rows),
+    ]);
+    const folded = under<Seal[]>(entries, sealPrefix(projectId)).flatMap(([, chunk]) => chunk);
+    return {
+      rows: {
+        ...(byProject(all).get(projectId) ?? noRows()),
+        projects: all.projects.filter(({ id }) => id === projectId),
+      },
+      seals: latestById([...folded, ...commits.flatMap(({ seals }) => seals?.[projectId] ?? [])]),
+    };
+  }
+
+  private async readWith(more: string[], projectIds: readonly string[], withAccount: boolean) {
     const entries = await this.store.read([
       HEAD,
       LOG,
       ...(withAccount ? [ACCOUNT] : []),
       ...projectIds.map(projectPrefix),
+      ...more,
     ]);
     const head = entries.has(HEAD) ? (JSON.parse(entries.get(HEAD) as string) as Head) : EMPTY_HEAD;
     if (head.format > STORE_FORMAT) throw new StorageError('newer');
@@ -131,7 +157,7 @@ export class PlanStore {
       const table = TABLES.find((name) => name === (area === 'project' ? third : second));
       if (rows && table) (rows[table] as Tables[Table][]).push(...(JSON.parse(json) as Tables[Table][]));
     }
-    return { head, log: logIn(entries), account, projects };
+    return { snapshot: { head, log: logIn(entries), account, projects }, entries };
   }
 
   /** Resolves to the new head, or to null if someone else has written since `head`. */
@@ -160,12 +186,13 @@ export class PlanStore {
     if (newest) log.push({ version: next.version, commit: newest });
     for (const logged of log) foldBookkeeping(logged, entries);
 
-    const rewrite = async (prefix: string, table: Table, source: Rows) => {
-      if (source[table].length === 0) return 0;
-      const chunks = await rewriteChunks(this.store, `${prefix}${table}/`, source[table]);
+    const put = async (prefix: string, rows: readonly { id: string }[]) => {
+      if (rows.length === 0) return 0;
+      const chunks = await rewriteChunks(this.store, prefix, rows);
       for (const [key, value] of chunks.entries) entries.set(key, value);
       return chunks.gained;
     };
+    const rewrite = (prefix: string, table: Table, source: Rows) => put(`${prefix}${table}/`, source[table]);
     const rows = mergeRows(log.map(({ commit }) => commit.rows));
     await rewrite(ACCOUNT, 'projects', rows);
     await rewrite(ACCOUNT, 'views', rows);
@@ -175,8 +202,16 @@ export class PlanStore {
       await rewrite(projectPrefix(projectId), 'links', own);
       await rewrite(projectPrefix(projectId), 'comments', own);
     }
+    for (const projectId of new Set(log.flatMap(({ commit }) => Object.keys(commit.seals ?? {})))) {
+      if (projectId !== newest?.erased)
+        await put(
+          sealPrefix(projectId),
+          log.flatMap(({ commit }) => commit.seals?.[projectId] ?? []),
+        );
+    }
     if (newest?.erased) {
-      for (const key of await this.store.keys(projectPrefix(newest.erased))) entries.set(key, null);
+      for (const prefix of [projectPrefix(newest.erased), sealPrefix(newest.erased)])
+        for (const key of await this.store.keys(prefix)) entries.set(key, null);
       delete counts[newest.erased];
     }
     return this.swap(head, { ...next, folded: next.version }, entries.set(COUNTS, JSON.stringify(counts)));

@@ -6,6 +6,9 @@ import type { Comment, Link, Project, Task, View } from '../model/records';
 import type { Refusal } from '../mutations/refusal';
 import type { Entitlement } from '../rules/plans';
 
+/** Rises when a server needs more of its devices. It answers one that is too old with 426 `outdated_app`. */
+export const PROTOCOL = 2;
+
 /** The most operations in one request. */
 export const BATCH_OPERATIONS = 1000;
 /** The most UTF-16 units of arguments in one request or part. At three bytes each they stay under the body limit. */
@@ -34,6 +37,8 @@ export interface SentOperation {
 }
 
 export interface ExchangeRequest {
+  /** The device's `PROTOCOL`. Absent means 1. */
+  protocol?: number;
   /** Null before the first pull. */
   cursor: Pick<Cursor, 'epoch' | 'seq'> | null;
   /** The `next` of the previous page. */
@@ -62,6 +67,8 @@ export interface ProjectUpdate {
   links: Link[];
   /** A server of release 0.1 sends none. */
   comments?: Comment[];
+  /** One for each row above, in that order. Each begins with the seq as of which it holds. */
+  seals?: string[];
 }
 
 /** `POST /projects/{projectId}/sync`. A 403 with the code `not_member` means that the user has lost the project. */
@@ -71,6 +78,20 @@ export interface ProjectExchange {
   update: ProjectUpdate | null;
   /** There are more pages. Later rows replace earlier ones, and the last page has the final cursor and project. */
   next?: string;
+  /** The server has been restored from a backup that ends at `since`, and has run nothing. Offer it what is newer. */
+  restored?: { since: number };
+}
+
+export interface Sealed {
+  row: unknown;
+  seal: string;
+}
+
+/** `POST /projects/{projectId}/recovery` */
+export interface ProjectOffer {
+  epoch: string;
+  project: Sealed;
+  rows: (Sealed & { table: 'tasks' | 'links' | 'comments' })[];
 }
 
 /** `POST /sync`. Its operations are all `arrange`. */

@@ -1,7 +1,7 @@
 /** Turns what the server says into commits. Each is built against the replica as it is at the moment of writing. */
 import { NO_ENTITLEMENT } from '../rules/plans';
 import { noRows, type Rows } from '../state/rows';
-import { ACCOUNT_STREAM, STORE_FORMAT, type Commit, type NotSent } from './commit';
+import { ACCOUNT_STREAM, STORE_FORMAT, type Commit, type NotSent, type Seal } from './commit';
 import type { Cursor, OperationResult, ProjectUpdate } from './protocol';
 import type { Replica } from './replica';
 
@@ -9,13 +9,18 @@ export interface Update {
   from: number;
   cursor: Cursor;
   rows: Rows;
+  seals?: Seal[];
 }
 
-export const updateOf = ({ from, cursor, project, tasks, links, comments = [] }: ProjectUpdate): Update => ({
-  from,
-  cursor,
-  rows: { projects: [project], views: [], tasks, links, comments },
-});
+export function updateOf({ from, cursor, project, tasks, links, comments = [], seals = [] }: ProjectUpdate): Update {
+  const sealed = [project, ...tasks, ...links, ...comments].slice(0, seals.length);
+  return {
+    from,
+    cursor,
+    rows: { projects: [project], views: [], tasks, links, comments },
+    seals: sealed.map(({ id }, index) => ({ id, seal: seals[index] as string })),
+  };
+}
 
 /** `gap`: the replica lacks changes from before the update, and must pull. */
 export function fitOf(replica: Replica, stream: string, { from, cursor }: Update): 'new' | 'old' | 'gap' {
@@ -41,6 +46,7 @@ export function commitFor(
   const news = fit === 'new' ? update : null;
   return {
     rows: news?.rows ?? noRows(),
+    seals: news?.seals && { [stream]: news.seals },
     settled: answered.map((result) => result.id),
     parked: answered.flatMap(({ id, refusal }) => {
       const operation = outbox.get(id);

@@ -54,7 +54,7 @@ export class Replica {
   private queue: Promise<unknown> = Promise.resolve();
   private readonly listeners = new Set<(event: ReplicaEvent) => void>();
 
-  constructor(private readonly options: ReplicaOptions) {}
+  constructor(readonly options: ReplicaOptions) {}
 
   get state(): PlanState {
     return this.copy.state;
@@ -156,6 +156,11 @@ export class Replica {
         }
       }
     });
+  }
+
+  /** What the server has confirmed of a project, from the store. Rejects if that fails. */
+  confirmed(projectId: string): ReturnType<PlanStore['confirmed']> {
+    return this.store?.confirmed(projectId) ?? Promise.resolve({ rows: noRows(), seals: [] });
   }
 
   /** Folds the store's log into its chunks. Meant for idle moments; if it fails, the log still has everything. */

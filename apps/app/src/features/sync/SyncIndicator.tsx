@@ -54,6 +54,7 @@ function Indicator() {
   const roomy = useLayout() !== 'phone';
   const online = useSync((sync) => sync.online);
   const busy = useSync((sync) => sync.busy);
+  const outdated = useSync((sync) => sync.outdated);
   const unsent = useReplica(() => replica.unsent);
   const refused = useReplica(() => replica.notSent.length);
   const syncing = useLasting(busy || unsent > 0);
@@ -62,6 +63,7 @@ function Indicator() {
 
   let [Glyph, label] = [CloudCheck, t`Synced`];
   if (refused > 0) [Glyph, label] = [CloudAlert, plural(refused, { one: '# not sent', other: '# not sent' })];
+  else if (outdated) [Glyph, label] = [CloudAlert, t`Update needed`];
   else if (!online)
     [Glyph, label] = [
       CloudOff,
@@ -73,6 +75,8 @@ function Indicator() {
 
   async function onPress() {
     if (refused > 0) return setListOpen(true);
+    if (outdated)
+      return notify({ text: t`This server needs a newer version of the app. Your edits are kept until you update.` });
     const text = (await syncNow())
       ? t`Everything is synced.`
       : t`The server cannot be reached. Your edits are kept on this device, and sent when it can.`;

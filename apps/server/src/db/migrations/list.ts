@@ -6,6 +6,7 @@ import { talk } from './005-talk';
 import { attachments } from './006-attachments';
 import { notifications } from './007-notifications';
 import { purchases } from './008-purchases';
+import { restores } from './009-restores';
 
 /** Each is a list of SQL statements. They run in the order of their names, and never change once released. */
 export const MIGRATIONS: Record<string, readonly string[]> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, readonly string[]> = {
   '006-attachments': attachments,
   '007-notifications': notifications,
   '008-purchases': purchases,
+  '009-restores': restores,
 };

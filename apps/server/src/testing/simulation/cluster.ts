@@ -71,7 +71,7 @@ export class Cluster {
       return exchangeChats(this.services, userId, chatRequest.parse(JSON.parse(json)));
     if (path.startsWith('/conversations/')) {
       const [, , id = '', , before] = path.split(/[/=]/);
-      return readMessages(this.services.db, userId, id, Number(before));
+      return readMessages(this.services, userId, id, Number(before));
     }
     const request = exchangeRequest.parse(JSON.parse(json));
     const projectId = path.split('/')[2];
