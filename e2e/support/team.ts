@@ -36,7 +36,7 @@ export const test = base.extend({
             await expect(reply).toBeOK();
             return reply.json();
           }
-          return { ...plannerOn(own), page: own, id: user.id, email, call };
+          return { ...plannerOn(own), page: own, id: user.id, email, headers, call };
         }),
       );
       const [owner, ...members] = people;
