@@ -1,4 +1,5 @@
 import { MembersHost } from '@/features/members/MembersHost';
+import { ShareHost } from '@/features/nearby/entries';
 import { Shell } from '@/features/shell/Shell';
 
 export default function TabsLayout() {
@@ -6,6 +7,7 @@ export default function TabsLayout() {
     <>
       <Shell />
       <MembersHost />
+      <ShareHost />
     </>
   );
 }
