@@ -29,7 +29,7 @@ test('the Paywall compares the plans, charges nothing, and an unlock lasts', asy
   await expect(button(page, 'Unlock Pro monthly')).toBeVisible();
   await expect(button(page, 'Unlock Starter Pack')).toHaveCount(0);
   await button(page, 'Unlock Pro monthly').click();
-  await expect(page.getByText('Unlimited projects and tasks, descriptions and parent tasks')).toBeVisible();
+  await expect(page.getByText('Everything that Team Gantt can do')).toBeVisible();
   await expect(button(page, 'Upgrade')).toHaveCount(0);
 });
 

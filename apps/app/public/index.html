@@ -9,26 +9,25 @@
     <title>Team Gantt</title>
     <meta name="description" content="A team planner that puts a Gantt timeline inside a calendar." />
     <meta name="color-scheme" content="light dark" />
-    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#ffffff" />
-    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#14161b" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" data-scheme="light" content="#ffffff" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" data-scheme="dark" content="#14161b" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/icons/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
+    <script src="/theme.js"></script>
     <style>
       /* The theme's tokens of the same names, which must show before any script has run. */
       :root {
-        --surface: #ffffff;
-        --text: #171a21;
-        --arrow: #848c9b;
-        --accent: #4f46e5;
+        --surface: light-dark(#ffffff, #14161b);
+        --text: light-dark(#171a21, #eceef2);
+        --arrow: light-dark(#848c9b, #737c8d);
+        --accent: light-dark(#4f46e5, #9d97ff);
       }
-      @media (prefers-color-scheme: dark) {
-        :root {
-          --surface: #14161b;
-          --text: #eceef2;
-          --arrow: #737c8d;
-          --accent: #9d97ff;
-        }
+      [data-theme='light'] {
+        color-scheme: light;
+      }
+      [data-theme='dark'] {
+        color-scheme: dark;
       }
       html,
       body,

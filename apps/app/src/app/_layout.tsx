@@ -1,5 +1,6 @@
 import { I18nProvider } from '@lingui/react';
 import { Stack } from 'expo-router';
+import { useLanguage } from '@/data/appearance';
 import '@/data/attachments/upkeep';
 import '@/data/sync';
 import '@/data/upload';
@@ -12,17 +13,16 @@ import { StorageBanner } from '@/features/status/StorageBanner';
 import { TourHost } from '@/features/tour/TourHost';
 import { UpdateBanner } from '@/features/update/UpdateBanner';
 import { WidgetsHost } from '@/features/widgets/WidgetsHost';
-import { activateLanguage, i18n } from '@/i18n/setup';
+import { i18n } from '@/i18n/setup';
 import { AppRoot } from '@/platform/AppRoot';
-import { deviceRegion } from '@/platform/locale';
 import { LayerHost } from '@/ui/layers/Layer';
 import { useTheme } from '@/ui/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/features/status/CrashScreen';
 
-activateLanguage(deviceRegion());
-
 export default function RootLayout() {
+  // Screens keep words in memos, so another language draws them anew.
+  const language = useLanguage();
   const { color } = useTheme();
   return (
     <I18nProvider i18n={i18n}>
@@ -31,7 +31,10 @@ export default function RootLayout() {
           <StorageBanner />
           <UpdateBanner />
           <SessionBanner />
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: color.surface } }} />
+          <Stack
+            key={language}
+            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: color.surface } }}
+          />
           <NoticeHost />
           <NotificationsHost />
           <WidgetsHost />
