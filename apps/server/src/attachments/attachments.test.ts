@@ -57,7 +57,13 @@ onEachDriver({ env: { DATA_DIR, ATTACHMENT_QUOTA_GB: String(24 / 1024) } }, (ser
       ).toBeNull();
     }
     return {
-      ...{ owner, team, taskId, url, put, get, chat },
+      owner,
+      team,
+      taskId,
+      url,
+      put,
+      get,
+      chat,
       async upload(user, body = PNG) {
         const id = randomUUID();
         expect(outcomeOf(await put(user, id, body))).toBe('200');

@@ -56,7 +56,8 @@ export function diskStorage(dataDir: string): FileStorage {
       };
     },
 
-    read: (key) => fs.open(pathOf(key)).then((file) => file.createReadStream(), nullIfMissing),
+    read: (key) =>
+      fs.open(pathOf(key)).then((file) => file.createReadStream({ highWaterMark: 256 * 1024 }), nullIfMissing),
 
     async remove(keys) {
       await Promise.all(keys.map((key) => fs.rm(pathOf(key), { force: true })));

@@ -29,7 +29,7 @@ function uploadRoute(app: Api, filing: Filing): void {
     async (request, reply) => {
       const { raw, headers, user } = request;
       // A phone that has lost its network never closes the connection.
-      reply.raw.setTimeout(SILENCE_MS);
+      reply.raw.setTimeout(SILENCE_MS, () => raw.destroy());
       try {
         return await receive(filing, {
           key: request.params,

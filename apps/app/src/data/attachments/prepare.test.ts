@@ -11,7 +11,9 @@ function picked(name, head, { size = 100, mime = '', drawn = 50 } = {}) {
   const content = Buffer.alloc(size);
   content.write(head, 'latin1');
   return {
-    ...{ name, mime, size },
+    name,
+    mime,
+    size,
     read: vi.fn(async (start, end) => content.subarray(start, end)),
     redraw: async (_format, edge) => ({ bytes: new Uint8Array(drawn), width: edge, height: 1 }),
   };
@@ -20,8 +22,11 @@ const factsOf = async (file) => (await prepare(file)).facts;
 
 test('an image is known by its bytes, and scaled before its size is checked', async () => {
   expect(await factsOf(picked('scan.pdf', JPEG, { size: 21 * MB, mime: 'application/pdf' }))).toEqual({
-    ...{ name: 'scan.pdf.jpg', mime: 'image/jpeg' },
-    ...{ bytes: 50, width: 2048, height: 1 },
+    name: 'scan.pdf.jpg',
+    mime: 'image/jpeg',
+    bytes: 50,
+    width: 2048,
+    height: 1,
   });
   expect(await factsOf(picked('IMG_1.HEIC', HEIC))).toMatchObject({ name: 'IMG_1.jpg', mime: 'image/jpeg' });
   expect(await factsOf(picked('Logo.PNG', PNG))).toMatchObject({ name: 'Logo.PNG', mime: 'image/png' });

@@ -19,7 +19,11 @@ function newDevice() {
     remove: async (keys) => keys.forEach((key) => files.delete(key)),
   };
   const device = {
-    ...{ index, files, now: 0, online: true, send: vi.fn(async () => null) },
+    index,
+    files,
+    now: 0,
+    online: true,
+    send: vi.fn(async () => null),
     async open() {
       const shelf = new Shelf(
         index.open(),
