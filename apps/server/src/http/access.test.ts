@@ -79,10 +79,11 @@ const IN_PROJECT = {
   'POST /decline': { who: ['invited'], repeats: ['declined'], body: () => ({}) },
   'POST /leave': { who: ['member'], body: () => ({}) },
 };
-const PROJECT_ROUTES = Object.entries(IN_PROJECT).map(([route, rule]) => [
-  route.replace(' ', ' /projects/:projectId'),
-  rule,
-]);
+const PROJECT_ROUTES = [
+  ...Object.entries(IN_PROJECT).map(([route, rule]) => [route.replace(' ', ' /projects/:projectId'), rule]),
+  ['PUT /attachments/:projectId/:id', { who: MEMBERS, body: () => ({}) }],
+  ['GET /attachments/:projectId/:id', { who: MEMBERS, ids: { id: 'file' } }],
+];
 
 function call(send, route, { ids = {}, body }, scene, projectId = scene.team.id) {
   const [method, path] = route.split(' ');

@@ -40,11 +40,14 @@ export async function newScene(server: TestServer, { owner, invited, declined, l
   const upload = randomUUID();
   await must(owner, 'PUT', `${team.path}/operations/${upload}/parts/0`, { text: SECRET_TITLE });
 
-  const comment = randomUUID();
-  await must(owner, 'PUT', `${team.path}/comments/${comment}`, { taskId: ownersTask, body: SECRET_TITLE });
+  const [comment, file] = [randomUUID(), randomUUID()];
+  await must(owner, 'PUT', `/attachments/${team.id}/${file}`, { text: SECRET_TITLE });
+  const attachments = [{ id: file, name: SECRET_TITLE, mime: 'application/json', bytes: 1 }];
+  await must(owner, 'PUT', `${team.path}/comments/${comment}`, { taskId: ownersTask, body: SECRET_TITLE, attachments });
 
   const ids = {
     comment,
+    file,
     memberId,
     membersTask,
     ownersTask,

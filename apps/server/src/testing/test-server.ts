@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { SignedIn } from '@team-gantt/core/api/account';
 import type { InjectOptions, LightMyRequestResponse, RouteOptions } from 'fastify';
 import { createServer } from '../http/server';
@@ -29,7 +33,9 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** The real server on an empty database. It listens on no port until `listen`. Start one per file and driver. */
 export async function startTestServer({ driver = 'embedded', env = {}, now, webRoot }: TestOptions = {}) {
   const database = driver === 'postgres' && !env.DATABASE_URL ? await createPostgresDatabase() : undefined;
-  const settings = readSettings({ DATABASE_URL: database?.url, ...env });
+  // Made by the first attachment.
+  const DATA_DIR = join(tmpdir(), `team-gantt-test-${randomUUID()}`);
+  const settings = readSettings({ DATABASE_URL: database?.url, DATA_DIR, ...env });
   /** Everything mailed, unless SMTP_URL is set. */
   const mails: Mail[] = [];
   /** The API's route table. */
@@ -80,13 +86,14 @@ export async function startTestServer({ driver = 'embedded', env = {}, now, webR
     /** A new server on the same database, with these settings changed. */
     async restart(changed: Record<string, string> = {}) {
       await app.close();
-      app = await createServer({ ...services, settings: readSettings({ ...env, ...changed }) }, { webRoot });
+      app = await createServer({ ...services, settings: readSettings({ DATA_DIR, ...env, ...changed }) }, { webRoot });
     },
 
     async close() {
       await app.close();
       await closeServices(services);
       await database?.drop();
+      await rm(DATA_DIR, { recursive: true, force: true });
     },
   };
 }
