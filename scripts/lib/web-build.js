@@ -20,6 +20,13 @@ function firstScreenKilobytes() {
   return Math.round(bytes / 1000);
 }
 
+/** See `platform/lazy-code.web.ts` in the app. @param {string} folder */
+function deferCommonCode(folder) {
+  const page = join(folder, 'index.html');
+  const script = /<script src="([^"]*\/__common-[^"]+)" defer><\/script>/;
+  writeFileSync(page, readFileSync(page, 'utf8').replace(script, '<meta name="common-code" content="$1" />'));
+}
+
 /**
  * Makes the production web build, unless it was already made from these sources.
  * @param {import('./run.js').RunOptions} [options]
@@ -35,6 +42,7 @@ export async function buildWeb(options) {
   try {
     await runExpo(['export', '--platform', 'web', ...ALL_CORES, '--output-dir', draft], options);
     rmSync(join(draft, 'metadata.json'));
+    deferCommonCode(draft);
     const { writeServiceWorker } = await import('./service-worker.js');
     await writeServiceWorker(draft);
     say('Compressing.\n');

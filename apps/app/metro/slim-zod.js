@@ -25,6 +25,7 @@ module.exports = function slimZod() {
   const exported = createRequire(join(CORE, 'index.js'))('zod/mini');
   // Those that are not exported are types.
   const used = new Set([CORE, join(__dirname, '../src')].flatMap(namesUsedIn).filter((name) => name in exported));
+  if (used.has('core')) throw new Error('z.core brings all of zod along. Import its types from zod/v4/core.');
   mkdirSync(dirname(OUTPUT), { recursive: true });
   buildSync({
     stdin: { contents: `export { ${[...used].sort().join(', ')} } from 'zod/mini';`, resolveDir: CORE },

@@ -1,3 +1,4 @@
+import '@/platform/lazy-code';
 import { I18nProvider } from '@lingui/react';
 import { Stack } from 'expo-router';
 import { useLanguage } from '@/data/appearance';

@@ -1,9 +1,10 @@
 import type * as z from 'zod/mini';
+import type { $ZodError } from 'zod/v4/core';
 import { problemOf } from '../model/schemas';
 import type { Refusal } from './refusal';
 
 /** Names the first field that a schema turned down. */
-export const invalid = ({ issues: [issue] }: z.core.$ZodError): Refusal => ({
+export const invalid = ({ issues: [issue] }: $ZodError): Refusal => ({
   code: 'invalid',
   field: String(issue?.path.at(-1) ?? ''),
   problem: problemOf(issue?.message),

@@ -1,0 +1,2 @@
+// A phone build has all its code in one bundle.
+export {};
