@@ -6,6 +6,7 @@ import { perNetwork } from '../http/rate-limit';
 import { inLanguage } from '../i18n/languages';
 import type { Mail } from '../mail/mailer';
 import { codeMail } from '../mail/messages';
+import { formerAccountId } from '../recovery/former-account';
 import type { Services } from '../services';
 import { admissionOf, spendLink } from './admission';
 import { randomCode, storeCode, spendCode } from './codes';
@@ -61,7 +62,15 @@ export function codeRoutes(app: Api, services: Services): void {
       config: { public: true, rateLimit: perNetwork(600) },
       schema: {
         summary: 'Sign in with a code',
-        body: asking.extend({ code: z.string().trim().max(100), device }),
+        body: asking.extend({
+          code: z.string().trim().max(100),
+          device,
+          formerToken: z
+            .string()
+            .max(1000)
+            .optional()
+            .describe("The device's last token for this address, in case a restore has lost the account"),
+        }),
         response: { 200: signedIn },
       },
     },
@@ -72,7 +81,7 @@ export function codeRoutes(app: Api, services: Services): void {
       if (!(await spendCode(services, email, code)) || admission === 'refused') {
         throw new HttpError(400, 'wrong_code', 'The code is wrong or no longer valid. Check it, or ask for a new one.');
       }
-      const account = await accountFor(services, email);
+      const account = await accountFor(services, email, await formerAccountId(services, request.body.formerToken));
       if (admission === 'link') await spendLink(services, invite, account);
       return startSession(services, account, deviceOf(request));
     },

@@ -8,12 +8,12 @@ import type { Services } from '../services';
 export const ACCOUNT_COLUMNS = ['users.id', 'users.email', 'users.display_name as displayName'] as const;
 
 /** The account of a proven address, made now if this is its first sign-in. */
-export async function accountFor(services: Services, email: string): Promise<Account> {
+export async function accountFor(services: Services, email: string, id: string = randomUUID()): Promise<Account> {
   const { db, now } = services;
   const name = email.slice(0, Math.min(email.indexOf('@'), LIMITS.displayName));
   await db
     .insertInto('users')
-    .values({ id: randomUUID(), email, display_name: name, created_at: now() })
+    .values({ id, email, display_name: name, created_at: now() })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .execute();
   const account = await db

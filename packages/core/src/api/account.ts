@@ -33,6 +33,8 @@ export interface VerifyRequest extends CodeRequest {
   code: string;
   /** What the list of sessions calls this device. Without it, the User-Agent decides. */
   device?: string;
+  /** The device's last token for this address, in case a restore has lost the account. */
+  formerToken?: string;
 }
 
 /** `GET /me`, and the reply to `PATCH /me` with `{ displayName }`. `DELETE /me` deletes the account. */

@@ -2,6 +2,7 @@ import type { PasskeyInfo, PasskeyRequest, SignedIn, VerifyRequest } from '@team
 import { Platform } from 'react-native';
 import { api, request } from '@/data/api';
 import { heldInviteFor } from '@/data/held-invite';
+import { useSession } from '@/data/session';
 import { passkeys } from '@/platform/passkeys';
 
 /** The server sends the email before it answers. */
@@ -16,12 +17,19 @@ function deviceName(): string | undefined {
 export const sendCode = (serverUrl: string, email: string): Promise<unknown> =>
   request({ serverUrl }, 'POST', '/auth/code', { email, invite: heldInviteFor(serverUrl) }, { timeoutMs: MAIL_MS });
 
+/** If a restore has lost the account, its last token gets it back under the id that this device's plans have. */
+function formerToken(serverUrl: string, email: string): string | undefined {
+  const session = useSession.getState();
+  return session?.serverUrl === serverUrl && session.email === email.trim().toLowerCase() ? session.token : undefined;
+}
+
 export const verifyCode = (serverUrl: string, email: string, code: string): Promise<SignedIn> =>
   request({ serverUrl }, 'POST', '/auth/verify', {
     email,
     code,
     invite: heldInviteFor(serverUrl),
     device: deviceName(),
+    formerToken: formerToken(serverUrl, email),
   } satisfies VerifyRequest);
 
 export async function verifyPasskey(serverUrl: string): Promise<SignedIn> {
