@@ -49,37 +49,42 @@ function route(page: Page, { edge: { link, from, to }, fromRow, toRow }: Arrow) 
   }
   const [leaving, arriving] = [x1 + out * STUB, x2 - inward * STUB];
   const head = { tip: [x2, y2], dx: inward, dy: 0 } as const;
-  if ((x2 - leaving) * inward >= STUB) return { turns: [x1, y1, leaving, y2, x2], ...head };
-  if (out !== inward) return { turns: [x1, y1, arriving, y2, x2], ...head };
-  return { turns: [x1, y1, leaving, y2 - (down * ROW_HEIGHT) / 2, arriving, y2, x2], ...head };
+  if ((x2 - leaving) * inward >= STUB) return { turns: [x1, y1, leaving, y2, x2], ...head } as const;
+  if (out !== inward) return { turns: [x1, y1, arriving, y2, x2], ...head } as const;
+  return { turns: [x1, y1, leaving, y2 - (down * ROW_HEIGHT) / 2, arriving, y2, x2], ...head } as const;
 }
 
-export function drawArrows(page: Page, arrows: readonly Arrow[]): Markup {
+function drawAlike(page: Page, arrows: readonly Arrow[], look: string): Markup | null {
   const { x: left, y: top, width, height } = page.body;
-  const isBeyond = (x: number) => (x < left - HEAD ? -1 : Number(x > left + width + HEAD));
-  // Many that only pass through lie on one another.
-  const drawn = {
-    sound: { lines: new Set<string>(), heads: new Set<string>() },
-    broken: { lines: new Set<string>(), heads: new Set<string>() },
-  };
+  const sideOf = (x: number) => (x < left - HEAD ? -1 : Number(x > left + width + HEAD));
+  const nearRows = (y: number) => Math.min(top + height + 5, Math.max(top - 5, y));
+  // Where many only pass through, they lie on one another.
+  const passing = new Set<number>();
+  let [lines, heads] = ['', ''];
 
   for (const arrow of arrows) {
-    const { turns, tip, dx, dy } = route(page, arrow);
-    const side = isBeyond(tip[0]);
-    if (side !== 0 && turns.every((x, i) => i % 2 === 1 || isBeyond(x) === side)) continue;
-    const { lines, heads } = arrow.broken ? drawn.broken : drawn.sound;
-    const steps = turns.map((value, i) =>
-      rounded(i % 2 === 0 ? nearPage(page, value) : Math.min(top + height + 5, Math.max(top - 5, value))),
-    );
-    const passes = Math.min(turns[1]!, tip[1]) < top && Math.max(turns[1]!, tip[1]) > top + height;
-    if (passes) lines.add(`M${steps[2]} ${top}v${height}`);
-    else lines.add(steps.map((value, i) => (['M', ' '][i] ?? (i % 2 === 0 ? 'H' : 'V')) + value).join(''));
-    if (side === 0 && tip[1] > top && tip[1] < top + height)
-      heads.add(markup`M${tip[0]} ${tip[1]}l${-HEAD * dx + 2 * dy} ${-HEAD * dy + 2 * dx} ${-4 * dy} ${-4 * dx}z`.text);
+    const {
+      turns,
+      tip: [x, y],
+      dx,
+      dy,
+    } = route(page, arrow);
+    if (Math.min(turns[1], y) < top && Math.max(turns[1], y) > top + height) {
+      if (sideOf(turns[2]) === 0) passing.add(Math.round(turns[2] * 2) / 2);
+      continue;
+    }
+    const side = sideOf(x);
+    if (side !== 0 && turns.every((value, i) => i % 2 === 1 || sideOf(value) === side)) continue;
+    const steps = turns.map((value, i) => rounded(i % 2 === 0 ? nearPage(page, value) : nearRows(value)));
+    lines += steps.map((value, i) => (['M', ' '][i] ?? (i % 2 === 0 ? 'H' : 'V')) + value).join('');
+    if (side === 0 && y === nearRows(y))
+      heads += markup`M${x} ${y}l${-HEAD * dx + 2 * dy} ${-HEAD * dy + 2 * dx} ${-4 * dy} ${-4 * dx}z`.text;
   }
-  return markup`${Object.entries(drawn).map(
-    ([look, { lines, heads }]) =>
-      lines.size > 0 &&
-      markup`<path class="arrow ${look}" d="${[...lines].join('')}"/><path class="head ${look}" d="${[...heads].join('')}"/>`,
-  )}`;
+  for (const x of passing) lines += `M${x} ${top}v${height}`;
+  return lines ? markup`<path class="arrow ${look}" d="${lines}"/><path class="head ${look}" d="${heads}"/>` : null;
+}
+
+export function drawArrows(page: Page, arrows: readonly Arrow[]): (Markup | null)[] {
+  const [sound, broken] = [arrows.filter((arrow) => !arrow.broken), arrows.filter((arrow) => arrow.broken)];
+  return [drawAlike(page, sound, 'sound'), drawAlike(page, broken, 'broken')];
 }

@@ -28,15 +28,14 @@ function drawBar(page: Page, node: TaskNode, y: number, critical: boolean): Mark
   const outline = critical ? 'edge critical' : 'edge';
   if (isMilestone(node)) {
     const r = BAR_RADIUS;
-    const look = `${progress === 100 ? 'done' : 'bar'} ${outline}`;
-    return markup`<path class="${look}" d="M${nearPage(page, start)} ${y}l${r} ${-r} ${r} ${r} ${-r} ${r}z"/>`;
+    return markup`<path class="done ${outline}" d="M${nearPage(page, start)} ${y}l${r} ${-r} ${r} ${r} ${-r} ${r}z"/>`;
   }
   const radius = node.children.length > 0 ? 2 : BAR_RADIUS;
   const x = nearPage(page, start);
   const upTo = (limit: number) => ({ x, y: y - radius, width: nearPage(page, limit) - x, height: 2 * radius });
   const corner = node.children.length > 0 ? 0 : 2;
   const done = progress > 0 && rect(upTo(start + ((end - start) * progress) / 100), 'done', corner);
-  return markup`${rect(upTo(end), 'bar', corner)}${done}${rect(upTo(end), `hollow ${outline}`, corner)}`;
+  return markup`${[rect(upTo(end), 'blank', corner), done, rect(upTo(end), `bar ${outline}`, corner)]}`;
 }
 
 type Cells = [name: string, start: string, end: string, done: string];

@@ -1,7 +1,7 @@
 import { i18n } from '@lingui/core';
 import { dayOf, LAST_DAY } from '@team-gantt/core/model/day';
 import { expect, test } from 'vitest';
-import { pickStart, review } from './task-form';
+import { pickStart, readLag, review } from './task-form';
 
 i18n.loadAndActivate({ locale: 'en', locales: ['en-US'], messages: {} });
 
@@ -64,4 +64,23 @@ test.each([
 test("a parent's dates and progress are never written", () => {
   const edits = { title: 'Walls', startDate: '6/1/2027', progress: '90' };
   expect(review({ ...saved, isParent: true }, edits).changed).toEqual({ title: 'Walls' });
+});
+
+test('a milestone ends on the day that it starts, and a flag that no longer counts is cleared with the dates', () => {
+  const onOneDay = (day) => ({ startDate: june(day), endDate: june(day) });
+  expect(review(saved, { milestone: true, endDate: 'x' })).toMatchObject({
+    changed: { ...onOneDay(3), milestone: true },
+    problems: {},
+  });
+  const milestone = { ...saved, ...onOneDay(3), milestone: true };
+  expect(review(milestone, { startDate: '6/1/2027' }).changed).toMatchObject(onOneDay(1));
+  expect(review(milestone, { milestone: false }).changed).toEqual({ milestone: false });
+  const stretched = { ...saved, milestone: true };
+  expect(review(stretched, {}).changed).toEqual({});
+  expect(review(stretched, { endDate: '6/3/2027' }).changed).toEqual({ ...onOneDay(3), milestone: false });
+});
+
+test('a lag is a whole number within its limit, however its sign and digits are typed', () => {
+  expect(['', '-0', '+2', ' −3', '１２', '-9999'].map(readLag)).toEqual([0, 0, 2, -3, 12, -9999]);
+  expect(['-', '1.5', '1e2', '2d', '10000'].map(readLag)).toEqual(Array(5).fill(null));
 });
