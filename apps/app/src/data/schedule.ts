@@ -6,7 +6,7 @@ import { canShift, shiftFollowing } from '@team-gantt/core/rules/shift';
 import { WorkingCalendar } from '@team-gantt/core/rules/working-days';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
 import { loadedHolidays, useHolidays, type RegionHolidays } from './holidays';
-import { mutate, reportRefusal } from './mutate';
+import { mutateProjects, reportRefusal } from './mutate';
 import { notify, useNotice } from './notices';
 import { replica } from './replica';
 
@@ -65,18 +65,31 @@ export function mayShift(projectId: string, taskIds: readonly string[]): boolean
   );
 }
 
-/** Shifts what follows these tasks, from the plan as it is now, in one edit. */
-export async function shiftAfter(projectId: string, taskIds: readonly string[]): Promise<void> {
-  const move = moveOf(projectId, taskIds);
-  const update = move ? shiftFollowing(move.tree, move.moved, move.calendar) : [];
-  if (update.length === 0) return notify({ text: t`There is nothing left to shift.` });
-  const notice = plural(update.length, { one: 'Shifted # task.', other: 'Shifted # tasks.' });
-  reportRefusal(await mutate('editTasks', { projectId, update }, notice));
+/** Tasks of one project that have moved. A parent stands for its tasks. */
+interface Moved {
+  projectId: string;
+  taskIds: readonly string[];
 }
 
-/** Adds "Shift following" to the toast of a move that has just been made, if `mayShift`. A parent stands for its tasks. */
-export function offerShift(projectId: string, taskIds: readonly string[]): void {
-  const notice = useNotice.getState();
-  if (!notice || !mayShift(projectId, taskIds)) return;
-  notify({ ...notice, offer: { label: t`Shift following`, run: () => void shiftAfter(projectId, taskIds) } });
+/** Shifts what follows these tasks, from the plan as it is now, in one step. */
+export async function shiftAfter(moves: readonly Moved[]): Promise<void> {
+  const edits = moves.flatMap(({ projectId, taskIds }) => {
+    const move = moveOf(projectId, taskIds);
+    const update = move ? shiftFollowing(move.tree, move.moved, move.calendar) : [];
+    return update.length > 0 ? { projectId, update } : [];
+  });
+  const count = edits.reduce((sum, { update }) => sum + update.length, 0);
+  if (count === 0) return notify({ text: t`There is nothing left to shift.` });
+  reportRefusal(await mutateProjects(edits, plural(count, { one: 'Shifted # task.', other: 'Shifted # tasks.' })));
 }
+
+/** Adds "Shift following" to the toast of a move that has just been made, for the projects where `mayShift`. */
+export function offerShifts(moves: readonly Moved[]): void {
+  const notice = useNotice.getState();
+  const pressing = moves.filter(({ projectId, taskIds }) => mayShift(projectId, taskIds));
+  if (!notice || pressing.length === 0) return;
+  notify({ ...notice, offer: { label: t`Shift following`, run: () => void shiftAfter(pressing) } });
+}
+
+export const offerShift = (projectId: string, taskIds: readonly string[]): void =>
+  offerShifts([{ projectId, taskIds }]);
