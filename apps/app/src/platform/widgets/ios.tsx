@@ -20,10 +20,10 @@ import type { WidgetDay } from '../widgets.types';
 
 type Palette = Record<'surface' | 'text' | 'muted' | 'accent' | 'late' | 'due', string> & Theme['project'];
 
-const paletteOf = ({ color: { surface, text, muted, accent, late, due }, project }: Theme): Palette => ({
-  ...{ surface, text, muted, accent, late, due },
-  ...project,
-});
+function paletteOf({ color, project }: Theme): Palette {
+  const { surface, text, muted, accent, late, due } = color;
+  return { surface, text, muted, accent, late, due, ...project };
+}
 
 /** Empty for the placeholder that iOS draws while it waits. */
 type NextDueProps = Partial<WidgetDay & Record<Theme['scheme'], Palette>>;
