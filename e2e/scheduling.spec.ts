@@ -72,7 +72,7 @@ test('the chart prints as the pages promised, in place of the app @any-size', as
     end: '2027-08-20',
   }));
   await openPlanner(page, oneProject(...rows));
-  await page.getByRole('tab', { name: 'My Page' }).click();
+  await page.getByRole('navigation').getByRole('button', { name: 'My Page' }).click();
   await page.getByRole('button', { name: /^Export/ }).click();
   await page.getByRole('radio', { name: 'PDF or print' }).click();
   await button(page, 'Next').click();

@@ -1,8 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Project } from '@team-gantt/core/model/records';
-import { canEditAll, canEditTask } from '@team-gantt/core/rules/access';
 import { criticalPath, type CriticalPath } from '@team-gantt/core/rules/critical-path';
-import { canShift, shiftFollowing } from '@team-gantt/core/rules/shift';
+import { isShiftOpenTo, shiftFollowing } from '@team-gantt/core/rules/shift';
 import { WorkingCalendar } from '@team-gantt/core/rules/working-days';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
 import { loadedHolidays, useHolidays, type RegionHolidays } from './holidays';
@@ -57,12 +56,7 @@ function moveOf(projectId: string, taskIds: readonly string[]) {
 /** Whether there is something to shift after these tasks, and the user may edit all of it. */
 export function mayShift(projectId: string, taskIds: readonly string[]): boolean {
   const move = moveOf(projectId, taskIds);
-  if (!move || !canShift(move.moved, move.calendar)) return false;
-  const { project, tree, moved, calendar } = move;
-  return (
-    canEditAll(project, replica.userId) ||
-    shiftFollowing(tree, moved, calendar).every(({ id }) => canEditTask(project, replica.userId, tree.task(id)!))
-  );
+  return move !== null && isShiftOpenTo(replica.userId, move);
 }
 
 /** Tasks of one project that have moved. A parent stands for its tasks. */
@@ -83,13 +77,14 @@ export async function shiftAfter(moves: readonly Moved[]): Promise<void> {
   reportRefusal(await mutateProjects(edits, plural(count, { one: 'Shifted # task.', other: 'Shifted # tasks.' })));
 }
 
-/** Adds "Shift following" to the toast of a move that has just been made, for the projects where `mayShift`. */
-export function offerShifts(moves: readonly Moved[]): void {
+/**
+ * Adds "Shift following" to the toast of a move that has just been made, for the projects where `mayShift`.
+ * `reason` is for a toast that has not said what the move broke.
+ */
+export function offerShifts(moves: readonly Moved[], reason?: string): void {
   const notice = useNotice.getState();
   const pressing = moves.filter(({ projectId, taskIds }) => mayShift(projectId, taskIds));
   if (!notice || pressing.length === 0) return;
-  notify({ ...notice, offer: { label: t`Shift following`, run: () => void shiftAfter(pressing) } });
+  const text = reason ? `${notice.text} ${reason}` : notice.text;
+  notify({ ...notice, text, offer: { label: t`Shift following`, run: () => void shiftAfter(pressing) } });
 }
-
-export const offerShift = (projectId: string, taskIds: readonly string[]): void =>
-  offerShifts([{ projectId, taskIds }]);

@@ -7,7 +7,7 @@ import { visible } from '../testing/random-edits';
 import { calendars, inJune, JUNE_7, plans, treeOf } from '../testing/schedules';
 import { criticalPath } from './critical-path';
 import { isBroken } from './link-rules';
-import { canShift, shiftFollowing } from './shift';
+import { canShift, isShiftOpenTo, shiftFollowing } from './shift';
 import { WorkingCalendar } from './working-days';
 
 const WEEKDAYS = new WorkingCalendar();
@@ -68,6 +68,20 @@ test('under a parent, only the subtasks that start too early shift', () => {
     inJune('Z', 16),
   ];
   expect(shiftAfterA(tasks, chain('A', 'P', 'Z'))).toEqual({ early: [14, 18], Z: [21, 21] });
+});
+
+test('a member gets the offer only if every task that would shift is theirs to edit', () => {
+  function isOpen(assigneeOfC, membersCanEdit = false) {
+    const tasks = [
+      inJune('A', 7, 11),
+      inJune('B', 9, 9, { assigneeId: 'ada' }),
+      inJune('C', 10, 10, { assigneeId: assigneeOfC }),
+    ];
+    const tree = treeOf(tasks, chain('A', 'B', 'C'));
+    const project = { ownerId: 'owner', membersCanEdit, members: [{ userId: 'ada', status: 'accepted' }] };
+    return isShiftOpenTo('ada', { project, tree, moved: [tree.node('A')], calendar: WEEKDAYS });
+  }
+  expect([isOpen('ada'), isOpen('owner'), isOpen('owner', true)]).toEqual([true, false, true]);
 });
 
 test('the shift agrees with trying day after day, and breaks nothing that it may mend', () => {

@@ -5,11 +5,12 @@
  * A link to a parent's start holds back each of its subtasks, and a link to its end those that end with it.
  */
 import type { Day } from '../model/day';
-import type { Dates } from '../model/records';
+import type { Dates, Project } from '../model/records';
 import { LINK_TYPES, type LinkType } from '../model/schemas';
 import type { TaskEdit } from '../mutations/tasks';
 import { flatten, type Edge, type TaskNode } from '../state/nodes';
 import type { ProjectTree } from '../state/project-tree';
+import { canEditAll, canEditTask } from './access';
 import { earliestDates, heldDate, isBroken, leavesStart, limitOf, reachesEnd, typeOf } from './link-rules';
 import { isMilestone } from './milestone';
 import { isExit, nodeAt, pointsLastFirst } from './points';
@@ -125,3 +126,16 @@ export function shiftFollowing(tree: ProjectTree, moved: readonly TaskNode[], ca
   }
   return edits;
 }
+
+interface Move {
+  project: Project;
+  tree: ProjectTree;
+  moved: readonly TaskNode[];
+  calendar: WorkingCalendar;
+}
+
+/** Whether there is something to shift, and the user may edit all of it. Half a shift would only break other links. */
+export const isShiftOpenTo = (userId: string, { project, tree, moved, calendar }: Move): boolean =>
+  canShift(moved, calendar) &&
+  (canEditAll(project, userId) ||
+    shiftFollowing(tree, moved, calendar).every(({ id }) => canEditTask(project, userId, tree.task(id)!)));

@@ -70,7 +70,7 @@ export function LinkEditor({ title, anchor, link, onChange, onClose }: LinkEdito
   const finish = () => (readLag(text) === null ? setRefused(true) : onClose());
 
   return (
-    <Popover label={t`Depends on “${title}”`} anchor={anchor} width={340} height={380} onClose={onClose}>
+    <Popover label={t`Depends on “${title}”`} anchor={anchor} width={340} height={370} onClose={onClose}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         <TypeChoice link={link} onChange={onChange} />
         <View style={styles.rest}>
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 12,
-    paddingVertical: 4,
+    paddingVertical: 6,
     borderRadius: RADIUS.control,
   },
   words: { flex: 1 },

@@ -8,7 +8,7 @@ import { closePanel } from '@/data/panel';
 import { describeProblem, describeRefusal } from '@/data/refusals';
 import { newId, replica } from '@/data/replica';
 import { reveal } from '@/data/reveal';
-import { offerShift } from '@/data/schedule';
+import { offerShifts } from '@/data/schedule';
 import { reviewLinks, taskEdit, type LinkEdits, type Target } from './task-edit';
 import { review, type Edits, type FormProblem, type Values } from './task-form';
 
@@ -67,7 +67,7 @@ export function useTaskForm(target: Target) {
     if (!refused) {
       closePanel();
       reveal({ projectId: target.projectId, taskId: target.taskId });
-      offerShift(target.projectId, pressing());
+      offerShifts([{ projectId: target.projectId, taskIds: pressing() }], t`A linked task now comes too early.`);
     } else if (refused.code === 'loop')
       setPickError({ [links.added.length > 0 ? 'dependsOn' : 'parentId']: describeRefusal(refused) });
     else setRefusal(refused);
