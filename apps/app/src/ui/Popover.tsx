@@ -33,7 +33,8 @@ function Floating({ label, anchor, width = 240, height = 320, onClose, children 
   const [measured, setMeasured] = useState<Rect>({ x: 0, y: 0, width: 0, height: 0 });
   useLayoutEffect(() => {
     const rect = 'current' in anchor && anchor.current?.getBoundingClientRect?.();
-    if (rect) setMeasured(rect);
+    // Its fields are getters, which a spread would lose.
+    if (rect) setMeasured({ x: rect.x, y: rect.y, width: rect.width, height: rect.height });
   }, [anchor, window]);
 
   const rect = 'current' in anchor ? measured : { ...anchor, width: 0, height: 0 };
