@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { expireSession, sessionLoaded, useSession, type Session } from './session';
 
 export class ApiError extends Error {
@@ -46,6 +47,7 @@ export async function request<T>(
       method,
       headers: {
         accept: 'application/json',
+        'accept-language': i18n.locale,
         ...(token ? { authorization: `Bearer ${token}` } : {}),
         ...(body === undefined ? {} : { 'content-type': 'application/json' }),
       },
