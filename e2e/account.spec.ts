@@ -18,7 +18,8 @@ const storedText = (page) =>
     const values = [];
     for (const { name } of await indexedDB.databases()) {
       const database = await done(indexedDB.open(name));
-      values.push(await done(database.transaction('entries').objectStore('entries').getAll()));
+      for (const store of database.objectStoreNames)
+        values.push(await done(database.transaction(store).objectStore(store).getAll()));
       database.close();
     }
     return JSON.stringify(values);

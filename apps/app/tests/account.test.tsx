@@ -115,12 +115,12 @@ test('a build with a server of its own uses passkeys, and unlocks only on that s
   server.reachable = true;
   await server.restart({ BILLING: 'store' });
   await app.press('Unlock Pro monthly');
-  await app.see(/accepts only purchases from an app store/);
+  await app.see(/could not verify a store purchase/);
   await app.press('Close');
 
   await signOut();
   await app.press('Upgrade');
-  await app.see(/Upgrades on this server are paid/);
+  await app.see(/A plan belongs to your account/);
   expect(app.screen.queryByRole('button', { name: /^Unlock/ })).toBeNull();
   const { entitlements, currentTier } = require('@/data/plan');
   await expect(entitlements.purchase('pro')).rejects.toMatchObject({ code: 'purchase_refused' });
