@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { LINK_TYPES } from '../model/schemas';
+import { duplicateTasks } from '../rules/duplicate';
 import { fieldsAt, projectKeyAt, shifted } from '../rules/placement';
+import { shiftFollowing } from '../rules/shift';
+import { WorkingCalendar } from '../rules/working-days';
 import { flatten } from '../state/nodes';
 import { nextId } from './projects';
 
@@ -20,6 +23,9 @@ const KINDS = [
   'milestone',
   'retype',
   'week',
+  'shift',
+  'duplicate',
+  'archive',
   'comment',
   'uncomment',
   'collapse',
@@ -83,6 +89,12 @@ export function runStep(replica, [kind, a, b, c]) {
       updateLinks: [...tree.edges()].slice(a % 3, (a % 3) + 1).map(({ link }) => ({ id: link.id, fields })),
     });
   }
+  if (kind === 'shift') return edit({ update: shiftFollowing(tree, tree.roots, new WorkingCalendar()) });
+  if (kind === 'duplicate') {
+    const { add, addLinks } = duplicateTasks(tree, [one], (title) => title, nextId);
+    return edit({ add, addLinks });
+  }
+  if (kind === 'archive') return replica.mutate('updateProject', { id: projectId, fields: { archived: a % 2 === 0 } });
   if (kind === 'week')
     return replica.mutate('updateProject', { id: projectId, fields: { workDays: [31, 63, 127][a % 3] } });
   if (kind === 'comment' || kind === 'uncomment') {
@@ -97,10 +109,11 @@ export function runStep(replica, [kind, a, b, c]) {
 
 /** What a user would see of the loaded plans, without the times of writing. */
 export const visible = (state) =>
-  state.projects().map(({ id, name, workDays }) => ({
+  state.projects().map(({ id, name, workDays, archived }) => ({
     id,
     name,
     workDays,
+    archived,
     summary: state.tree(id).summary,
     tasks: flatten(state.tree(id).roots).map(({ task: { updatedAt: _, ...fields }, summary }) => ({
       ...fields,
