@@ -22,10 +22,10 @@ function Ways({ fragment }: { fragment: string | undefined }) {
   // Someone who only followed a link has not asked to be discoverable.
   if (opened && 'offer' in opened)
     return <CarriedOffer envelope={opened} onClose={fragment ? () => router.dismissTo('/') : () => setOpened(null)} />;
+  const others = focused && <OpenOffer onOpen={setOpened} />;
   return (
     <>
       {opened && <Banner inset tone="error" message={describeEnvelopeProblem(opened.problem)} />}
-      {localNetwork && focused && !fragment && <OnNetwork network={localNetwork} />}
       {!localNetwork && (
         <EmptyState
           icon={Radar}
@@ -33,7 +33,7 @@ function Ways({ fragment }: { fragment: string | undefined }) {
           message={t`Only the phone app can find devices on the network. Here, open the link or the file that you were sent.`}
         />
       )}
-      {focused && <OpenOffer onOpen={setOpened} />}
+      {localNetwork && focused && !fragment ? <OnNetwork network={localNetwork}>{others}</OnNetwork> : others}
     </>
   );
 }

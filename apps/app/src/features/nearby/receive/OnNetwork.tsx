@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import Radar from 'lucide-react-native/icons/radar';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { LocalNetwork } from '@/platform/nearby.types';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { Code } from '../Code';
 import { NetworkProblem } from '../NetworkProblem';
@@ -12,7 +14,8 @@ import { describeInterruption, nameOfDevice } from '../wording';
 import { OfferCard } from './OfferCard';
 import { useReceiver } from './use-receiver';
 
-export function OnNetwork({ network }: { network: LocalNetwork }) {
+/** `children` show while no sender is connected. */
+export function OnNetwork({ network, children }: { network: LocalNetwork; children: ReactNode }) {
   const { t } = useLingui();
   const { color } = useTheme();
   const { device, state, status, retry } = useReceiver(network);
@@ -20,7 +23,10 @@ export function OnNetwork({ network }: { network: LocalNetwork }) {
   if (state?.step === 'offered') {
     return (
       <OfferCard offer={state.offer} onAccepted={state.accept} onDecline={state.decline}>
-        <Code code={state.code} />
+        <View style={styles.code}>
+          <Code code={state.code} />
+          <Text variant="caption" tone="muted">{t`Accept only if the sender’s screen has the same code.`}</Text>
+        </View>
       </OfferCard>
     );
   }
@@ -35,24 +41,32 @@ export function OnNetwork({ network }: { network: LocalNetwork }) {
       </EmptyState>
     );
   }
-  if (status === 'denied' || status === 'failed') return <NetworkProblem status={status} onRetry={retry} />;
 
   const interruption = state && describeInterruption(state.ending);
   const name = nameOfDevice(device);
   return (
-    <View style={styles.waiting}>
-      {interruption && <Banner inset tone="warning" message={interruption} />}
-      {status === 'starting' ? (
-        <ActivityIndicator aria-label={t`Connecting`} color={color.muted} style={styles.spinner} />
-      ) : (
-        <EmptyState
-          icon={Radar}
-          title={t`Visible as ${name}`}
-          message={t`Devices on this Wi-Fi can offer you a task or an invite while this screen is open.`}
-        />
-      )}
-    </View>
+    <>
+      <View style={styles.waiting}>
+        {interruption && <Banner inset tone="warning" message={interruption} />}
+        {status === 'starting' && (
+          <ActivityIndicator aria-label={t`Connecting`} color={color.muted} style={styles.spinner} />
+        )}
+        {status === 'on' && (
+          <EmptyState
+            icon={Radar}
+            title={t`Visible as ${name}`}
+            message={t`Devices on this Wi-Fi can offer you a task or an invite while this screen is open.`}
+          />
+        )}
+        {(status === 'denied' || status === 'failed') && <NetworkProblem status={status} onRetry={retry} />}
+      </View>
+      {children}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ waiting: { minHeight: 224 }, spinner: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  code: { alignItems: 'center', paddingVertical: 8 },
+  waiting: { minHeight: 224 },
+  spinner: { flexGrow: 1 },
+});
