@@ -1,11 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { canEditAll } from '@team-gantt/core/rules/access';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { showPanel } from '@/data/panel';
-import { replica, useReplica } from '@/data/replica';
+import { useReplica } from '@/data/replica';
 import { Button } from '@/ui/Button';
 import { MenuTrigger } from '@/ui/Menu';
 import { makeStyles, useTheme } from '@/ui/theme';
@@ -14,13 +13,14 @@ import { Touchable } from '@/ui/Touchable';
 import type { Chart } from './chart';
 import { keyHint } from './input/keys';
 import { newProject, newTask } from './new-items';
+import { takesTasks } from './rights';
 
 /** In the toolbar, or `floating` over the chart on phones. */
 export function AddButton({ chart, floating }: { chart: Chart; floating?: boolean }) {
   const { t } = useLingui();
   const styles = useStyles();
   const { color } = useTheme();
-  const nowhere = useReplica((state) => !state.projects().some((project) => canEditAll(project, replica.userId)));
+  const nowhere = useReplica((state) => !state.projects().some(takesTasks));
   const items = [
     {
       label: t`New task`,

@@ -7,10 +7,17 @@ import { RADIUS } from '@/ui/tokens';
 import { COMMAND_GROUPS, COMMANDS, type CommandName } from './input/commands';
 import { keyCaps } from './input/keys';
 
-export default function KeysSheet({ onClose }: { onClose: () => void }) {
+export function KeysSheet({ onClose }: { onClose: () => void }) {
   const { t } = useLingui();
   const styles = useStyles();
-  const titles = { rows: t`Rows`, tasks: t`Tasks`, schedule: t`Dates and order`, view: t`View` };
+  const titles = {
+    rows: t`Rows`,
+    tasks: t`Tasks`,
+    several: t`Several tasks`,
+    find: t`Find`,
+    schedule: t`Dates and order`,
+    view: t`View`,
+  };
   return (
     <Sheet wide title={t`Keyboard shortcuts`} onClose={onClose}>
       <View style={styles.groups}>

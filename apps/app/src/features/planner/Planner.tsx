@@ -6,18 +6,27 @@ import { calendarStatusLoaded } from '@/data/calendar';
 import { showPanel } from '@/data/panel';
 import { prefsLoaded } from '@/data/prefs';
 import { replica, useReplica } from '@/data/replica';
-import { deferred } from '@/ui/deferred';
 import { useLayout } from '@/ui/theme';
 import { AddButton } from './AddButton';
 import { useChart, type Chart } from './chart';
+import type { ChartState } from './chart-state';
+import { hasCriteria } from './find/criteria';
 import { newProject } from './new-items';
-import { RowMenu } from './RowMenu';
+import { onRequest } from './on-request';
+import { isInPlanner } from './scene/listing';
 import { Toolbar } from './Toolbar';
 import { usePlannerChart } from './use-planner-chart';
 import { Timeline } from './view/Timeline';
 import { lastPositionLoaded } from './viewport/last-position';
 
-const KeysSheet = deferred(() => import('./KeysSheet'));
+const AssignPicker = onRequest('AssignPicker');
+const FilterMenu = onRequest('FilterMenu');
+const FindBar = onRequest('FindBar');
+const Finder = onRequest('Finder');
+const KeysSheet = onRequest('KeysSheet');
+const PersonFilter = onRequest('PersonFilter');
+const RowMenu = onRequest('RowMenu');
+const SelectionBar = onRequest('SelectionBar');
 
 /** What other features bring to this screen. */
 interface PlannerProps {
@@ -36,14 +45,23 @@ interface PlannerProps {
   }>;
 }
 
+/** The controls that popups open under. Only one of the bars that hold them is on show. */
+type Anchors = Record<'monthRef' | 'filterRef' | 'assignRef', RefObject<View | null>>;
+
+/** For a popup whose control is not on show. */
+const UNDER_TOOLBAR = { x: 120, y: 56 };
+
 function Popup({
   chart,
   monthRef,
+  filterRef,
+  assignRef,
   DayAgenda,
   MonthCalendar,
-}: PlannerProps & { chart: Chart; monthRef: RefObject<View | null> }) {
+}: PlannerProps & Anchors & { chart: Chart }) {
   const popup = useChart(chart, (state) => state.popup);
   const onClose = () => chart.set({ popup: null });
+  const under = (ref: RefObject<View | null>) => ({ chart, onClose, anchor: ref.current ? ref : UNDER_TOOLBAR });
   switch (popup?.kind) {
     case 'agenda':
       return <DayAgenda day={popup.day} onClose={onClose} />;
@@ -54,25 +72,54 @@ function Popup({
     case 'keys':
       return <KeysSheet onClose={onClose} />;
     case 'menu':
-      return <RowMenu chart={chart} at={popup} onClose={onClose} />;
+      return <RowMenu chart={chart} anchor={popup} onClose={onClose} />;
+    case 'filter':
+      return <FilterMenu {...under(filterRef)} />;
+    case 'filterPerson':
+      return <PersonFilter {...under(filterRef)} />;
+    case 'assign':
+      return <AssignPicker {...under(assignRef)} />;
     default:
       return null;
   }
 }
 
 function FloatingAdd({ chart }: { chart: Chart }) {
-  return useChart(chart, (state) => state.typing === null) && <AddButton chart={chart} floating />;
+  return useChart(chart, (state) => !state.typing && !state.picked) && <AddButton chart={chart} floating />;
+}
+
+const isFinding = ({ searching, criteria }: ChartState) => searching || hasCriteria(criteria);
+
+function TopBar({
+  chart,
+  empty,
+  status,
+  assignRef,
+  ...refs
+}: Anchors & { chart: Chart; empty: boolean; status: ReactNode }) {
+  const phone = useLayout() === 'phone';
+  const picking = useChart(chart, (state) => state.picked !== null);
+  const finding = useChart(chart, (state) => phone && isFinding(state));
+  if (picking && !empty) return <SelectionBar chart={chart} assignRef={assignRef} />;
+  if (finding && !empty) return <FindBar chart={chart} filterRef={refs.filterRef} />;
+  return <Toolbar {...{ chart, empty, status, ...refs }} />;
+}
+
+function FinderOnRequest({ chart }: { chart: Chart }) {
+  return useChart(chart, isFinding) && <Finder chart={chart} />;
 }
 
 function LoadedPlanner(props: PlannerProps) {
   const { chart, metrics } = usePlannerChart();
   const phone = useLayout() === 'phone';
   const insets = useSafeAreaInsets();
-  const empty = useReplica((state) => state.projects().length === 0);
-  const monthRef = useRef<View>(null);
+  const empty = useReplica((state) => !state.projects().some(isInPlanner));
+  const anchors = { monthRef: useRef<View>(null), filterRef: useRef<View>(null), assignRef: useRef<View>(null) };
   return (
     <View role="main" style={[styles.fill, { paddingTop: insets.top, paddingRight: insets.right }]}>
-      <Toolbar chart={chart} monthRef={monthRef} empty={empty} status={props.status} />
+      <View style={styles.top}>
+        <TopBar {...{ chart, empty, ...anchors }} status={props.status} />
+      </View>
       {props.banner}
       <View style={styles.row}>
         <View style={styles.fill}>
@@ -83,12 +130,13 @@ function LoadedPlanner(props: PlannerProps) {
           ) : (
             <Timeline chart={chart} metrics={metrics} />
           )}
+          {!empty && <FinderOnRequest chart={chart} />}
           {phone && !empty && <FloatingAdd chart={chart} />}
         </View>
         {props.panel}
       </View>
       <Suspense>
-        <Popup {...props} chart={chart} monthRef={monthRef} />
+        <Popup {...props} {...anchors} chart={chart} />
       </Suspense>
     </View>
   );
@@ -108,5 +156,7 @@ export function Planner(props: PlannerProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Nothing jumps while a bar is being fetched.
+  top: { minHeight: 56 },
   row: { flex: 1, flexDirection: 'row' },
 });

@@ -1,28 +1,37 @@
 import { useLingui } from '@lingui/react/macro';
+import { isOwner } from '@team-gantt/core/rules/access';
+import { setArchived } from '@/data/archived-projects';
+import { replica } from '@/data/replica';
 import { Menu } from '@/ui/Menu';
+import type { Anchor } from '@/ui/Popover';
 import type { Chart } from './chart';
-import { COMMANDS, runCommand, type CommandName } from './input/commands';
-import { keyHint } from './input/keys';
+import type { CommandName } from './input/commands';
+import { applies, commandItem, grouped } from './menu-items';
+import { startPicking } from './select/picking';
 
-const GROUPS: CommandName[][] = [
-  ['open', 'rename', 'done', 'addBelow', 'link'],
-  ['moveUp', 'moveDown', 'indent', 'outdent', 'collapse'],
-  ['remove'],
-];
-
-/** What can be done with the selected row. */
-export function RowMenu({ chart, at, onClose }: { chart: Chart; at: { x: number; y: number }; onClose: () => void }) {
+/** What can be done with the picked tasks, or else with the selected row. */
+export function RowMenu({ chart, anchor, onClose }: { chart: Chart; anchor: Anchor; onClose: () => void }) {
   const { t } = useLingui();
-  const items = GROUPS.flatMap((group, groupIndex) =>
-    group
-      .filter((name) => COMMANDS[name].action(chart, chart.selectedRow))
-      .map((name, index) => ({
-        label: t(COMMANDS[name].label),
-        hint: keyHint(name),
-        danger: name === 'remove',
-        startsGroup: index === 0 && groupIndex > 0,
-        onSelect: () => runCommand(chart, name),
-      })),
-  );
-  return <Menu label={t`Row actions`} anchor={at} items={items} onClose={onClose} />;
+  const row = chart.selectedRow;
+  const item = (name: CommandName) => applies(chart, name) && commandItem(chart, name);
+  const items = (...names: CommandName[]) => names.map(item);
+  const select = row?.kind === 'task' && { label: t`Select`, onSelect: () => startPicking(chart, row) };
+  const archive = row?.kind === 'project' &&
+    isOwner(row.section.project, replica.userId) && {
+      label: t`Archive`,
+      onSelect: () => void setArchived(row.section.project, true),
+    };
+  const groups = chart.state.picked
+    ? [
+        items('done', 'assign', 'duplicate', 'earlier', 'later'),
+        items('moveUp', 'moveDown', 'indent', 'outdent'),
+        items('pickAll'),
+        items('remove'),
+      ]
+    : [
+        [...items('open', 'rename', 'done', 'assign', 'addBelow', 'duplicate', 'link', 'shiftFollowing'), select],
+        items('moveUp', 'moveDown', 'indent', 'outdent', 'collapse'),
+        [archive, item('remove')],
+      ];
+  return <Menu label={t`Row actions`} anchor={anchor} items={grouped(...groups)} onClose={onClose} />;
 }

@@ -4,14 +4,17 @@ import type { Direction } from '@team-gantt/core/sync/history';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Redo from 'lucide-react-native/icons/redo-2';
+import Search from 'lucide-react-native/icons/search';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode, Ref } from 'react';
 import { Platform, View } from 'react-native';
+import { useHasArchived } from '@/data/archived-projects';
 import { useHistory } from '@/data/mutate';
+import { showPanel } from '@/data/panel';
 import { formatDay } from '@/i18n/dates';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
-import { MenuTrigger, type MenuItem } from '@/ui/Menu';
+import { MenuTrigger } from '@/ui/Menu';
 import { CONTROL } from '@/ui/metrics';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
@@ -20,9 +23,16 @@ import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { AddButton } from './AddButton';
 import { useChart, useViewport, type Chart } from './chart';
+import { hasCriteria } from './find/criteria';
+import { FilterButton } from './find/FilterButton';
 import { COMMANDS, runCommand, type CommandName } from './input/commands';
 import { keyHint } from './input/keys';
+import { commandItem, grouped } from './menu-items';
+import { onRequest } from './on-request';
+import { startPicking } from './select/picking';
 import { zoomOf } from './viewport/metrics';
+
+const FindStatus = onRequest('FindStatus');
 
 const ZOOMS = ['days', 'weeks', 'months'] as const;
 
@@ -33,12 +43,13 @@ interface ToolbarProps {
   chart: Chart;
   /** For the month calendar to open under. */
   monthRef: Ref<View>;
+  filterRef: Ref<View>;
   /** Without a project there is no timeline to steer. */
   empty: boolean;
   status: ReactNode;
 }
 
-function MonthButton({ chart, monthRef }: Omit<ToolbarProps, 'empty' | 'status'>) {
+function MonthButton({ chart, monthRef }: Pick<ToolbarProps, 'chart' | 'monthRef'>) {
   const { t } = useLingui();
   const styles = useStyles();
   const { color } = useTheme();
@@ -75,27 +86,48 @@ function HistoryButton({ chart, direction }: { chart: Chart; direction: Directio
   );
 }
 
-export function Toolbar({ chart, monthRef, empty, status }: ToolbarProps) {
+function MoreMenu({ chart, empty }: Pick<ToolbarProps, 'chart' | 'empty'>) {
+  const { t } = useLingui();
+  const layout = useLayout();
+  const phone = layout === 'phone';
+  const zoom = useViewport(chart, (state) => zoomOf(state.frame.dayWidth));
+  const showsCritical = useChart(chart, (state) => state.showsCritical);
+  const history = useHistory();
+  const hasArchived = useHasArchived();
+  const item = (name: CommandName) => commandItem(chart, name);
+  const items = grouped(
+    phone
+      ? [
+          { ...item('undo'), icon: Undo, disabled: !history.undo },
+          { ...item('redo'), icon: Redo, disabled: !history.redo },
+        ]
+      : [],
+    layout === 'desktop' || empty ? [] : ZOOMS.map((level) => ({ ...item(level), checked: level === zoom })),
+    [
+      !empty && { label: t`Select tasks`, onSelect: () => startPicking(chart) },
+      !empty && { ...item('critical'), checked: showsCritical },
+      hasArchived && { label: t`Archived projects`, onSelect: () => void showPanel({ kind: 'archived' }) },
+      Platform.OS === 'web' && !phone && !empty && item('keys'),
+    ],
+  );
+  return (
+    items.length > 0 && (
+      <MenuTrigger label={t`More`} items={items}>
+        {(props) => <IconButton {...props} icon={Ellipsis} label={t`More`} />}
+      </MenuTrigger>
+    )
+  );
+}
+
+export function Toolbar({ chart, monthRef, filterRef, empty, status }: ToolbarProps) {
   const { t } = useLingui();
   const styles = useStyles();
   const layout = useLayout();
   const phone = layout === 'phone';
   const zoom = useViewport(chart, (state) => zoomOf(state.frame.dayWidth));
   const nameWidth = useViewport(chart, (state) => state.frame.metrics.nameWidth);
-  const canRedo = useHistory((history) => phone && history.redo);
-  const labelOf = (name: CommandName) => t(COMMANDS[name].label);
-  const item = (name: CommandName): MenuItem => ({
-    label: labelOf(name),
-    hint: keyHint(name),
-    onSelect: () => runCommand(chart, name),
-  });
-
+  const finding = useChart(chart, (state) => hasCriteria(state.criteria));
   const roomy = layout === 'desktop';
-  const more: MenuItem[] = [
-    ...(roomy || empty ? [] : ZOOMS.map((level) => ({ ...item(level), checked: level === zoom }))),
-    ...(phone ? [{ ...item('redo'), icon: Redo, disabled: !canRedo, startsGroup: !empty }] : []),
-    ...(Platform.OS === 'web' && !phone && !empty ? [{ ...item('keys'), startsGroup: !roomy }] : []),
-  ];
 
   return (
     <View style={[styles.bar, !phone && styles.ruled]}>
@@ -108,24 +140,26 @@ export function Toolbar({ chart, monthRef, empty, status }: ToolbarProps) {
           <MonthButton chart={chart} monthRef={monthRef} />
         )}
       </View>
+      {!roomy && finding && !empty && <FindStatus chart={chart} />}
       {!empty && <Button label={t`Today`} onPress={() => runCommand(chart, 'today')} style={styles.spaced} />}
       {roomy && !empty && (
         <Segmented
           label={t`Zoom`}
-          options={ZOOMS.map((value) => ({ value, label: labelOf(value) }))}
+          options={ZOOMS.map((value) => ({ value, label: t(COMMANDS[value].label) }))}
           value={zoom}
           onChange={(level) => runCommand(chart, level)}
         />
       )}
+      {!phone && !empty && <FilterButton chart={chart} ref={filterRef} />}
+      {roomy && finding && !empty && <FindStatus chart={chart} />}
       {roomy && <View style={styles.grow} />}
       {status}
-      <HistoryButton chart={chart} direction="undo" />
-      {!phone && <HistoryButton chart={chart} direction="redo" />}
-      {more.length > 0 && (
-        <MenuTrigger label={t`More`} items={more}>
-          {(props) => <IconButton {...props} icon={Ellipsis} label={t`More`} />}
-        </MenuTrigger>
+      {phone && !empty && (
+        <IconButton icon={Search} label={t`Find a task`} onPress={() => runCommand(chart, 'search')} />
       )}
+      {!phone && <HistoryButton chart={chart} direction="undo" />}
+      {!phone && <HistoryButton chart={chart} direction="redo" />}
+      <MoreMenu chart={chart} empty={empty} />
       {!phone && <AddButton chart={chart} />}
     </View>
   );
@@ -134,7 +168,7 @@ export function Toolbar({ chart, monthRef, empty, status }: ToolbarProps) {
 const useStyles = makeStyles(({ color }) => ({
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8 },
   ruled: { borderBottomWidth: 1, borderColor: color.line, paddingEnd: 16 },
-  heading: { flexDirection: 'row', flexShrink: 1 },
+  heading: { flexDirection: 'row' },
   title: { paddingHorizontal: 8 },
   month: {
     minHeight: CONTROL,

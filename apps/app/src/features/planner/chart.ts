@@ -1,61 +1,31 @@
 import type { Day } from '@team-gantt/core/model/day';
-import type { Dates } from '@team-gantt/core/model/records';
 import { isWithin } from '@team-gantt/core/state/nodes';
 import { PlanState } from '@team-gantt/core/state/plan-state';
 import type { ReplicaEvent } from '@team-gantt/core/sync/replica';
 import { createStore, useStore } from 'zustand';
 import { replica } from '@/data/replica';
 import { today } from '@/data/today';
-import type { Preview } from './scene/preview';
-import { idOf, indexOf, Scene, type PlaceId, type Row, type RowId } from './scene/scene';
+import { FIRST_STATE, type ChartState, type Typing } from './chart-state';
+import type { Criteria } from './find/criteria';
+import { idOf, indexOf, Scene, type Row } from './scene/scene';
 import { lastPosition, rememberPosition } from './viewport/last-position';
 import { TILE_ROWS, type Metrics } from './viewport/metrics';
 import { tilePool, Viewport, type ViewportState } from './viewport/viewport';
 
-/** What a gesture draws over the rows. `x` and `y` are in pixels from day 0 and row 0. */
-export type Sketch =
-  | { kind: 'lift'; row: Row; y: number; line: { row: number; depth: number } | null }
-  | { kind: 'link'; from: Row; x: number; y: number; target: Row | null; allowed: boolean }
-  | { kind: 'span'; row: number; dates: Dates };
-
-/** A title being typed in place. */
-export type Typing = { kind: 'add'; place: PlaceId; dates: Dates } | { kind: 'rename'; id: RowId };
-
-export interface ChartState {
-  /** Rises whenever the scene changes. */
-  revision: number;
-  selected: RowId | null;
-  hovered: RowId | null;
-  preview: Preview | null;
-  sketch: Sketch | null;
-  typing: Typing | null;
-  /** The task that the keyboard is choosing a successor for. */
-  linkingFrom: RowId | null;
-  /** The day last jumped to. */
-  markedDay: Day | null;
-  /** A name column width in mid-drag. */
-  nameWidth: number | null;
-  popup: { kind: 'agenda'; day: Day } | { kind: 'month' | 'keys' } | { kind: 'menu'; x: number; y: number } | null;
-}
+const wholeScene = (state: PlanState) => new Scene(state);
 
 /** The timeline's state: the scene, where the screen is on it, and what the user is doing. */
 export class Chart {
   scene = new Scene(new PlanState());
   readonly viewport: Viewport;
-  readonly store = createStore<ChartState>(() => ({
-    revision: 0,
-    selected: null,
-    hovered: null,
-    preview: null,
-    sketch: null,
-    typing: null,
-    linkingFrom: null,
-    markedDay: null,
-    nameWidth: null,
-    popup: null,
-  }));
+  readonly store = createStore<ChartState>(() => FIRST_STATE);
   /** Set by the shell: gives the keyboard back to the timeline. */
   focus: (() => void) | null = null;
+  /** Set by the search field. */
+  focusSearch: (() => void) | null = null;
+  private sceneFor = wholeScene;
+  /** The top row on screen before a filter took over. */
+  private wholeRow = 0;
   private readonly requested = new Set<string>();
 
   constructor(metrics: Metrics) {
@@ -89,7 +59,7 @@ export class Chart {
 
   /** Follows the replica until the returned function is called. */
   connect(): () => void {
-    this.scene = new Scene(replica.state);
+    this.renewScene();
     this.sceneChanged();
     this.openOnce();
     const stops = [
@@ -114,7 +84,29 @@ export class Chart {
   }
 
   select(row: Row | undefined): void {
-    this.set({ selected: row ? idOf(row) : null });
+    this.set({ selected: row ? idOf(row) : null, nudged: false });
+  }
+
+  find(criteria: Partial<Criteria>): void {
+    this.set({ criteria: { ...this.state.criteria, ...criteria } });
+  }
+
+  /** Shows other rows, from their top. Without `sceneFor` it returns to all of them, at the selected one if any. */
+  showScene(sceneFor = wholeScene): void {
+    const { viewport } = this;
+    if (sceneFor === this.sceneFor) return;
+    if (this.sceneFor === wholeScene) this.wholeRow = viewport.position.row;
+    this.sceneFor = sceneFor;
+    this.renewScene();
+    this.sceneChanged();
+    viewport.moveTo(viewport.x.position, sceneFor === wholeScene ? this.wholeRow * viewport.metrics.rowHeight : 0);
+    if (sceneFor === wholeScene && this.selectedRow) this.showRow(indexOf(this.selectedRow));
+  }
+
+  /** Call after changing the scene's listing. */
+  layOut(): void {
+    this.scene.layOut();
+    this.sceneChanged();
   }
 
   type(typing: Typing | null): void {
@@ -150,7 +142,10 @@ export class Chart {
       day === undefined ? viewport.xForDay(today()) : day * viewport.dayWidth,
       row * viewport.metrics.rowHeight,
     );
-    viewport.onRest = () => rememberPosition(viewport.position);
+    viewport.onRest = () => {
+      const { position } = viewport;
+      rememberPosition(this.sceneFor === wholeScene ? position : { ...position, row: this.wholeRow });
+    };
     this.sceneChanged();
   }
 
@@ -167,11 +162,7 @@ export class Chart {
 
     if (event.type === 'written') this.scene.apply(event);
     else if (this.scene.state === replica.state) this.scene.layOut();
-    else {
-      const { typing } = this.state;
-      this.scene = new Scene(replica.state);
-      this.scene.holdOpen(typing?.kind === 'add' ? typing.place : null);
-    }
+    else this.renewScene();
     const after = anchor && this.scene.find(idOf(anchor));
     // The screen does not go along with a row that was itself moved or collapsed.
     const leftItsPlace =
@@ -179,6 +170,12 @@ export class Chart {
       (event.rows.views.length > 0 ||
         (after?.node && event.moved.get(after.section.id)?.some((node) => isWithin(after.node, node))));
     this.sceneChanged(after && before !== undefined && !leftItsPlace ? indexOf(after) - before : 0);
+  }
+
+  private renewScene(): void {
+    const { typing } = this.state;
+    this.scene = this.sceneFor(replica.state);
+    if (typing?.kind === 'add') this.scene.holdOpen(typing.place);
   }
 
   private sceneChanged(rowsGainedAbove = 0): void {

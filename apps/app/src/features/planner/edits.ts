@@ -1,112 +1,141 @@
-/** What the chart can do to a row. Pointer, keys, menus and screen readers all come through here. */
+/** What the chart can do to tasks. Pointer, keys, menus and screen readers all come through here. */
 import { plural, t } from '@lingui/core/macro';
-import type { Dates } from '@team-gantt/core/model/records';
+import type { LinkType } from '@team-gantt/core/model/schemas';
 import type { ArgsOf } from '@team-gantt/core/mutations/run';
-import { fieldsAt, projectKeyAt, shifted, type Place } from '@team-gantt/core/rules/placement';
+import type { TaskEdit } from '@team-gantt/core/mutations/tasks';
+import { isBroken } from '@team-gantt/core/rules/link-rules';
+import { projectKeyAt, shifted } from '@team-gantt/core/rules/placement';
 import { lengthOf } from '@team-gantt/core/rules/rollup';
-import { isViolated } from '@team-gantt/core/rules/status';
 import { flatten, type TaskNode } from '@team-gantt/core/state/nodes';
-import type { ProjectTree } from '@team-gantt/core/state/project-tree';
-import { mutate, reportRefusal } from '@/data/mutate';
-import { showPanel } from '@/data/panel';
+import { mutate, mutateProjects, reportRefusal } from '@/data/mutate';
 import { newId, replica } from '@/data/replica';
+import { calendarOf, offerShifts } from '@/data/schedule';
 import { drawnDates, type Preview } from './scene/preview';
-import type { Row, TaskRow } from './scene/scene';
+import { outermost } from './scene/rearrange';
+import type { TaskRow } from './scene/scene';
 import type { Section } from './scene/section';
+import { countOf, type Batch } from './select/picking';
 
 type TaskEdits = Omit<ArgsOf<'editTasks'>, 'projectId'>;
 
-const edit = (section: Section, edits: TaskEdits, notice?: string) =>
-  void mutate('editTasks', { projectId: section.id, ...edits }, notice).then(reportRefusal);
+/** One step to undo, however many projects it touches. Resolves to whether it was made. */
+async function edit(targets: readonly Batch[], editsOf: (batch: Batch) => TaskEdits, notice: string): Promise<boolean> {
+  const edits = targets.map((batch) => ({ projectId: batch.section.id, ...editsOf(batch) }));
+  const refusal = await mutateProjects(edits, notice);
+  reportRefusal(refusal);
+  return !refusal;
+}
 
-/** The tasks that a change of dates makes start before their predecessor ends. */
-function countTooEarly(node: TaskNode, change: Preview): number {
-  const broken = flatten([node])
+const idsOf = (nodes: readonly TaskNode[]) => nodes.map(({ task }) => task.id);
+
+/** As `edit`, for what can leave the tasks that follow too early. */
+async function editSchedule(targets: readonly Batch[], editsOf: (batch: Batch) => TaskEdits, notice: string) {
+  const moves = targets.map(({ section, nodes }) => ({ projectId: section.id, taskIds: idsOf(nodes) }));
+  if (await edit(targets, editsOf, notice)) offerShifts(moves);
+}
+
+/** The title of a lone target. */
+const titleOf = (targets: readonly Batch[]) => (countOf(targets) === 1 ? targets[0]?.nodes[0]?.task.title : undefined);
+
+/** The tasks whose links a change of dates breaks. */
+function countTooEarly({ section, nodes }: Batch, startShift: number, endShift: number): number {
+  const calendar = calendarOf(section.project);
+  const along = new Set(idsOf(nodes));
+  const change: Preview = { node: nodes[0] as TaskNode, along, startShift, endShift, reach: [0, 0] };
+  const broken = flatten(outermost(nodes))
     .flatMap((each) => each.edges)
     .filter(
-      ({ from, to }) =>
-        !isViolated(from.summary, to.summary) && isViolated(drawnDates(from, change), drawnDates(to, change)),
+      ({ link, from, to }) =>
+        !isBroken(link, from.summary, to.summary, calendar) &&
+        isBroken(link, drawnDates(from, change), drawnDates(to, change), calendar),
     );
   return new Set(broken.map((edge) => edge.to)).size;
 }
 
-function describeShift(node: TaskNode, startShift: number, endShift: number): string {
-  const days = Math.abs(startShift);
-  const length = lengthOf(node.summary) + endShift - startShift;
-  let text = plural(length, { one: 'Now takes # day.', other: 'Now takes # days.' });
-  if (startShift === endShift && startShift > 0)
-    text = plural(days, { one: 'Moved # day later.', other: 'Moved # days later.' });
-  if (startShift === endShift && startShift < 0)
-    text = plural(days, { one: 'Moved # day earlier.', other: 'Moved # days earlier.' });
-
-  const early = countTooEarly(node, { node, startShift, endShift, reach: [0, 0] });
+function withWarning(text: string, early: number): string {
   if (early === 0) return text;
   const warning = plural(early, { one: '# task now starts too early.', other: '# tasks now start too early.' });
   return `${text} ${warning}`;
 }
 
-/** Moves a bar's two ends by whole days. A parent's can only move together, and takes its tasks along. */
-export function shiftDates({ section, node }: TaskRow, startShift: number, endShift: number): void {
-  const moves = startShift === endShift;
-  const fields: Dates = { startDate: node.summary.startDate + startShift, endDate: node.summary.endDate + endShift };
-  if (moves ? startShift === 0 : node.children.length > 0 || fields.endDate < fields.startDate) return;
-  const update = moves ? shifted(node, startShift) : [{ id: node.task.id, fields }];
-  edit(section, { update }, describeShift(node, startShift, endShift));
+/** Moves the tasks by whole days. A parent takes its tasks along. */
+export function moveTasks(targets: readonly Batch[], by: number): void {
+  if (by === 0) return;
+  const days = Math.abs(by);
+  const text =
+    by > 0
+      ? plural(days, { one: 'Moved # day later.', other: 'Moved # days later.' })
+      : plural(days, { one: 'Moved # day earlier.', other: 'Moved # days earlier.' });
+  const early = targets.reduce((sum, batch) => sum + countTooEarly(batch, by, by), 0);
+  const editsOf = ({ nodes }: Batch) => ({ update: outermost(nodes).flatMap((node) => shifted(node, by)) });
+  void editSchedule(targets, editsOf, withWarning(text, early));
 }
 
-export function placeTask({ section, node }: TaskRow, place: Place): void {
-  const { title } = node.task;
-  const fields = fieldsAt(section.tree as ProjectTree, place);
-  edit(section, { update: [{ id: node.task.id, fields }] }, t`Moved “${title}”.`);
+export function resizeTask({ section, node }: TaskRow, startShift: number, endShift: number): void {
+  const { id, startDate, endDate } = node.task;
+  const fields = { startDate: startDate + startShift, endDate: endDate + endShift };
+  const length = lengthOf(fields);
+  if (startShift === endShift || length < 1 || node.children.length > 0) return;
+  const batch = { section, nodes: [node] };
+  const text = plural(length, { one: 'Now takes # day.', other: 'Now takes # days.' });
+  const notice = withWarning(text, countTooEarly(batch, startShift, endShift));
+  void editSchedule([batch], () => ({ update: [{ id, fields }] }), notice);
 }
 
-/** Puts the project above the one now at `position`. */
-export function placeProject({ id, project: { name } }: Section, position: number): void {
+/** `placesOf` comes from `scene/rearrange`. Resolves to whether the edit was made. */
+export function placeTasks(targets: readonly Batch[], placesOf: (batch: Batch) => TaskEdit[]): Promise<boolean> {
+  const [title, count] = [titleOf(targets), countOf(targets)];
+  const notice = title ? t`Moved “${title}”.` : plural(count, { one: 'Moved # task.', other: 'Moved # tasks.' });
+  return edit(targets, (batch) => ({ update: placesOf(batch) }), notice);
+}
+
+/** Puts the project right above or below another. */
+export function placeProject({ id, project: { name } }: Section, other: Section, side: -1 | 1): void {
+  const position = replica.state.projects().indexOf(other.project) + Number(side > 0);
   const fields = { sortIndex: projectKeyAt(replica.state, position) };
   void mutate('arrange', { id, fields }, t`Moved “${name}”.`).then(reportRefusal);
 }
 
-const linkArgs = (from: TaskRow, to: TaskRow): TaskEdits => ({
-  addLinks: [{ id: newId(), fromTaskId: from.node.task.id, toTaskId: to.node.task.id }],
-});
+/** Two tasks have one link at most, so drawing it again changes its type. */
+function linkEdits({ node: from }: TaskRow, { node: to }: TaskRow, type: LinkType): TaskEdits {
+  const known = from.edges.find((edge) => edge.to === to);
+  if (known) return { updateLinks: [{ id: known.link.id, fields: { type } }] };
+  return { addLinks: [{ id: newId(), fromTaskId: from.task.id, toTaskId: to.task.id, type }] };
+}
 
 export const canLink = (from: TaskRow, to: TaskRow): boolean =>
-  from.section === to.section &&
-  !replica.check('editTasks', { projectId: from.section.id, ...linkArgs(from, to) }).refusal;
+  from.section.id === to.section.id &&
+  !replica.check('editTasks', { projectId: from.section.id, ...linkEdits(from, to, 'FS') }).refusal;
 
-export function link(from: TaskRow, to: TaskRow): void {
+export function linkTasks(from: TaskRow, to: TaskRow, type: LinkType): void {
   const [predecessor, successor] = [from.node.task.title, to.node.task.title];
-  edit(from.section, linkArgs(from, to), t`“${successor}” now depends on “${predecessor}”.`);
+  const notice = t`“${successor}” now depends on “${predecessor}”.`;
+  void editSchedule([{ section: from.section, nodes: [from.node] }], () => linkEdits(from, to, type), notice);
 }
 
-export function toggleDone({ section, node }: TaskRow): void {
-  const progress = node.summary.progress === 100 ? 0 : 100;
-  const update = flatten([node]).map(({ task }) => ({ id: task.id, fields: { progress } }));
-  edit(section, { update }, progress === 100 ? t`Marked as done.` : t`Marked as not started.`);
+export const areDone = (targets: readonly Batch[]): boolean =>
+  targets.every(({ nodes }) => nodes.every((node) => node.summary.progress === 100));
+
+export function toggleDone(targets: readonly Batch[]): void {
+  const progress = areDone(targets) ? 0 : 100;
+  void edit(
+    targets,
+    ({ nodes }) => ({ update: idsOf(flatten(outermost(nodes))).map((id) => ({ id, fields: { progress } })) }),
+    progress === 100 ? t`Marked as done.` : t`Marked as not started.`,
+  );
 }
 
-export function removeTask({ section, node }: TaskRow): void {
-  const { id, title } = node.task;
-  edit(section, { remove: [id] }, t`Deleted “${title}”.`);
+export function assignTasks(targets: readonly Batch[], assigneeId: string | null, name: string): void {
+  const count = countOf(targets);
+  const notice =
+    assigneeId === null
+      ? plural(count, { one: 'Unassigned # task.', other: 'Unassigned # tasks.' })
+      : plural(count, { one: `Assigned # task to ${name}.`, other: `Assigned # tasks to ${name}.` });
+  void edit(targets, ({ nodes }) => ({ update: idsOf(nodes).map((id) => ({ id, fields: { assigneeId } })) }), notice);
 }
 
-export function setCollapsed(id: string, collapsed: boolean): void {
-  void mutate('arrange', { id, fields: { collapsed } }).then(reportRefusal);
-}
-
-export function toggleCollapsed({ section, node }: Row): void {
-  if (!node) setCollapsed(section.id, !section.collapsed);
-  else if (node.children.length > 0) setCollapsed(node.task.id, !section.isCollapsed(node));
-}
-
-/** Expands the project, and every task from `parent` up. */
-export function expandTo(section: Section, parent: TaskNode | null): void {
-  if (section.collapsed) setCollapsed(section.id, false);
-  for (let node = parent; node; node = node.parent)
-    if (replica.state.isCollapsed(node.task.id)) setCollapsed(node.task.id, false);
-}
-
-export function openDetails({ section, node }: Row): void {
-  const projectId = section.id;
-  void showPanel(node ? { kind: 'task', projectId, taskId: node.task.id } : { kind: 'project', projectId });
+export function removeTasks(targets: readonly Batch[]): void {
+  const [title, count] = [titleOf(targets), countOf(targets)];
+  const notice = title ? t`Deleted “${title}”.` : plural(count, { one: 'Deleted # task.', other: 'Deleted # tasks.' });
+  void edit(targets, ({ nodes }) => ({ remove: idsOf(nodes) }), notice);
 }

@@ -1,13 +1,17 @@
 /** Typing a list of tasks in place. */
 import type { Dates } from '@team-gantt/core/model/records';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
+import { isMember } from '@team-gantt/core/rules/access';
 import { fieldsAt, lastPlace, type Place } from '@team-gantt/core/rules/placement';
 import { mutate } from '@/data/mutate';
 import { newId, replica } from '@/data/replica';
-import type { Chart, Typing } from './chart';
-import { expandTo } from './edits';
+import type { Chart } from './chart';
+import type { Typing } from './chart-state';
+import { personIn } from './find/criteria';
 import { idOfPlace, indexOf, type Row } from './scene/scene';
+import { shownAtOrAbove } from './scene/rearrange';
 import type { Section } from './scene/section';
+import { admit, expandTo } from './showing';
 
 /** The chart row of the title being typed. */
 export function typingRow({ scene }: Chart, typing: Typing): number | undefined {
@@ -15,7 +19,7 @@ export function typingRow({ scene }: Chart, typing: Typing): number | undefined 
     const row = scene.find(typing.id);
     return row && indexOf(row);
   }
-  const section = scene.section(typing.place.projectId);
+  const section = scene.listing.sectionOf(typing.place);
   return section && section.gap !== null && !section.collapsed ? section.top + 1 + section.gap : undefined;
 }
 
@@ -30,7 +34,7 @@ function startAdding(
   place: Place,
   dates: Dates = { startDate: chart.focusDay, endDate: chart.focusDay },
 ): void {
-  expandTo(section, place.parent);
+  expandTo(chart, section, place.parent);
   chart.type({ kind: 'add', place: idOfPlace(section, place), dates });
   showTyping(chart);
 }
@@ -56,29 +60,41 @@ export async function addAtEnd(chart: Chart, section: Section, dates?: Dates): P
 export function nestTyping(chart: Chart, direction: 'in' | 'out'): void {
   const { typing } = chart.state;
   if (typing?.kind !== 'add') return;
-  const section = chart.scene.section(typing.place.projectId);
+  const section = chart.scene.listing.sectionOf(typing.place);
   const place = chart.scene.place(typing.place);
-  if (!section?.tree || !place) return;
+  if (!section?.rows || section.person || !place) return;
+  const { rows } = section;
   const { parent, after } = place;
-  if (direction === 'in' && after) startAdding(chart, section, lastPlace(section.tree, after), typing.dates);
+  const above = shownAtOrAbove(rows, after);
+  if (direction === 'in' && above) startAdding(chart, section, lastPlace(rows.tree, above), typing.dates);
   if (direction === 'out' && parent)
     startAdding(chart, section, { parent: parent.parent, after: parent }, typing.dates);
 }
 
+/** A task typed among one person's tasks is theirs. */
+function assigneeIn({ state }: Chart, { project, person }: Section): string | null {
+  const personId = person?.id ?? state.criteria.personId;
+  const needsNone = personIn(project)({ assigneeId: null }) === personId;
+  return personId && !needsNone && isMember(project, personId) ? personId : null;
+}
+
 /** The edit that saves the typed title, and the id of its task. */
-function editFor({ scene }: Chart, typing: Typing, title: string) {
+function editFor(chart: Chart, typing: Typing, title: string) {
   if (typing.kind === 'rename') {
     const { projectId, taskId = '' } = typing.id;
     return { taskId, args: { projectId, update: [{ id: taskId, fields: { title } }] } };
   }
-  const { projectId } = typing.place;
-  const tree = scene.section(projectId)?.tree;
-  const place = scene.place(typing.place);
-  const taskId = newId();
-  return (
-    tree &&
-    place && { taskId, args: { projectId, add: [{ id: taskId, title, ...typing.dates, ...fieldsAt(tree, place) }] } }
-  );
+  const section = chart.scene.listing.sectionOf(typing.place);
+  const place = chart.scene.place(typing.place);
+  if (!section?.tree || !place) return null;
+  const task = {
+    id: newId(),
+    title,
+    assigneeId: assigneeIn(chart, section),
+    ...typing.dates,
+    ...fieldsAt(section.tree, place),
+  };
+  return { taskId: task.id, args: { projectId: section.id, add: [task] } };
 }
 
 /** Saves the title. With `goOn`, a new task's row is followed by the next. A refusal leaves the typing open. */
@@ -89,7 +105,7 @@ export async function commitTyping(chart: Chart, title: string, goOn: boolean): 
   const refusal = await mutate('editTasks', edit.args);
   if (refusal || chart.state.typing !== typing) return refusal;
 
-  const row = chart.scene.find({ projectId: edit.args.projectId, taskId: edit.taskId });
+  const row = admit(chart, { projectId: edit.args.projectId, taskId: edit.taskId });
   chart.select(row);
   if (row && goOn && typing.kind === 'add') addBelow(chart, row, typing.dates);
   else chart.type(null);

@@ -6,16 +6,22 @@ import { reveal, useRevealRequest, type RevealTarget } from '@/data/reveal';
 import { IS_TOUCH } from '@/ui/metrics';
 import { useLayout } from '@/ui/theme';
 import { Chart, useChart, useViewport } from './chart';
-import { expandTo } from './edits';
+import { NO_CRITERIA } from './find/criteria';
 import { indexOf } from './scene/scene';
+import { admit, expandTo } from './showing';
 import { metricsFor } from './viewport/metrics';
 
 async function show(chart: Chart, target: RevealTarget) {
   if ('day' in target) return chart.goToDay(target.day);
   if (!replica.state.tree(target.projectId)) await replica.load([target.projectId]);
+  // A project, or a parent while grouped by person, shows only among all the rows.
+  if (target.taskId === undefined || !admit(chart, target)) {
+    chart.find(NO_CRITERIA);
+    chart.showScene();
+  }
   const row = chart.scene.find(target);
   if (!row) return;
-  expandTo(row.section, row.node?.parent ?? null);
+  expandTo(chart, row.section, row.node?.parent ?? null);
   chart.select(row.node && row);
   // A project goes to the top, so that its tasks show.
   const { viewport } = chart;

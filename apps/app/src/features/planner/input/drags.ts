@@ -1,13 +1,17 @@
 /** Each drag previews on its own and edits once, when dropped. */
 import { clampDay, FIRST_DAY, LAST_DAY } from '@team-gantt/core/model/day';
+import type { LinkType } from '@team-gantt/core/model/schemas';
 import { lengthOf } from '@team-gantt/core/rules/rollup';
-import { flatten } from '@team-gantt/core/state/nodes';
+import { flatten, type TaskNode } from '@team-gantt/core/state/nodes';
 import { setPrefs } from '@/data/prefs';
 import type { Chart } from '../chart';
-import { canLink, placeProject, placeTask, shiftDates } from '../edits';
+import { canLink, moveTasks, placeProject, placeTasks, resizeTask } from '../edits';
 import { clamp } from '../scene/clamp';
 import { dropAt } from '../scene/drop';
+import { outermost, placed } from '../scene/rearrange';
 import { idOf, indexOf, type Row, type TaskRow } from '../scene/scene';
+import { stretchOfBar } from '../scene/stretch';
+import { isPicked, targetsOf, type Batch } from '../select/picking';
 import { NAME_WIDTHS } from '../viewport/metrics';
 import { addAtEnd, addBelow } from '../typing';
 import { onGrid, type Point } from './hit-test';
@@ -26,10 +30,17 @@ function current(chart: Chart, row: Row): TaskRow | undefined {
   return found?.kind === 'task' ? found : undefined;
 }
 
+/** A picked task takes the others along. */
+export const draggedWith = (chart: Chart, row: TaskRow): Batch[] =>
+  isPicked(chart, row) ? targetsOf(chart) : [{ section: row.section, nodes: [row.node] }];
+
+const EVERY_ROW = [0, Infinity] as const;
+
 function reachOf({ section, node }: TaskRow): [number, number] {
   let [top, bottom] = [Infinity, -Infinity];
   for (const each of flatten([node])) {
     for (const end of [each, ...each.edges.flatMap((edge) => [edge.from, edge.to])]) {
+      if (!section.rows?.has(end)) continue;
       top = Math.min(top, section.rowOf(end));
       bottom = Math.max(bottom, section.rowOf(end));
     }
@@ -42,6 +53,7 @@ export function dragBar(chart: Chart, row: TaskRow, part: 'bar' | 'start' | 'end
   const held = part === 'end' ? 'endDate' : 'startDate';
   // Measured from the day under the pointer, so that the bar stays there if someone else moves the task meanwhile.
   const grip = dayAt(origin) - row.node.summary[held];
+  const along = part === 'bar' && isPicked(chart, row) ? chart.state.picked?.ids : undefined;
   let reach = { revision: chart.state.revision, rows: reachOf(row) };
   let [startShift, endShift] = [0, 0];
   return {
@@ -61,11 +73,12 @@ export function dragBar(chart: Chart, row: TaskRow, part: 'bar' | 'start' | 'end
       );
       startShift = part === 'end' ? 0 : shift;
       endShift = part === 'start' ? 0 : shift;
-      chart.set({ preview: { node: now.node, startShift, endShift, reach: reach.rows } });
+      chart.set({ preview: { node: now.node, along, startShift, endShift, reach: along ? EVERY_ROW : reach.rows } });
     },
     drop() {
       const now = current(chart, row);
-      if (now) shiftDates(now, Math.round(startShift), Math.round(endShift));
+      if (now && part === 'bar') moveTasks(draggedWith(chart, now), Math.round(startShift));
+      else if (now) resizeTask(now, Math.round(startShift), Math.round(endShift));
     },
   };
 }
@@ -94,28 +107,43 @@ function dragRow(
 export function reorderTask(chart: Chart, row: TaskRow, origin: Point): Drag {
   return dragRow(chart, row, origin, (at) => {
     const now = current(chart, row);
-    if (!now?.section.rows) return null;
+    const rows = now?.section.rows;
+    if (!rows) return null;
     // Covering most of a row takes its place: above it on the way up, below it on the way down.
     const covered = now.section.positionAt(Math.round(at));
-    const drop = dropAt(now.section.rows, now.node, at > indexOf(now) ? covered + 1 : covered);
-    return drop && { row: now.section.rowAt(drop.position), depth: drop.depth, run: () => placeTask(now, drop.place) };
+    const drop = dropAt(rows, now.node, at > indexOf(now) ? covered + 1 : covered);
+    if (!drop) return null;
+    const inOrder = (nodes: TaskNode[]) => outermost(nodes).sort((a, b) => now.section.rowOf(a) - now.section.rowOf(b));
+    const run = () => {
+      const targets = draggedWith(chart, now).filter(({ section }) => section === now.section);
+      void placeTasks(targets, ({ nodes }) => placed(rows, inOrder(nodes), drop.place));
+    };
+    return { row: now.section.rowAt(drop.position), depth: drop.depth, run };
   });
 }
 
 export function reorderProject(chart: Chart, row: Row, origin: Point): Drag {
   return dragRow(chart, row, origin, (at) => {
     const { sections, rowCount } = chart.scene;
-    const own = sections.findIndex((section) => section.id === row.section.id);
+    const own = sections.find((section) => section.id === row.section.id);
     const index = clamp(Math.round(at), 0, rowCount - 1);
-    const covered = sections.indexOf(chart.scene.sectionsIn(index, index + 1)[0] ?? row.section);
-    if (own < 0 || covered === own) return null;
-    const position = covered > own ? covered + 1 : covered;
-    return { row: sections[position]?.top ?? rowCount, depth: 0, run: () => placeProject(row.section, position) };
+    const [covered] = chart.scene.sectionsIn(index, index + 1);
+    if (!own || !covered || covered === own) return null;
+    const side = covered.top > own.top ? 1 : -1;
+    return { row: covered.top + (side > 0 ? covered.size : 0), depth: 0, run: () => placeProject(own, covered, side) };
   });
 }
 
-export function dragLink(chart: Chart, from: TaskRow): Drag {
+/** Only the very end of a bar is its finish, so that a link dropped anywhere else on the row is the usual one. */
+function isAtFinish({ viewport }: Chart, { node }: TaskRow, x: number): boolean {
+  const { left, right } = stretchOfBar(viewport.dayWidth, node);
+  return x > right - Math.min(16, (right - left) / 4) && x < right + (viewport.metrics.touch ? 44 : 24);
+}
+
+/** `side` is the end of the bar that the link leaves: its start or its finish. */
+export function dragLink(chart: Chart, from: TaskRow, side: 'S' | 'F'): Drag {
   let target: TaskRow | null = null;
+  let type: LinkType = 'FS';
   let allowed = false;
   return {
     scrolls: { x: true, y: true },
@@ -125,9 +153,10 @@ export function dragLink(chart: Chart, from: TaskRow): Drag {
       const over = row?.kind === 'task' && row.node !== from.node ? row : null;
       if (over?.node !== target?.node) allowed = over !== null && canLink(from, over);
       target = over;
-      chart.set({ sketch: { kind: 'link', from, x, y, target, allowed } });
+      type = `${side}${over && isAtFinish(chart, over, x) ? 'F' : 'S'}`;
+      chart.set({ sketch: { kind: 'link', from, x, y, target, type, allowed } });
     },
-    drop: () => linkRows(current(chart, from), target && current(chart, target)),
+    drop: () => linkRows(current(chart, from), target && current(chart, target), type),
   };
 }
 

@@ -1,9 +1,11 @@
 import type { Day } from '@team-gantt/core/model/day';
+import { isMilestone } from '@team-gantt/core/rules/milestone';
 import type { Chart } from '../chart';
-import { mayArrange } from '../rights';
+import { mayAdd, mayArrange } from '../rights';
 import { placeCaptions } from '../scene/captions';
 import { idOf, type Row, type TaskRow } from '../scene/scene';
-import { buttonsEnd, HEADER_HEIGHT, indentOf, STRIP_HEIGHT } from '../viewport/metrics';
+import { stretchOfBar } from '../scene/stretch';
+import { buttonsEnd, HEADER_HEIGHT, indentOf, STRIP_HEIGHT, trailingStart, trailingWidth } from '../viewport/metrics';
 
 /** In pixels from the timeline's top corner on screen. */
 export interface Point {
@@ -12,7 +14,20 @@ export interface Point {
 }
 
 /** `jump` is the pointer to a bar that is out of view; `grid` is the rest of the row. */
-export type Part = 'toggle' | 'add' | 'edit' | 'name' | 'bar' | 'start' | 'end' | 'dot' | 'jump' | 'grid';
+export type Part =
+  | 'toggle'
+  | 'add'
+  | 'edit'
+  | 'name'
+  | 'check'
+  | 'comments'
+  | 'bar'
+  | 'start'
+  | 'end'
+  | 'startDot'
+  | 'endDot'
+  | 'jump'
+  | 'grid';
 
 export type Hit =
   | { zone: 'strip' | 'lane' | 'below'; day: Day }
@@ -27,17 +42,19 @@ export const onGrid = ({ viewport }: Chart, { x, y }: Point): Point => ({
 
 function partOfBar(chart: Chart, row: TaskRow, x: number, finger: boolean): Part {
   const { dayWidth, x: axis, metrics } = chart.viewport;
-  const { summary, children } = row.node;
-  const bar = { left: summary.startDate * dayWidth, right: (summary.endDate + 1) * dayWidth };
+  const bar = stretchOfBar(dayWidth, row.node);
+  const milestone = isMilestone(row.node);
   // A short bar keeps its middle for moving, and takes the room for its edges from outside.
-  const inner = children.length > 0 ? 0 : Math.min(finger ? 14 : 8, (bar.right - bar.left) / 4);
-  const outer = finger ? 10 : 4;
+  const inner = row.node.children.length > 0 || milestone ? 0 : Math.min(finger ? 14 : 8, (bar.right - bar.left) / 4);
+  const outer = finger ? (milestone ? 12 : 10) : 4;
   if (x >= bar.left - outer && x <= bar.right + outer) {
     if (inner === 0 || (x > bar.left + inner && x < bar.right - inner)) return 'bar';
     return x <= bar.left + inner ? 'start' : 'end';
   }
-  const hasDot = mayArrange(row.section) && (!finger || chart.state.selected?.taskId === idOf(row).taskId);
-  if (hasDot && x > bar.right && x <= bar.right + (finger ? 44 : 18)) return 'dot';
+  const hasDots =
+    mayArrange(row.section) && !chart.state.picked && (!finger || chart.state.selected?.taskId === idOf(row).taskId);
+  const reach = finger ? 44 : 18;
+  if (hasDots && x >= bar.left - reach && x <= bar.right + reach) return x < bar.left ? 'startDot' : 'endDot';
 
   const { title } = placeCaptions(bar, 0, 0, { left: axis.position, right: axis.position + axis.screen });
   const fromEdge =
@@ -48,11 +65,18 @@ function partOfBar(chart: Chart, row: TaskRow, x: number, finger: boolean): Part
 function partOf(chart: Chart, row: Row, point: Point, finger: boolean): Part {
   const { metrics, x: axis } = chart.viewport;
   const { nameWidth, buttonWidth } = metrics;
+  if (row.kind === 'person') return 'toggle';
   if (row.kind === 'project') {
     const button = Math.floor((buttonsEnd(metrics, axis.screen) - point.x) / buttonWidth);
-    return button === 0 ? 'edit' : button === 1 && mayArrange(row.section) ? 'add' : 'toggle';
+    return button === 0 ? 'edit' : button === 1 && mayAdd(row.section) ? 'add' : 'toggle';
   }
   if (row.kind !== 'task') return point.x < nameWidth ? 'name' : 'grid';
+
+  const { picked } = chart.state;
+  const fromTrailing = point.x - trailingStart(metrics, axis.screen, row.node.task.assigneeId !== null);
+  const onTrailing = fromTrailing >= 0 && fromTrailing < trailingWidth(metrics);
+  if (picked && (nameWidth > 0 ? point.x < indentOf(metrics, 0) : onTrailing)) return 'check';
+  if (onTrailing && row.section.commentCount(row.node) > 0) return 'comments';
 
   const isParent = row.node.children.length > 0;
   const toggleEnd = indentOf(metrics, row.section.rows?.depthOf(row.node) ?? 0) + (finger ? 32 : 24);

@@ -1,13 +1,14 @@
 import { t } from '@lingui/core/macro';
+import type { LinkType } from '@team-gantt/core/model/schemas';
 import { notify } from '@/data/notices';
 import type { Chart } from '../chart';
-import { link } from '../edits';
+import { linkTasks } from '../edits';
 import { idOf, type Row, type TaskRow } from '../scene/scene';
 
 /** Makes `to` depend on `from`, if it is another task. */
-export function linkRows(from: Row | undefined, to: Row | null | undefined): void {
+export function linkRows(from: Row | undefined, to: Row | null | undefined, type: LinkType = 'FS'): void {
   if (from?.kind !== 'task' || to?.kind !== 'task' || from.node === to.node) return;
-  if (from.section === to.section) link(from, to);
+  if (from.section.id === to.section.id) linkTasks(from, to, type);
   else notify({ text: t`Only tasks of the same project can be linked.`, tone: 'error' });
 }
 

@@ -1,41 +1,37 @@
 import { lengthOf } from '@team-gantt/core/rules/rollup';
 import { tick } from '@/platform/haptics';
 import type { Chart } from '../chart';
-import { mayArrange, mayEdit } from '../rights';
+import { mayEdit } from '../rights';
 import { idOf, indexOf } from '../scene/scene';
 import { judge, type Claim } from './claim';
-import {
-  dragBar,
-  dragDivider,
-  dragLink,
-  dragStrip,
-  dragToCreate,
-  reorderProject,
-  reorderTask,
-  type Drag,
-} from './drags';
+import { dragFor, isOnBar, mayLift } from './choose-drag';
+import type { Drag } from './drags';
 import { scrollAtEdges } from './edge-scroll';
 import { hitTest, type Hit, type Point } from './hit-test';
-import { tap } from './taps';
+import { openMenu, tap, type Picking } from './taps';
 
 const MOUSE_SLOP = 4;
 /** How long a finger rests on a bar that fills the screen before it may drag it. */
 const REST_MS = 200;
 const LONG_PRESS_MS = 400;
 
-interface Press {
-  hit: Hit;
+interface Touchdown {
   origin: Point;
+  /** The same point in the window, for a menu. */
+  inWindow: Point;
   finger: boolean;
+  picking?: Picking;
+}
+
+interface Press extends Touchdown {
+  hit: Hit;
+  long: boolean;
 }
 
 type State =
   | { name: 'idle' }
   | { name: 'pressed' | 'lifted'; press: Press; claim: Claim }
   | { name: 'dragging'; press: Press; drag: Drag; point: Point };
-
-const isOnBar = (hit: Hit): hit is Hit & { part: 'bar' | 'start' | 'end' } =>
-  hit.zone === 'row' && (hit.part === 'bar' || hit.part === 'start' || hit.part === 'end');
 
 /** The one gesture handler of the whole timeline. Each shell feeds it its platform's events. */
 export class Pointer {
@@ -53,10 +49,16 @@ export class Pointer {
     return this.state.name === 'dragging' || this.state.name === 'lifted';
   }
 
-  down(origin: Point, finger: boolean): void {
+  /** Whether letting go now opens a menu. */
+  get isLongPress(): boolean {
+    return (this.state.name === 'pressed' || this.state.name === 'lifted') && this.state.press.long;
+  }
+
+  down(touchdown: Touchdown): void {
     this.cancel();
+    const { origin, finger } = touchdown;
     const hit = hitTest(this.chart, origin, finger);
-    const press = { hit, origin, finger };
+    const press = { ...touchdown, hit, long: false };
     const claim = (next: Claim, name: 'pressed' | 'lifted' = 'pressed') => {
       this.state = { name, press, claim: next };
       this.onClaim?.(next);
@@ -64,6 +66,7 @@ export class Pointer {
     if (hit.zone !== 'row' || !finger) return claim('none');
 
     const { row } = hit;
+    const onDot = hit.part === 'startDot' || hit.part === 'endDot';
     const { x, dayWidth, metrics } = this.chart.viewport;
     const { typing } = this.chart.state;
     if (row.kind === 'task' && isOnBar(hit) && mayEdit(row)) {
@@ -71,12 +74,13 @@ export class Pointer {
       const free = Math.max(0, start) + Math.max(0, x.screen - start - lengthOf(row.node.summary) * dayWidth);
       claim(hit.part === 'bar' && free < 24 ? 'none' : 'sideways');
       this.timers.push(setTimeout(() => claim('sideways'), REST_MS));
-    } else claim(hit.part === 'dot' ? 'any' : 'none');
+    } else claim(onDot ? 'any' : 'none');
 
-    const mayLift = row.kind === 'project' || (row.kind === 'task' && mayArrange(row.section));
-    if (!mayLift || hit.part === 'dot' || typing) return;
+    if ((row.kind !== 'project' && row.kind !== 'task') || onDot || typing) return;
     const lift = () => {
       tick();
+      press.long = true;
+      if (!mayLift(row)) return this.chart.select(row);
       claim('any', 'lifted');
       this.chart.set({
         selected: idOf(row),
@@ -98,7 +102,9 @@ export class Pointer {
     const [dx, dy] = [point.x - press.origin.x, point.y - press.origin.y];
     const verdict = press.finger ? judge(state.claim, dx, dy) : Math.hypot(dx, dy) >= MOUSE_SLOP && 'drag';
     if (!verdict) return;
-    const drag = verdict === 'drag' && this.dragFor(press, state.name === 'lifted', Math.abs(dx) > Math.abs(dy));
+    const drag =
+      verdict === 'drag' &&
+      dragFor(this.chart, press.hit, press.origin, state.name === 'lifted', Math.abs(dx) > Math.abs(dy));
     this.cancel();
     if (!drag) return;
     if (press.hit.zone === 'row' && press.hit.part !== 'grid') this.chart.select(press.hit.row);
@@ -115,7 +121,10 @@ export class Pointer {
     this.stopFollowing?.();
     if (state.name === 'dragging') state.drag.drop();
     this.cancel();
-    return state.name === 'pressed' ? () => tap(this.chart, state.press.hit) : null;
+    if (state.name === 'idle' || state.name === 'dragging') return null;
+    const { hit, long, inWindow, picking = null } = state.press;
+    if (long) openMenu(this.chart, hit, inWindow);
+    return long ? null : () => tap(this.chart, hit, picking);
   }
 
   cancel(): void {
@@ -136,24 +145,6 @@ export class Pointer {
     const hit = point && hitTest(this.chart, point, false);
     const id = hit?.zone === 'row' && hit.row.kind === 'task' ? idOf(hit.row) : null;
     if (id?.taskId !== this.chart.state.hovered?.taskId) this.chart.set({ hovered: id });
-  }
-
-  private dragFor({ hit, origin }: Press, lifted: boolean, sideways: boolean): Drag | null {
-    const { chart } = this;
-    if (hit.zone === 'divider') return dragDivider(chart);
-    if (hit.zone === 'strip' || hit.zone === 'lane') return dragStrip(chart, origin);
-    const section = hit.zone === 'row' ? hit.row.section : chart.scene.sections.at(-1);
-    const arranges = section !== undefined && mayArrange(section);
-    const mayCreate = arranges && sideways && origin.x > chart.viewport.metrics.nameWidth;
-    if (hit.zone !== 'row') return hit.zone === 'below' && mayCreate ? dragToCreate(chart, undefined, origin) : null;
-
-    const { row, part } = hit;
-    if (row.kind === 'project') return reorderProject(chart, row, origin);
-    if (row.kind !== 'task') return row.kind === 'empty' && mayCreate ? dragToCreate(chart, row, origin) : null;
-    if (part === 'dot') return dragLink(chart, row);
-    if (isOnBar(hit) && (sideways || !lifted)) return mayEdit(row) ? dragBar(chart, row, hit.part, origin) : null;
-    if (lifted || part === 'name' || part === 'toggle') return arranges ? reorderTask(chart, row, origin) : null;
-    return mayCreate ? dragToCreate(chart, row, origin) : null;
   }
 
   private scrollSoon(): void {

@@ -1,7 +1,7 @@
-import { siblingOf, type Place } from '@team-gantt/core/rules/placement';
+import type { Place } from '@team-gantt/core/rules/placement';
 import type { TaskNode } from '@team-gantt/core/state/nodes';
 import { clamp } from './clamp';
-import type { RowIndex } from './row-index';
+import type { Rows } from './row-index';
 
 export interface Drop {
   /** The position that the task would land above. */
@@ -11,7 +11,7 @@ export interface Drop {
 }
 
 /** Where a task dropped above a position lands: at the depth nearest its own. Null if that is where it is. */
-export function dropAt(rows: RowIndex, node: TaskNode, wanted: number): Drop | null {
+export function dropAt(rows: Rows, node: TaskNode, wanted: number): Drop | null {
   const position = clamp(wanted, 0, rows.count);
   if (position >= rows.positionOf(node) && position <= rows.endOf(node)) return null;
 
@@ -23,9 +23,4 @@ export function dropAt(rows: RowIndex, node: TaskNode, wanted: number): Drop | n
   const depth = clamp(rows.depthOf(node), least, rows.depthOf(after));
   while (after.parent && rows.depthOf(after) > depth) after = after.parent;
   return { position, depth, place: { parent: after.parent, after } };
-}
-
-/** One step up or down among the task's siblings, or null at the end of them. */
-export function stepPlace({ tree }: RowIndex, node: TaskNode, step: -1 | 1): Place | null {
-  return siblingOf(tree, node, step) && { parent: node.parent, after: siblingOf(tree, node, step > 0 ? 1 : -2) };
 }

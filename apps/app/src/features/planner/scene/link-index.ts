@@ -1,5 +1,5 @@
 import { flatten, type Edge, type TaskNode } from '@team-gantt/core/state/nodes';
-import type { RowIndex } from './row-index';
+import type { Rows } from './row-index';
 
 /** Links that span at most this many rows are found by looking at the rows nearby. */
 const NEAR = 24;
@@ -12,8 +12,8 @@ export class LinkIndex {
   private readonly far = new Set<Edge>();
   private readonly bands = new Map<number, Edge[]>();
 
-  constructor(private readonly rows: RowIndex) {
-    for (const edge of rows.tree.edges()) this.classify(edge);
+  constructor(private readonly rows: Rows) {
+    for (const edge of rows.edges()) this.classify(edge);
   }
 
   /** Follows `RowIndex.update`, and the writing of links. */
@@ -61,6 +61,7 @@ export class LinkIndex {
   }
 
   private classify(edge: Edge): void {
+    if (!this.rows.has(edge.from) || !this.rows.has(edge.to)) return;
     const from = this.rows.positionOf(edge.from);
     const to = this.rows.positionOf(edge.to);
     if (from < 0 || to < 0 || Math.abs(from - to) > NEAR) this.far.add(edge);

@@ -1,11 +1,29 @@
 import { siblingOf } from '@team-gantt/core/rules/placement';
-import type { TaskNode } from '@team-gantt/core/state/nodes';
+import type { Edge, TaskNode } from '@team-gantt/core/state/nodes';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
 
 const HIDDEN = -1;
 
 /** The tasks of one project that are on show, top to bottom. */
-export class RowIndex {
+export interface Rows {
+  readonly tree: ProjectTree;
+  readonly count: number;
+  /** Whether the task belongs here, on show or under a collapsed parent. A filter leaves some out. */
+  has(node: TaskNode): boolean;
+  /** The links that may join two of its tasks. */
+  edges(): Iterable<Edge>;
+  nodeAt(position: number): TaskNode | undefined;
+  /** Negative unless the node is on show. */
+  positionOf(node: TaskNode): number;
+  /** The node itself, or the collapsed ancestor that stands for it. */
+  shownFor(node: TaskNode): TaskNode;
+  depthOf(node: TaskNode): number;
+  /** The position after the node's last descendant on show. */
+  endOf(node: TaskNode): number;
+}
+
+/** Rows that nest as the tasks do. */
+export class RowIndex implements Rows {
   count = 0;
   /** Node indexes by position. */
   private order = new Int32Array(0);
@@ -16,22 +34,25 @@ export class RowIndex {
 
   constructor(
     readonly tree: ProjectTree,
-    private readonly isCollapsed: (taskId: string) => boolean,
+    private readonly isCollapsed: (parent: TaskNode) => boolean,
+    readonly has: (node: TaskNode) => boolean = () => true,
   ) {
     this.reserve();
     this.insert(0, this.unfold(tree.roots, 0));
+  }
+
+  edges(): Iterable<Edge> {
+    return this.tree.edges();
   }
 
   nodeAt(position: number): TaskNode | undefined {
     return position >= 0 && position < this.count ? this.tree.nodes[this.order[position] as number] : undefined;
   }
 
-  /** Negative while the node is under a collapsed parent. */
   positionOf(node: TaskNode): number {
     return this.positions[node.index] ?? HIDDEN;
   }
 
-  /** The node itself, or the collapsed ancestor that stands for it. */
   shownFor(node: TaskNode): TaskNode {
     return node.parent && this.positionOf(node) < 0 ? this.shownFor(node.parent) : node;
   }
@@ -40,7 +61,6 @@ export class RowIndex {
     return this.depths[node.index] as number;
   }
 
-  /** The position after the node's last descendant on show. */
   endOf(node: TaskNode): number {
     const depth = this.depthOf(node);
     let end = this.positionOf(node) + 1;
@@ -54,7 +74,7 @@ export class RowIndex {
     for (const node of nodes) if (this.positionOf(node) >= 0) this.remove(this.positionOf(node), this.endOf(node));
     for (const node of nodes) {
       const { parent, task } = node;
-      const underClosedParent = parent && (this.positionOf(parent) < 0 || this.isCollapsed(parent.task.id));
+      const underClosedParent = parent && (this.positionOf(parent) < 0 || this.isCollapsed(parent));
       if (this.tree.node(task.id) !== node || this.positionOf(node) >= 0 || underClosedParent) continue;
       let above = siblingOf(this.tree, node, -1);
       while (above && this.positionOf(above) < 0) above = siblingOf(this.tree, above, -1);
@@ -65,9 +85,10 @@ export class RowIndex {
 
   private unfold(nodes: readonly TaskNode[], depth: number, into: number[] = []): number[] {
     for (const node of nodes) {
+      if (!this.has(node)) continue;
       into.push(node.index);
       this.depths[node.index] = depth;
-      if (node.children.length > 0 && !this.isCollapsed(node.task.id)) this.unfold(node.children, depth + 1, into);
+      if (node.children.length > 0 && !this.isCollapsed(node)) this.unfold(node.children, depth + 1, into);
     }
     return into;
   }

@@ -2,7 +2,8 @@ import { firstIndexWhere } from '@team-gantt/core/rules/order';
 import type { Place } from '@team-gantt/core/rules/placement';
 import type { TaskNode } from '@team-gantt/core/state/nodes';
 import type { PlanState, Written } from '@team-gantt/core/state/plan-state';
-import { Section } from './section';
+import { ProjectListing, type Listing, type RowId } from './listing';
+import type { Section } from './section';
 
 export interface TaskRow {
   kind: 'task';
@@ -11,25 +12,26 @@ export interface TaskRow {
 }
 
 /** `empty` invites a project's first task; `draft` is a task being typed; `loading` stands for a task not yet read. */
-export type Row = TaskRow | { kind: 'project' | 'empty' | 'draft' | 'loading'; section: Section; node?: undefined };
+export type Row =
+  | TaskRow
+  | { kind: 'project' | 'person' | 'empty' | 'draft' | 'loading'; section: Section; node?: undefined };
 
-/** Names a project's or a task's row in a way that outlives any edit. */
-export interface RowId {
-  projectId: string;
-  taskId?: string;
-}
-
-/** Names a `Place` in the same way. */
-export interface PlaceId {
-  projectId: string;
+/** Names a `Place` in a way that outlives any edit. */
+export interface PlaceId extends Pick<RowId, 'projectId' | 'personId'> {
   parentId?: string;
   afterId?: string;
 }
 
-export const idOf = ({ section, node }: Row): RowId => ({ projectId: section.id, taskId: node?.task.id });
+export const idOf = ({ kind, section, node }: Row): RowId => ({
+  projectId: section.id,
+  taskId: node?.task.id,
+  personId: section.person?.id,
+  heading: kind === 'person' ? kind : undefined,
+});
 
 export const idOfPlace = (section: Section, { parent, after }: Place): PlaceId => ({
   projectId: section.id,
+  personId: section.person?.id,
   parentId: parent?.task.id,
   afterId: after?.task.id,
 });
@@ -38,43 +40,30 @@ export const idOfPlace = (section: Section, { parent, after }: Place): PlaceId =
 export class Scene {
   sections: readonly Section[] = [];
   rowCount = 0;
-  private byId = new Map<string, Section>();
   private draft: PlaceId | null = null;
 
-  constructor(readonly state: PlanState) {
+  constructor(
+    readonly state: PlanState,
+    readonly listing: Listing = new ProjectListing(state),
+  ) {
     this.layOut();
   }
 
   /** Call after projects were loaded; `apply` and `holdOpen` do it themselves. */
   layOut(): void {
-    const sections = this.state.projects().map(({ id }) => this.byId.get(id) ?? new Section(this.state, id));
-    if (sections.length !== this.sections.length || sections.some((section, i) => section !== this.sections[i])) {
-      this.sections = sections;
-      this.byId = new Map(sections.map((section) => [section.id, section]));
-    }
+    this.sections = this.listing.sections();
     this.rowCount = 0;
-    for (const section of sections) {
-      const place = this.draft?.projectId === section.id && this.place(this.draft);
+    const drafted = this.draft && this.listing.sectionOf(this.draft);
+    for (const section of this.sections) {
+      const place = section === drafted && this.draft && this.place(this.draft);
       section.gap = place ? section.positionOfPlace(place) : null;
       section.top = this.rowCount;
       this.rowCount += section.size;
     }
   }
 
-  apply({ rows, moved }: Written): void {
-    for (const [projectId, nodes] of moved) {
-      this.byId.get(projectId)?.update(
-        nodes,
-        rows.links.map((link) => link.id),
-      );
-    }
-    for (const { id } of rows.views) {
-      if (this.state.project(id)) continue;
-      for (const section of this.sections) {
-        const node = section.tree?.node(id);
-        if (node) section.update([node], []);
-      }
-    }
+  apply(written: Written): void {
+    this.listing.follow(written);
     this.layOut();
   }
 
@@ -82,10 +71,6 @@ export class Scene {
   holdOpen(place: PlaceId | null): void {
     this.draft = place;
     this.layOut();
-  }
-
-  section(projectId: string): Section | undefined {
-    return this.byId.get(projectId);
   }
 
   /** The sections that touch the rows from `top` up to `bottom`. */
@@ -101,23 +86,23 @@ export class Scene {
   rowAt(index: number): Row | undefined {
     const [section] = this.sectionsIn(index, index + 1);
     if (!section) return undefined;
-    if (index === section.top) return { kind: 'project', section };
+    if (index === section.top) return { kind: section.heading, section };
     if (index - section.top - 1 === section.gap) return { kind: 'draft', section };
     const node = section.rows?.nodeAt(section.positionAt(index));
     return node ? { kind: 'task', section, node } : { kind: section.rows ? 'empty' : 'loading', section };
   }
 
   find(id: RowId | null): Row | undefined {
-    const section = id && this.byId.get(id.projectId);
+    const section = id && this.listing.sectionOf(id);
     if (!section) return undefined;
-    if (id.taskId === undefined) return { kind: 'project', section };
+    if (id.taskId === undefined) return { kind: section.heading, section };
     const node = section.tree?.node(id.taskId);
     return node && { kind: 'task', section, node };
   }
 
   /** If the tasks that mark the place are gone, it falls back to the top of what is left. */
   place({ projectId, parentId, afterId }: PlaceId): Place | undefined {
-    const tree = this.byId.get(projectId)?.tree;
+    const tree = this.state.tree(projectId);
     if (!tree) return undefined;
     const after = (afterId !== undefined && tree.node(afterId)) || null;
     return { parent: after ? after.parent : (parentId !== undefined && tree.node(parentId)) || null, after };

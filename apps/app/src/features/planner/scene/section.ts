@@ -4,13 +4,23 @@ import type { TaskNode } from '@team-gantt/core/state/nodes';
 import type { PlanState } from '@team-gantt/core/state/plan-state';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
 import { LinkIndex } from './link-index';
-import { RowIndex } from './row-index';
+import { shownAtOrAbove } from './rearrange';
+import { RowIndex, type Rows } from './row-index';
 
 /** Past this many moved tasks, indexing the project again is quicker than moving each. */
 const REINDEX = 64;
 
+export interface Person {
+  /** Empty for the tasks that are nobody's. */
+  id: string;
+  /** Empty for those too, and for a user without an account. */
+  name: string;
+}
+
 /** One project's stretch of the chart: its own row, then its tasks. */
 export class Section {
+  /** Its first row. A person's section has no other, and heads that person's projects. */
+  readonly heading: 'project' | 'person' = 'project';
   /** The project's own row in the chart. */
   top = 0;
   /** The position held open for a task being typed. */
@@ -21,6 +31,8 @@ export class Section {
   constructor(
     private readonly state: PlanState,
     readonly id: string,
+    /** Whose tasks it holds, while the chart is grouped by person. */
+    readonly person?: Person,
   ) {}
 
   get project(): Project {
@@ -44,9 +56,23 @@ export class Section {
     return node.children.length > 0 && this.state.isCollapsed(node.task.id);
   }
 
-  get rows(): RowIndex | null {
+  commentCount({ task }: TaskNode): number {
+    return this.state.comments(this.id, task.id).length;
+  }
+
+  /** Whether a filter shows the task only for the sake of those under it. */
+  isContext(_node: TaskNode): boolean {
+    return false;
+  }
+
+  /** Whether its person has another task on one of this one's days. */
+  overlaps(_node: TaskNode): boolean {
+    return false;
+  }
+
+  get rows(): Rows | null {
     const tree = this.rowIndex ? undefined : this.tree;
-    if (tree) this.rowIndex = new RowIndex(tree, (id) => this.state.isCollapsed(id));
+    if (tree) this.rowIndex = this.indexRows(tree);
     return this.rowIndex;
   }
 
@@ -78,14 +104,23 @@ export class Section {
   }
 
   positionOfPlace({ parent, after }: Place): number {
-    const rows = this.rows as RowIndex;
-    if (after) return rows.endOf(rows.shownFor(after));
+    const rows = this.rows as Rows;
+    const above = shownAtOrAbove(rows, after);
+    if (above) return rows.endOf(rows.shownFor(above));
     return parent ? rows.positionOf(rows.shownFor(parent)) + 1 : 0;
   }
 
   update(nodes: readonly TaskNode[], linkIds: readonly string[]): void {
-    if (nodes.length > REINDEX) this.rowIndex = this.linkIndex = null;
+    if (nodes.length > REINDEX) this.reindex();
     this.rowIndex?.update(nodes);
     this.linkIndex?.update(nodes, linkIds);
+  }
+
+  reindex(): void {
+    this.rowIndex = this.linkIndex = null;
+  }
+
+  protected indexRows(tree: ProjectTree): RowIndex {
+    return new RowIndex(tree, (node) => this.isCollapsed(node));
   }
 }

@@ -1,27 +1,33 @@
 /** What is drawn over the bars: the selection, handles, and whatever a drag is sketching. */
 import type { Dates } from '@team-gantt/core/model/records';
 import { useMemo } from 'react';
-import { useChart, useViewport, type Sketch } from '../chart';
+import { useChart, useViewport } from '../chart';
+import type { Sketch } from '../chart-state';
+import { isResizable } from '../input/task-actions';
+import { onRequest } from '../on-request';
 import { mayArrange, mayEdit } from '../rights';
-import { clamp } from '../scene/clamp';
 import { drawnDates, snapped } from '../scene/preview';
 import { indexOf, type Row } from '../scene/scene';
+import { stretchOfBar } from '../scene/stretch';
 import { typingRow } from '../typing';
 import { xOfDay, yOfRow, type Canvas } from './canvas';
-import { Box, Label, Lines } from './primitives/Primitives';
+import { Box, Lines } from './primitives/Primitives';
 import { barBox, summaryLine } from './rows/bar-layout';
-import { spanText } from './wording';
+import { Tip } from './Tip';
+import { linkTypeName, spanText } from './wording';
+
+const DayHint = onRequest('DayHint');
 
 /** The box of a task's bar in the scroller, or null if the row has none on show. */
 function boxOf({ chart, frame }: Canvas, row: Row | null | undefined) {
   if (!row?.node || row.section.collapsed || (row.section.rows?.positionOf(row.node) ?? -1) < 0) return null;
   const { rowHeight, barHeight } = frame.metrics;
-  const { x, width } = barBox(frame, chart.viewport.store.getState().days, row.node.summary, 0);
+  const { x, width } = barBox(frame, chart.viewport.store.getState().days, stretchOfBar(frame.dayWidth, row.node), 0);
   const isParent = row.node.children.length > 0;
   const line = isParent
     ? summaryLine(frame, row.section.isCollapsed(row.node))
     : { y: (rowHeight - barHeight) / 2, height: barHeight };
-  return { x, width, y: yOfRow(frame, indexOf(row)) + line.y, height: line.height, isParent };
+  return { x, width, y: yOfRow(frame, indexOf(row)) + line.y, height: line.height };
 }
 
 function Ring({ canvas, row, refused = false }: { canvas: Canvas; row: Row | null | undefined; refused?: boolean }) {
@@ -41,49 +47,49 @@ function Ring({ canvas, row, refused = false }: { canvas: Canvas; row: Row | nul
   );
 }
 
+function Dots({ canvas, row }: { canvas: Canvas; row: Row | null | undefined }) {
+  const { styles } = canvas.look;
+  const box = boxOf(canvas, row);
+  if (!box) return null;
+  const { rowHeight, touch } = canvas.frame.metrics;
+  const gap = touch ? 8 : 3;
+  return [box.x - gap - 16, box.x + box.width + gap].map((x, side) => (
+    <Box
+      key={side}
+      testID={side === 0 ? 'start-dot' : 'link-dot'}
+      style={styles.dotArea}
+      x={x}
+      y={box.y + (box.height - rowHeight) / 2}
+    >
+      <Box style={styles.dot} />
+    </Box>
+  ));
+}
+
 function Handles({ canvas, row }: { canvas: Canvas; row: Row | undefined }) {
   const { styles } = canvas.look;
   const box = boxOf(canvas, row);
-  if (!box || !row) return null;
-  const { x, y, width, height } = box;
-  const { rowHeight, touch } = canvas.frame.metrics;
+  if (!box || !row?.node) return null;
+  const { x, y, width } = box;
   const grip = 4 + Math.min(8, width / 4);
   return (
     <>
-      {!box.isParent &&
+      {isResizable(row.node) &&
         mayEdit(row) &&
         [x - 4, x + width + 4 - grip].map((at, side) => (
           <Box key={side} style={styles.grip} x={at} y={y} width={grip}>
             {width > 24 && <Box style={styles.gripMark} x={side === 0 ? 2 : -2} />}
           </Box>
         ))}
-      {mayArrange(row.section) && (
-        <Box testID="link-dot" style={styles.dotArea} x={x + width + (touch ? 8 : 3)} y={y + (height - rowHeight) / 2}>
-          <Box style={styles.dot} />
-        </Box>
-      )}
+      {mayArrange(row.section) && <Dots canvas={canvas} row={row} />}
     </>
   );
 }
 
-/** Above the bar, or below it in the top row, and never off screen. */
-function DatesTip({ canvas: { chart, frame, look }, row, dates }: { canvas: Canvas; row: number; dates: Dates }) {
-  const { x, y } = chart.viewport;
+function DatesTip({ canvas, row, dates }: { canvas: Canvas; row: number; dates: Dates }) {
   const { startDate, endDate } = snapped(dates);
   const text = useMemo(() => spanText({ startDate, endDate }), [startDate, endDate]);
-  const above = yOfRow(frame, row) - y.offset > 24;
-  return (
-    <Box
-      style={look.styles.beside}
-      x={clamp(xOfDay(frame, dates.startDate), x.offset + 4, x.offset + x.screen - 170)}
-      y={yOfRow(frame, row + (above ? -0.75 : 0.75))}
-      width={240}
-    >
-      <Label fits style={look.styles.dates}>
-        {text}
-      </Label>
-    </Box>
-  );
+  return <Tip {...{ canvas, row, text }} day={dates.startDate} />;
 }
 
 function Ghost({ canvas: { frame, look }, row, dates }: { canvas: Canvas; row: number; dates: Dates }) {
@@ -105,13 +111,24 @@ function LinkSketch({ canvas, sketch }: { canvas: Canvas; sketch: Sketch & { kin
   if (!from) return null;
   // The drawing covers the screen and no more, however far the chart has scrolled from the first bar.
   const [left, top] = [chart.viewport.x.offset, chart.viewport.y.offset];
-  const start = `${from.x + from.width - left} ${from.y + from.height / 2 - top}`;
+  const start = `${from.x + (sketch.type.startsWith('F') ? from.width : 0) - left} ${from.y + from.height / 2 - top}`;
   const end = `${sketch.x - frame.originX - left} ${sketch.y - frame.originY - top}`;
   const refused = sketch.target !== null && !sketch.allowed;
   const strokes = [{ path: `M${start}L${end}`, color: refused ? look.color.late : look.color.accent }];
   return (
     <>
       <Ring canvas={canvas} row={sketch.target} refused={refused} />
+      {sketch.target && sketch.allowed && (
+        <>
+          <Dots canvas={canvas} row={sketch.target} />
+          <Tip
+            canvas={canvas}
+            row={indexOf(sketch.target)}
+            day={sketch.x / frame.dayWidth}
+            text={linkTypeName(sketch.type)}
+          />
+        </>
+      )}
       <Lines
         style={look.styles.free}
         x={left}
@@ -127,14 +144,21 @@ function LinkSketch({ canvas, sketch }: { canvas: Canvas; sketch: Sketch & { kin
 
 export function Marks({ canvas }: { canvas: Canvas }) {
   const { chart, frame } = canvas;
-  const { selected, hovered, preview, sketch, typing, linkingFrom } = useChart(chart, (state) => state);
+  const { selected, picked, hovered, preview, sketch, typing, linkingFrom, nudged } = useChart(chart, (state) => state);
   useViewport(chart, (state) => state.days);
   const selectedRow = chart.scene.find(selected);
 
-  if (preview)
+  if (preview) {
+    const dates = drawnDates(preview.node, preview);
     return (
-      selectedRow && <DatesTip canvas={canvas} row={indexOf(selectedRow)} dates={drawnDates(preview.node, preview)} />
+      selectedRow && (
+        <>
+          <DatesTip canvas={canvas} row={indexOf(selectedRow)} dates={dates} />
+          <DayHint canvas={canvas} row={selectedRow} dates={dates} line={1} />
+        </>
+      )
     );
+  }
   if (sketch?.kind === 'link') return <LinkSketch canvas={canvas} sketch={sketch} />;
   if (sketch?.kind === 'span') {
     return (
@@ -153,7 +177,12 @@ export function Marks({ canvas }: { canvas: Canvas }) {
     <>
       <Ring canvas={canvas} row={chart.scene.find(linkingFrom)} />
       <Ring canvas={canvas} row={selectedRow} />
-      <Handles canvas={canvas} row={chart.scene.find(hovered) ?? (frame.metrics.touch ? selectedRow : undefined)} />
+      {!picked && (
+        <Handles canvas={canvas} row={chart.scene.find(hovered) ?? (frame.metrics.touch ? selectedRow : undefined)} />
+      )}
+      {nudged && selectedRow?.node && (
+        <DayHint canvas={canvas} row={selectedRow} dates={selectedRow.node.summary} line={0} />
+      )}
     </>
   );
 }

@@ -1,8 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHolidays, useShownRegions } from '@/data/holidays';
 import { useToday } from '@/data/today';
-import { useViewport, type Chart } from '../chart';
+import { useChart, useViewport, type Chart } from '../chart';
+import { onRequest } from '../on-request';
 import type { Metrics } from '../viewport/metrics';
 import { Columns } from './Columns';
 import { Corner } from './header/Corner';
@@ -16,14 +18,22 @@ import { Tiles } from './rows/Tiles';
 import { Shell } from './shell/Shell';
 import { TitleEditor } from './TitleEditor';
 
+const PersonRows = onRequest('PersonRows');
+
 export function Timeline({ chart, metrics }: { chart: Chart; metrics: Metrics }) {
   const { t } = useLingui();
   const frame = useViewport(chart, (state) => state.frame);
   const look = useLook(frame.metrics);
   const today = useToday();
+  const byRegion = useHolidays(useShownRegions());
+  const showsCritical = useChart(chart, (state) => state.showsCritical);
+  const byPerson = useChart(chart, (state) => state.criteria.byPerson);
   useLayoutEffect(() => chart.viewport.setMetrics(metrics), [chart, metrics]);
 
-  const canvas = useMemo(() => ({ chart, frame, look, today }), [chart, frame, look, today]);
+  const canvas = useMemo(
+    () => ({ chart, frame, look, today, showsCritical }),
+    [chart, frame, look, today, showsCritical],
+  );
   const measured = frame.width > 0;
   return (
     <View style={styles.fill}>
@@ -31,12 +41,13 @@ export function Timeline({ chart, metrics }: { chart: Chart; metrics: Metrics })
         chart={chart}
         metrics={metrics}
         label={t`Timeline`}
-        header={measured && <Header canvas={canvas} />}
+        header={measured && <Header canvas={canvas} byRegion={byRegion} />}
         body={
           measured && (
             <>
-              <Columns canvas={canvas} />
-              <Tiles canvas={canvas} Tile={BarTile} />
+              <Columns canvas={canvas} byRegion={byRegion} />
+              <Tiles canvas={canvas} holidays={byRegion} Tile={BarTile} />
+              {byPerson && <PersonRows canvas={canvas} layer="bars" />}
               <Marks canvas={canvas} />
             </>
           )
@@ -44,14 +55,15 @@ export function Timeline({ chart, metrics }: { chart: Chart; metrics: Metrics })
         pinned={
           measured && (
             <>
-              <Tiles canvas={canvas} Tile={PinnedTile} />
+              <Tiles canvas={canvas} holidays={showsCritical && byRegion} Tile={PinnedTile} />
+              {byPerson && <PersonRows canvas={canvas} layer="names" />}
               <LiftedRow canvas={canvas} />
             </>
           )
         }
         editor={<TitleEditor canvas={canvas} />}
       />
-      {metrics.nameWidth > 0 && <Corner width={metrics.nameWidth} />}
+      {metrics.nameWidth > 0 && <Corner chart={chart} width={metrics.nameWidth} />}
     </View>
   );
 }

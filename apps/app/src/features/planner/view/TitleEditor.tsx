@@ -6,7 +6,8 @@ import { reportRefusal } from '@/data/mutate';
 import { Input } from '@/ui/Input';
 import { isImeKey, type KeyEvent } from '@/ui/keys';
 import { makeStyles } from '@/ui/theme';
-import { useChart, type Typing } from '../chart';
+import { useChart } from '../chart';
+import type { Typing } from '../chart-state';
 import { commitTyping, nestTyping, showTyping, typingRow } from '../typing';
 import { indentOf } from '../viewport/metrics';
 import { yOfRow, type Canvas } from './canvas';
@@ -63,7 +64,8 @@ function Editor({ canvas: { chart, frame }, typing }: { canvas: Canvas; typing: 
   if (row === undefined) return null;
   const parent = typing.kind === 'add' ? chart.scene.place(typing.place)?.parent : renamed?.parent;
   const { metrics } = frame;
-  const start = indentOf(metrics, parent ? depthOf(parent) + 1 : 0) + (metrics.nameWidth > 0 ? 13 : 0);
+  const depth = parent && !chart.state.criteria.byPerson ? depthOf(parent) + 1 : 0;
+  const start = indentOf(metrics, depth) + (metrics.nameWidth > 0 ? 13 : 0);
   const width = Math.max(200, (metrics.nameWidth || frame.width) - start - 8);
   return (
     <View style={[styles.frame, { top: yOfRow(frame, row), start, width, height: metrics.rowHeight }]}>

@@ -1,40 +1,49 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Day } from '@team-gantt/core/model/day';
-import type { Dates } from '@team-gantt/core/model/records';
+import type { Dates, Task } from '@team-gantt/core/model/records';
+import type { LinkType } from '@team-gantt/core/model/schemas';
 import { lengthOf, type Summary } from '@team-gantt/core/rules/rollup';
-import { statusOf, type Status } from '@team-gantt/core/rules/status';
+import { statusOf } from '@team-gantt/core/rules/status';
 import { formatDay, formatLocale } from '@/i18n/dates';
-
-function wordBadge(status: Status, days: number): string {
-  switch (status) {
-    case 'done':
-      return t`Done`;
-    case 'dueToday':
-      return t`Due today`;
-    case 'overdue':
-      return plural(days, { one: '# day overdue', other: '# days overdue' });
-    case 'upcoming':
-      return plural(days, { one: '# day left', other: '# days left' });
-  }
-}
+import { dueLabel } from '@/i18n/due';
 
 /** Rows share few enough badges, and laying out a row asks for its own on every frame. */
 const badges = new Map<string, string>();
 
-export function badgeText(summary: Summary, today: Day): string {
-  const [status, days] = [statusOf(summary, today), Math.abs(summary.endDate - today)];
+/** `note` comes first in it. */
+export function badgeText(summary: Summary, today: Day, note: string): string {
+  const [status, days] = [statusOf(summary, today), summary.endDate - today];
   const key = `${formatLocale()} ${status} ${days}`;
   let text = badges.get(key);
-  if (text === undefined) badges.set(key, (text = wordBadge(status, days)));
-  return text;
+  if (text === undefined) badges.set(key, (text = status === 'done' ? t`Done` : dueLabel(days)));
+  return note ? `${note} · ${text}` : text;
+}
+
+interface BarFacts {
+  milestone: boolean;
+  comments: number;
+  picked: boolean;
 }
 
 /** What a screen reader says of a bar. */
-export function barLabel(title: string, summary: Summary, badge: string): string {
+export function barLabel(
+  task: Task,
+  summary: Summary,
+  badge: string,
+  { milestone, comments, picked }: BarFacts,
+): string {
+  const { title } = task;
   const [start, end] = [formatDay(summary.startDate, 'medium'), formatDay(summary.endDate, 'medium')];
   const { progress } = summary;
-  return t`${title}, ${start} to ${end}, ${progress}% complete, ${badge}`;
+  const parts = [t`${title}, ${start} to ${end}, ${progress}% complete, ${badge}`];
+  if (milestone) parts.push(t`milestone`);
+  if (comments > 0) parts.push(plural(comments, { one: '# comment', other: '# comments' }));
+  if (picked) parts.push(t`selected`);
+  return parts.join(', ');
 }
+
+export const linkTypeName = (type: LinkType): string =>
+  ({ FS: t`Finish to start`, SS: t`Start to start`, FF: t`Finish to finish`, SF: t`Start to finish` })[type];
 
 /** Shown beside a bar while it is dragged. */
 export function spanText(dates: Dates): string {

@@ -48,6 +48,13 @@ export function metricsFor(layout: Layout, coarsePointer: boolean, chosenNameWid
 export const indentOf = ({ nameWidth }: Metrics, depth: number): number =>
   (nameWidth > 0 ? 22 : 12) + Math.min(depth * 16, Math.max(64, nameWidth / 2 - 30));
 
+/** The room for a task's count of comments. Without a name column, the mark of a picked task takes the same place. */
+export const trailingWidth = ({ touch }: Metrics): number => (touch ? 44 : 40);
+
+/** Where that room begins: at the screen's edge, or at the name column's, before any initials. */
+export const trailingStart = (metrics: Metrics, gridWidth: number, assigned: boolean): number =>
+  (metrics.nameWidth > 0 ? metrics.nameWidth - (assigned ? 34 : 4) : gridWidth) - trailingWidth(metrics);
+
 /** Where a project row's two buttons end: inside the name column if that has room, or else at the screen's edge. */
 export const buttonsEnd = ({ nameWidth, buttonWidth }: Metrics, gridWidth: number): number =>
   (nameWidth - 2 * buttonWidth >= 150 ? nameWidth : nameWidth + gridWidth) - 4;

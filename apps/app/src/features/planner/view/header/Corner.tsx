@@ -7,19 +7,19 @@ import { View } from 'react-native';
 import { Text } from '@/ui/Text';
 import { makeStyles, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import type { Chart } from '../../chart';
+import { SearchField } from '../../find/SearchField';
 import { HEADER_HEIGHT, LANE_HEIGHT, STRIP_HEIGHT } from '../../viewport/metrics';
 
-/** Above the name column: it names the lane, and leads to the choice of calendars. */
-export const Corner = memo(function Corner({ width }: { width: number }) {
+/** Above the name column: the search field, and the lane's name, which leads to the choice of calendars. */
+export const Corner = memo(function Corner({ chart, width }: { chart: Chart; width: number }) {
   const { t } = useLingui();
   const styles = useStyles();
   const { color } = useTheme();
   return (
     <View style={[styles.corner, { width }]}>
       <View style={[styles.line, { height: STRIP_HEIGHT }]}>
-        <Text variant="label" tone="muted">
-          <Trans>Projects and tasks</Trans>
-        </Text>
+        <SearchField chart={chart} />
       </View>
       <Touchable
         aria-label={t`My calendar`}

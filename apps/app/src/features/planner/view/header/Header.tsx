@@ -1,12 +1,13 @@
 import type { Day } from '@team-gantt/core/model/day';
+import { DEFAULTS } from '@team-gantt/core/model/defaults';
 import { useMemo } from 'react';
-import { useHolidays, useShownRegions } from '@/data/holidays';
+import type { RegionHolidays } from '@/data/holidays';
 import { useWeekStart } from '@/data/week-start';
 import { useChart, useViewport } from '../../chart';
 import { snapped, drawnDates } from '../../scene/preview';
 import { HEADER_HEIGHT, STRIP_HEIGHT } from '../../viewport/metrics';
 import { xOfDay, type Canvas } from '../canvas';
-import { DayColumns, HolidayColumns } from '../Columns';
+import { DaysOff, HolidayColumns, PeriodLines } from '../Columns';
 import { Box } from '../primitives/Primitives';
 import { DateStrip } from './DateStrip';
 import { EventLane } from './EventLane';
@@ -22,18 +23,20 @@ function DraggedDays({ canvas: { chart, frame, look } }: { canvas: Canvas }) {
 }
 
 /** The date strip and, under it, the lane of events and holidays. */
-export function Header({ canvas }: { canvas: Canvas }) {
+export function Header({ canvas, byRegion }: { canvas: Canvas; byRegion: ReadonlyMap<string, RegionHolidays> }) {
   const { chart, frame, look } = canvas;
   const days = useViewport(chart, (state) => state.days);
   const weekStart = useWeekStart();
-  const byRegion = useHolidays(useShownRegions());
+  // Where working weeks differ, the header follows the first project's.
+  const workDays = useChart(chart, () => chart.scene.sections[0]?.project.workDays) ?? DEFAULTS.workDays;
   const holidays = useMemo(
     () => new Map<Day, string>([...byRegion.values()].reverse().flatMap((each) => [...each])),
     [byRegion],
   );
   return (
     <>
-      <DayColumns {...{ canvas, days, weekStart }} />
+      <DaysOff {...{ canvas, days, workDays }} />
+      <PeriodLines {...{ canvas, days, weekStart }} />
       <HolidayColumns {...{ canvas, days, holidays }} y={0} height={HEADER_HEIGHT} />
       <Box style={look.styles.rule} y={STRIP_HEIGHT - 1} width={frame.contentWidth} />
       <Box style={look.styles.rule} y={HEADER_HEIGHT - 1} width={frame.contentWidth} />

@@ -56,12 +56,12 @@ export function Label(props: LabelProps) {
 export function Lines(props: LinesProps) {
   return (
     <Svg width={props.width} height={props.height} style={[props.style, placed(props)]} pointerEvents="none">
-      {props.strokes.map(({ path, color }) => (
+      {props.strokes.map(({ path, color, width = props.strokeWidth }) => (
         <Path
           key={color}
           d={path}
           stroke={color}
-          strokeWidth={props.strokeWidth}
+          strokeWidth={width}
           fill="none"
           strokeLinecap="round"
           strokeLinejoin="round"

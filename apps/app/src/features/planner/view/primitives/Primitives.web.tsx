@@ -65,12 +65,12 @@ export const Label: typeof Native.Label = (props) => (
 
 export const Lines: typeof Native.Lines = (props) => (
   <svg className={linesClasses(props.style)} style={placed(props)} aria-hidden>
-    {props.strokes.map(({ path, color }) => (
+    {props.strokes.map(({ path, color, width = props.strokeWidth }) => (
       <path
         key={color}
         d={path}
         stroke={color}
-        strokeWidth={props.strokeWidth}
+        strokeWidth={width}
         fill="none"
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -36,6 +36,6 @@ export interface LinesProps extends Placement {
   style: ViewStyle;
   width: number;
   height: number;
-  strokes: readonly { path: string; color: string }[];
+  strokes: readonly { path: string; color: string; width?: number }[];
   strokeWidth: number;
 }

@@ -4,11 +4,11 @@ import type { Canvas } from '../canvas';
 import { Label } from '../primitives/Primitives';
 import { badgeText } from '../wording';
 
-export function Badge({ canvas: { look, today }, summary }: { canvas: Canvas; summary: Summary }) {
+export function Badge({ canvas: { look, today }, summary, note }: { canvas: Canvas; summary: Summary; note: string }) {
   const status = statusOf(summary, today);
-  const text = badgeText(summary, today);
+  const text = badgeText(summary, today, note);
   return (
-    <Label fits style={look.styles.badge} tone={look.styles[status]}>
+    <Label fits style={look.styles.badge} tone={look.styles[note && status === 'upcoming' ? 'noted' : status]}>
       {status === 'done' ? `✓ ${text}` : text}
     </Label>
   );

@@ -1,11 +1,14 @@
+import { isMilestone } from '@team-gantt/core/rules/milestone';
 import { memo } from 'react';
 import { drawArrows, type ArrowDrawing } from '../../scene/arrows';
 import { drawnDates } from '../../scene/preview';
+import { stretchOf, stretchOfBar } from '../../scene/stretch';
 import { TILE_ROWS } from '../../viewport/metrics';
-import { range, stretchOf, yOfRow, type Canvas } from '../canvas';
+import { range, yOfRow, type Canvas } from '../canvas';
 import { Box, Lines } from '../primitives/Primitives';
 import { barBox, captionsOf } from './bar-layout';
 import { ProjectBar, TaskBar } from './Bars';
+import { isCritical, noteOf, scheduleOf } from './notes';
 import type { TileProps } from './Tiles';
 
 const SLOTS = range(0, TILE_ROWS);
@@ -15,11 +18,13 @@ const Arrows = memo(function Arrows({
   x,
   width,
   kept,
+  critical,
   violated,
 }: ArrowDrawing & { canvas: Canvas }) {
   const strokes = [
     { path: kept, color: look.color.arrow },
     { path: violated, color: look.color.late },
+    ...(critical ? [{ path: critical, color: look.color.text, width: 2 }] : []),
   ];
   const height = TILE_ROWS * frame.metrics.rowHeight;
   return (
@@ -36,24 +41,37 @@ const Arrows = memo(function Arrows({
 });
 
 /** The part of a few rows that scrolls with the days. */
-export const BarTile = memo(function BarTile({ canvas, firstRow, days, screen, preview, selectedRow }: TileProps) {
+export const BarTile = memo(function BarTile({
+  canvas,
+  firstRow,
+  days,
+  screen,
+  preview,
+  selectedRow,
+  picked,
+}: TileProps) {
   const { chart, frame, look } = canvas;
   const { rowHeight } = frame.metrics;
-  const drawn = stretchOf(frame, { startDate: days.firstDay, endDate: days.lastDay });
+  const drawn = stretchOf(frame.dayWidth, { startDate: days.firstDay, endDate: days.lastDay });
   const arrows = drawArrows(
     chart.scene,
     { firstRow, rowCount: TILE_ROWS, rowHeight, dayWidth: frame.dayWidth, ...drawn },
     preview,
+    (section) => scheduleOf(canvas, section),
   );
 
+  const rows = SLOTS.map((slot) => chart.scene.rowAt(firstRow + slot));
+  const isPicked = (slot: number) => !!picked?.has(rows[slot]?.node?.task.id ?? '');
+
   function barIn(slot: number) {
-    const row = chart.scene.rowAt(firstRow + slot);
+    const row = rows[slot];
     if (!row) return null;
     const { section, node } = row;
     const shared = { canvas, color: section.project.color, y: slot * rowHeight };
     if (row.kind === 'project') {
-      const summary = section.tree?.summary;
-      const box = summary && barBox(frame, days, summary, summary.progress);
+      // Under a person, the whole project's bar would pass for that person's.
+      const summary = section.person ? null : section.tree?.summary;
+      const box = summary && barBox(frame, days, stretchOf(frame.dayWidth, summary), summary.progress);
       return (
         <ProjectBar
           key={slot}
@@ -61,7 +79,7 @@ export const BarTile = memo(function BarTile({ canvas, firstRow, days, screen, p
           {...box}
           projectId={section.id}
           collapsed={section.collapsed}
-          first={section.top === 0}
+          first={section.top === 0 || !!section.person}
         />
       );
     }
@@ -69,17 +87,23 @@ export const BarTile = memo(function BarTile({ canvas, firstRow, days, screen, p
 
     const dates = drawnDates(node, preview);
     const dragged = preview?.node === node;
-    const captions = captionsOf(canvas, node, dates, screen);
+    const note = noteOf(canvas, section, node);
+    const captions = captionsOf(canvas, row, dates, screen, note);
+    const parent = node.children.length > 0 && (section.isCollapsed(node) ? 'collapsedParent' : 'parent');
     return (
       <TaskBar
         key={slot}
         {...shared}
-        {...barBox(frame, days, dates, node.summary.progress)}
+        {...barBox(frame, days, stretchOfBar(frame.dayWidth, node, dates), node.summary.progress)}
         task={node.task}
         summary={node.summary}
         title={captions.title}
         badge={dates === node.summary ? captions.badge : 'none'}
-        shape={node.children.length === 0 ? 'task' : section.isCollapsed(node) ? 'collapsedParent' : 'parent'}
+        shape={parent || (isMilestone(node) ? 'milestone' : 'task')}
+        note={note}
+        critical={isCritical(canvas, section, node)}
+        comments={section.commentCount(node)}
+        picked={isPicked(slot)}
         selected={selectedRow === firstRow + slot}
         offset={dragged && preview.startShift === preview.endShift ? preview.startShift * frame.dayWidth : undefined}
       />
@@ -88,6 +112,10 @@ export const BarTile = memo(function BarTile({ canvas, firstRow, days, screen, p
 
   return (
     <Box style={look.styles.tile} y={yOfRow(frame, firstRow)} width={frame.contentWidth} height={TILE_ROWS * rowHeight}>
+      {picked &&
+        SLOTS.filter(isPicked).map((slot) => (
+          <Box key={slot} style={look.styles.pickedBand} y={slot * rowHeight} width={frame.contentWidth} />
+        ))}
       {arrows && <Arrows canvas={canvas} {...arrows} />}
       {SLOTS.map(barIn)}
     </Box>

@@ -21,20 +21,29 @@ interface TaskBarProps extends BarBox, Captions {
   color: ProjectColor;
   /** The top of its row in the tile. */
   y: number;
-  shape: 'task' | 'parent' | 'collapsedParent';
+  shape: 'task' | 'milestone' | 'parent' | 'collapsedParent';
+  note: string;
+  critical: boolean;
+  comments: number;
   selected: boolean;
+  picked: boolean;
   /** How far the pointer has moved it; undefined unless it is the bar being moved. */
   offset: number | undefined;
 }
 
 export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
-  const { canvas, task, summary, x, y, width, filled, title, badge, shape, offset } = props;
+  const { canvas, task, summary, x, y, width, filled, title, badge, shape, note, critical, comments, picked, offset } =
+    props;
   const { chart, frame, look, today } = canvas;
   const { styles } = look;
   const status = statusOf(summary, today);
   const tone = look.tone(status === 'overdue' ? 'late' : props.color);
-  const text = badgeText(summary, today);
-  const label = useMemo(() => barLabel(task.title, summary, text), [task.title, summary, text]);
+  const text = badgeText(summary, today, note);
+  const milestone = shape === 'milestone';
+  const label = useMemo(
+    () => barLabel(task, summary, text, { milestone, comments, picked }),
+    [task, summary, text, milestone, comments, picked],
+  );
   const muted = status === 'done' && styles.muted;
   const Frame = offset === undefined ? Box : DraggedBox;
   const bar = {
@@ -46,13 +55,19 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
     width,
     offset,
   };
-  const theBadge = <Badge canvas={canvas} summary={summary} />;
+  const theBadge = <Badge canvas={canvas} summary={summary} note={note} />;
 
-  if (shape !== 'task') {
+  if (shape === 'parent' || shape === 'collapsedParent') {
     const line = summaryLine(frame, shape === 'collapsedParent');
     return (
       <>
-        <Frame {...bar} style={styles.summary} tone={tone.track} y={y + line.y} height={line.height}>
+        <Frame
+          {...bar}
+          style={styles.summary}
+          tone={critical ? tone.critical : tone.track}
+          y={y + line.y}
+          height={line.height}
+        >
           <Box style={styles.summaryProgress} tone={tone.solid} width={filled} />
         </Frame>
         {frame.metrics.nameWidth > 0 && badge !== 'none' && (
@@ -70,25 +85,32 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
     </Label>
   );
   const { rowHeight, barHeight, fontSize } = frame.metrics;
+  const top = y + (rowHeight - barHeight) / 2;
   return (
     <>
-      <Frame {...bar} style={styles.bar} tone={muted ? tone.finished : tone.bar} y={y + (rowHeight - barHeight) / 2}>
-        <Box style={styles.progress} tone={tone.progress} width={muted ? 0 : filled} />
-        {badge === 'inside' ? (
-          <Box style={styles.barText} tone={title !== 'inside' && styles.atEnd}>
-            {title === 'inside' && caption}
-            {theBadge}
-          </Box>
-        ) : (
-          <Label
-            style={styles.barTitle}
-            tone={muted}
-            fits={title !== 'inside' || surelyFits(task.title, fontSize, width - 10)}
-          >
-            {title === 'inside' ? task.title : ''}
-          </Label>
-        )}
-      </Frame>
+      {milestone ? (
+        <Frame {...bar} style={styles.milestone} y={top}>
+          <Box style={styles.diamond} tone={critical ? tone.criticalSolid : muted ? tone.progress : tone.solid} />
+        </Frame>
+      ) : (
+        <Frame {...bar} style={styles.bar} tone={critical ? tone.critical : muted ? tone.finished : tone.bar} y={top}>
+          <Box style={styles.progress} tone={tone.progress} width={muted ? 0 : filled} />
+          {badge === 'inside' ? (
+            <Box style={styles.barText} tone={title !== 'inside' && styles.atEnd}>
+              {title === 'inside' && caption}
+              {theBadge}
+            </Box>
+          ) : (
+            <Label
+              style={styles.barTitle}
+              tone={muted}
+              fits={title !== 'inside' || surelyFits(task.title, fontSize, width - 10)}
+            >
+              {title === 'inside' ? task.title : ''}
+            </Label>
+          )}
+        </Frame>
+      )}
       <Box style={styles.beside} x={x + width + BAR_MARGIN} y={y} width={BESIDE_WIDTH}>
         {title === 'after' && caption}
         {badge === 'after' && theBadge}

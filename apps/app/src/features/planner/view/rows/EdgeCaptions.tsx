@@ -14,7 +14,10 @@ interface EdgeCaptionsProps extends Captions {
   canvas: Canvas;
   task: Task;
   summary: Summary;
+  note: string;
   y: number;
+  /** Where the screen's room for captions ends. */
+  end: number;
   /** How wide a pinned title may be. */
   room: number;
 }
@@ -24,7 +27,9 @@ export const EdgeCaptions = memo(function EdgeCaptions({
   canvas,
   task,
   summary,
+  note,
   y,
+  end,
   room,
   title,
   badge,
@@ -35,7 +40,7 @@ export const EdgeCaptions = memo(function EdgeCaptions({
 
   if (title === 'offStart' || title === 'offEnd') {
     const earlier = title === 'offStart';
-    const width = nameWidth > 0 ? 110 : frame.width - 24;
+    const width = nameWidth > 0 ? 110 : end - 24;
     const name = task.title;
     return (
       <Box
@@ -43,7 +48,7 @@ export const EdgeCaptions = memo(function EdgeCaptions({
         onActivate={() => activateById(chart, { projectId: task.projectId, taskId: task.id }, 'jump')}
         style={styles.pointer}
         tone={!earlier && styles.atEnd}
-        x={nameWidth + (earlier ? 10 : frame.width - width - 10)}
+        x={nameWidth + (earlier ? 10 : end - width - 10)}
         y={y}
         width={width}
       >
@@ -65,8 +70,8 @@ export const EdgeCaptions = memo(function EdgeCaptions({
         </Box>
       )}
       {badge === 'pinned' && (
-        <Box style={styles.beside} tone={styles.atEnd} x={nameWidth} y={y} width={frame.width - TITLE_INSET}>
-          <Badge canvas={canvas} summary={summary} />
+        <Box style={styles.beside} tone={styles.atEnd} x={nameWidth} y={y} width={end - TITLE_INSET}>
+          <Badge canvas={canvas} summary={summary} note={note} />
         </Box>
       )}
     </>

@@ -11,6 +11,7 @@ import { buttonsEnd, indentOf } from '../../viewport/metrics';
 import type { Canvas } from '../canvas';
 import { Glyph } from '../Glyph';
 import { Box, Label } from '../primitives/Primitives';
+import { testIdOf } from '../test-ids';
 import { Badge } from './Badge';
 
 /** From where a row's arrow begins to where its name does. */
@@ -23,7 +24,7 @@ interface NameProps {
 }
 
 /** Without a name column a row spans the screen, and its name leaves room below for the bar. */
-function rowBox({ frame: { metrics, width }, look: { styles } }: Canvas, selected: boolean) {
+export function rowBox({ frame: { metrics, width }, look: { styles } }: Canvas, selected: boolean) {
   const inColumn = metrics.nameWidth > 0;
   return {
     row: {
@@ -36,35 +37,43 @@ function rowBox({ frame: { metrics, width }, look: { styles } }: Canvas, selecte
 }
 
 export const ProjectName = memo(function ProjectName(
-  props: NameProps & { project: Project; taskCount: number; collapsed: boolean; first: boolean; mayAdd: boolean },
+  props: NameProps & {
+    project: Project;
+    personId: string | undefined;
+    taskCount: number;
+    collapsed: boolean;
+    first: boolean;
+    mayAdd: boolean;
+  },
 ) {
-  const { canvas, project, collapsed, selected } = props;
+  const { canvas, project, personId, collapsed, selected } = props;
   const { chart, frame, look } = canvas;
   const { styles } = look;
   const { buttonWidth, nameWidth } = frame.metrics;
   const { name } = project;
   const { row, height } = rowBox(canvas, selected);
   const buttons = buttonsEnd(frame.metrics, frame.width) - 2 * buttonWidth;
-  const act = (part: Part) => () => activateById(chart, { projectId: project.id }, part);
+  const inset = personId === undefined ? 12 : 22;
+  const act = (part: Part) => () => activateById(chart, { projectId: project.id, personId }, part);
   return (
     <Box {...row} y={props.y}>
       {!props.first && nameWidth > 0 && <Box style={styles.rule} y={0} width={nameWidth} />}
       <Box
-        testID={`project-${project.id}`}
+        testID={testIdOf({ projectId: project.id, personId })}
         label={name}
         expanded={!collapsed}
         current={selected}
         onActivate={act('toggle')}
         style={styles.heading}
         tone={styles.pressable}
-        x={12}
+        x={inset}
         y={0}
-        width={Math.min(buttons, row.width - 8) - 12}
+        width={Math.min(buttons, row.width - 8) - inset}
         height={height}
       >
         <Glyph look={look} name={collapsed ? 'forward' : 'down'} />
         <Box style={styles.swatch} tone={look.tone(project.color).solid} />
-        <Label style={styles.projectName}>{name}</Label>
+        <Label style={personId === undefined ? styles.projectName : styles.pointerText}>{name}</Label>
         <Label style={styles.count}>{i18n.number(props.taskCount)}</Label>
       </Box>
       {nameWidth > 0 && buttons > nameWidth && <Box style={styles.tray} x={buttons} width={2 * buttonWidth} />}
@@ -100,7 +109,12 @@ interface TaskNameProps extends NameProps {
   task: Task;
   depth: number;
   summary: Summary;
+  note: string;
   assignee: string | undefined;
+  /** How much of the row's end is taken by other things. */
+  trailing: number;
+  /** A filter shows it only for the tasks under it. */
+  context: boolean;
   /** Undefined for a task without subtasks. */
   collapsed: boolean | undefined;
 }
@@ -111,7 +125,10 @@ export const TaskName = memo(function TaskName({
   y,
   depth,
   summary,
+  note,
   assignee,
+  trailing,
+  context,
   collapsed,
   selected,
 }: TaskNameProps) {
@@ -120,9 +137,9 @@ export const TaskName = memo(function TaskName({
   const { row, height } = rowBox(canvas, selected);
   const { title } = task;
   const indent = indentOf(frame.metrics, depth);
-  const muted = summary.progress === 100 && styles.muted;
+  const muted = (context || summary.progress === 100) && styles.muted;
   const initials = frame.metrics.nameWidth > 0 && assignee !== undefined && initialsOf(assignee);
-  const room = row.width - indent - TOGGLE_WIDTH - (initials ? 38 : 8);
+  const room = row.width - indent - TOGGLE_WIDTH - (initials ? 38 : 8) - trailing;
   return (
     <Box {...row} testID={`row-${task.id}`} y={y}>
       {collapsed === undefined ? (
@@ -155,7 +172,7 @@ export const TaskName = memo(function TaskName({
             <Label style={styles.parentName} tone={muted}>
               {title}
             </Label>
-            {frame.metrics.nameWidth === 0 && <Badge canvas={canvas} summary={summary} />}
+            {frame.metrics.nameWidth === 0 && <Badge canvas={canvas} summary={summary} note={note} />}
           </Box>
         </>
       )}

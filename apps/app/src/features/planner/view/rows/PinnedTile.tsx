@@ -1,27 +1,36 @@
-import type { TaskNode } from '@team-gantt/core/state/nodes';
-import { memo } from 'react';
-import { mayArrange } from '../../rights';
+import { Fragment, memo } from 'react';
+import { mayAdd } from '../../rights';
 import { estimateWidth, TITLE_INSET } from '../../scene/captions';
 import { drawnDates } from '../../scene/preview';
 import type { Row } from '../../scene/scene';
-import { indentOf, TILE_ROWS } from '../../viewport/metrics';
-import { range, stretchOf, yOfRow } from '../canvas';
+import { stretchOf } from '../../scene/stretch';
+import { indentOf, TILE_ROWS, trailingWidth } from '../../viewport/metrics';
+import { range, yOfRow } from '../canvas';
 import { Box } from '../primitives/Primitives';
-import { badgeWidth, captionsOf } from './bar-layout';
+import { badgeWidth, captionsOf, trailingRoom } from './bar-layout';
 import { EdgeCaptions } from './EdgeCaptions';
 import { FirstTaskPrompt, ProjectName, TaskName, TOGGLE_WIDTH } from './Names';
+import { noteOf } from './notes';
+import { CommentCount, PickMark } from './RowMarks';
 import type { TileProps } from './Tiles';
 
 const SLOTS = range(0, TILE_ROWS);
 
 /** The part of a few rows that stays put while the days scroll: names, and captions at the screen's edges. */
-export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, preview, selectedRow }: TileProps) {
+export const PinnedTile = memo(function PinnedTile({
+  canvas,
+  firstRow,
+  screen,
+  preview,
+  selectedRow,
+  picked,
+}: TileProps) {
   const { chart, frame, look } = canvas;
   const { metrics } = frame;
   const rows = SLOTS.map((slot) => chart.scene.rowAt(firstRow + slot));
 
   function nameOf(row: Row | undefined, slot: number) {
-    if (!row || row.kind === 'draft') return null;
+    if (!row || row.kind === 'draft' || row.kind === 'person') return null;
     const { section, node } = row;
     const y = slot * metrics.rowHeight;
     const shared = { canvas, y, selected: selectedRow === firstRow + slot };
@@ -40,11 +49,15 @@ export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, p
           summary={node.summary}
           collapsed={collapsed}
           assignee={assignee}
+          note={noteOf(canvas, section, node)}
+          context={section.isContext(node)}
+          trailing={section.commentCount(node) > 0 ? trailingWidth(metrics) : trailingRoom(canvas, row)}
+          selected={picked ? picked.has(node.task.id) : shared.selected}
         />
       );
     }
     if (row.kind === 'empty')
-      return mayArrange(section) && <FirstTaskPrompt key={slot} canvas={canvas} projectId={section.id} y={y} />;
+      return mayAdd(section) && <FirstTaskPrompt key={slot} canvas={canvas} projectId={section.id} y={y} />;
     if (row.kind === 'loading') {
       return (
         <Box
@@ -62,25 +75,44 @@ export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, p
         key={slot}
         {...shared}
         {...{ project, taskCount, collapsed }}
-        first={top === 0}
-        mayAdd={mayArrange(section)}
+        first={top === 0 || !!section.person}
+        mayAdd={mayAdd(section)}
+        personId={section.person?.id}
       />
     );
   }
 
-  function captionsIn(node: TaskNode | undefined, slot: number) {
-    if (!screen || !node || node.children.length > 0) return null;
+  function marksOf(row: Row | undefined, slot: number) {
+    if (!row?.node) return null;
+    const { task } = row.node;
+    const count = picked && metrics.nameWidth === 0 ? 0 : row.section.commentCount(row.node);
+    const y = slot * metrics.rowHeight;
+    return (
+      (picked || count > 0) && (
+        <Fragment key={slot}>
+          {picked && <PickMark canvas={canvas} y={y} picked={picked.has(task.id)} />}
+          {count > 0 && <CommentCount {...{ canvas, y, task, count }} />}
+        </Fragment>
+      )
+    );
+  }
+
+  function captionsIn(row: Row | undefined, slot: number) {
+    if (!screen || !row?.node || row.node.children.length > 0) return null;
+    const { node } = row;
     const dates = drawnDates(node, preview);
-    const { title, badge } = captionsOf(canvas, node, dates, screen);
+    const note = noteOf(canvas, row.section, node);
+    const { title, badge } = captionsOf(canvas, row, dates, screen, note);
     if (title !== 'pinned' && title !== 'offStart' && title !== 'offEnd' && badge !== 'pinned') return null;
-    const shown = Math.min(stretchOf(frame, dates).right, screen.right) - screen.left;
-    const free = shown - 2 * TITLE_INSET - (badge === 'after' ? 0 : badgeWidth(canvas, node.summary));
+    const end = frame.width - trailingRoom(canvas, row);
+    const shown = Math.min(stretchOf(frame.dayWidth, dates).right - screen.left, end);
+    const free = shown - 2 * TITLE_INSET - (badge === 'after' ? 0 : badgeWidth(canvas, node.summary, note));
     // Capped near the title's own width, so that it is drawn again only while it is being squeezed.
     const room = title === 'pinned' ? Math.min(free, estimateWidth(node.task.title, metrics.fontSize) * 1.5) : 0;
     return (
       <EdgeCaptions
         key={slot}
-        {...{ canvas, title, badge, room }}
+        {...{ canvas, title, badge, note, end, room }}
         task={node.task}
         summary={node.summary}
         y={slot * metrics.rowHeight}
@@ -97,7 +129,8 @@ export const PinnedTile = memo(function PinnedTile({ canvas, firstRow, screen, p
       height={TILE_ROWS * metrics.rowHeight}
     >
       {rows.map(nameOf)}
-      {rows.map((row, slot) => captionsIn(row?.node, slot))}
+      {rows.map(captionsIn)}
+      {rows.map(marksOf)}
     </Box>
   );
 });

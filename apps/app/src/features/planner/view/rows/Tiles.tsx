@@ -1,6 +1,7 @@
 import type { DayRange } from '@team-gantt/core/model/day';
 import type { ComponentType } from 'react';
 import { useChart, useViewport } from '../../chart';
+import type { TaskIds } from '../../chart-state';
 import type { Stretch } from '../../scene/captions';
 import type { Preview } from '../../scene/preview';
 import { indexOf } from '../../scene/scene';
@@ -13,21 +14,29 @@ export interface TileProps {
   firstRow: number;
   /** Only there to draw the tile again when the scene has changed. */
   revision: number;
+  /** As is this, since a link's lag counts working days. */
+  holidays?: unknown;
   days: DayRange;
   screen: Stretch | null;
   /** Null unless it concerns this tile, and so is the next. */
   preview: Preview | null;
   selectedRow: number | null;
+  picked: TaskIds | undefined;
 }
 
 /** The tiles in view. Scrolling hands the views of a tile that left to the one that came. */
-export function Tiles({ canvas, Tile }: { canvas: Canvas; Tile: ComponentType<TileProps> }) {
+export function Tiles({
+  canvas,
+  holidays,
+  Tile,
+}: Pick<TileProps, 'canvas' | 'holidays'> & { Tile: ComponentType<TileProps> }) {
   const { chart, frame } = canvas;
   const firstTile = useViewport(chart, (state) => state.firstTile);
   const days = useViewport(chart, (state) => state.days);
   const screen = useViewport(chart, (state) => state.screen);
   const revision = useChart(chart, (state) => state.revision);
   const preview = useChart(chart, (state) => state.preview);
+  const picked = useChart(chart, (state) => state.picked?.ids);
   const selected = chart.scene.find(useChart(chart, (state) => state.selected));
   const selectedRow = selected ? indexOf(selected) : -1;
   const pool = tilePool(frame);
@@ -39,7 +48,7 @@ export function Tiles({ canvas, Tile }: { canvas: Canvas; Tile: ComponentType<Ti
       return (
         <Tile
           key={tile % pool}
-          {...{ canvas, firstRow, revision, days, screen }}
+          {...{ canvas, firstRow, revision, holidays, days, screen, picked }}
           preview={preview && touches(...preview.reach) ? preview : null}
           selectedRow={touches(selectedRow, selectedRow) ? selectedRow : null}
         />

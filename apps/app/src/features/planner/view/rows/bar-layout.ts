@@ -1,11 +1,14 @@
 import type { DayRange } from '@team-gantt/core/model/day';
 import type { Dates } from '@team-gantt/core/model/records';
+import { isMilestone } from '@team-gantt/core/rules/milestone';
 import type { Summary } from '@team-gantt/core/rules/rollup';
-import type { TaskNode } from '@team-gantt/core/state/nodes';
 import { estimateWidth, placeCaptions, type Captions, type Stretch } from '../../scene/captions';
 import { clamp } from '../../scene/clamp';
+import type { TaskRow } from '../../scene/scene';
+import { DIAMOND, stretchOf, stretchOfBar } from '../../scene/stretch';
+import { trailingWidth } from '../../viewport/metrics';
 import type { Frame } from '../../viewport/viewport';
-import { stretchOf, type Canvas } from '../canvas';
+import type { Canvas } from '../canvas';
 import { badgeText } from '../wording';
 
 /** A longer bar is cut to the drawn days. A shorter one is not, so that scrolling need not draw it again. */
@@ -19,10 +22,9 @@ export interface BarBox {
 }
 
 /** The bar in the scroller's pixels. One that lies beyond the scroller's stretch waits just outside it. */
-export function barBox(frame: Frame, days: DayRange, dates: Dates, progress: number): BarBox {
-  const bar = stretchOf(frame, dates);
+export function barBox(frame: Frame, days: DayRange, bar: Stretch, progress: number): BarBox {
   const length = bar.right - bar.left;
-  const drawn = stretchOf(frame, { startDate: days.firstDay, endDate: days.lastDay });
+  const drawn = stretchOf(frame.dayWidth, { startDate: days.firstDay, endDate: days.lastDay });
   const cut = (x: number) => (length > LONG_BAR ? clamp(x, drawn.left - 600, drawn.right + 600) : x);
   const [left, right] = [cut(bar.left), cut(bar.right)];
   return {
@@ -32,13 +34,24 @@ export function barBox(frame: Frame, days: DayRange, dates: Dates, progress: num
   };
 }
 
-export const badgeWidth = ({ frame, today }: Canvas, summary: Summary): number =>
-  estimateWidth(badgeText(summary, today), frame.metrics.fontSize - 2) + 18;
+export const badgeWidth = ({ frame, today }: Canvas, summary: Summary, note: string): number =>
+  estimateWidth(badgeText(summary, today, note), frame.metrics.fontSize - 2) + 18;
 
-export function captionsOf(canvas: Canvas, node: TaskNode, dates: Dates, screen: Stretch | null): Captions {
-  const { frame } = canvas;
-  const titleWidth = node.children.length > 0 ? 0 : estimateWidth(node.task.title, frame.metrics.fontSize);
-  return placeCaptions(stretchOf(frame, dates), titleWidth, screen ? badgeWidth(canvas, node.summary) : 0, screen);
+/** Without a name column, how much of the screen's edge is taken by the row's comments or its mark for picking. */
+export const trailingRoom = ({ chart, frame: { metrics } }: Canvas, { section, node }: TaskRow): number =>
+  metrics.nameWidth === 0 && (chart.state.picked || section.commentCount(node) > 0) ? trailingWidth(metrics) : 0;
+
+export function captionsOf(canvas: Canvas, row: TaskRow, dates: Dates, screen: Stretch | null, note: string): Captions {
+  const { dayWidth, metrics } = canvas.frame;
+  const { node } = row;
+  const titleWidth = node.children.length > 0 ? 0 : estimateWidth(node.task.title, metrics.fontSize);
+  return placeCaptions(
+    stretchOfBar(dayWidth, node, dates),
+    // However short, no title fits inside a diamond.
+    isMilestone(node) ? titleWidth + DIAMOND : titleWidth,
+    screen ? badgeWidth(canvas, node.summary, note) : 0,
+    screen && { left: screen.left, right: screen.right - trailingRoom(canvas, row) },
+  );
 }
 
 /** A parent's or a project's bar is a thin line. Without a name column it lies under the name. */

@@ -2,6 +2,7 @@ import { useLayoutEffect, useRef, type CSSProperties } from 'react';
 import { useTheme } from '@/ui/theme';
 import { useChart, useViewport, type Chart } from '../../chart';
 import { HEADER_HEIGHT, STRIP_HEIGHT } from '../../viewport/metrics';
+import { testIdOf } from '../test-ids';
 import { listenToKeys } from './browser-keys';
 import { listenToPointers } from './browser-pointers';
 import type * as Native from './Shell';
@@ -40,10 +41,7 @@ export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, labe
   const screenWidth = useViewport(chart, (state) => state.frame.width);
   const height = useViewport(chart, (state) => state.contentHeight);
   const jumps = useViewport(chart, (state) => state.jumps);
-  const selected = useChart(
-    chart,
-    ({ selected: id }) => id && (id.taskId ? `bar-${id.taskId}` : `project-${id.projectId}`),
-  );
+  const selected = useChart(chart, ({ selected: id }) => id && testIdOf(id));
 
   useLayoutEffect(() => {
     const element = scroller.current as HTMLDivElement;

@@ -5,7 +5,7 @@ import { commandFor } from '../../input/keys';
 import type { Pointer } from '../../input/pointer';
 
 /** These work wherever the focus is on the Planner, short of a text field. The others need it on the timeline. */
-const ANYWHERE = new Set<CommandName>(['undo', 'redo', 'keys']);
+const ANYWHERE = new Set<CommandName>(['undo', 'redo', 'keys', 'search']);
 
 export function listenToKeys(chart: Chart, pointer: Pointer, timeline: HTMLElement, signal: AbortSignal): void {
   function onKeyDown(event: KeyboardEvent) {
@@ -19,8 +19,8 @@ export function listenToKeys(chart: Chart, pointer: Pointer, timeline: HTMLEleme
     const covered = timeline.clientWidth === 0 || document.querySelector('dialog[open]');
     if (!name || covered || target.closest('input, textarea')) return;
     if (target !== timeline && target !== document.body && !ANYWHERE.has(name)) return;
-    // Alt with an arrow would otherwise leave the page.
-    if (runCommand(chart, name) || event.altKey) event.preventDefault();
+    // Alt with an arrow would otherwise leave the page, and Ctrl D would bookmark it.
+    if (runCommand(chart, name) || event.altKey || name === 'duplicate') event.preventDefault();
   }
   document.addEventListener('keydown', onKeyDown, { signal });
 

@@ -2,7 +2,7 @@ import type { Chart } from '../../chart';
 import { runCommand } from '../../input/commands';
 import { hitTest, type Point } from '../../input/hit-test';
 import { Pointer } from '../../input/pointer';
-import { idOf } from '../../scene/scene';
+import { openMenu } from '../../input/taps';
 
 const isField = (target: EventTarget | null) => target instanceof HTMLInputElement;
 
@@ -25,6 +25,7 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
   });
   let tap: (() => void) | null = null;
   let byTouch = false;
+  let openedMenu = false;
   let cursor = '';
 
   // React and react-native-web would walk the whole tree of screens for each of these events, and use none of them.
@@ -55,7 +56,12 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
       return pointer.cancel();
     measure();
     cursor = getComputedStyle(event.target as Element).cursor;
-    pointer.down(pointOf(event), event.pointerType !== 'mouse');
+    pointer.down({
+      origin: pointOf(event),
+      inWindow: { x: event.clientX, y: event.clientY },
+      finger: event.pointerType !== 'mouse',
+      picking: event.shiftKey ? 'range' : event.ctrlKey || event.metaKey ? 'toggle' : null,
+    });
   });
   intercept('pointermove', (event) => {
     if (!event.isPrimary) return;
@@ -66,7 +72,13 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
     element.style.cursor = cursor.endsWith('resize') || cursor === 'crosshair' ? cursor : 'grabbing';
   });
   on('lostpointercapture', () => element.style.removeProperty('cursor'));
-  on('pointerup', () => (tap = pointer.up()), window);
+  const release = () => {
+    openedMenu = pointer.isLongPress;
+    tap = pointer.up();
+  };
+  on('pointerup', release, window);
+  // The click that follows would land on the menu.
+  on('touchend', (event) => openedMenu && event.cancelable && event.preventDefault());
   on('pointercancel', () => pointer.cancel());
   on('pointerleave', () => pointer.hover(null));
 
@@ -77,15 +89,13 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
   });
   on('dblclick', (event) => {
     const hit = hitTest(chart, pointOf(event), false);
-    if (!byTouch && !isField(event.target) && hit.zone === 'row' && hit.part === 'name')
+    if (!byTouch && !isField(event.target) && hit.zone === 'row' && hit.part === 'name' && !chart.state.picked)
       runCommand(chart, 'rename', hit.row);
   });
   on('contextmenu', (event) => {
     if (isField(event.target)) return;
     event.preventDefault();
-    const hit = hitTest(chart, pointOf(event), false);
-    if (byTouch || hit.zone !== 'row' || (hit.row.kind !== 'task' && hit.row.kind !== 'project')) return;
-    chart.set({ selected: idOf(hit.row), popup: { kind: 'menu', x: event.clientX, y: event.clientY } });
+    if (!byTouch) openMenu(chart, hitTest(chart, pointOf(event), false), { x: event.clientX, y: event.clientY });
   });
 
   const zoomAt = (dayWidth: number, clientX: number) =>

@@ -23,9 +23,9 @@ export function useTouches(chart: Chart, offsetX: SharedValue<number>) {
     const { viewport } = chart;
     let stoppedFling = false;
     pointer.onClaim = (next) => claim.set(next);
-    const down = (x: number, y: number) => {
+    const down = (x: number, y: number, windowX: number, windowY: number) => {
       stoppedFling = viewport.isMoving;
-      pointer.down({ x, y }, true);
+      pointer.down({ origin: { x, y }, inWindow: { x: windowX, y: windowY }, finger: true });
     };
     const move = (x: number, y: number) => pointer.move({ x, y });
     const up = () => {
@@ -43,7 +43,7 @@ export function useTouches(chart: Chart, offsetX: SharedValue<number>) {
         origin.set({ x: first.x, y: first.y, offsetX: offsetX.get() });
         fingerX.set(first.x);
         manager.begin();
-        scheduleOnRN(down, first.x, first.y);
+        scheduleOnRN(down, first.x, first.y, first.absoluteX, first.absoluteY);
       })
       .onTouchesMove(({ allTouches: [first] }, manager) => {
         if (!first) return;
