@@ -1,8 +1,9 @@
 import { existsSync, truncateSync, writeFileSync } from 'node:fs';
+import { workbook } from '../packages/core/src/testing/workbooks';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/test';
 
-const SAMPLE = '../shared/samples/plans/ganttproject-ko.csv';
+const SAMPLE = '../shared/samples/plans/ganttproject-ko.gan';
 
 const KITCHEN = [
   'Title,Start,End,Progress,Depends on',
@@ -78,21 +79,20 @@ test('a column is reassigned and an ambiguous date is asked about', async ({ pag
   await expect(barOf(page, 'Roof')).toHaveAccessibleName(/Apr(il)? 3.*Apr(il)? 9/);
 });
 
-test('a dropped file goes after the tasks of an existing project', async ({ page, isMobile }) => {
-  test.skip(isMobile, 'Phones have nothing to drop from.');
+test('a file dropped on the Planner goes after the tasks of an existing project @any-size', async ({ page }) => {
   const sheet = sheetOf(page);
   await choose(page, csv('House.csv', ['title,start,end', 'Walls,2027-06-01,2027-06-04']));
   await button(sheet, 'Import 1 task').click();
   await expect(sheet).toBeHidden();
 
-  await button(page, 'Add').click();
-  await page.getByRole('menuitem', { name: /^Import/ }).click();
   const dataTransfer = await page.evaluateHandle(() => {
     const data = new DataTransfer();
     data.items.add(new File(['title,end\nRoof,2027-06-08'], 'more.csv'));
     return data;
   });
-  await button(sheet, 'Choose a file').dispatchEvent('drop', { dataTransfer });
+  await page.getByTestId('timeline').dispatchEvent('dragenter', { dataTransfer });
+  await expect(page.getByText('Drop to import')).toBeVisible();
+  await page.getByTestId('timeline').dispatchEvent('drop', { dataTransfer });
   await expect(sheet).toContainText('1 task has no start date');
   await expect(sheet).toContainText('Another project needs the Starter Pack.');
   await sheet.getByRole('combobox', { name: 'Import into' }).click();
@@ -102,6 +102,36 @@ test('a dropped file goes after the tasks of an existing project', async ({ page
 
   await expect(page.getByTestId(/^row-/)).toHaveText([/Walls/, /Roof/]);
   await expect(page.getByTestId(/^project-/)).toHaveCount(1);
+});
+
+test('a workbook’s sheet and a file’s encoding can be changed, and rows can be pasted @any-size', async ({ page }) => {
+  const sheet = sheetOf(page);
+  const pick = async (name, option) => {
+    await sheet.getByRole('combobox', { name, exact: true }).click();
+    await page.getByRole('option', { name: option }).click();
+  };
+  const list = (...cells) => cells.map((text) => `<row><c t="str"><v>${text}</v></c></row>`).join('');
+  const sheets = { Spring: list('Task', 'Sow'), Autumn: list('Task', 'Reap') };
+  await choose(page, { name: 'Farm.xlsx', mimeType: '', buffer: Buffer.from(workbook({ sheets })) });
+  await expect(sheet.getByRole('listitem')).toContainText('Sow');
+  await expect(sheet).toContainText('1 other sheet is left out.');
+  await pick('Sheet', 'Autumn');
+  await expect(sheet.getByRole('listitem')).toContainText('Reap');
+
+  await choose(page, { name: 'Haus.csv', mimeType: '', buffer: Buffer.from('Aufgabe\nGröße prüfen\n', 'latin1') });
+  await expect(sheet.getByRole('listitem')).toContainText('Größe prüfen');
+  await pick('Text encoding', /^Cyrillic/);
+  await expect(sheet.getByRole('listitem')).toContainText('GrцЯe prьfen');
+
+  await page.evaluate(() => {
+    const clipboardData = new DataTransfer();
+    clipboardData.setData('text/plain', 'Task\tEnd\tAfter\tOwner\nA\t2027-06-01\t\tSam\nB\t2027-06-04\t1SS+2d\t\n');
+    document.activeElement.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
+  });
+  await expect(sheet.getByRole('listitem').last()).toContainText('after A (SS+2)');
+  await expect(sheet).toContainText('1 person matches no member of the project');
+  await button(sheet, 'Import 2 tasks').click();
+  await expect(page.getByTestId(/^project-/)).toContainText('Pasted plan');
 });
 
 test('a broken or oversized file gets its cause and changes nothing @any-size', async ({ page }, testInfo) => {
@@ -115,7 +145,7 @@ test('a broken or oversized file gets its cause and changes nothing @any-size', 
   await choose(page, csv('open.csv', ['title', 'Walls', '"Roof']));
   await expect(alert).toContainText('Row 3 has a quotation mark that is not closed');
   await choose(page, csv('book.csv', ['PK\u0003\u0004\0\0']));
-  await expect(alert).toContainText('This is not UTF-8 text');
+  await expect(alert).toContainText('The workbook is damaged or incomplete.');
   await choose(page, csv('leap.csv', ['title,end', 'Roof,31/02/2027']));
   await expect(alert).toContainText('Row 2: “31/02/2027” is not a valid date.');
   await choose(page, csv('typo.csv', ['title,end', 'Roof,20226-06-03']));
@@ -124,10 +154,11 @@ test('a broken or oversized file gets its cause and changes nothing @any-size', 
   await expectNothingImported(page);
 });
 
-test('a real GanttProject export comes in whole @any-size', async ({ page }) => {
+test('a real GanttProject file comes in whole @any-size', async ({ page }) => {
   test.skip(!existsSync(SAMPLE), 'The sample files are not here.');
   await choose(page, SAMPLE);
-  await expect(sheetOf(page)).toContainText('27 tasks · 22 nested · 18 links');
+  await expect(sheetOf(page)).toContainText('27 tasks · 22 nested · 18 links · 6 milestones');
+  await expect(sheetOf(page)).toContainText('Task colors');
   await button(page, 'Import 27 tasks').click();
   await button(page, 'Unlock Pro monthly').click();
   await expect(page.getByTestId(/^project-/)).toContainText(/ganttproject-ko\s*27/);

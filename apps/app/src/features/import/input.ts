@@ -19,6 +19,12 @@ function checkSize(bytes: number): void {
   fail(t`It is ${size} MB, and the limit is ${limit} MB.`);
 }
 
+/** The detector unpacks its tables on first use, which goes unnoticed while the user looks for a file. */
+export async function warmUp(): Promise<void> {
+  const detect = await loadEncodingDetector().catch(() => null);
+  detect?.(Uint8Array.of(0x41));
+}
+
 /** Fetches what was offered. Throws a `JobFailure` with the cause. */
 export async function inputOf(offer: Offer): Promise<Input> {
   if ('pasted' in offer) {

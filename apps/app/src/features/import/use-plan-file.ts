@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Job, JobFailure, type Progress } from '@/components/job/job';
 import { pickFiles, watchFileDrops } from '@/platform/files';
 import { readClipboard, watchPastes } from '@/platform/pasting';
-import { inputOf } from './input';
+import { inputOf, warmUp } from './input';
 import { useOffered, type Offer } from './offered';
 import { runSteps } from './run-steps';
 import { describeRefusal } from './wording/describe';
@@ -66,11 +66,13 @@ export function usePlanFile() {
 
   const fail = (message: string) => setFile({ status: 'failed', message });
 
-  const choose = () =>
+  function choose(): void {
     void pickFiles({ types: [...TYPES, ...REFUSED_TYPES] }).then(
       (files) => open({ files }),
       () => fail(t`The file could not be fetched. Try again, or choose another.`),
     );
+    void warmUp();
+  }
 
   const paste = () =>
     void readClipboard().then(

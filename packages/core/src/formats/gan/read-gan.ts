@@ -5,7 +5,7 @@ import { checkPlan, checkRoom } from '../plan/check-plan';
 import { wholeLag } from '../plan/lags';
 import { EXTRAS, type Extra, type Person, type Plan, type PlanTask } from '../plan/plan';
 import { refuse } from '../plan/refusal';
-import { datesFrom, readIsoDay, readPercent, readTitle } from '../plan/values';
+import { datesFrom, dayReader, readPercent, readTitle } from '../plan/values';
 import type { WarningLog } from '../plan/warnings';
 import type { TextPiece } from '../text';
 import { readXml, type Attribute, type XmlListener } from '../xml/read-xml';
@@ -32,6 +32,7 @@ class GanFile implements XmlListener {
   readonly allocations: { taskId: string; personId: string; inCharge: boolean }[] = [];
   readonly extras = new Set<Extra>();
   private section = '';
+  private readonly readDay = dayReader();
   private readonly openTasks: number[] = [];
 
   constructor(private readonly warnings: WarningLog) {}
@@ -65,7 +66,7 @@ class GanFile implements XmlListener {
     const parent = this.openTasks.at(-1) ?? null;
     this.byId.set(attribute('id'), tasks.length);
     this.openTasks.push(tasks.length);
-    this.times.push({ start: readIsoDay({ row, text: attribute('start') }), duration: attribute('duration') });
+    this.times.push({ start: this.readDay({ row, text: attribute('start') }), duration: attribute('duration') });
     tasks.push({
       row,
       title: readTitle({ row, text: attribute('name') }, this.warnings),

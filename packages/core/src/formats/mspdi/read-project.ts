@@ -7,7 +7,7 @@ import { wholeLag, type WrittenLag } from '../plan/lags';
 import { parentsByDepth } from '../plan/nesting';
 import { EXTRAS, type Extra, type Person, type Plan } from '../plan/plan';
 import { refuse } from '../plan/refusal';
-import { datesFrom } from '../plan/values';
+import { datesFrom, dayReader } from '../plan/values';
 import type { WarningLog } from '../plan/warnings';
 import type { TextPiece } from '../text';
 import { readXml } from '../xml/read-xml';
@@ -59,6 +59,7 @@ function* readItems(pieces: Iterable<TextPiece>, warnings: WarningLog) {
   const people = new Map<string, Person>();
   const assignments: [taskUid: string, resourceUid: string][] = [];
   const extras = new Set<Extra>();
+  const readDay = dayReader();
 
   function onItem(item: XmlRecord): void {
     if (item.name === 'Calendar') calendars.push(item);
@@ -67,7 +68,7 @@ function* readItems(pieces: Iterable<TextPiece>, warnings: WarningLog) {
       people.set(item.text('UID'), { name: item.text('Name'), email: item.text('EmailAddress') });
     } else if (item.name === 'Task' && !isNoTask(item)) {
       checkRoom(tasks.length);
-      tasks.push(readTask(item, tasks.length + 1, warnings));
+      tasks.push(readTask(item, tasks.length + 1, readDay, warnings));
       noteExtras(item, project.text('CalendarUID'), extras);
     }
   }

@@ -2,7 +2,7 @@ import type { Day } from '../../model/day';
 import type { LinkType } from '../../model/schemas';
 import type { Extra, PlanTask } from '../plan/plan';
 import { refuse } from '../plan/refusal';
-import { readIsoDay, readPercent, readTitle } from '../plan/values';
+import { readPercent, readTitle, type ReadDay } from '../plan/values';
 import type { WarningLog } from '../plan/warnings';
 import { LINK_TYPE_CODES, START_NO_EARLIER_THAN } from './codes';
 import type { XmlRecord } from './records';
@@ -63,7 +63,7 @@ export const isNoTask = (record: XmlRecord): boolean =>
   record.isSet('IsNull') || (record.text('OutlineLevel') === '0' && !(Number(record.text('ID')) > 0));
 
 /** `place` counts from 1, and stands in for a missing ID, which is the row that MS Project shows. */
-export function readTask(record: XmlRecord, place: number, warnings: WarningLog): WrittenTask {
+export function readTask(record: XmlRecord, place: number, readDay: ReadDay, warnings: WarningLog): WrittenTask {
   const row = Number(record.text('ID')) || place;
   const title = readTitle({ row, text: record.text('Name') }, warnings);
   if (record.isUnset('Active')) warnings.add('inactive', row, title);
@@ -82,8 +82,8 @@ export function readTask(record: XmlRecord, place: number, warnings: WarningLog)
     },
     uid: record.text('UID'),
     level: levelOf(record, row),
-    start: readIsoDay({ row, text: record.text('Start') || record.text('ManualStart') }),
-    finish: readIsoDay({ row, text: record.text('Finish') || record.text('ManualFinish') }),
+    start: readDay({ row, text: record.text('Start') || record.text('ManualStart') }),
+    finish: readDay({ row, text: record.text('Finish') || record.text('ManualFinish') }),
     duration,
     links: record.all('PredecessorLink').map((link) => readLink(link, row)),
   };

@@ -13,14 +13,21 @@ export function readPercent({ row, text }: Spot): number {
   return percent >= 0 && percent <= 100 ? wholePercent(percent) : refuse({ code: 'bad_progress', row, text });
 }
 
-/** The day of an ISO date or time as written, whatever its zone. Undefined for no text. */
-export function readIsoDay({ row, text }: Spot): Day | undefined {
-  if (text === '') return undefined;
+function isoDay({ row, text }: Spot): Day {
   const [date = ''] = text.split(/[T Z]/, 1);
   const day = fromIso(date);
   if (day !== null) return day;
   const year = Number(/^(\d{4,})-/.exec(date)?.[1]);
   return refuse(year < FIRST_YEAR || year > LAST_YEAR ? badYear({ row, text }) : { code: 'bad_date', row, text });
+}
+
+/** The day of an ISO date or time as written, whatever its zone. Undefined for no text. */
+export type ReadDay = (spot: Spot) => Day | undefined;
+
+/** It remembers, since a long plan has the same dates many times over. */
+export function dayReader(): ReadDay {
+  const known = new Map<string, Day>();
+  return (spot) => known.get(spot.text) ?? (spot.text ? known.set(spot.text, isoDay(spot)).get(spot.text) : undefined);
 }
 
 /** `days` working days, one at least, from a start or up to an end. `spot` is where the file gives that number. */

@@ -11,6 +11,9 @@ type Index = Map<string, number[]>;
 /** A spreadsheet may turn the id 6 into 6.0, and people write #6. */
 const keyOf = (text: string) => (/^\d+$/.test(text) ? text : fold(text).replace(/^#?(\d+)(\.0+|,00+)?$/, '$1'));
 
+/** Whether a reference, or any in a list of them, begins with something other than a number. */
+const STARTS_WITH_A_WORD = /(^|[,;|\n，；、] *)[^\s\d#０-９]/;
+
 function* indexOf(cells: string[]): Steps<Index> {
   const index: Index = new Map();
   yield* eachInSteps(cells, (cell, task) => {
@@ -41,7 +44,10 @@ export function* taskFinder(sheet: Sheet): Steps<FindTask> {
   const byPosition = !ids.some((cells) => cells.some((cell) => /^\d+$/.test(keyOf(cell))));
   // "3" may be the third task or outline number 3: only dotted references show that the file uses the outline.
   const usesOutline = references.some((cells) => cells.some((cell) => /^\d+\.[1-9]/.test(cell)));
-  const sources = [...ids, titles, ...(usesOutline ? sheet.columns('outline') : [])];
+  // Folding every title is slow, and most large files refer by number alone.
+  const usesWords = references.some((cells) => cells.some((cell) => STARTS_WITH_A_WORD.test(cell)));
+  const names = usesWords ? titles : titles.map((title) => (STARTS_WITH_A_WORD.test(title.charAt(0)) ? '' : title));
+  const sources = [...ids, names, ...(usesOutline ? sheet.columns('outline') : [])];
   const indexes: Index[] = [];
   for (const [source, cells] of sources.entries()) {
     indexes.push(yield* between(source / sources.length, (source + 1) / sources.length, indexOf(cells)));

@@ -53,7 +53,7 @@ export function* readWorkbook(archive: Archive): Steps<Workbook> {
     open(name, attribute, depth) {
       if (depth === 0 && name !== 'workbook') refuse({ code: 'other_zip' });
       if (name === 'workbookPr') from1904 ||= /^(1|true)$/.test(attribute('date1904'));
-      const part = name === 'sheet' && !/hidden/i.test(attribute('state')) && worksheets.get(attribute('id'));
+      const part = name === 'sheet' && !/hidden/i.test(attribute('state')) && worksheets.get(attribute(':id'));
       if (part) sheets.push({ name: attribute('name'), part });
     },
   });

@@ -5,7 +5,7 @@ import type { Steps } from '../../model/steps';
 import { refuse } from '../plan/refusal';
 import type { TextPiece } from '../text';
 
-/** The value of the attribute with that name, whatever its prefix, or else ''. Good only during the call. */
+/** The value of the attribute with that name, or else ''. `:id` is `id` with any prefix. Good only during the call. */
 export type Attribute = (name: string) => string;
 
 /** Names come without their prefixes. The root's `depth` is 0. */
@@ -36,12 +36,11 @@ function unescaped(raw: string): string {
   );
 }
 
-const localName = (name: string) => (name.includes(':') ? name.slice(name.indexOf(':') + 1) : name);
-
 /** Streams a document past the listener, until its end or until `enough`. Nothing is ever fetched or expanded. */
 export function* readXml(pieces: Iterable<TextPiece>, listener: XmlListener, enough = () => false): Steps<void> {
   const parser = new Parser();
-  let depth = 0;
+  // Without their prefixes.
+  const openNames: string[] = [];
   let text = '';
   let sinceTag = 0;
   let attributes: () => Record<string, string>;
@@ -49,20 +48,21 @@ export function* readXml(pieces: Iterable<TextPiece>, listener: XmlListener, eno
   const attribute: Attribute = (name) => {
     const all = attributes();
     let value = all[name];
-    if (value === undefined) for (const key in all) if (key.endsWith(`:${name}`)) value = all[key];
+    if (name.startsWith(':')) for (const key in all) if (key.endsWith(name)) value = all[key];
     return unescaped(value ?? '');
   };
   parser.on('openTag', (name, getAttributes) => {
-    if (depth > MAX_DEPTH) refuse({ code: 'broken_xml' });
+    if (openNames.length > MAX_DEPTH) refuse({ code: 'broken_xml' });
     attributes = getAttributes;
     text = '';
     sinceTag = 0;
-    listener.open?.(localName(name), attribute, depth);
-    depth++;
+    const local = name.slice(name.indexOf(':') + 1);
+    listener.open?.(local, attribute, openNames.length);
+    openNames.push(local);
   });
-  parser.on('closeTag', (name) => {
-    depth--;
-    listener.close?.(localName(name), text, depth);
+  parser.on('closeTag', () => {
+    const name = openNames.pop()!;
+    listener.close?.(name, text, openNames.length);
     text = '';
   });
   parser.on('text', (raw) => (text += unescaped(raw)));

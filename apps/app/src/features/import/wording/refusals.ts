@@ -5,7 +5,8 @@ export const REFUSALS: Record<PlanRefusal['code'], MessageDescriptor> = {
   empty: /* i18n */ { id: 'import.empty', message: 'The file is empty.' },
   binary: /* i18n */ {
     id: 'import.binary',
-    message: 'This is neither text nor a workbook. Save the plan as CSV, .xlsx or MS Project XML and try again.',
+    message:
+      'This is neither a workbook nor plain text: it has NUL bytes. Save the plan as CSV, .xlsx or MS Project XML and try again.',
   },
   not_a_table: /* i18n */ {
     id: 'import.not_a_table',
