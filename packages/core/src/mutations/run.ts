@@ -52,19 +52,13 @@ export interface Applied {
 
 export type Outcome = Applied | { refusal: Refusal };
 
-function parse(schema: z.ZodMiniType, args: unknown): unknown {
+export function parse<Schema extends z.ZodMiniType>(schema: Schema, args: unknown): z.output<Schema> {
   const result = schema.safeParse(args);
   return result.success ? result.data : refuse(invalid(result.error));
 }
 
-/** Works out what an edit changes, or why it is refused, without touching the state. Throws `NotLoaded`. */
-export function runMutation<Name extends MutationName>(
-  state: PlanReader,
-  name: Name,
-  args: ArgsOf<Name>,
-  context: Context,
-): Outcome {
-  const mutation: Mutation<z.ZodMiniType> = MUTATIONS[name];
+/** The scope in which an edit runs, and what its changes come to once it has. */
+export function beginEdit(state: PlanReader, context: Context) {
   const locked = new Set<Feature>();
   let skipped = 0;
   const scope: Scope = {
@@ -80,15 +74,30 @@ export function runMutation<Name extends MutationName>(
       skipped++;
     },
   };
+  function outcomeOf(changes: readonly Change[]): Outcome {
+    // The plan comes last and names its dearest feature, so that one unlock is sure to let the edit through.
+    const features = [...locked];
+    const feature = features.find((each) => FEATURE_TIERS[each] === 'pro') ?? features[0];
+    return feature ? { refusal: { code: 'plan', feature } } : { refusal: null, changes, skipped };
+  }
+  return { scope, outcomeOf };
+}
+
+/** Works out what an edit changes, or why it is refused, without touching the state. Throws `NotLoaded`. */
+export function runMutation<Name extends MutationName>(
+  state: PlanReader,
+  name: Name,
+  args: ArgsOf<Name>,
+  context: Context,
+): Outcome {
+  const mutation: Mutation<z.ZodMiniType> = MUTATIONS[name];
+  const { scope, outcomeOf } = beginEdit(state, context);
   try {
     mutation.run(scope, parse(mutation.args, args));
     const changes = scope.draft.changes();
     checkAccess(state, scope, changes);
     checkStructure(scope.draft, changes);
-    // The plan comes last and names its dearest feature, so that one unlock is sure to let the edit through.
-    const features = [...locked];
-    const feature = features.find((each) => FEATURE_TIERS[each] === 'pro') ?? features[0];
-    return feature ? { refusal: { code: 'plan', feature } } : { refusal: null, changes, skipped };
+    return outcomeOf(changes);
   } catch (error) {
     if (error instanceof Refused) return { refusal: error.refusal };
     throw error;

@@ -52,8 +52,12 @@ export class PlanState implements PlanReader {
     const tree = new ProjectTree();
     tree.write(tasks, links);
     tree.comments.write(comments);
-    this.trees.set(projectId, tree);
+    this.adopt(projectId, tree);
     return tree;
+  }
+
+  adopt(projectId: string, tree: ProjectTree): void {
+    this.trees.set(projectId, tree);
   }
 
   write(rows: Rows): Written {

@@ -7,10 +7,13 @@
  * 3. When another tab or the server has written first, pending edits are run again on top, so every rule still holds.
  * 4. Every project that the store's log or outbox touches is loaded; the others load when asked for.
  */
+import { between, type Steps } from '../model/steps';
+import { importInSteps, treeInSteps, type ImportArgs } from '../mutations/import-in-steps';
 import type { Context } from '../mutations/mutation';
 import type { Refusal } from '../mutations/refusal';
 import { runMutation, type Applied, type ArgsOf, type MutationName, type Outcome } from '../mutations/run';
 import type { PlanState, Written } from '../state/plan-state';
+import type { ProjectTree } from '../state/project-tree';
 import { mergeRows, noRows, rowsOf } from '../state/rows';
 import { ACCOUNT_STREAM, type Commit, type NotSent, type Operation, type StreamState } from './commit';
 import { failureOf, type KeyValueStore, type StorageFailure } from './key-value';
@@ -51,6 +54,8 @@ export class Replica {
   private stopWatching: (() => void) | null = null;
   private head = EMPTY_HEAD;
   private lastStamp = 0;
+  /** Counts the writes to `state`. */
+  private writes = 0;
   private queue: Promise<unknown> = Promise.resolve();
   private readonly listeners = new Set<(event: ReplicaEvent) => void>();
 
@@ -115,17 +120,21 @@ export class Replica {
 
   /** Shows the edit at once and starts saving it. Throws `NotLoaded`. */
   mutate<Name extends MutationName>(name: Name, args: ArgsOf<Name>): Made | { refusal: Refusal } {
-    const { now, newId } = this.options;
-    const stamp = (this.lastStamp = now());
+    const stamp = (this.lastStamp = this.options.now());
     const outcome = this.check(name, args, stamp);
+    return outcome.refusal ? outcome : this.make({ name, args, stamp }, outcome);
+  }
+
+  /** As `mutate` for a checked plan, in steps. Nothing shows before the last, so it can be dropped at any other. */
+  *import(args: ImportArgs): Steps<Made | { refusal: Refusal }> {
+    const { state, writes, userId } = this;
+    const stamp = this.options.now();
+    const outcome = yield* between(0, 0.75, importInSteps(state, args, { ...this.options, userId, stamp }));
     if (outcome.refusal) return outcome;
-    const id = newId();
-    if (outcome.changes.length > 0) {
-      const seenIn = (stream: string) => this.streams[stream]?.cursor?.at ?? 0;
-      this.copy.add(splitEdit(this.state, { id, name, args, stamp }, outcome.changes, seenIn, newId));
-      void this.saved();
-    }
-    return { ...outcome, id };
+    const tree = args.newProject && (yield* between(0.75, 1, treeInSteps(outcome.changes)));
+    // What it was checked against has changed meanwhile.
+    if (state !== this.state || (!tree && writes !== this.writes)) return this.mutate('importPlan', args);
+    return this.make({ name: 'importPlan', args, stamp }, outcome, tree);
   }
 
   /** Saves what is unsaved. Resolves to false if the store failed; `failure` then says why. */
@@ -171,7 +180,19 @@ export class Replica {
     });
   }
 
+  private make(edit: Pick<Operation, 'name' | 'args' | 'stamp'>, outcome: Applied, newTree?: ProjectTree): Made {
+    const { newId } = this.options;
+    const id = newId();
+    if (outcome.changes.length > 0) {
+      const seenIn = (stream: string) => this.streams[stream]?.cursor?.at ?? 0;
+      this.copy.add(splitEdit(this.state, { id, ...edit }, outcome.changes, seenIn, newId), newTree);
+      void this.saved();
+    }
+    return { ...outcome, id };
+  }
+
   private emit(event: ReplicaEvent): void {
+    if (event.type === 'written') this.writes++;
     for (const listener of this.listeners) listener(event);
   }
 

@@ -1,6 +1,7 @@
 import type { Refusal } from '../mutations/refusal';
 import { runMutation, type ArgsOf, type MutationName } from '../mutations/run';
 import { PlanState, type Written } from '../state/plan-state';
+import type { ProjectTree } from '../state/project-tree';
 import { byProject, countRows, mergeRows, rowsOf } from '../state/rows';
 import { ACCOUNT_STREAM, type Commit, type NotSent, type StreamState } from './commit';
 import { changesIn, type Pending } from './operations';
@@ -35,9 +36,13 @@ export class WorkingCopy {
     this.state = new PlanState(storedCounts);
   }
 
-  add(edits: readonly Pending[]): void {
+  /** `newTree` has the tasks and links already, of the project that the edits create. */
+  add(edits: readonly Pending[], newTree?: ProjectTree): void {
     this.pending.push(...edits);
-    this.observer.written(this.state.write(rowsOf(edits.flatMap((edit) => edit.changes))));
+    const rows = rowsOf(edits.flatMap((edit) => edit.changes));
+    if (newTree) this.state.adopt(rows.projects[0]!.id, newTree);
+    const written = this.state.write(newTree ? { ...rows, tasks: [], links: [] } : rows);
+    this.observer.written({ ...written, rows });
   }
 
   /** Slides the commits in under the pending edits, running again those of the streams that they touch. */
