@@ -19,9 +19,25 @@ const MISSING = [
   /\b(?:localStorage|sessionStorage|indexedDB|navigator\.locks)\./,
 ];
 
-/** @type {{ file: string, uses: string, why: string }[]} */
-const NEVER_REACHED = [];
+/** The start of a path under node_modules, and what may be named there. */
+const HARMLESS = {
+  // Each tests for it first.
+  'uuid/dist/v4': 'randomUUID',
+  '@formatjs/intl-supportedvaluesof/': 'supportedValuesOf',
+  '@exodus/bytes/': 'TextDecoder',
+  // In a function that nothing calls.
+  '@formatjs/': 'ListFormat',
+  'expo/src/async-require/': 'Worker',
+  'expo/src/winter/TextDecoderStream': 'TextDecoder',
+  // Only its asynchronous classes start one, and the app uses the others.
+  'fflate/': 'Worker',
+  // platform/encoding-detector.ts gives it a full decoder first.
+  'jschardet/': 'TextDecoder',
+  // The keys of a `require.context` are an array.
+  'expo-router/build/get': '.keys()',
+};
 
+const COMMENT = /^\s*(?:\/\/|\/?\*)/;
 const ANY_MISSING = new RegExp(MISSING.map(({ source }) => source).join('|'), 'g');
 
 /**
@@ -32,10 +48,12 @@ const ANY_MISSING = new RegExp(MISSING.map(({ source }) => source).join('|'), 'g
 export function findGaps(code, sourceMap) {
   const map = new SourceMap(JSON.parse(sourceMap));
   return code.split('\n').flatMap((text, line) =>
-    [...text.matchAll(ANY_MISSING)].flatMap(({ 0: use, index }) => {
+    (COMMENT.test(text) ? [] : [...text.matchAll(ANY_MISSING)]).flatMap(({ 0: use, index }) => {
       const entry = map.findEntry(line, index);
       const [source, at] = 'originalSource' in entry ? [entry.originalSource, entry.originalLine + 1] : ['', 0];
-      const allowed = NEVER_REACHED.some(({ file, uses }) => source.includes(file) && use.includes(uses));
+      const allowed = Object.entries(HARMLESS).some(
+        ([path, name]) => source.includes(`node_modules/${path}`) && use.includes(name),
+      );
       return allowed ? [] : `  ${source}:${at}: ${use}`;
     }),
   );

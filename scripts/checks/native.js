@@ -21,10 +21,8 @@ const HERMESC = {
 export async function exportNative(options) {
   const output = join(CACHE, 'native');
   const platforms = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  await runExpo(
-    ['export', ...platforms, '--no-bytecode', '--source-maps', ...ALL_CORES, '--output-dir', output],
-    options,
-  );
+  const readable = ['--no-bytecode', '--no-minify', '--source-maps'];
+  await runExpo(['export', ...platforms, ...readable, ...ALL_CORES, '--output-dir', output], options);
 
   const bundles = PLATFORMS.map((platform) => {
     const folder = join(output, '_expo/static/js', platform);
@@ -32,7 +30,7 @@ export async function exportNative(options) {
   });
   const gaps = bundles.flatMap((path) => findGaps(readFileSync(path, 'utf8'), readFileSync(`${path}.map`, 'utf8')));
   if (gaps.length > 0) {
-    const advice = 'If one is never reached on a phone, say why in scripts/checks/hermes-gaps.js.';
+    const advice = 'If one is harmless, say why in scripts/checks/hermes-gaps.js.';
     throw new Failure(['Phones lack these:', ...new Set(gaps), advice].join('\n'));
   }
 
