@@ -8,7 +8,7 @@
 import type { TaskNode } from '../state/nodes';
 import type { ProjectTree } from '../state/project-tree';
 import { leavesStart, linkSlack, reachesEnd } from './link-rules';
-import { isExit, nodeAt, pointsLastFirst } from './points';
+import { isExit, nodeAt, visitLastFirst } from './points';
 import type { WorkingCalendar } from './working-days';
 
 /** It describes the tree as it was when asked for. */
@@ -38,6 +38,7 @@ export function criticalPath(tree: ProjectTree, calendar: WorkingCalendar): Crit
     for (const { from, to, link } of node.edges) {
       if (from !== node) continue;
       const yields = (reachesEnd(link) ? endYields : startYields)[to.index]!;
+      if (yields >= (leavesStart(link) ? start : end)) continue;
       const room = linkSlack(link, summary, to.summary, calendar) + yields;
       if (leavesStart(link)) start = Math.min(start, room);
       else end = Math.min(end, room);
@@ -61,9 +62,6 @@ export function criticalPath(tree: ProjectTree, calendar: WorkingCalendar): Crit
     endYields[index] = end;
   }
 
-  for (const point of pointsLastFirst(tree, tree.roots)) {
-    if (isExit(point)) leave(nodeAt(tree, point));
-    else enter(nodeAt(tree, point));
-  }
+  visitLastFirst(tree, tree.roots, (point) => (isExit(point) ? leave : enter)(nodeAt(tree, point)));
   return { slackOf: (node) => slack[node.index] ?? 0, isCritical: (node) => slack[node.index] === 0 };
 }

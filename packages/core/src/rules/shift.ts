@@ -13,7 +13,7 @@ import type { ProjectTree } from '../state/project-tree';
 import { canEditAll, canEditTask } from './access';
 import { earliestDates, heldDate, isBroken, leavesStart, limitOf, reachesEnd, typeOf } from './link-rules';
 import { isMilestone } from './milestone';
-import { isExit, nodeAt, pointsLastFirst } from './points';
+import { isExit, nodeAt, visitLastFirst, type Point } from './points';
 import type { WorkingCalendar } from './working-days';
 
 /** The latest limit of each type among the links that hold a task back. */
@@ -114,7 +114,9 @@ export function shiftFollowing(tree: ProjectTree, moved: readonly TaskNode[], ca
     }
   }
 
-  for (const point of pointsLastFirst(tree, origins).reverse()) {
+  const points: Point[] = [];
+  visitLastFirst(tree, origins, (point) => points.push(point));
+  for (const point of points.reverse()) {
     const node = nodeAt(tree, point);
     if (isExit(point)) {
       const movedEnd = movedEnds.get(node);
