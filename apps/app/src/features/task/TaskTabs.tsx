@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { usePanel } from '@/data/panel';
 import { Segmented } from '@/ui/Segmented';
 
-export type TaskTab = 'details' | 'comments';
+type TaskTab = 'details' | 'comments';
 
 export const useTaskTab = (): TaskTab => usePanel((panel) => (panel?.kind === 'task' && panel.tab) || 'details');
 
