@@ -75,7 +75,7 @@ test('a reset reaches every tab, and a reply that comes after it writes nothing 
   await expect(page.getByRole('dialog')).toContainText('1 edit has not reached the server.');
   reachable = true;
   await button(page, 'Sync first').click();
-  await expect(page.getByRole('dialog')).not.toContainText('not reached the server');
+  await expect(page.getByRole('dialog')).toContainText('Everything is synced.');
 
   // The other tab's requests are answered by the server, and the answers kept back. So is each tab's restart.
   const [replies, restarts] = [[], []];

@@ -35,9 +35,12 @@ function apiClient({ keyId, issuerId, bundleId }: AppleSettings, key: string, en
   return new Client(key, keyId, issuerId, bundleId, environment);
 }
 
-function keyOf({ productId, originalTransactionId: id, environment }: Transaction): PurchaseKey | undefined {
+function keyOf(transaction: Transaction): PurchaseKey | undefined {
+  const { productId, originalTransactionId: id, environment, purchaseDate: paidAt } = transaction;
   const product = productWithId(productId);
-  return product && id ? { store: 'apple', id, product, test: environment !== Environment.PRODUCTION } : undefined;
+  return product && id
+    ? { store: 'apple', id, product, test: environment !== Environment.PRODUCTION, paidAt }
+    : undefined;
 }
 
 export function appleClient(settings: AppleSettings): AppleClient {
@@ -87,6 +90,8 @@ export function appleClient(settings: AppleSettings): AppleClient {
       .find((each) => each.originalTransactionId === purchase.id);
     if (!last) return null;
     const { transaction, standing } = await read(last.signedTransactionInfo);
+    if ((transaction.purchaseDate ?? 0) < (purchase.paidAt ?? 0))
+      throw new Error('The App Store has not caught up yet.');
     const renewal = await verifier.verifyAndDecodeRenewalInfo(last.signedRenewalInfo ?? '');
     const graceEnd = last.status === Status.BILLING_GRACE_PERIOD ? renewal.gracePeriodExpiresDate : undefined;
     return {

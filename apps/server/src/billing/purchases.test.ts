@@ -156,6 +156,17 @@ onEachDriver({ env: stores.env, now }, (server) => {
     expect([await tier(first), await tier(second)]).toEqual(['free', 'pro']);
   });
 
+  test('a new subscription is not taken for ended while Apple still reports the old one', async () => {
+    const user = await newUser();
+    const { sale, body } = await stores.sell('apple', 'pro');
+    sale.expiresAt -= 200 * DAY;
+    const log = vi.spyOn(console, 'error').mockImplementation(() => {});
+    expect(await redeem(user, body)).toBe('503 store_unavailable');
+    log.mockRestore();
+    sale.expiresAt += 200 * DAY;
+    expect(await redeem(user, body)).toBe('200');
+  });
+
   test.each(['starter', 'pro'])('a pending %s unlocks once it is paid, with the app closed', async (product) => {
     const { user, sale, outcome } = await buy('google', product, { state: 'pending' });
     expect([outcome, await tier(user), sale.acknowledged]).toEqual(['402 purchase_pending', 'free', false]);

@@ -14,6 +14,8 @@ export interface PurchaseKey {
   product: Product;
   /** Made in a sandbox or by a licence tester, so no money was paid. */
   test: boolean;
+  /** From a signed proof: when its payment was made. An answer about an earlier one is out of date. */
+  paidAt?: number;
 }
 
 /** A purchase, as its store sees it now. */

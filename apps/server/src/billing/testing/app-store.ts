@@ -17,6 +17,7 @@ export const transactionOf = (sale: Sale) => ({
   originalTransactionId: sale.id,
   productId: PRODUCT_IDS[sale.product],
   appAccountToken: sale.buyer,
+  purchaseDate: sale.expiresAt - 30 * MS_PER_DAY,
   expiresDate: sale.product === 'pro' ? sale.expiresAt : undefined,
   revocationDate: sale.state === 'refunded' ? Date.now() : undefined,
 });

@@ -1,5 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
 import { useCalendars } from '@/data/calendar';
 import { carryOverUnlock } from '@/data/entitlements';
 import { useSession } from '@/data/session';
@@ -22,7 +23,9 @@ export function ResetForm({ onCancel }: { onCancel: () => void }) {
   const [local, reloadLocal] = useLocalProjects();
   const { unsent, canSync } = useUnsent();
   const calendars = useCalendars((state) => (calendarSource.files ? state.calendars.length : 0));
-  const canSave = canSync || local.length > 0;
+  // Once offered it stays, so that a sync which ends by itself cannot put the erasing button under a finger.
+  const [offersSync, setOffersSync] = useState(false);
+  if (!offersSync && (canSync || local.length > 0)) setOffersSync(true);
   const stuck = failed === 'reset';
 
   async function sync() {
@@ -48,10 +51,10 @@ export function ResetForm({ onCancel }: { onCancel: () => void }) {
       message={message.join(' ')}
       error={stuck ? t`Some files or reminders could not be removed. Everything else can still be erased.` : error}
       actions={[
-        canSave && { label: t`Sync first`, busy: busy === 'sync', onPress: () => run('sync', sync) },
+        offersSync && { label: t`Sync first`, busy: busy === 'sync', onPress: () => run('sync', sync) },
         {
           label: stuck ? t`Erase the rest` : t`Erase and reset`,
-          variant: canSave ? 'danger' : 'destructive',
+          variant: offersSync ? 'danger' : 'destructive',
           busy: busy === 'reset',
           onPress: () => run('reset', () => resetApp({ regardless: stuck })),
         },
@@ -61,6 +64,7 @@ export function ResetForm({ onCancel }: { onCancel: () => void }) {
       {losses.length > 0 && (
         <Banner inset tone="warning" message={[...losses, t`Resetting now loses that work.`].join(' ')} />
       )}
+      {offersSync && losses.length === 0 && <Banner inset message={t`Everything is synced.`} />}
       {local.length > 0 && <ProjectNames projects={local} />}
     </Step>
   );

@@ -1,9 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
+import type { BillingReply } from '@team-gantt/core/api/billing';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { api } from '@/data/api';
 import { notify } from '@/data/notices';
 import { replica } from '@/data/replica';
+import { useServerData } from '@/data/server-data';
 import type { Session } from '@/data/session';
 import { syncNow } from '@/data/sync';
 import { Banner } from '@/ui/Banner';
@@ -20,6 +22,7 @@ export function DeleteAccount({ session, onCancel }: { session: Session; onCance
   const { t } = useLingui();
   const { run, busy, error } = useAction();
   const { email, userId } = session;
+  const subscription = useServerData<BillingReply>('/entitlements/billing').data?.subscription;
 
   // Only after a sync does the list include projects made on other devices.
   const [synced, setSynced] = useState<boolean | null>(null);
@@ -59,6 +62,13 @@ export function DeleteAccount({ session, onCancel }: { session: Session; onCance
           tone="warning"
           message={t`Deleting an account needs a connection.`}
           action={{ label: t`Try again`, onPress: () => setSynced(null) }}
+        />
+      )}
+      {subscription?.renews && (
+        <Banner
+          inset
+          tone="warning"
+          message={t`This does not cancel Pro. Cancel it in the store first, or it goes on being charged.`}
         />
       )}
       {synced && (
