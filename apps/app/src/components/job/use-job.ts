@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { Feature } from '@team-gantt/core/rules/plans';
 import { useEffect, useRef, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { requirePlan } from '@/data/plan';
 import { useOpenAccount } from '@/data/replica';
 import { Job, type Progress } from './job';
@@ -16,7 +17,9 @@ const IDLE: JobState = { progress: null, error: null };
 
 /** Runs one job at a time, once the plan has the feature. Closing the screen or a change of account cancels it. */
 export function useJob(feature: Feature) {
-  const [state, setState] = useState(IDLE);
+  // React's own state would wait: scrypt yields with a priority above its scheduler's.
+  const [store] = useState(() => createStore(() => IDLE));
+  const [state, setState] = [useStore(store), store.setState];
   const running = useRef<AbortController>(null);
 
   function cancel(): void {
