@@ -1,5 +1,4 @@
 import type { Day } from '../model/day';
-import type { Dates } from '../model/records';
 import type { Summary } from './rollup';
 
 export type Status = 'done' | 'overdue' | 'dueToday' | 'upcoming';
@@ -9,6 +8,3 @@ export function statusOf({ endDate, progress }: Summary, today: Day): Status {
   if (endDate === today) return 'dueToday';
   return endDate < today ? 'overdue' : 'upcoming';
 }
-
-/** A handover on the same day is allowed. */
-export const isViolated = (predecessor: Dates, successor: Dates): boolean => successor.startDate < predecessor.endDate;
