@@ -140,7 +140,6 @@ export function Toolbar({ chart, monthRef, filterRef, empty, status }: ToolbarPr
           <MonthButton chart={chart} monthRef={monthRef} />
         )}
       </View>
-      {!roomy && finding && !empty && <FindStatus chart={chart} />}
       {!empty && <Button label={t`Today`} onPress={() => runCommand(chart, 'today')} style={styles.spaced} />}
       {roomy && !empty && (
         <Segmented

@@ -1,10 +1,13 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { Ref } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { useChart, type Chart } from '../chart';
+import { useBackButton } from '../use-back-button';
 import { hasCriteria, NO_CRITERIA } from './criteria';
 import { FilterButton } from './FilterButton';
 import { useAllRead } from './Finder';
@@ -24,13 +27,14 @@ function Summary({ chart }: { chart: Chart }) {
   );
 }
 
-/** In the toolbar: how many tasks match what, and the way out. */
-export function FindStatus({ chart }: { chart: Chart }) {
+/** How many tasks match what, and the way out. It is `narrow` in a name column. */
+export function FindStatus({ chart, narrow }: { chart: Chart; narrow?: boolean }) {
   const { t } = useLingui();
+  const wayOut = { label: t`Show all`, onPress: () => chart.find(NO_CRITERIA) };
   return (
-    <View style={styles.status}>
+    <View style={[styles.status, narrow && styles.narrow]}>
       <Summary chart={chart} />
-      <Button variant="plain" label={t`Show all`} onPress={() => chart.find(NO_CRITERIA)} />
+      {narrow ? <IconButton small icon={X} {...wayOut} /> : <Button variant="plain" {...wayOut} />}
     </View>
   );
 }
@@ -39,16 +43,14 @@ export function FindStatus({ chart }: { chart: Chart }) {
 export function FindBar({ chart, filterRef }: { chart: Chart; filterRef: Ref<View> }) {
   const { t } = useLingui();
   const active = useChart(chart, (state) => hasCriteria(state.criteria));
+  const close = useCallback(() => chart.set({ criteria: NO_CRITERIA, searching: false }), [chart]);
+  useBackButton(close);
   return (
     <View>
       <View style={styles.bar}>
         <SearchField chart={chart} autoFocus={!active} />
         <FilterButton chart={chart} ref={filterRef} />
-        <Button
-          variant="plain"
-          label={t`Done`}
-          onPress={() => chart.set({ criteria: NO_CRITERIA, searching: false })}
-        />
+        <Button variant="plain" label={t`Close`} onPress={close} />
       </View>
       {active && (
         <View style={styles.below}>
@@ -60,7 +62,8 @@ export function FindBar({ chart, filterRef }: { chart: Chart; filterRef: Ref<Vie
 }
 
 const styles = StyleSheet.create({
-  status: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4, marginHorizontal: 12 },
+  status: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4, marginStart: 12, marginEnd: 12 },
+  narrow: { flex: 1, justifyContent: 'space-between', marginEnd: -12, marginStart: 0 },
   summary: { flexShrink: 1 },
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingStart: 12, paddingEnd: 8 },
   below: { paddingHorizontal: 16, paddingBottom: 4 },

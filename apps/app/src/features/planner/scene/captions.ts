@@ -19,7 +19,7 @@ const AMPLE = 150;
  */
 export interface Captions {
   title: 'inside' | 'after' | 'before' | 'pinned' | 'offStart' | 'offEnd';
-  badge: 'after' | 'inside' | 'pinned' | 'none';
+  badge: 'after' | 'before' | 'inside' | 'pinned' | 'none';
 }
 
 function emsOf(char: string): number {

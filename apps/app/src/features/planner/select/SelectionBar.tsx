@@ -9,7 +9,7 @@ import Indent from 'lucide-react-native/icons/list-indent-increase';
 import Trash from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
-import { useRef, useState, type RefObject } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/ui/Button';
 import type { Icon } from '@/ui/icon';
@@ -22,6 +22,7 @@ import { runCommand, type CommandName } from '../input/commands';
 import { keyHint } from '../input/keys';
 import { applies } from '../menu-items';
 import { RowMenu } from '../RowMenu';
+import { useBackButton } from '../use-back-button';
 import { countOf, targetsOf } from './picking';
 
 /** Takes the toolbar's place while tasks are picked. `assignRef` is for the list of people to open under. */
@@ -51,10 +52,11 @@ export function SelectionBar({ chart, assignRef }: { chart: Chart; assignRef: Re
     return <IconButton {...props} hint={keyHint(name)} tone={danger ? 'late' : 'muted'} />;
   }
 
-  function leave() {
+  const leave = useCallback(() => {
     chart.set({ picked: null });
     chart.focus?.();
-  }
+  }, [chart]);
+  useBackButton(leave);
 
   const shared = chart.scene.sections.some(({ project }) => project.members.length > 1);
   return (
@@ -99,6 +101,8 @@ const useStyles = makeStyles(({ color }) => ({
     alignItems: 'center',
     paddingHorizontal: 8,
     backgroundColor: color.accentTint,
+    borderBottomWidth: 1,
+    borderColor: color.line,
   },
   wide: { gap: 4 },
   count: { minWidth: 120, paddingHorizontal: 4 },

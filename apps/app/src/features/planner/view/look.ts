@@ -72,6 +72,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
     beside: { ...absolute, ...line, height: rowHeight, gap: 8, pointerEvents: 'none' },
     atEnd: { justifyContent: 'flex-end' },
     caption,
+    captionOverArrow: { ...caption, paddingHorizontal: 2, borderRadius: 4, backgroundColor: color.surface },
     muted: { color: color.muted },
     badge: {
       fontSize: fontSize - 2,
@@ -150,10 +151,12 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
     busy: { ...absolute, height: 4, backgroundColor: color.arrow },
     crowded: {
       ...absolute,
-      color: color.surface,
-      backgroundColor: color.due,
+      color: color.due,
+      backgroundColor: color.dueTint,
+      borderWidth: 1,
+      borderColor: color.due,
       fontSize: 11,
-      lineHeight: 16,
+      lineHeight: 14,
       fontWeight: '600',
       textAlign: 'center',
       borderRadius: 3,

@@ -80,7 +80,7 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
   }
 
   const caption = (
-    <Label style={styles.caption} tone={muted}>
+    <Label style={title === 'before' ? styles.captionOverArrow : styles.caption} tone={muted}>
       {task.title}
     </Label>
   );
@@ -115,9 +115,9 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
         {title === 'after' && caption}
         {badge === 'after' && theBadge}
       </Box>
-      {title === 'before' && (
+      {(title === 'before' || badge === 'before') && (
         <Box style={styles.beside} tone={styles.atEnd} x={x - BAR_MARGIN - BEFORE_WIDTH} y={y} width={BEFORE_WIDTH}>
-          {caption}
+          {title === 'before' ? caption : theBadge}
         </Box>
       )}
     </>

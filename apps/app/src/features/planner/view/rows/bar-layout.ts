@@ -2,7 +2,7 @@ import type { DayRange } from '@team-gantt/core/model/day';
 import type { Dates } from '@team-gantt/core/model/records';
 import { isMilestone } from '@team-gantt/core/rules/milestone';
 import type { Summary } from '@team-gantt/core/rules/rollup';
-import { estimateWidth, placeCaptions, type Captions, type Stretch } from '../../scene/captions';
+import { BAR_MARGIN, estimateWidth, placeCaptions, type Captions, type Stretch } from '../../scene/captions';
 import { clamp } from '../../scene/clamp';
 import type { TaskRow } from '../../scene/scene';
 import { DIAMOND, stretchOf, stretchOfBar } from '../../scene/stretch';
@@ -45,13 +45,19 @@ export function captionsOf(canvas: Canvas, row: TaskRow, dates: Dates, screen: S
   const { dayWidth, metrics } = canvas.frame;
   const { node } = row;
   const titleWidth = node.children.length > 0 ? 0 : estimateWidth(node.task.title, metrics.fontSize);
-  return placeCaptions(
-    stretchOfBar(dayWidth, node, dates),
-    // However short, no title fits inside a diamond.
-    isMilestone(node) ? titleWidth + DIAMOND : titleWidth,
-    screen ? badgeWidth(canvas, node.summary, note) : 0,
-    screen && { left: screen.left, right: screen.right - trailingRoom(canvas, row) },
-  );
+  const bar = stretchOfBar(dayWidth, node, dates);
+  const badge = screen ? badgeWidth(canvas, node.summary, note) : 0;
+  const trailing = trailingRoom(canvas, row);
+  const free = screen && trailing > 0 ? { left: screen.left, right: screen.right - trailing } : screen;
+  // However short, no title fits inside a diamond.
+  const captions = placeCaptions(bar, isMilestone(node) ? titleWidth + DIAMOND : titleWidth, badge, free);
+  if (!free || captions.badge !== 'after' || (trailing === 0 && !note)) return captions;
+
+  // A badge may run off the screen, but not under the row's own marks, nor take a note with it.
+  const end = bar.right + BAR_MARGIN + (captions.title === 'after' ? titleWidth : 0) + badge;
+  if (end <= free.right) return captions;
+  const fitsBefore = captions.title !== 'before' && bar.left - BAR_MARGIN - badge >= free.left;
+  return { ...captions, badge: fitsBefore ? 'before' : trailing > 0 ? 'none' : 'after' };
 }
 
 /** A parent's or a project's bar is a thin line. Without a name column it lies under the name. */
