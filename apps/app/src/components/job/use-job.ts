@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { Feature } from '@team-gantt/core/rules/plans';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { requirePlan } from '@/data/plan';
 import { useOpenAccount } from '@/data/replica';
@@ -19,27 +19,27 @@ const IDLE: JobState = { progress: null, error: null };
 export function useJob(feature: Feature) {
   // React's own state would wait: scrypt yields with a priority above its scheduler's.
   const [store] = useState(() => createStore(() => IDLE));
-  const [state, setState] = [useStore(store), store.setState];
+  const state = useStore(store);
   const running = useRef<AbortController>(null);
 
-  function cancel(): void {
+  const cancel = useCallback(() => {
     running.current?.abort();
     running.current = null;
-    setState(IDLE);
-  }
+    store.setState(IDLE);
+  }, [store]);
   useEffect(() => {
     const stopWatching = useOpenAccount.subscribe(cancel);
     return () => {
       stopWatching();
       cancel();
     };
-  }, []);
+  }, [cancel]);
 
   /** `onDone` is not called for a job that failed or was cancelled. */
   async function run<T>(work: (job: Job) => Promise<T>, onDone: (result: T) => void): Promise<void> {
     if (running.current) return;
     const { signal } = (running.current = new AbortController());
-    const job = new Job(signal, (progress) => setState({ progress, error: null }));
+    const job = new Job(signal, (progress) => store.setState({ progress, error: null }));
     let error: string | null = null;
     try {
       if (await requirePlan(feature)) {
@@ -52,7 +52,7 @@ export function useJob(feature: Feature) {
     }
     if (signal.aborted) return;
     running.current = null;
-    setState({ progress: null, error });
+    store.setState({ progress: null, error });
   }
 
   return { ...state, run, cancel };
