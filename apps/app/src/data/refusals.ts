@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { FIRST_YEAR, LAST_YEAR } from '@team-gantt/core/model/day';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import type { Problem } from '@team-gantt/core/model/schemas';
@@ -17,8 +17,8 @@ export function describeProblem(field: string, problem: Problem): string {
       if (field === 'name') return t`Enter a name.`;
       return field === 'title' ? t`Enter a title.` : t`Enter a date.`;
     case 'too_long': {
-      const limit = i18n.number(LENGTHS[field] ?? 0);
-      return t`Use at most ${limit} characters.`;
+      const limit = LENGTHS[field] ?? 0;
+      return plural(limit, { one: 'Use at most # character.', other: 'Use at most # characters.' });
     }
     case 'out_of_range':
       if (field === 'progress') return t`Enter a whole number from 0 to 100.`;
@@ -42,9 +42,13 @@ export function describeRefusal(refusal: Refusal): string {
     case 'plan':
       return t`The plan of the project’s owner does not include this.`;
     case 'limit': {
-      const limit = i18n.number(LIMITS[refusal.limit]);
-      if (refusal.limit === 'parentDepth') return t`Tasks can be nested at most ${limit} levels deep.`;
-      return t`A project can hold at most ${limit} tasks.`;
+      const limit = LIMITS[refusal.limit];
+      if (refusal.limit === 'parentDepth')
+        return plural(limit, {
+          one: 'Tasks can be nested at most # level deep.',
+          other: 'Tasks can be nested at most # levels deep.',
+        });
+      return plural(limit, { one: 'A project can hold at most # task.', other: 'A project can hold at most # tasks.' });
     }
     case 'loop':
       return t`This would create a loop`;

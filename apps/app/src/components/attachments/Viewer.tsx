@@ -76,7 +76,12 @@ function Page({ projectId, pictures, picture, onTurn, onClose }: Omit<Props, 'fi
         {count > 1 && (
           <>
             <Control icon={ChevronLeft} aria-label={t`Previous`} onPress={() => onTurn(-1)} style={styles.previous} />
-            <Control icon={ChevronRight} aria-label={t`Next`} onPress={() => onTurn(1)} style={styles.next} />
+            <Control
+              icon={ChevronRight}
+              aria-label={t({ message: 'Next', context: 'photo' })}
+              onPress={() => onTurn(1)}
+              style={styles.next}
+            />
           </>
         )}
       </View>

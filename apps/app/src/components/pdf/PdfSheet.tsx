@@ -90,14 +90,14 @@ export default function PdfSheet({ project, onClose }: { project: Project; onClo
       <View style={styles.dates}>
         <DateField
           {...from.field}
-          label={t`From`}
+          label={t({ message: 'From', comment: 'The first date' })}
           pickLabel={t`Choose the first day`}
           range={range}
           style={styles.date}
         />
         <DateField
           {...to.field}
-          label={t`To`}
+          label={t({ message: 'To', comment: 'The last date' })}
           pickLabel={t`Choose the last day`}
           error={
             to.field.error ??

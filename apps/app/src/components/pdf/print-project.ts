@@ -18,7 +18,12 @@ function wordsFor({ firstDay, lastDay }: Layout): PrintWords {
   const percents = new Intl.NumberFormat(formatLocale(), { style: 'percent' });
   const [first, last] = [formatDay(firstDay, 'medium'), formatDay(lastDay, 'medium')];
   return {
-    columns: { task: t`Task`, start: t`Start`, end: t`End`, done: t`Done` },
+    columns: {
+      task: t`Task`,
+      start: t`Start`,
+      end: t`End`,
+      done: t({ message: 'Done', context: 'column of percent done' }),
+    },
     subtitle: t`${first} to ${last}`,
     critical: t`Critical path`,
     day: formatDay,

@@ -49,7 +49,7 @@ export function BackupSheet({ onClose }: { onClose: () => void }) {
     setWarning('');
     if (!isShort && !differs) void job.run((running) => makeBackup(passphrase, running), finish);
   }
-  const rule = t`Use at least ${MIN_PASSPHRASE} characters.`;
+  const rule = plural(MIN_PASSPHRASE, { one: 'Use at least # character.', other: 'Use at least # characters.' });
   const shared = { autoComplete: 'new-password', readOnly: job.progress !== null } as const;
   return (
     <JobSheet

@@ -76,7 +76,7 @@ function ColumnRow({ header, sample, role, onChange }: ColumnRowProps) {
             {header}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {sample?.slice(0, 80) ?? t`Empty`}
+            {sample?.slice(0, 80) ?? t({ message: 'Empty', comment: 'A column without values' })}
           </Text>
         </View>
         <Text variant="label" tone={role ? 'accent' : 'muted'} style={styles.role}>

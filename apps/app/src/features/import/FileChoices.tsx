@@ -39,5 +39,12 @@ export function SheetChoice({ source: { sheet, sheets = [] }, reopen }: OpenedFi
   const { t } = useLingui();
   if (sheets.length < 2) return null;
   const options = sheets.map((name) => ({ value: name, label: name }));
-  return <Select label={t`Sheet`} options={options} value={sheet} onChange={(name) => reopen({ sheet: name })} />;
+  return (
+    <Select
+      label={t({ message: 'Sheet', comment: 'Of a workbook' })}
+      options={options}
+      value={sheet}
+      onChange={(name) => reopen({ sheet: name })}
+    />
+  );
 }

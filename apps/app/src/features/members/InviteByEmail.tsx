@@ -47,7 +47,12 @@ export function InviteByEmail({ projectId }: { projectId: string }) {
           onSubmitEditing={submit}
           boxStyle={styles.box}
         />
-        <Button variant="primary" label={t`Invite`} busy={busy !== null} onPress={submit} />
+        <Button
+          variant="primary"
+          label={t({ message: 'Invite', comment: 'Button' })}
+          busy={busy !== null}
+          onPress={submit}
+        />
       </View>
       {invited && !error && (
         <Text role="status" aria-live="polite" variant="caption" tone="muted">

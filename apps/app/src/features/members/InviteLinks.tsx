@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { INVITE_LINK_DAYS, type InviteLink, type NewInviteLink } from '@team-gantt/core/api/invites';
 import type { Project } from '@team-gantt/core/model/records';
@@ -63,7 +64,10 @@ export function InviteLinks({ project: { id: projectId, name, members } }: { pro
       <ListRow
         icon={QrCode}
         title={t`Link or QR code`}
-        subtitle={t`For one person, within ${INVITE_LINK_DAYS} days.`}
+        subtitle={plural(INVITE_LINK_DAYS, {
+          one: 'For one person, within # day.',
+          other: 'For one person, within # days.',
+        })}
         trailing={<Button label={t`Create link`} busy={busy === 'create'} onPress={() => run('create', create)} />}
       />
       <ListRow

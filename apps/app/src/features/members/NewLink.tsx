@@ -33,7 +33,7 @@ export function NewLink({ url, lastDay, onClose }: { url: string; lastDay: strin
         <Text tone="muted" style={styles.note}>{t`It lets one person join, until ${lastDay}.`}</Text>
       </View>
       <Field
-        label={t`Link`}
+        label={t({ message: 'Link', comment: 'A web address' })}
         value={url}
         readOnly
         selectTextOnFocus

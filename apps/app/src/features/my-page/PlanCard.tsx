@@ -24,7 +24,9 @@ export function PlanCard() {
   return (
     <View style={styles.card}>
       <View style={styles.words}>
-        <Text variant="label" tone="accent">{t`Your plan`}</Text>
+        <Text variant="label" tone="accent">
+          {t({ message: 'Your plan', comment: 'Price plan' })}
+        </Text>
         <Text variant="title">{t(TIER_NAMES[tier])}</Text>
         <Text tone="muted">{includes[tier]}</Text>
         <SubscriptionStatus />

@@ -54,7 +54,7 @@ export function ThemeRow() {
       title={t`Theme`}
       options={[
         { value: null, label: t`System` },
-        { value: 'light', label: t`Light` },
+        { value: 'light', label: t({ message: 'Light', comment: 'A theme' }) },
         { value: 'dark', label: t`Dark` },
       ]}
       chosen={usePrefs((prefs) => prefs.theme)}

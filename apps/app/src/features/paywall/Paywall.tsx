@@ -79,7 +79,7 @@ export default function Paywall({ request }: { request: PaywallRequest }) {
     ? t`A plan belongs to your account, and works on all your devices.`
     : t`Buy a plan in the Team Gantt phone app, signed in to the same account. It then works here too.`;
   return (
-    <Sheet title={t`Upgrade`} onClose={() => request.close()} footer={footer}>
+    <Sheet title={t({ message: 'Upgrade', context: 'title' })} onClose={() => request.close()} footer={footer}>
       <View style={styles.intro}>
         <Text variant="title">{feature ? describeFeatures()[feature].reason : invitation}</Text>
         <Text tone="muted">{paid ? paidTerms : freeTerms}</Text>

@@ -48,7 +48,7 @@ export function PlanTable({ current, suggested, wanted }: PlanTableProps) {
 
   return (
     // A tab stop, so that the keyboard can scroll to all of it on a short screen.
-    <View role="table" aria-label={t`Plans`} tabIndex={0}>
+    <View role="table" aria-label={t({ message: 'Plans', comment: 'Price plans' })} tabIndex={0}>
       <View role="row" style={styles.row}>
         <View role="cell" style={styles.name} />
         {TIERS.map((tier) => (

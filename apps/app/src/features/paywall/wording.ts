@@ -38,7 +38,10 @@ export const describeFeatures = (): Record<Feature, FeatureWords> => ({
   chat: { name: t`Writing in chats`, reason: t`Writing in chats comes with Pro.` },
   attachments: { name: t`Photos and files`, reason: t`Attaching photos and files comes with Pro.` },
   backup: { name: t`Backup and restore`, reason: t`Encrypted backup and restore come with Pro.` },
-  export: { name: t`Export`, reason: t`Exporting your data comes with Pro.` },
+  export: {
+    name: t({ message: 'Export', context: 'noun, a feature' }),
+    reason: t`Exporting your data comes with Pro.`,
+  },
 });
 
 export interface Note {

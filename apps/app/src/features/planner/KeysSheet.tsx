@@ -16,7 +16,7 @@ export function KeysSheet({ onClose }: { onClose: () => void }) {
     several: t`Several tasks`,
     find: t`Find`,
     schedule: t`Dates and order`,
-    view: t`View`,
+    view: t({ message: 'View', context: 'heading of the shortcuts that change the view' }),
   };
   return (
     <Sheet wide title={t`Keyboard shortcuts`} onClose={onClose}>

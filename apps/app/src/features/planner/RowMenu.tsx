@@ -18,7 +18,7 @@ export function RowMenu({ chart, anchor, onClose }: { chart: Chart; anchor: Anch
   const select = row?.kind === 'task' && { label: t`Select`, onSelect: () => startPicking(chart, row) };
   const archive = row?.kind === 'project' &&
     isOwner(row.section.project, replica.userId) && {
-      label: t`Archive`,
+      label: t({ message: 'Archive', comment: 'Verb' }),
       onSelect: () => void setArchived(row.section.project, true),
     };
   const groups = chart.state.picked

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ArgsOf, MutationName } from '@team-gantt/core/mutations/run';
 import type { NotSent } from '@team-gantt/core/sync/commit';
@@ -88,7 +89,7 @@ export default function NotSentSheet({ onClose }: { onClose: () => void }) {
       {items.slice(0, SHOWN).map((item) => (
         <Item key={item.operation.id} item={item} onDiscard={() => setDiscarding([item])} />
       ))}
-      {hidden > 0 && <Text tone="muted">{t`${hidden} more`}</Text>}
+      {hidden > 0 && <Text tone="muted">{plural(hidden, { one: '# more', other: '# more' })}</Text>}
       {discarding && (
         <Dialog
           title={discarding.length > 1 ? t`Discard all these edits?` : t`Discard this edit?`}

@@ -43,7 +43,11 @@ function useRefusalNotices(onView: (open: true) => void) {
       known = new Set(replica.notSent.map(({ operation }) => operation.id));
       if (!item) return;
       const reason = describeReason(item);
-      notify({ text: t`Not sent: ${reason}`, tone: 'error', action: { label: t`View`, run: () => onView(true) } });
+      notify({
+        text: t`Not sent: ${reason}`,
+        tone: 'error',
+        action: { label: t({ message: 'View', comment: 'Button' }), run: () => onView(true) },
+      });
     });
   }, [t, onView]);
 }

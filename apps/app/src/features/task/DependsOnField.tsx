@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { isBroken } from '@team-gantt/core/rules/link-rules';
 import type { WorkingCalendar } from '@team-gantt/core/rules/working-days';
@@ -45,7 +46,13 @@ export function DependsOnField({ form, target: { tree, taskId }, calendar, readO
   return (
     <Labelled label={label} error={form.pickError.dependsOn}>
       <View role="group" aria-label={label} style={styles.chips}>
-        {hidden > 0 && <Button variant="quiet" label={t`${hidden} more`} onPress={() => setRoom(room * 2)} />}
+        {hidden > 0 && (
+          <Button
+            variant="quiet"
+            label={plural(hidden, { one: '# more', other: '# more' })}
+            onPress={() => setRoom(room * 2)}
+          />
+        )}
         {form.dependsOn.slice(hidden).map(({ from, link }) => (
           <DependencyChip
             key={from.task.id}

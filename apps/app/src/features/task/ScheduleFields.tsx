@@ -44,7 +44,7 @@ export function ScheduleFields({ form, derived, readOnly, onSubmit, children }: 
       <View style={styles.dates}>
         <DateField
           {...typed('startDate')}
-          label={values.milestone ? t`Date` : t`Start`}
+          label={values.milestone ? t`Date` : t({ message: 'Start', comment: 'The first day of a task' })}
           pickLabel={values.milestone ? t`Choose the day` : t`Choose the first day`}
           hint={weekday(start)}
           error={form.errorOf('startDate')}
@@ -55,7 +55,7 @@ export function ScheduleFields({ form, derived, readOnly, onSubmit, children }: 
         {!values.milestone && (
           <DateField
             {...typed('endDate')}
-            label={t`End`}
+            label={t({ message: 'End', comment: 'The last day of a task' })}
             pickLabel={t`Choose the last day`}
             hint={days ? `${weekday(end)} · ${plural(days, { one: '# day', other: '# days' })}` : weekday(end)}
             error={form.errorOf('endDate')}

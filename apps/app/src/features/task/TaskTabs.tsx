@@ -17,7 +17,7 @@ export function TaskTabs({ comments }: { comments: number }) {
   const count = i18n.number(comments);
   return (
     <Segmented<TaskTab>
-      label={t`Show`}
+      label={t({ message: 'Show', context: 'names the tabs Details and Comments' })}
       options={[
         { value: 'details', label: t`Details` },
         { value: 'comments', label: comments > 0 ? t`Comments (${count})` : t`Comments` },

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { CODE_DIGITS, CODE_MINUTES, type SignedIn } from '@team-gantt/core/api/account';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
@@ -27,7 +28,8 @@ export function CodeStep({ serverUrl, email, onConsole, onVerified, onBack }: Co
 
   const verify = (digits: string) =>
     run('verify', async () => {
-      if (digits.length < CODE_DIGITS) throw new Explained(t`The code has ${CODE_DIGITS} digits.`);
+      if (digits.length < CODE_DIGITS)
+        throw new Explained(plural(CODE_DIGITS, { one: 'The code has # digit.', other: 'The code has # digits.' }));
       await onVerified(await verifyCode(serverUrl, email, digits));
     });
 

@@ -50,7 +50,11 @@ export function OfferCard({ offer, onAccepted, onDecline, children }: OfferCardP
   }
 
   const options = [
-    { value: '', label: received?.name ?? t`Received`, mark: received && <ProjectDot color={received.color} /> },
+    {
+      value: '',
+      label: received?.name ?? t({ message: 'Received', comment: 'The name of the project that holds received tasks' }),
+      mark: received && <ProjectDot color={received.color} />,
+    },
     ...projects.map(({ id, name, color }) => ({ value: id, label: name, mark: <ProjectDot color={color} /> })),
   ];
   const full = plural(FREE_LIMITS.receivedTasks, {

@@ -71,7 +71,11 @@ export function SelectionBar({ chart, assignRef }: { chart: Chart; assignRef: Re
       >
         {count === 0 ? t`Select tasks` : plural(count, { one: '# selected', other: '# selected' })}
       </Text>
-      {action('done', CircleCheck, count > 0 && areDone(targets) ? t`Reopen` : t`Complete`)}
+      {action(
+        'done',
+        CircleCheck,
+        count > 0 && areDone(targets) ? t`Reopen` : t({ message: 'Complete', comment: 'Button: mark as done' }),
+      )}
       {shared && action('assign', UserRound, t`Assign`)}
       {layout !== 'phone' && (
         <>

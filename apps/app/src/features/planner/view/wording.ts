@@ -15,7 +15,8 @@ export function badgeText(summary: Summary, today: Day, note: string): string {
   const [status, days] = [statusOf(summary, today), summary.endDate - today];
   const key = `${formatLocale()} ${status} ${days}`;
   let text = badges.get(key);
-  if (text === undefined) badges.set(key, (text = status === 'done' ? t`Done` : dueLabel(days)));
+  if (text === undefined)
+    badges.set(key, (text = status === 'done' ? t({ message: 'Done', context: 'state of a task' }) : dueLabel(days)));
   return note ? `${note} · ${text}` : text;
 }
 

@@ -80,7 +80,12 @@ export function NewChatSheet({ onStarted, onClose }: NewChatSheetProps) {
         error={kind === 'direct' ? (problem ?? undefined) : undefined}
         onChange={setProjectId}
       />
-      <PeoplePicker label={t`With`} people={people} picked={memberIds} onChange={setPicked} />
+      <PeoplePicker
+        label={t({ message: 'With', comment: 'Above the people to chat with' })}
+        people={people}
+        picked={memberIds}
+        onChange={setPicked}
+      />
       {kind === 'group' && (
         <Field
           label={t`Group name (optional)`}

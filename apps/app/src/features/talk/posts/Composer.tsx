@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import { BLANK_POST, type PostFields } from '@team-gantt/core/model/posts';
@@ -10,7 +11,6 @@ import { DraftAttachments } from '@/components/attachments/DraftAttachments';
 import { useAttachmentDraft } from '@/components/attachments/use-attachment-draft';
 import { sendAttachments } from '@/data/attachments/send';
 import { requirePlan } from '@/data/plan';
-import { i18n } from '@/i18n/setup';
 import { IconButton } from '@/ui/IconButton';
 import { Input } from '@/ui/Input';
 import { isImeKey, webProps, type KeyEvent } from '@/ui/keys';
@@ -69,8 +69,9 @@ export function Composer({ threadId, projectId, label, autoFocus, onSend, childr
   async function send() {
     const post = draftOf(threadId);
     if (isBlank(post) || files.preparing > 0) return;
-    const limit = i18n.number(LIMITS.post);
-    if (Array.from(post.body.trim()).length > LIMITS.post) return setProblem(t`Use at most ${limit} characters.`);
+    const limit = LIMITS.post;
+    if (Array.from(post.body.trim()).length > LIMITS.post)
+      return setProblem(plural(limit, { one: 'Use at most # character.', other: 'Use at most # characters.' }));
     // Emptied first, so that the next words can be typed at once, and a second press sends nothing.
     editDraft(threadId, BLANK_POST);
     const outcome = await deliver({ ...post, body: post.body.trim() });
