@@ -1,8 +1,16 @@
+import { device } from './support/device';
 import { launchApp } from './support/launch';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+// Where it sees Node's Buffer, which phones lack, this library takes Expo's TextDecoder for a complete one.
+jest.mock('../../../node_modules/@exodus/bytes/fallback/platform.native.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const platform = jest.requireActual('../../../node_modules/@exodus/bytes/fallback/platform.native.js');
+  globalThis.Buffer = nodeBuffer;
+  return platform;
+});
 
 const PLAN = [
   '\uFEFFAufgabe;Anfang;Ende;Vorgänger',
@@ -70,9 +78,9 @@ test('a cancelled, failed or oversized pick changes nothing, and pasted rows and
   await choose('huge.csv', PLAN, { size: 150 * 1024 * 1024 });
   expect(screen.getByText(/huge\.csv\. It is 150 MB, and the limit is 100 MB/)).toBeOnTheScreen();
 
-  require('expo-clipboard').getStringAsync.mockResolvedValueOnce('').mockResolvedValueOnce('Walls\nRoof');
   await press('Paste rows');
   expect(screen.getByText(/Nothing to paste/)).toBeOnTheScreen();
+  device.clipboard = 'Walls\nRoof';
   await press('Paste rows');
   expect(screen.getByRole('button', { name: 'Import 2 tasks' })).toBeOnTheScreen();
   await press('Back');

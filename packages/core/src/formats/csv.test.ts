@@ -36,6 +36,10 @@ it('reads rows that span the pieces in which a long file is parsed', () => {
   expect(planOf(['title,notes', ...rows]).each('notes')).toEqual(notes);
 });
 
+it('reads a last cell in quotes that spaces follow', () => {
+  expect(planOf('title,notes\nA, "b, c" ').each('notes')).toEqual(['b, c']);
+});
+
 it('reads semicolons with German dates as one task', () => {
   expect(planOf(['title;start;end', 'Dach;03.06.2027;25.06.2027']).tasks).toMatchObject([
     { title: 'Dach', start: '2027-06-03', end: '2027-06-25' },

@@ -91,7 +91,7 @@ export function* csvRows(source: string, pasted = false): Steps<Row[]> {
   const lines = source.replace(/\r\n?/g, '\n').replace(/^\uFEFF+/gm, '');
   yield 0;
   // 0x1A is the end-of-file mark that DOS tools append.
-  const text = (lines.endsWith('\u001A') ? lines.slice(0, -1) : lines).replace(DECLARED_DELIMITER, '');
+  const text = (lines.endsWith('\u001A') ? lines.slice(0, -1) : lines).replace(DECLARED_DELIMITER, '').trimEnd();
   const delimiter = DECLARED_DELIMITER.exec(lines)?.[1] ?? guessDelimiter(text, pasted);
   yield 0;
   return yield* parseRows(dropSpacesBeforeQuotes(text, delimiter), delimiter);

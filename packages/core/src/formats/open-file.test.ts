@@ -52,6 +52,11 @@ describe('pasted rows', () => {
     'Walls, north\nRoof\n',
     'Task\nWalls, north\nRoof',
   ])('%j', (text) => expect(titlesOf(text)).toEqual(['Walls, north', 'Roof']));
+
+  it('are refused for half a character, which no server could store', () => {
+    const { table } = finish(openInput({ pasted: 'Roof 🏠\nWalls \uD83C' })).value;
+    expect(finish(readPlan(table, guessMapping(table))).refusal).toEqual({ code: 'bad_encoding', row: 2 });
+  });
 });
 
 describe('a file that cannot be read is named for what it is', () => {

@@ -64,7 +64,11 @@ function* openText({ bytes, detectEncoding }: InputFile, chosen: Encoding | unde
 }
 
 function* sourceOf(input: Input, { encoding, sheet }: OpenOptions): Steps<Source> {
-  if ('pasted' in input) return { table: toTable(yield* csvRows(input.pasted, true), { pasted: true }) };
+  if ('pasted' in input) {
+    // As a decoder would mark half a character.
+    const text = input.pasted.replace(/\p{Surrogate}/gu, '\uFFFD');
+    return { table: toTable(yield* csvRows(text, true), { pasted: true }) };
+  }
   const { name, bytes } = input;
   const kind = officeFileKind(bytes, name);
   if (kind) refuse({ code: kind });

@@ -23,15 +23,15 @@ function* inParts<T>(rows: readonly T[], take: (part: T[]) => void): Steps<void>
 }
 
 /**
- * What `runMutation` gives for `importPlan`, worked out a part at a time. The rows must be a checked plan's, which has
- * no loop and no nesting too deep, since those are not searched for again. Throws `NotLoaded`.
+ * What `runMutation` gives for `importPlan`, worked out a part at a time. The rows must be a checked plan's, since
+ * only the server checks their fields, nesting and loops again: here that would double the time. Throws `NotLoaded`.
  */
 export function* importInSteps(state: PlanReader, args: ImportArgs, context: Context): Steps<Outcome> {
   const { projectId, newProject, tasks = [], links = [] } = args;
   const { scope, outcomeOf } = beginEdit(state, context);
-  const run = (part: Partial<ImportArgs>) => importPlan.run(scope, parse(importPlan.args, { projectId, ...part }));
+  const run = (part: Partial<ImportArgs>) => importPlan.run(scope, { projectId, ...part });
   try {
-    run({ newProject });
+    run(parse(importPlan.args, { projectId, newProject }));
     if (scope.draft.taskCount(projectId) + tasks.length > LIMITS.tasksPerProject) {
       refuse({ code: 'limit', limit: 'tasksPerProject' });
     }

@@ -56,7 +56,7 @@ const useStyles = makeStyles(({ color }) => ({
     borderStyle: 'dashed',
     borderColor: color.accent,
     backgroundColor: color.surface,
-    opacity: 0.94,
+    opacity: 0.98,
     pointerEvents: 'none',
   },
 }));

@@ -5,7 +5,7 @@ import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { projectKeyAt } from '@team-gantt/core/rules/placement';
 import type { Job } from '@/components/job/job';
 import { blankProject } from '@/data/blank-project';
-import { mutate } from '@/data/mutate';
+import { mutateImport } from '@/data/mutate';
 import { newId, replica } from '@/data/replica';
 import { reveal } from '@/data/reveal';
 import { today } from '@/data/today';
@@ -19,7 +19,7 @@ export async function runImport({ plan, assigneeIds }: Review, to: Destination, 
   const label = t`Importing…`;
   const existing = to.projectId;
   job.report(label, 0);
-  await replica.load(existing ? [existing] : []);
+  if (existing && !(await replica.load([existing]))) return { code: 'missing' };
   const after = (existing && replica.state.tree(existing)?.roots.at(-1)?.task.sortIndex) ?? null;
   const landing = { after, today: today(), assigneeIds, newId: idSeries() };
   const rows = await runSteps(job, label, between(0, 0.2, importRows(plan, landing)));
@@ -29,7 +29,8 @@ export async function runImport({ plan, assigneeIds }: Review, to: Destination, 
     ? undefined
     : { ...blankProject(), name: to.name, workDays: plan.workDays, sortIndex: projectKeyAt(replica.state) };
   const notice = plural(plan.tasks.length, { one: 'Imported # task.', other: 'Imported # tasks.' });
-  const refusal = await mutate('importPlan', { projectId, newProject, ...rows }, notice);
+  const adding = mutateImport({ projectId, newProject, ...rows }, notice);
+  const refusal = await runSteps(job, label, between(0.2, 1, adding));
   if (!refusal) reveal({ projectId, taskId: existing ? rows.tasks[0]?.id : undefined });
   return refusal;
 }

@@ -41,21 +41,21 @@ export function useReview(source: Source, project: Project | undefined) {
   const refusal = reading?.refusal;
   const question = refusal?.code === 'ambiguous_dates' ? refusal : choices.dateOrder && answered;
 
-  return {
-    choices,
-    review: reading?.value,
-    refusal,
-    question,
-    progress,
-    answer: (options: DateOptions) => {
+  const answer = useCallback(
+    (options: DateOptions) => {
       setAnswered(question ?? null);
       setChoices({ ...choices, ...options });
     },
-    assign: (column: number, role: Role | null) => {
+    [choices, question],
+  );
+  const assign = useCallback(
+    (column: number, role: Role | null) => {
       // Other dates raise their own question.
       const changesDates = isDateRole(role) || isDateRole(choices.mapping.roles[column]);
       const dateOrder = changesDates ? undefined : choices.dateOrder;
       setChoices({ ...choices, dateOrder, mapping: assignRole(choices.mapping, column, role) });
     },
-  };
+    [choices],
+  );
+  return { choices, review: reading?.value, refusal, question, progress, answer, assign };
 }

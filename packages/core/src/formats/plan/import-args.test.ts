@@ -119,3 +119,26 @@ it('answers any text with a refusal, or with a plan that the mutation accepts', 
   fc.assert(property, { seed: 4, numRuns: 2000 });
   expect(accepted).toBeGreaterThan(200);
 });
+
+it('answers any planner’s file with a refusal, or with a plan that the mutation accepts', () => {
+  const odd = ['', ' ', '-1', '1.5', '1e9', '&#0;', '&#xD800;', '&#x110000;', '2199-12-31', '1970-01-01', 'PT1e9H'];
+  const value = (...usual) => fc.oneof({ weight: 8, arbitrary: fc.constantFrom(...usual) }, fc.constantFrom(...odd));
+  const task = fc.tuple(value(1, 2, 3), value('A'), value('2027-06-03'), value(0, 3), value(1, 2, 3), value(0, 4800));
+  const gan = ([id, name, start, days, other, lag]) =>
+    `<task id="${id}" name="${name}" start="${start}" duration="${days}" complete="${days}"><depend id="${other}" difference="${lag}"/></task>`;
+  const xml = ([id, name, start, days, other, lag]) =>
+    `<Task><UID>${id}</UID><Name>${name}</Name><Start>${start}</Start><Duration>PT${days}H</Duration><OutlineLevel>${other}</OutlineLevel><PredecessorLink><PredecessorUID>${other}</PredecessorUID><LinkLag>${lag}</LinkLag></PredecessorLink></Task>`;
+  let accepted = 0;
+  const property = fc.property(fc.array(task, { maxLength: 4 }), (tasks) => {
+    for (const file of [
+      `<project><tasks>${tasks.map(gan).join('')}</tasks></project>`,
+      `<Project><Tasks>${tasks.map(xml).join('')}</Tasks></Project>`,
+    ]) {
+      const { value: plan } = readLines(file, { encoding: 'utf-8' });
+      if (plan) accepted++;
+      expect(plan ? runImport(plan).refusal : null).toBeNull();
+    }
+  });
+  fc.assert(property, { seed: 8, numRuns: 400 });
+  expect(accepted).toBeGreaterThan(200);
+});

@@ -78,6 +78,9 @@ function fromMonthName([a, b]: [string, string], words: string[]): WrittenDate |
   return year.length > 1 ? { parts: partsFrom(year, monthNamed(name)!, day) } : null;
 }
 
+/** The same for all times of one day, where the time has a usual form. */
+export const withoutTime = (cell: string): string => cell.replace(/[T ]\d{1,2}:\d{2}.*$/, '');
+
 /** Null for text that is no date. */
 export function parseDate(cell: string, from1904 = false): WrittenDate | null {
   if (cell.length > 80) return null;

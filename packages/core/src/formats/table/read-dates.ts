@@ -2,8 +2,10 @@ import { FIRST_DAY, LAST_DAY } from '../../model/day';
 import type { Dates } from '../../model/records';
 import { between, eachInSteps, mapInSteps, type Steps } from '../../model/steps';
 import { badYear, refuse, type DateOrder } from '../plan/refusal';
+import type { Spot } from '../plan/warnings';
 import { isBlank } from './cell-text';
 import { readDays } from './date-order';
+import { withoutTime } from './date-text';
 import { otherEnd, parseDuration, type DayCount } from './durations';
 import type { Sheet } from './sheet';
 
@@ -21,19 +23,23 @@ export function* readDates(sheet: Sheet, { dateOrder, dayCount = 'working' }: Da
   const [durations = []] = sheet.columns('duration');
 
   // A long plan has the same dates many times over.
-  const firstRows = new Map<string, number>();
-  const note = (row: number, text = '') => firstRows.has(text) || firstRows.set(text, row);
+  const firsts = new Map<string, Spot>();
+  function note(row: number, text = ''): void {
+    const date = withoutTime(text);
+    if (!firsts.has(date)) firsts.set(date, { row, text });
+  }
   const noting = eachInSteps(sheet.rows, (row, task) => {
     note(row, starts[task]);
     note(row, ends[task]);
   });
   yield* between(0, 0.3, noting);
-  const spots = Array.from(firstRows, ([text, row]) => ({ text, row })).filter(({ text }) => !isBlank(text));
+  const spots = [...firsts.values()].filter(({ text }) => !isBlank(text));
   const days = yield* between(0.3, 0.6, readDays(spots, sheet.from1904, dateOrder));
+  const dayIn = (text = '') => days.get(firsts.get(withoutTime(text))!.text);
 
   const dates = mapInSteps(sheet.rows, (row, task) => {
-    const start = days.get(starts[task] ?? '');
-    const end = days.get(ends[task] ?? '');
+    const start = dayIn(starts[task]);
+    const end = dayIn(ends[task]);
     if (start !== undefined && end !== undefined) {
       if (end < start) refuse({ code: 'end_before_start', row, text: `${starts[task]} – ${ends[task]}` });
       return { startDate: start, endDate: end };
