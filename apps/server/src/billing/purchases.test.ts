@@ -192,7 +192,7 @@ onEachDriver({ env: stores.env, now }, (server) => {
     const asks = () => stores.traffic.asked.filter((url) => url.endsWith(sale.id)).length;
     const before = asks();
     time += 100 * DAY;
-    await Promise.all([recheckDue(await node), recheckDue(await withStores(server.services))]);
+    await Promise.all([node, withStores(server.services)].map(async (each) => recheckDue(await each)));
     await pass(10 * DAY);
     expect(asks()).toBe(before + 1);
   });
