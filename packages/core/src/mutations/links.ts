@@ -9,18 +9,18 @@ export const newLink = z.extend(linkFields, { id, fromTaskId: id, toTaskId: id }
 export const linkEdit = z.object({ id, fields: linkFields });
 export type NewLink = z.input<typeof newLink>;
 
-const pairOf = (link: NewLink) => `${link.fromTaskId} ${link.toTaskId}`;
-
 /** Writes the links, leaving out any whose two tasks are linked already. */
 export function putLinks({ draft }: Scope, projectId: string, links: readonly Link[]): void {
-  const pairs = new Set<string>();
-  for (const taskId of new Set(links.map((link) => link.toTaskId))) {
-    for (const link of draft.linksOf(projectId, taskId)) pairs.add(pairOf(link));
-  }
+  const predecessors = new Map<string, Set<string>>();
   for (const link of links) {
-    const pair = pairOf(link);
-    if (!pairs.has(pair)) draft.putLink(link);
-    pairs.add(pair);
+    const { fromTaskId, toTaskId } = link;
+    let linked = predecessors.get(toTaskId);
+    if (!linked) {
+      const incoming = draft.linksOf(projectId, toTaskId).filter((each) => each.toTaskId === toTaskId);
+      predecessors.set(toTaskId, (linked = new Set(incoming.map((each) => each.fromTaskId))));
+    }
+    if (!linked.has(fromTaskId)) draft.putLink(link);
+    linked.add(fromTaskId);
   }
 }
 
