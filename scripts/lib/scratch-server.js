@@ -1,4 +1,15 @@
-const SETTINGS = ['HOST', 'PUBLIC_URL', 'TRUST_PROXY', 'DATABASE_URL', 'SMTP_URL', 'BILLING', 'SIGNUP', 'PUSH'];
+const SETTINGS = [
+  'HOST',
+  'PUBLIC_URL',
+  'TRUST_PROXY',
+  'DATABASE_URL',
+  'S3_URL',
+  'METRICS_PORT',
+  'SMTP_URL',
+  'BILLING',
+  'SIGNUP',
+  'PUSH',
+];
 
 /**
  * The environment of a server that must not reach the user's own data or mail, whatever their shell has set.

@@ -19,13 +19,16 @@ export interface Services {
   now: () => number;
 }
 
+export const openDatabase = ({ databaseUrl, dataDir }: Settings): Promise<Db> =>
+  databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir);
+
 /** Opens and migrates the database that the settings name. Tests give some services of their own. */
 export async function openServices(
   settings: Settings,
   given: Partial<Pick<Services, 'db' | 'mailer' | 'now'>> = {},
 ): Promise<Services> {
-  const { databaseUrl, dataDir } = settings;
-  const db = given.db ?? (await (databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir)));
+  const { databaseUrl } = settings;
+  const db = given.db ?? (await openDatabase(settings));
   try {
     await migrate(db);
     return {

@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
-import { emailAddress } from '@team-gantt/core/api/account';
-import envPaths from 'env-paths';
-import { z } from 'zod';
-import { storeEnvironment, storeSettings, type StoreSettings } from './billing/store-settings';
+import type { z } from 'zod';
+import type { S3Settings } from './attachments/s3-request';
+import { storeSettings, type StoreSettings } from './billing/store-settings';
+import { environment } from './environment';
 import { isLoopback } from './loopback';
 import { SetupError } from './setup-error';
 
@@ -15,6 +15,10 @@ export interface Settings {
   trustProxy: string[];
   dataDir: string;
   databaseUrl: string | undefined;
+  /** Where attachments are kept, if not in the data folder. */
+  s3: S3Settings | undefined;
+  logRequests: boolean;
+  metrics: { host: string; port: number } | undefined;
   smtpUrl: string | undefined;
   mailFrom: string;
   billing: 'free' | 'store';
@@ -32,76 +36,24 @@ export interface Settings {
   expoAccessToken: string | undefined;
 }
 
-const PORT_RULE = 'a whole number from 0 to 65535';
-const URL_RULE = 'an http or https address with no path, such as https://plan.example.com';
-const PROXY_RULE = "true, or a list of the proxies' addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8";
-const SIGNUP_RULE = 'open, or a list such as ada@example.com,@example.org';
-/** As Fastify names them. */
-const PRIVATE_NETWORKS = ['loopback', 'uniquelocal'];
 /** These hold passwords, so no message repeats them. */
-const SECRET = ['DATABASE_URL', 'SMTP_URL'];
+const SECRET = ['DATABASE_URL', 'SMTP_URL', 'S3_URL'];
 
-const listOf = (item: z.ZodType, rule: string) =>
-  z
-    .string()
-    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
-    .refine((items) => items.length > 0 && items.every((each) => item.safeParse(each).success), rule);
+type Values = z.infer<typeof environment>;
 
-const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith('/0'));
-const addressOrDomain = z.string().refine((text) => emailAddress.safeParse(text.replace(/^@/, 'a@')).success);
+function s3Settings({ S3_URL, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, S3_REGION }: Values): S3Settings | undefined {
+  if (!S3_URL) return undefined;
+  if (!S3_ACCESS_KEY_ID || !S3_SECRET_ACCESS_KEY)
+    throw new SetupError('With S3_URL, also set S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.');
+  return {
+    url: S3_URL.href.replace(/\/$/, ''),
+    accessKeyId: S3_ACCESS_KEY_ID,
+    secretAccessKey: S3_SECRET_ACCESS_KEY,
+    region: S3_REGION,
+  };
+}
 
-const environment = storeEnvironment.extend({
-  PORT: z.string().regex(/^\d+$/, PORT_RULE).transform(Number).pipe(z.number().max(65535, PORT_RULE)).default(4280),
-  HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: URL_RULE })
-    .transform((text) => new URL(text))
-    .refine((url) => url.href === `${url.origin}/`, URL_RULE)
-    .optional(),
-  TRUST_PROXY: z
-    .union([z.stringbool().transform((on) => (on ? PRIVATE_NETWORKS : [])), listOf(proxy, PROXY_RULE)], PROXY_RULE)
-    .default([]),
-  DATA_DIR: z.string().default(envPaths('team-gantt', { suffix: '' }).data),
-  DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//, 'an address such as postgres://user:password@host/database')
-    .optional(),
-  SMTP_URL: z
-    .url({ protocol: /^smtps?$/, hostname: /./, error: 'an address such as smtps://user:password@mail.example.com' })
-    .optional(),
-  MAIL_FROM: z
-    .string()
-    .refine((text) => emailAddress.safeParse(text).success, 'an e-mail address')
-    .optional(),
-  BILLING: z.enum(['free', 'store'], 'free or store').optional(),
-  SIGNUP: z
-    .string()
-    .toLowerCase()
-    .pipe(listOf(z.union([z.literal('open'), addressOrDomain]), SIGNUP_RULE))
-    .refine((items) => items.length === 1 || !items.includes('open'), SIGNUP_RULE)
-    .optional(),
-  ATTACHMENT_QUOTA_GB: z
-    .string()
-    .regex(/^\d+(\.\d+)?$/, 'a number of gigabytes, such as 10')
-    .transform(Number)
-    .default(10),
-  PUSH: z.enum(['off', 'expo'], 'off or expo').default('off'),
-  EXPO_ACCESS_TOKEN: z.string().optional(),
-  IOS_APP_IDS: listOf(
-    z.string().regex(/^[A-Z\d]{10}\.[\w.-]+$/),
-    'a list of team and bundle ids, such as ABCDE12345.app.teamgantt.planner',
-  ).default([]),
-  ANDROID_PACKAGE: z
-    .string()
-    .regex(/^\w+(\.\w+)+$/, 'a package name')
-    .default('app.teamgantt.planner'),
-  ANDROID_FINGERPRINTS: listOf(
-    z.string().regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/i),
-    'a list of SHA-256 fingerprints, each 32 pairs of hex digits joined by colons',
-  ).default([]),
-});
-
-function checkTogether({ HOST, PUBLIC_URL, SMTP_URL, TRUST_PROXY, BILLING, SIGNUP }: z.infer<typeof environment>) {
+function checkTogether({ HOST, PUBLIC_URL, SMTP_URL, TRUST_PROXY, BILLING, SIGNUP }: Values) {
   if (PUBLIC_URL) {
     if (BILLING && SIGNUP) return;
     throw new SetupError(
@@ -135,6 +87,9 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     trustProxy: values.TRUST_PROXY,
     dataDir: resolve(values.DATA_DIR),
     databaseUrl: values.DATABASE_URL,
+    s3: s3Settings(values),
+    logRequests: values.LOG_REQUESTS === 'on',
+    metrics: values.METRICS_PORT === undefined ? undefined : { host: values.METRICS_HOST, port: values.METRICS_PORT },
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM ?? `no-reply@${values.PUBLIC_URL?.hostname ?? 'localhost'}`,
     billing: values.BILLING ?? 'free',

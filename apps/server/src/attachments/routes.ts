@@ -4,10 +4,11 @@ import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { HttpError } from '../http/errors';
+import { logAs } from '../log';
 import { anyCaseId, projectParams } from '../projects/schemas';
 import type { Services } from '../services';
 import { noSuchFile, requireReadable } from './access';
-import { diskStorage } from './disk-storage';
+import { openStorage } from './open-storage';
 import { receive } from './receive';
 import { sweep, type Filing } from './sweep';
 
@@ -68,7 +69,7 @@ function downloadRoute(app: Api, { db, storage }: Filing): void {
 
 function sweepHourly(app: Api, filing: Filing): void {
   let running = Promise.resolve();
-  const run = () => void (running = running.then(() => sweep(filing)).catch(console.error));
+  const run = () => void (running = running.then(() => sweep(filing)).catch(logAs('The sweep of attachments failed.')));
   const timers = [setTimeout(run, FIRST_SWEEP_MS).unref(), setInterval(run, SWEEP_MS).unref()];
   app.addHook('onClose', async () => {
     timers.forEach(clearTimeout);
@@ -77,7 +78,7 @@ function sweepHourly(app: Api, filing: Filing): void {
 }
 
 export async function attachmentRoutes(app: Api, services: Services): Promise<void> {
-  const filing = { ...services, storage: diskStorage(services.settings.dataDir) };
+  const filing = { ...services, storage: openStorage(services.settings) };
   await app.register(async (scope: Api) => uploadRoute(scope, filing));
   downloadRoute(app, filing);
   sweepHourly(app, filing);

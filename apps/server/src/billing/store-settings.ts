@@ -29,16 +29,27 @@ export interface StoreSettings {
 const address = z.url({ protocol: /^https?$/, error: 'an http or https address' });
 
 export const storeEnvironment = z.object({
-  APPLE_BUNDLE_ID: z.string().default('app.teamgantt.planner'),
-  APPLE_APP_ID: z.string().regex(/^\d+$/, "the app's numeric Apple ID").transform(Number).optional(),
-  APPLE_ISSUER_ID: z.string().optional(),
-  APPLE_KEY_ID: z.string().optional(),
-  APPLE_KEY_FILE: z.string().optional(),
-  APPLE_ROOT_FILE: z.string().optional(),
-  APPLE_API_URL: address.optional(),
-  GOOGLE_KEY_FILE: z.string().optional(),
-  GOOGLE_API_URL: address.default('https://androidpublisher.googleapis.com'),
-  TEST_PURCHASES: z.enum(['refuse', 'accept'], 'refuse or accept').default('refuse'),
+  APPLE_BUNDLE_ID: z.string().default('app.teamgantt.planner').describe("The iOS build's bundle id"),
+  APPLE_APP_ID: z
+    .string()
+    .regex(/^\d+$/, "the app's numeric Apple ID")
+    .transform(Number)
+    .optional()
+    .describe("The app's numeric Apple ID. It and the next four verify App Store purchases"),
+  APPLE_ISSUER_ID: z.string().optional().describe('The issuer of an In-App Purchase key'),
+  APPLE_KEY_ID: z.string().optional().describe("That key's id"),
+  APPLE_KEY_FILE: z.string().optional().describe("That key's .p8 file"),
+  APPLE_ROOT_FILE: z.string().optional().describe('The certificate Apple Root CA - G3, as DER or PEM'),
+  APPLE_API_URL: address.optional().describe("A stand-in to ask instead of Apple's servers"),
+  GOOGLE_KEY_FILE: z
+    .string()
+    .optional()
+    .describe('The JSON key of a service account that verifies Google Play purchases'),
+  GOOGLE_API_URL: address.default('https://androidpublisher.googleapis.com').describe('Where to ask about them'),
+  TEST_PURCHASES: z
+    .enum(['refuse', 'accept'], 'refuse or accept')
+    .default('refuse')
+    .describe("accept counts sandbox and testers' purchases, which cost nothing"),
 });
 
 type Values = z.infer<typeof storeEnvironment>;

@@ -2,16 +2,20 @@ import { emailAddress } from '@team-gantt/core/api/account';
 import { PRODUCTS, type Product } from '@team-gantt/core/rules/plans';
 import { grant, revokeGrant } from '../billing/grants';
 import type { Services } from '../services';
+import type { Settings } from '../settings';
 import { SetupError } from '../setup-error';
+import { backupCommand, restoreCommand } from './backup-commands';
 
 /** Resolves to what to tell the operator. */
 type Job = (services: Services) => Promise<string>;
 
-interface Command {
+export interface Command {
   operands: string[];
   summary: string;
   /** Checks the operands before any database is opened. */
   prepare(operands: string[]): Job;
+  /** Runs in place of the job unless a server holds the database, for a command that must not migrate it first. */
+  alone?(operands: string[], settings: Settings): Promise<string>;
 }
 
 export class UsageError extends SetupError {}
@@ -29,6 +33,8 @@ function readPlanOperands([address, plan]: string[]): { email: string; product: 
 
 /** The commands that work on the database, whether or not a server has it open. */
 export const COMMANDS: Record<string, Command> = {
+  backup: backupCommand,
+  restore: restoreCommand,
   grant: {
     operands: PLAN_OPERANDS,
     summary: 'Give an address a plan, with no end',

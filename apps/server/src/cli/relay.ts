@@ -5,8 +5,8 @@
  *   commands/ID.request → ID.taken → ID.reply
  */
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { existsSync, statSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, rm, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { SetupError } from '../setup-error';
@@ -14,7 +14,8 @@ import { SetupError } from '../setup-error';
 const LOOK_EVERY_MS = 250;
 /** A folder that nobody takes a request from for this long was left by a server that crashed. */
 const PICK_UP_MS = 8000;
-const REPLY_MS = 60_000;
+/** A server that is working on a command keeps touching its file. One that has not for this long is gone. */
+const SILENCE_MS = 60_000;
 
 type Reply = { said: string } | { failed: string };
 
@@ -43,7 +44,10 @@ export async function relay(dataDir: string, words: string[]): Promise<string | 
   if (!(await succeeds(writeWhole(request, words)))) return null;
   await comesTrue(() => !existsSync(request), PICK_UP_MS);
   if (await succeeds(rm(request))) return null;
-  if (!(await comesTrue(() => existsSync(answer), REPLY_MS)))
+  const isWorking = () =>
+    Date.now() - (statSync(`${base}.taken`, { throwIfNoEntry: false })?.mtimeMs ?? 0) < SILENCE_MS;
+  while (isWorking()) await pause(50);
+  if (!existsSync(answer))
     throw new SetupError('The server took the command but did not answer. Check its log, and run the command again.');
   const reply = JSON.parse(await readFile(answer, 'utf8')) as Reply;
   await rm(answer);
@@ -63,12 +67,15 @@ export async function answerRelayed(dataDir: string, run: (words: string[]) => P
     for (const name of (await readdir(folder)).filter((each) => each.endsWith('.request'))) {
       const base = join(folder, name.replace('.request', ''));
       if (!(await succeeds(rename(`${base}.request`, `${base}.taken`)))) continue;
+      const touch = () => void succeeds(utimes(`${base}.taken`, new Date(), new Date()));
+      const pulse = setInterval(touch, 1000);
       const reply: Reply = await readFile(`${base}.taken`, 'utf8')
         .then((json) => run(JSON.parse(json) as string[]))
         .then(
           (said) => ({ said }),
           (error: Error) => ({ failed: error.message }),
         );
+      clearInterval(pulse);
       await writeWhole(`${base}.reply`, reply);
       await rm(`${base}.taken`);
     }

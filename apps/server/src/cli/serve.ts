@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { checkBucket } from '../attachments/s3-storage';
 import { createServer } from '../http/server';
 import { closeServices, openServices } from '../services';
 import { readSettings, type Settings } from '../settings';
@@ -35,6 +36,7 @@ export async function start(
   webRoot?: string,
 ): Promise<{ url: string; stop: () => Promise<void> }> {
   const settings = readSettings(env);
+  if (settings.s3) await checkBucket(settings.s3);
   const services = await openServices(settings);
   let app: FastifyInstance | undefined;
   let stopping: Promise<void> | undefined;

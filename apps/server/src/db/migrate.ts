@@ -9,14 +9,33 @@ const migrationOf = (statements: readonly string[]): Migration => ({
   },
 });
 
+const provider = {
+  getMigrations: async () =>
+    Object.fromEntries(Object.entries(MIGRATIONS).map(([name, each]) => [name, migrationOf(each)])),
+};
+
+export async function appliedMigrations(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration order by name`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+export function refuseNewer(subject: string, migrations: string[]): void {
+  const unknown = migrations.find((name) => !Object.hasOwn(MIGRATIONS, name));
+  if (unknown)
+    throw new SetupError(`${subject} is from a newer Team Gantt (it has ${unknown}). Run that version or later.`);
+}
+
 /** Brings the schema up to date, all or nothing. Nodes that start together take turns, by Kysely's advisory lock. */
 export async function migrate(db: Db): Promise<void> {
-  const migrations = Object.fromEntries(Object.entries(MIGRATIONS).map(([name, each]) => [name, migrationOf(each)]));
-  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (!error) return;
+  refuseNewer('The database', await appliedMigrations(db).catch(() => []));
+  throw new SetupError(`The database could not be migrated, and is unchanged: ${(error as Error).message}.`);
+}
 
-  const applied = await sql<{ name: string }>`select name from kysely_migration`.execute(db).catch(() => undefined);
-  const unknown = applied?.rows.find(({ name }) => !(name in MIGRATIONS));
-  if (!unknown) throw error as Error;
-  throw new SetupError(`The database is from a newer Team Gantt (it has ${unknown.name}). Run that version or later.`);
+/** Migrates up to `last`, or all the way, as part of a transaction that the caller has begun on this connection. */
+export async function migrateWithin(connection: Db, last?: string): Promise<void> {
+  const migrator = new Migrator({ db: connection, provider, disableTransactions: true });
+  const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
+  if (error) throw error as Error;
 }

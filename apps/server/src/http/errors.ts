@@ -1,4 +1,6 @@
 import type { FastifyError, FastifyReply } from 'fastify';
+import { S3Error } from '../attachments/s3-request';
+import { logError } from '../log';
 
 export const BODY_LIMIT_MB = 5;
 
@@ -35,7 +37,9 @@ function explain(error: FastifyError): HttpError {
   if (status === 413) return new HttpError(413, 'too_large', `A request's body may be ${BODY_LIMIT_MB} MB at most.`);
   if (status === 415) return new HttpError(415, 'bad_request', 'Send JSON, with "Content-Type: application/json".');
   if (status < 500) return new HttpError(status, 'bad_request', error.message);
-  console.error(error);
+  logError('A request failed.', error);
+  if (error instanceof S3Error)
+    return new HttpError(503, 'storage_unavailable', 'The files cannot be reached just now. Try again.');
   return new HttpError(500, 'internal', 'The server failed. Its log has the cause.');
 }
 
