@@ -16,6 +16,7 @@ import { UpdateBanner } from '@/features/update/UpdateBanner';
 import { WidgetsHost } from '@/features/widgets/WidgetsHost';
 import { i18n } from '@/i18n/setup';
 import { AppRoot } from '@/platform/AppRoot';
+import { DirectionRoot } from '@/ui/DirectionRoot';
 import { LayerHost } from '@/ui/layers/Layer';
 import { useTheme } from '@/ui/theme';
 
@@ -28,21 +29,23 @@ export default function RootLayout() {
   return (
     <I18nProvider i18n={i18n}>
       <AppRoot>
-        <LayerHost>
-          <StorageBanner />
-          <UpdateBanner />
-          <SessionBanner />
-          <Stack
-            key={language}
-            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: color.surface } }}
-          />
-          <NoticeHost />
-          <NotificationsHost />
-          <WidgetsHost />
-          <TourHost />
-          <PaywallHost />
-          <SignInHost />
-        </LayerHost>
+        <DirectionRoot>
+          <LayerHost>
+            <StorageBanner />
+            <UpdateBanner />
+            <SessionBanner />
+            <Stack
+              key={language}
+              screenOptions={{ headerShown: false, contentStyle: { backgroundColor: color.surface } }}
+            />
+            <NoticeHost />
+            <NotificationsHost />
+            <WidgetsHost />
+            <TourHost />
+            <PaywallHost />
+            <SignInHost />
+          </LayerHost>
+        </DirectionRoot>
       </AppRoot>
     </I18nProvider>
   );

@@ -3,6 +3,7 @@ import type { Day, DayRange, Weekday } from '@team-gantt/core/model/day';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { formatDay } from '@/i18n/dates';
+import { localDigits } from '@/i18n/digits';
 import { webProps, type KeyEvent } from '@/ui/keys';
 import { IS_TOUCH } from '@/ui/metrics';
 import { Text, type Tone } from '@/ui/Text';
@@ -102,7 +103,7 @@ export function MonthDays(props: MonthDaysProps) {
           style={[styles.day, day === today && styles.today, day === selected && styles.selected]}
         >
           <Text variant={inMonth(day) ? 'control' : 'caption'} tone={toneOf(day, marks)} maxFontSizeMultiplier={1.3}>
-            {partsOf(day).day}
+            {localDigits(partsOf(day).day)}
           </Text>
           <View style={styles.dots}>
             {marks?.dots?.slice(0, 3).map((backgroundColor, index) => (

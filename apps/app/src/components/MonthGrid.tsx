@@ -2,11 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { clampDay, dayOf, FIRST_DAY, LAST_DAY, partsOf, startOfMonth } from '@team-gantt/core/model/day';
 import type { Day } from '@team-gantt/core/model/day';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '@/i18n/dates';
+import { ChevronBack, ChevronForward } from '@/ui/arrows';
 import { IconButton } from '@/ui/IconButton';
 import { CONTROL, ICON } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
@@ -65,13 +64,13 @@ export function MonthGrid(props: MonthDaysProps) {
           </View>
         </Touchable>
         <IconButton
-          icon={ChevronLeft}
+          icon={ChevronBack}
           label={wholeYear ? t`Previous year` : t`Previous month`}
           disabled={month <= FIRST_DAY}
           onPress={turn(-1)}
         />
         <IconButton
-          icon={ChevronRight}
+          icon={ChevronForward}
           label={wholeYear ? t`Next year` : t`Next month`}
           disabled={startOfMonth(month, 1) > LAST_DAY}
           onPress={turn(1)}

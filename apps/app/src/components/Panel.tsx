@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useLayoutEffect, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showPanel } from '@/data/panel';
+import { Exit } from '@/ui/arrows';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { isImeKey, webProps } from '@/ui/keys';
@@ -103,7 +103,7 @@ export function Panel({
     <>
       {error && <Banner inset tone="error" message={error} style={styles.error} />}
       {onDelete && <Button variant="danger" icon={Trash} label={t`Delete`} onPress={onDelete} style={styles.remove} />}
-      {onLeave && <Button variant="danger" icon={LogOut} label={t`Leave`} onPress={onLeave} style={styles.remove} />}
+      {onLeave && <Button variant="danger" icon={Exit} label={t`Leave`} onPress={onLeave} style={styles.remove} />}
       {actions && <View style={styles.actions}>{actions}</View>}
       {onSave && <Button variant="primary" label={t`Save`} onPress={onSave} />}
     </>

@@ -1,11 +1,13 @@
 /** Import it once, at the start: it keeps the theme and the language in step with the preferences and the device. */
 import { t } from '@lingui/core/macro';
+import { directionOfLanguage } from '@team-gantt/core/rules/direction';
 import { matchLanguage } from '@team-gantt/core/rules/languages';
 import { create } from 'zustand';
 import { LANGUAGES, SOURCE } from '@/i18n/languages';
 import { activateLanguage, i18n } from '@/i18n/setup';
 import * as device from '@/platform/appearance';
 import { deviceRegion } from '@/platform/locale';
+import { useDirection } from '@/ui/direction';
 import { chooseScheme } from '@/ui/theme';
 import { notify } from './notices';
 import { prefsLoaded, usePrefs } from './prefs';
@@ -29,6 +31,7 @@ async function load(language: string): Promise<void> {
   }
   activateLanguage(deviceRegion(), { language, messages: catalog.messages });
   device.announceLanguage(language);
+  useDirection.setState(directionOfLanguage(language));
   useLanguage.setState(language);
 }
 

@@ -1,12 +1,13 @@
 import { plural, t } from '@lingui/core/macro';
 import { LIMITS } from '@team-gantt/core/model/limits';
+import { unmarked } from '@team-gantt/core/rules/direction';
 import { duplicateTasks as copiesOf } from '@team-gantt/core/rules/duplicate';
 import { mutate, reportRefusal } from './mutate';
 import { newId, replica } from './replica';
 
 /** What a copy is called. A name with no room for the mark stays as it is. */
 export function nameOfCopy(name: string, limit: number): string {
-  const marked = t`${name} (copy)`;
+  const marked = unmarked(t`${name} (copy)`);
   return Array.from(marked).length > limit ? name : marked;
 }
 

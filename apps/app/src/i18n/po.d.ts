@@ -1,3 +1,5 @@
+/// <reference types="expo/types/metro-require" />
+
 declare module '*.po' {
   import type { Messages } from '@lingui/core';
 

@@ -1,14 +1,14 @@
 import './polyfills';
 import { i18n } from '@lingui/core';
 import { SOURCE } from './languages';
-import { keepValuesLiteral } from './literal-values';
+import { prepareValues } from './message-values';
 
 /** The words follow the app's language; dates and numbers follow the region as well. */
 export function activateLanguage(region: string | null, { language, messages } = SOURCE): void {
   i18n.loadAndActivate({ locale: language, locales: [region ? `${language}-${region}` : language], messages });
 }
 
-keepValuesLiteral(i18n);
+prepareValues(i18n);
 activateLanguage(null);
 
 export { i18n };

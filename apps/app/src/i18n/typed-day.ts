@@ -1,11 +1,12 @@
 import { dayOf, FIRST_YEAR, LAST_YEAR, validDay, type Day } from '@team-gantt/core/model/day';
 import { formatDay } from './dates';
+import { plainDigits } from './digits';
 
 export type TypedDayProblem = 'empty' | 'unreadable' | 'year_out_of_range' | 'no_such_day';
 
 /** The order in which the user writes a date, read off a date whose parts cannot be confused. */
 function partOrder(): string[] {
-  const sample = formatDay(dayOf(2033, 11, 22), 'numeric');
+  const sample = plainDigits(formatDay(dayOf(2033, 11, 22), 'numeric'));
   return Object.entries({ year: '2033', month: '11', day: '22' })
     .sort(([, a], [, b]) => sample.indexOf(a) - sample.indexOf(b))
     .map(([part]) => part);
@@ -16,8 +17,7 @@ function partOrder(): string[] {
  * The year must be whole: "6/3/20" is on its way to 2027 as likely as it means 2020.
  */
 export function readTypedDay(text: string): Day | TypedDayProblem {
-  // NFKC turns an input method's full-width digits into plain ones.
-  const plain = text.normalize('NFKC').trim();
+  const plain = plainDigits(text).trim();
   if (!plain) return 'empty';
   const numbers = /^(\d+)[\s./-]+(\d+)[\s./-]+(\d+)\.?$/.exec(plain)?.slice(1);
   if (!numbers) return 'unreadable';

@@ -1,4 +1,6 @@
+import { directionOfLanguage } from '@team-gantt/core/rules/direction';
 import type * as Native from './appearance';
+import type { WorkerRequest } from './updates.types';
 
 /** A copy of the two preferences that can be read at once. `public/theme.js` reads the theme before the first paint. */
 const KEYS = { theme: 'team-gantt/1/theme', language: 'team-gantt/1/language' };
@@ -33,6 +35,11 @@ export const applyChoices: typeof Native.applyChoices = (choices) => {
 
 export const announceLanguage: typeof Native.announceLanguage = (language) => {
   document.documentElement.lang = language;
+  document.documentElement.dir = directionOfLanguage(language);
+  // On a first visit the catalog has come before there was a worker to keep it.
+  const request: WorkerRequest = { keepLanguage: language };
+  if ('serviceWorker' in navigator)
+    void navigator.serviceWorker.ready.then(({ active }) => active?.postMessage(request));
 };
 
 export const hideUntil: typeof Native.hideUntil = (ready) => {

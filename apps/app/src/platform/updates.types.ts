@@ -6,4 +6,4 @@ export interface Updates {
 }
 
 /** What a tab may ask of the service worker. Tabs and workers of different versions meet, so these never change. */
-export type WorkerRequest = 'take-over' | 'tab-started';
+export type WorkerRequest = 'take-over' | 'tab-started' | { keepLanguage: string };

@@ -1,5 +1,7 @@
+import { directionOfText } from '@team-gantt/core/rules/direction';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { Platform, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { ALIGN, useDirection } from './direction';
 import { useEcho } from './echo';
 import { webProps } from './keys';
 import { CONTROL, TYPE } from './metrics';
@@ -27,6 +29,7 @@ export function Input(allProps: InputProps) {
   const box = useBoxStyles();
   const styles = useStyles();
   const { color, scheme } = useTheme();
+  const direction = useDirection();
   const [focused, setFocused] = useState(false);
   return (
     <View
@@ -42,7 +45,7 @@ export function Input(allProps: InputProps) {
       {before && <View style={styles.before}>{before}</View>}
       <TextInput
         aria-label={label}
-        {...webProps({ 'aria-invalid': invalid })}
+        {...webProps({ 'aria-invalid': invalid, dir: directionOfText(value ?? '') ?? direction })}
         autoComplete="off"
         placeholderTextColor={color.muted}
         keyboardAppearance={scheme}
@@ -95,6 +98,8 @@ const useStyles = makeStyles(({ color }) => ({
     color: color.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
+    // It would follow the system's language.
+    ...(Platform.OS === 'ios' && { textAlign: ALIGN.start }),
   },
   lines: { minHeight: 96, paddingVertical: 8, lineHeight: TYPE.body.lineHeight, textAlignVertical: 'top' },
 }));

@@ -1,6 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
+import { ChevronForward } from './arrows';
 import type { Icon } from './icon';
 import { ICON, IS_TOUCH } from './metrics';
 import { Text } from './Text';
@@ -42,7 +42,7 @@ export function ListRow({ ref, title, subtitle, icon: Glyph, leading, value, tra
         </Text>
       )}
       {trailing}
-      {onPress && <ChevronRight size={ICON} color={color.arrow} />}
+      {onPress && <ChevronForward size={ICON} color={color.arrow} />}
     </>
   );
   return onPress ? (

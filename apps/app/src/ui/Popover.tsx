@@ -1,5 +1,6 @@
 import { useLayoutEffect, useState, type ReactNode, type RefObject } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
+import { isRtl } from './direction';
 import { Appear } from './layers/Appear';
 import { Backdrop } from './layers/Backdrop';
 import { Layer } from './layers/Layer';
@@ -41,9 +42,10 @@ function Floating({ label, anchor, width = 240, height = 320, onClose, children 
   const size = { width: Math.max(width, rect.width), height };
   // A layer ends where the keyboard begins.
   const free = { width: window.width, height: window.height - useKeyboardCover() };
-  const { below, x, edge, maxHeight } = place({ ...rect, y: Math.min(rect.y, free.height) }, size, free);
   // Window coordinates run from the left in every language.
-  const position = { left: x, width: size.width, maxHeight, ...(below ? { top: edge } : { bottom: edge }) };
+  const start = isRtl() ? window.width - rect.x - rect.width : rect.x;
+  const { below, x, edge, maxHeight } = place({ ...rect, x: start, y: Math.min(rect.y, free.height) }, size, free);
+  const position = { start: x, width: size.width, maxHeight, ...(below ? { top: edge } : { bottom: edge }) };
   return (
     <Layer label={label} onClose={onClose}>
       <Backdrop dim={false} onPress={onClose} />

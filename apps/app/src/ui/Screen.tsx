@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ArrowBack } from './arrows';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { makeStyles, useLayout } from './theme';
@@ -25,7 +25,7 @@ export function Screen({ title, onBack, children }: ScreenProps) {
       style={[styles.screen, { paddingTop: top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <View style={[styles.column, styles.header]}>
-        {onBack && <IconButton icon={ArrowLeft} label={t`Back`} tone="text" onPress={onBack} style={styles.back} />}
+        {onBack && <IconButton icon={ArrowBack} label={t`Back`} tone="text" onPress={onBack} style={styles.back} />}
         <Text role="heading" aria-level={1} variant={onBack ? 'title' : 'display'} style={styles.title}>
           {title}
         </Text>

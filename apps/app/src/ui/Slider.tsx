@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { Platform, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
+import { fromStart } from './direction';
 import { keyProps } from './keys';
 import { CONTROL, IS_TOUCH } from './metrics';
 import { makeStyles } from './theme';
@@ -26,7 +27,8 @@ export function Slider({ label, value, onChange, disabled }: SliderProps) {
   const nudge = (by: number) => () => set(value + by);
 
   function follow({ nativeEvent }: GestureResponderEvent) {
-    const share = (nativeEvent.pageX - gesture.current.origin - KNOB / 2) / Math.max(1, width.current - KNOB);
+    const x = fromStart(nativeEvent.pageX - gesture.current.origin, width.current);
+    const share = (x - KNOB / 2) / Math.max(1, width.current - KNOB);
     set(Math.round((share * 100) / STEP) * STEP);
   }
 

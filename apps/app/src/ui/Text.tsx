@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { ALIGN } from './direction';
 import { TYPE } from './metrics';
 import { useTheme } from './theme';
 
@@ -11,5 +12,14 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'text', style, ...props }: TextProps) {
   const { color } = useTheme();
-  return <NativeText maxFontSizeMultiplier={2} {...props} style={[TYPE[variant], { color: color[tone] }, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[styles.text, TYPE[variant], { color: color[tone] }, style]}
+    />
+  );
 }
+
+// Each text runs in its own direction, but stands at the layout's start.
+const styles = StyleSheet.create({ text: { textAlign: ALIGN.start } });

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { mirrorKey } from './direction';
 
 /** The part of a browser's key event that controls use. */
 export interface KeyEvent {
@@ -26,7 +27,7 @@ export type KeyMap = Partial<Record<string, (event: KeyEvent) => void>>;
  * It leaves alone the Enter that confirms an input method's word, as `onSubmitEditing` does.
  */
 export const handleKeys = (actions: KeyMap) => (event: KeyEvent) => {
-  const action = actions[event.nativeEvent.key];
+  const action = actions[mirrorKey(event.nativeEvent.key)];
   if (!action || isImeKey(event.nativeEvent) || event.nativeEvent.altKey) return;
   event.preventDefault();
   event.stopPropagation();

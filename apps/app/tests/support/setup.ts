@@ -29,6 +29,13 @@ jest.mock('expo-haptics', () => ({
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// Only Metro has `require.context`.
+jest.mock('@/i18n/catalog-files', () => ({
+  CATALOG_LANGUAGES: require('node:fs')
+    .readdirSync(`${__dirname}/../../src/i18n/catalogs`)
+    .map((file) => file.replace('.po', '')),
+  loadCatalog: async (language) => require(`@/i18n/catalogs/${language}.po`),
+}));
 
 beforeAll(loadSqlite);
 beforeEach(eraseDisk);

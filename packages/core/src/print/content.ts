@@ -1,9 +1,12 @@
 import type { Day } from '../model/day';
 import type { Project } from '../model/records';
 import type { CriticalPath } from '../rules/critical-path';
+import type { Direction } from '../rules/direction';
 import type { WorkingCalendar } from '../rules/working-days';
 
 export interface PrintWords {
+  /** Of their language, and so of the page and its time axis. Left to right unless given. */
+  direction?: Direction;
   columns: { task: string; start: string; end: string; done: string };
   /** Beside the project's name. */
   subtitle: string;

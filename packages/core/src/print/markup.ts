@@ -32,4 +32,4 @@ export const rect = ({ x, y, width, height }: Box, look: string, radius = 0): Ma
 
 /** Words are left to the print engine, which shapes any script and cuts what does not fit. */
 export const label = ({ x, y, width, height }: Box, text: string, look = ''): Markup =>
-  markup`<div class="label ${look}" style="left:${x}pt;top:${y}pt;width:${width}pt;height:${height}pt"><span dir="auto">${text}</span></div>`;
+  markup`<div class="label ${look}" style="inset-inline-start:${x}pt;top:${y}pt;width:${width}pt;height:${height}pt"><span dir="auto">${text}</span></div>`;

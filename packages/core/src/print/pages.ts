@@ -49,7 +49,7 @@ function drawPage(page: Page, arrows: readonly Arrow[], content: PrintContent): 
   const split = layout.width - MARGIN - SUBTITLE_WIDTH;
   // The inner drawing clips the bars and arrows.
   const { x, y, width, height } = body;
-  return markup`<section class="page"><svg viewBox="0 0 ${layout.width} ${pageHeight(layout)}">${[
+  return markup`<section class="page" dir="${content.words.direction ?? 'ltr'}"><svg viewBox="0 0 ${layout.width} ${pageHeight(layout)}">${[
     axis.shapes,
     rows.rules,
     footer.shapes,

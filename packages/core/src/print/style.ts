@@ -12,12 +12,14 @@ export const pageHeight = (layout: Layout): number => layout.height - MARGIN / 2
 export const styleSheet = (layout: Layout, color: PrintColors): string => `
 @page { size: ${layout.width}pt ${layout.height}pt; margin: 0 }
 .page { position: relative; overflow: hidden; width: ${layout.width}pt; height: ${pageHeight(layout)}pt; break-inside: avoid;
-  direction: ltr; color: ${color.text}; font: 8pt/1.5 system-ui, sans-serif; text-rendering: geometricPrecision;
+  color: ${color.text}; font: 8pt/1.5 system-ui, sans-serif; text-rendering: geometricPrecision;
   -webkit-text-size-adjust: none; text-size-adjust: none }
 .page + .page { break-before: page; page-break-before: always }
 .page > svg { position: absolute; width: 100%; height: 100% }
 .page .label { position: absolute; display: flex; align-items: center }
 .page span { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; text-align: left }
+.page[dir=rtl] > svg { transform: scaleX(-1) }
+.page[dir=rtl] span { text-align: right }
 .page .title { font-size: 13pt; font-weight: 600 }
 .page .strong { font-weight: 600 }
 .page .small { font-size: 6.5pt; color: ${color.muted}; font-variant-numeric: tabular-nums }

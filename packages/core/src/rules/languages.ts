@@ -1,5 +1,5 @@
 /** Codes that devices still send for languages that we file under another. */
-const ALIASES: Record<string, string> = { no: 'nb', nn: 'nb' };
+const ALIASES: Record<string, string> = { no: 'nb', nn: 'nb', iw: 'he', in: 'id' };
 
 /** The catalog names that would suit a tag: zh-TW reads zh-Hant, and pt-BR reads pt. */
 function namesFor(tag: string): string[] {

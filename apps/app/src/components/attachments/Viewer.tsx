@@ -1,13 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Attachment } from '@team-gantt/core/model/posts';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChevronBack, ChevronForward } from '@/ui/arrows';
 import type { Icon } from '@/ui/icon';
 import { keyProps } from '@/ui/keys';
 import { Appear } from '@/ui/layers/Appear';
@@ -75,9 +74,9 @@ function Page({ projectId, pictures, picture, onTurn, onClose }: Omit<Props, 'fi
         </Stage>
         {count > 1 && (
           <>
-            <Control icon={ChevronLeft} aria-label={t`Previous`} onPress={() => onTurn(-1)} style={styles.previous} />
+            <Control icon={ChevronBack} aria-label={t`Previous`} onPress={() => onTurn(-1)} style={styles.previous} />
             <Control
-              icon={ChevronRight}
+              icon={ChevronForward}
               aria-label={t({ message: 'Next', context: 'photo' })}
               onPress={() => onTurn(1)}
               style={styles.next}

@@ -1,5 +1,6 @@
 import type { Attachment } from '@team-gantt/core/model/posts';
 import type { ReactNode } from 'react';
+import { forward } from '@/ui/direction';
 
 export interface StageProps {
   picture: Attachment;
@@ -13,6 +14,6 @@ const SWIPE = 64;
 
 /** What a finished swipe means: sideways turns the page, and down closes. */
 export function endSwipe(x: number, y: number, { onTurn, onClose }: Pick<StageProps, 'onTurn' | 'onClose'>): void {
-  if (Math.abs(x) > Math.max(SWIPE, Math.abs(y))) onTurn(-Math.sign(x));
+  if (Math.abs(x) > Math.max(SWIPE, Math.abs(y))) onTurn(-Math.sign(forward(x)));
   else if (y > SWIPE * 1.5) onClose();
 }

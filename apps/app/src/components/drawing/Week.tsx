@@ -1,6 +1,7 @@
 import { dayOf, isWeekend, partsOf } from '@team-gantt/core/model/day';
 import type { ReactNode } from 'react';
 import { formatDay } from '@/i18n/dates';
+import { localDigits } from '@/i18n/digits';
 import { useTheme } from '@/ui/theme';
 import { Box, Card, Words } from './shapes';
 
@@ -29,7 +30,7 @@ export function Week({ holiday, children }: { holiday?: number; children: ReactN
               </Words>
             </Box>
             <Box at={[7, 18, 18, 18]} radius={9} fill={index === TODAY ? color.accent : undefined}>
-              <Words tone={index === TODAY ? 'onAccent' : 'text'}>{partsOf(day).day}</Words>
+              <Words tone={index === TODAY ? 'onAccent' : 'text'}>{localDigits(partsOf(day).day)}</Words>
             </Box>
           </Box>
         ))}

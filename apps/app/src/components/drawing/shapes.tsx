@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Mirror } from '@/ui/Mirror';
 import { Text, type Tone } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { SHADOW } from '@/ui/tokens';
@@ -97,17 +98,19 @@ export function Bar(props: { at: At; hue: string; done?: number; title?: string;
 export function Stroke({ path, hue, dashed }: { path: string; hue: string; dashed?: boolean }) {
   return (
     <Box at={[0, 0, STAGE.width, STAGE.height]}>
-      <Svg {...STAGE}>
-        <Path
-          d={path}
-          stroke={hue}
-          strokeWidth={1.4}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-          strokeDasharray={dashed ? '1 5' : undefined}
-          fill="none"
-        />
-      </Svg>
+      <Mirror>
+        <Svg {...STAGE}>
+          <Path
+            d={path}
+            stroke={hue}
+            strokeWidth={1.4}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+            strokeDasharray={dashed ? '1 5' : undefined}
+            fill="none"
+          />
+        </Svg>
+      </Mirror>
     </Box>
   );
 }

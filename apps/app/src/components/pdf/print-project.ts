@@ -11,6 +11,7 @@ import { today } from '@/data/today';
 import { formatDay, formatLocale } from '@/i18n/dates';
 import { i18n } from '@/i18n/setup';
 import { printer } from '@/platform/print';
+import { useDirection } from '@/ui/direction';
 import { THEMES } from '@/ui/tokens';
 
 function wordsFor({ firstDay, lastDay }: Layout): PrintWords {
@@ -18,6 +19,7 @@ function wordsFor({ firstDay, lastDay }: Layout): PrintWords {
   const percents = new Intl.NumberFormat(formatLocale(), { style: 'percent' });
   const [first, last] = [formatDay(firstDay, 'medium'), formatDay(lastDay, 'medium')];
   return {
+    direction: useDirection.getState(),
     columns: {
       task: t`Task`,
       start: t`Start`,

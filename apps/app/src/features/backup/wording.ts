@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import type { BackupProblem } from '@team-gantt/core/formats/backup/failure';
+import { unmarked } from '@team-gantt/core/rules/direction';
 import type { Finding } from './review';
 
 export function describeProblem(problem: BackupProblem): string {
@@ -13,7 +14,7 @@ export function describeProblem(problem: BackupProblem): string {
   }
 }
 
-export const copyName = (name: string): string => t`${name} (restored)`;
+export const copyName = (name: string): string => unmarked(t`${name} (restored)`);
 
 /** What returns. Empty if that is no more than the project itself. */
 const describeCounts = ({ tasks, links, comments, messages, files }: Finding['counts']): string =>

@@ -1,14 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { FIRST_DAY, LAST_DAY, type Day } from '@team-gantt/core/model/day';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { showPanel } from '@/data/panel';
 import { reveal } from '@/data/reveal';
 import { useToday } from '@/data/today';
 import { formatDay } from '@/i18n/dates';
+import { ChevronBack, ChevronForward } from '@/ui/arrows';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
@@ -64,12 +63,17 @@ export default function DayAgenda({ day: openedOn, onClose }: { day: Day; onClos
         </Text>
       </View>
       <IconButton
-        icon={ChevronLeft}
+        icon={ChevronBack}
         label={t`Previous day`}
         disabled={day <= FIRST_DAY}
         onPress={() => setDay(day - 1)}
       />
-      <IconButton icon={ChevronRight} label={t`Next day`} disabled={day >= LAST_DAY} onPress={() => setDay(day + 1)} />
+      <IconButton
+        icon={ChevronForward}
+        label={t`Next day`}
+        disabled={day >= LAST_DAY}
+        onPress={() => setDay(day + 1)}
+      />
     </View>
   );
 

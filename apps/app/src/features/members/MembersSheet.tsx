@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { isLive, type Project } from '@team-gantt/core/model/records';
 import { isOwner } from '@team-gantt/core/rules/access';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LeaveProjectDialog } from '@/components/LeaveProjectDialog';
@@ -12,6 +11,7 @@ import { useReplica } from '@/data/replica';
 import { useSession, type Session } from '@/data/session';
 import { requireSignIn } from '@/data/sign-in';
 import { useSync } from '@/data/sync';
+import { Exit } from '@/ui/arrows';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
@@ -39,7 +39,7 @@ function Members({ project, session }: { project: Project; session: Session }) {
     </View>
   );
   const leave = (
-    <Button variant="danger" icon={LogOut} label={t`Leave`} onPress={() => setLeaving(true)} style={styles.leave} />
+    <Button variant="danger" icon={Exit} label={t`Leave`} onPress={() => setLeaving(true)} style={styles.leave} />
   );
   const signIn = { label: t`Sign in`, onPress: () => void requireSignIn() };
   return (

@@ -6,6 +6,7 @@ import { calendarStatusLoaded } from '@/data/calendar';
 import { showPanel } from '@/data/panel';
 import { prefsLoaded } from '@/data/prefs';
 import { replica, useReplica } from '@/data/replica';
+import { sidesOf } from '@/ui/direction';
 import { useLayout } from '@/ui/theme';
 import { AddButton } from './AddButton';
 import { useChart, type Chart } from './chart';
@@ -116,7 +117,7 @@ function LoadedPlanner(props: PlannerProps) {
   const empty = useReplica((state) => !state.projects().some(isInPlanner));
   const anchors = { monthRef: useRef<View>(null), filterRef: useRef<View>(null), assignRef: useRef<View>(null) };
   return (
-    <View role="main" style={[styles.fill, { paddingTop: insets.top, paddingRight: insets.right }]}>
+    <View role="main" style={[styles.fill, { paddingTop: insets.top, paddingEnd: sidesOf(insets).end }]}>
       <View style={styles.top}>
         <TopBar {...{ chart, empty, ...anchors }} status={props.status} />
       </View>

@@ -3,9 +3,9 @@ import { startOfMonth } from '@team-gantt/core/model/day';
 import type { Direction } from '@team-gantt/core/sync/history';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Redo from 'lucide-react-native/icons/redo-2';
+import Redo2 from 'lucide-react-native/icons/redo-2';
 import Search from 'lucide-react-native/icons/search';
-import Undo from 'lucide-react-native/icons/undo-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode, Ref } from 'react';
 import { Platform, View } from 'react-native';
 import { useHasArchived } from '@/data/archived-projects';
@@ -16,6 +16,7 @@ import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { MenuTrigger } from '@/ui/Menu';
 import { CONTROL } from '@/ui/metrics';
+import { mirrored } from '@/ui/Mirror';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
 import { makeStyles, useLayout, useTheme } from '@/ui/theme';
@@ -31,6 +32,9 @@ import { commandItem, grouped } from './menu-items';
 import { onRequest } from './on-request';
 import { startPicking } from './select/picking';
 import { zoomOf } from './viewport/metrics';
+
+const Undo = mirrored(Undo2);
+const Redo = mirrored(Redo2);
 
 const FindStatus = onRequest('FindStatus');
 

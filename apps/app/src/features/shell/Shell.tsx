@@ -9,8 +9,11 @@ import type { ColorValue } from 'react-native';
 import { useChat } from '@/data/chat';
 import { useSync } from '@/data/sync';
 import type { Icon } from '@/ui/icon';
+import { mirrored } from '@/ui/Mirror';
 import { useLayout, useTheme } from '@/ui/theme';
 import { TabBar } from './TabBar';
+
+const Gantt = mirrored(ChartNoAxesGantt);
 
 const tab = (title: string, Glyph: Icon) => ({
   title,
@@ -37,7 +40,7 @@ export function Shell() {
       detachInactiveScreens
       screenOptions={{ headerShown: false, tabBarPosition, sceneStyle: { backgroundColor: color.surface } }}
     >
-      <Tabs.Screen name="index" options={tab(t`Planner`, ChartNoAxesGantt)} />
+      <Tabs.Screen name="index" options={tab(t`Planner`, Gantt)} />
       <Tabs.Screen name="chats" options={{ ...tab(t`Chats`, MessageCircle), ...unread }} />
       <Tabs.Screen name="invites" options={{ ...tab(t`Invites`, Inbox), ...waiting }} />
       <Tabs.Screen name="my-page" options={tab(t`My Page`, CircleUser)} />

@@ -1,5 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
+import { localDigits } from '@/i18n/digits';
+import { sidesOf } from '@/ui/direction';
 import { webProps } from '@/ui/keys';
 import { Text } from '@/ui/Text';
 import { makeStyles, useLayout, useTheme } from '@/ui/theme';
@@ -12,7 +14,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const { color } = useTheme();
   const rail = useLayout() !== 'phone';
   const frame = rail
-    ? [styles.rail, { paddingTop: insets.top + 10, paddingLeft: insets.left + 4 }]
+    ? [styles.rail, { paddingTop: insets.top + 10, paddingStart: sidesOf(insets).start + 4 }]
     : [styles.bottom, { paddingBottom: insets.bottom }];
   return (
     <View role="navigation" style={frame}>
@@ -35,7 +37,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               {tabBarBadge !== undefined && (
                 <View style={styles.badge}>
                   <Text variant="tiny" tone="onAccent" allowFontScaling={false}>
-                    {tabBarBadge}
+                    {localDigits(tabBarBadge)}
                   </Text>
                 </View>
               )}
@@ -51,7 +53,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 }
 
 const useStyles = makeStyles(({ color }) => ({
-  rail: { gap: 4, paddingRight: 4, borderEndWidth: 1, borderColor: color.line, backgroundColor: color.sunken },
+  rail: { gap: 4, paddingEnd: 4, borderEndWidth: 1, borderColor: color.line, backgroundColor: color.sunken },
   bottom: { flexDirection: 'row', borderTopWidth: 1, borderColor: color.line, backgroundColor: color.surface },
   tab: { minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2 },
   railTab: { width: 56, borderRadius: RADIUS.card },

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { describeProblem } from '@/data/refusals';
+import { localDigits } from '@/i18n/digits';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { IconButton } from '@/ui/IconButton';
@@ -57,7 +58,7 @@ interface LinkEditorProps extends LinkProps {
 /** A dependency's type and lag. They are saved with the rest of the form. */
 export function LinkEditor({ title, anchor, link, onChange, onClose }: LinkEditorProps) {
   const { t } = useLingui();
-  const [text, setText] = useState(String(link.lag ?? 0));
+  const [text, setText] = useState(localDigits(link.lag ?? 0));
   const [refused, setRefused] = useState(false);
 
   function type(typed: string) {
@@ -66,7 +67,7 @@ export function LinkEditor({ title, anchor, link, onChange, onClose }: LinkEdito
     setRefused(false);
     if (lag !== null) onChange({ lag });
   }
-  const step = (days: number) => type(String((link.lag ?? 0) + days));
+  const step = (days: number) => type(localDigits((link.lag ?? 0) + days));
   const finish = () => (readLag(text) === null ? setRefused(true) : onClose());
 
   return (

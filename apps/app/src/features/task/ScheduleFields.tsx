@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/DateField';
 import { formatDay } from '@/i18n/dates';
+import { localDigits, plainDigits } from '@/i18n/digits';
+import { ALIGN } from '@/ui/direction';
 import { Input } from '@/ui/Input';
 import { Labelled } from '@/ui/Labelled';
 import { IS_TOUCH } from '@/ui/metrics';
@@ -88,9 +90,9 @@ export function ScheduleFields({ form, derived, readOnly, onSubmit, children }: 
         <View style={styles.progress}>
           <Slider
             label={t`Progress`}
-            value={Math.min(100, Math.max(0, Number.parseInt(values.progress, 10) || 0))}
+            value={Math.min(100, Math.max(0, Number.parseInt(plainDigits(values.progress), 10) || 0))}
             disabled={derived || readOnly}
-            onChange={(progress) => form.edit({ progress: String(progress) })}
+            onChange={(progress) => form.edit({ progress: localDigits(progress) })}
           />
           <Input
             {...typed('progress')}
@@ -113,5 +115,5 @@ const styles = StyleSheet.create({
   milestone: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginVertical: -8 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   percentBox: { width: IS_TOUCH ? 76 : 64, paddingEnd: 10 },
-  percent: { paddingStart: 4, paddingEnd: 2, textAlign: 'right' },
+  percent: { paddingStart: 4, paddingEnd: 2, textAlign: ALIGN.end },
 });

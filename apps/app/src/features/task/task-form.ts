@@ -3,6 +3,7 @@ import { linkFields, problemOf, type Problem, type TaskFields } from '@team-gant
 import { taskPatch } from '@team-gantt/core/mutations/tasks';
 import { marksMilestone } from '@team-gantt/core/rules/milestone';
 import { formatDay } from '@/i18n/dates';
+import { localDigits, plainDigits } from '@/i18n/digits';
 import { readTypedDay, type TypedDayProblem } from '@/i18n/typed-day';
 
 /** The task as the plan has it now, or what a new one starts from. */
@@ -47,13 +48,13 @@ function followingEnd(saved: Saved, start: Day | null): Day {
 }
 
 function readPercent(text: string): number {
-  const digits = text.normalize('NFKC').replace('%', '').trim();
+  const digits = plainDigits(text).replace(/[%٪]/, '').trim();
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
 /** Null unless it is a lag that can be saved. */
 export function readLag(text: string): number | null {
-  const digits = text.normalize('NFKC').replace('−', '-').trim();
+  const digits = plainDigits(text).replace('−', '-').trim();
   const lag = /^([+-]?\d+)?$/.test(digits) ? Number(digits) || 0 : NaN;
   return linkFields.safeParse({ lag }).success ? lag : null;
 }
@@ -76,7 +77,7 @@ export function review(saved: Saved, allEdits: Edits): Review {
     ...wordEdits,
     startDate: edits.startDate ?? dayText(saved.startDate),
     endDate: edits.endDate ?? dayText(followingEnd(saved, start)),
-    progress: edits.progress ?? String(saved.progress),
+    progress: edits.progress ?? localDigits(saved.progress),
     milestone,
   };
 

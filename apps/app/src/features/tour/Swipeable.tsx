@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
+import { forward } from '@/ui/direction';
 
 const SLOP = 10;
 const TURN = 48;
@@ -22,7 +23,7 @@ export function Swipeable({ onSwipe, children }: { onSwipe: (by: number) => void
       onResponderTerminationRequest={() => offset === 0}
       onResponderTerminate={() => setOffset(0)}
       onResponderRelease={(event) => {
-        if (offset !== 0 && Math.abs(travel(event)) > TURN) onSwipe(-Math.sign(travel(event)));
+        if (offset !== 0 && Math.abs(travel(event)) > TURN) onSwipe(-Math.sign(forward(travel(event))));
         setOffset(0);
       }}
       style={styles.area}

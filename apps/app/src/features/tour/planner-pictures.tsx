@@ -1,11 +1,11 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import { arrowPath, Bar, Box, Caption, Card, Pill, Stroke, Words, type At } from '@/components/drawing/shapes';
 import { column, Week } from '@/components/drawing/Week';
+import { ChevronForward } from '@/ui/arrows';
 import { useTheme } from '@/ui/theme';
 import { SHADOW } from '@/ui/tokens';
 
@@ -60,7 +60,7 @@ export function CalendarPicture() {
 function ProjectRow(props: { y: number; name: string; hue: string; span: [number, number]; open?: boolean }) {
   const { y, name, hue, span, open } = props;
   const { color } = useTheme();
-  const Chevron = open ? ChevronDown : ChevronRight;
+  const Chevron = open ? ChevronDown : ChevronForward;
   const thickness = open ? 4 : 10;
   const [x, width] = span;
   return (

@@ -3,7 +3,6 @@ import { useLingui } from '@lingui/react/macro';
 import type { Account } from '@team-gantt/core/api/account';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPen from 'lucide-react-native/icons/user-pen';
@@ -11,6 +10,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useServerData } from '@/data/server-data';
 import { renameAccount, type Session } from '@/data/session';
 import { requireSignIn } from '@/data/sign-in';
+import { Exit } from '@/ui/arrows';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { NameForm } from '../NameForm';
@@ -68,7 +68,7 @@ export function AccountSettings({ session }: { session: Session }) {
       <ListRow icon={UserPen} title={t`Display name`} value={session.displayName} onPress={show('name')} />
       <ListRow icon={KeyRound} title={t`Passkeys`} onPress={show('passkeys')} />
       <ListRow icon={MonitorSmartphone} title={t`Sessions`} onPress={show('sessions')} />
-      <ListRow icon={LogOut} title={t`Sign out`} onPress={() => setOpen('signOut')} />
+      <ListRow icon={Exit} title={t`Sign out`} onPress={() => setOpen('signOut')} />
       <ListRow icon={Trash} title={t`Delete account`} onPress={show('delete')} />
       {open && (
         <Sheet title={sheets[open].title} onClose={close}>

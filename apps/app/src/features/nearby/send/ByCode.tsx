@@ -10,6 +10,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QrCode } from '@/components/QrCode';
 import { serverUrl } from '@/data/server';
+import { localDigits } from '@/i18n/digits';
 import { saveFile } from '@/platform/save-file';
 import { CAN_SHARE, copyText, shareLink } from '@/platform/share';
 import { Banner } from '@/ui/Banner';
@@ -59,7 +60,7 @@ export function ByCode({ offer }: { offer: Offer }) {
     saveFile(file, [offerFile({ offer, expiresAt })]).catch(() => setError(t`The file could not be saved.`));
   }
 
-  const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  const time = localDigits(`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`);
   return (
     <View style={styles.ways}>
       {scanned.length > MAX_QR_LENGTH ? (

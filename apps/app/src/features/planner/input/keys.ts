@@ -1,14 +1,25 @@
+import { mirrorKey } from '@/ui/direction';
 import { COMMANDS, type CommandName } from './commands';
 
 interface KeyPress {
   key: string;
+  /** Its place on the keyboard, such as `KeyZ`. */
+  code?: string;
   shiftKey: boolean;
   altKey: boolean;
   ctrlKey: boolean;
   metaKey: boolean;
 }
 
-function chordOf({ key, shiftKey, altKey, ctrlKey, metaKey }: KeyPress): string {
+/** A keyboard for another script has the Latin letters printed in their usual places. */
+function keyOf({ key, code }: KeyPress): string {
+  const latin = /[\u0370-\u0e7f]/.test(key) && code?.match(/^Key(.)$/)?.[1];
+  return latin || mirrorKey(key);
+}
+
+function chordOf(press: KeyPress): string {
+  const { shiftKey, altKey, ctrlKey, metaKey } = press;
+  const key = keyOf(press);
   // Keyboards differ in which modifiers a symbol takes, and AltGr reads as Ctrl with Alt.
   const isSymbol = /^[^\p{L} ]$/u.test(key);
   if (isSymbol && !metaKey && (altKey || !ctrlKey)) return key;
@@ -35,6 +46,6 @@ const KEY_CAPS: Record<string, string> = {
 
 /** The keys to press for a command, as printed on them. */
 export const keyCaps = (name: CommandName): string[] =>
-  (COMMANDS[name].keys[0] ?? '').split(/\+(?=.)/).map((key) => KEY_CAPS[key] ?? key);
+  (COMMANDS[name].keys[0] ?? '').split(/\+(?=.)/).map((key) => KEY_CAPS[mirrorKey(key)] ?? key);
 
 export const keyHint = (name: CommandName): string => keyCaps(name).join(' ');

@@ -1,19 +1,20 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Outdent from 'lucide-react-native/icons/list-indent-decrease';
-import Indent from 'lucide-react-native/icons/list-indent-increase';
+import IndentDecrease from 'lucide-react-native/icons/list-indent-decrease';
+import IndentIncrease from 'lucide-react-native/icons/list-indent-increase';
 import Trash from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import { View } from 'react-native';
+import { ArrowBack } from '@/ui/arrows';
 import { Button } from '@/ui/Button';
 import type { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/IconButton';
+import { mirrored } from '@/ui/Mirror';
 import { Text } from '@/ui/Text';
 import { makeStyles, useLayout } from '@/ui/theme';
 import { useChart, type Chart } from '../chart';
@@ -24,6 +25,10 @@ import { applies } from '../menu-items';
 import { RowMenu } from '../RowMenu';
 import { useBackButton } from '../use-back-button';
 import { countOf, targetsOf } from './picking';
+
+const ArrowForward = mirrored(ArrowRight);
+const Indent = mirrored(IndentIncrease);
+const Outdent = mirrored(IndentDecrease);
 
 /** Takes the toolbar's place while tasks are picked. `assignRef` is for the list of people to open under. */
 export function SelectionBar({ chart, assignRef }: { chart: Chart; assignRef: RefObject<View | null> }) {
@@ -79,8 +84,8 @@ export function SelectionBar({ chart, assignRef }: { chart: Chart; assignRef: Re
       {shared && action('assign', UserRound, t`Assign`)}
       {layout !== 'phone' && (
         <>
-          {action('earlier', ArrowLeft, t`A day earlier`)}
-          {action('later', ArrowRight, t`A day later`)}
+          {action('earlier', ArrowBack, t`A day earlier`)}
+          {action('later', ArrowForward, t`A day later`)}
           {action('outdent', Outdent, t`Outdent`)}
           {action('indent', Indent, t`Indent`)}
         </>

@@ -21,6 +21,7 @@ export const Glyph = memo(function Glyph({ name, look }: { name: keyof typeof PA
       width={16}
       height={16}
       strokes={strokes}
+      upright={name === 'check'}
       strokeWidth={name === 'more' || name === 'check' ? 2 : 1.4}
     />
   );

@@ -1,5 +1,6 @@
 import type { ProjectColor } from '@team-gantt/core/model/colors';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { useDirection } from '@/ui/direction';
 import { webProps } from '@/ui/keys';
 import { useTheme } from '@/ui/theme';
 import { RADIUS, SHADOW, type Theme } from '@/ui/tokens';
@@ -271,7 +272,8 @@ const looks = new Map<string, Look>();
 
 export function useLook(metrics: Metrics): Look {
   const theme = useTheme();
-  const key = `${theme.scheme} ${metrics.touch}`;
+  // In a browser a style's class names depend on the direction.
+  const key = `${theme.scheme} ${metrics.touch} ${useDirection()}`;
   let look = looks.get(key);
   if (!look) {
     const tones: Partial<Record<Tone, ReturnType<typeof toneStyles>>> = {};

@@ -10,6 +10,7 @@ import { useChat } from '@/data/chat';
 import { requirePlan } from '@/data/plan';
 import { useSession } from '@/data/session';
 import { Button } from '@/ui/Button';
+import { sidesOf } from '@/ui/direction';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
@@ -52,8 +53,8 @@ function Chats() {
     </EmptyState>
   );
   return (
-    <View role="main" style={[styles.screen, { paddingTop: insets.top, paddingRight: insets.right }]}>
-      <View style={phone ? [styles.fill, { paddingLeft: insets.left }] : styles.side}>
+    <View role="main" style={[styles.screen, { paddingTop: insets.top, paddingEnd: sidesOf(insets).end }]}>
+      <View style={phone ? [styles.fill, { paddingStart: sidesOf(insets).start }] : styles.side}>
         <View style={styles.header}>
           <Text role="heading" aria-level={1} variant={phone ? 'display' : 'title'}>{t`Chats`}</Text>
           <IconButton icon={SquarePen} tone="accent" label={t`New chat`} onPress={start} />

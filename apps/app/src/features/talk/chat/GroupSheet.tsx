@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ShownConversation } from '@team-gantt/core/chat/shown';
 import type { Project } from '@team-gantt/core/model/records';
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { nameIn } from '@/data/people';
 import { requirePlan } from '@/data/plan';
+import { Exit } from '@/ui/arrows';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
@@ -48,7 +48,7 @@ export function GroupSheet({
     <>
       <Button
         variant="danger"
-        icon={LogOut}
+        icon={Exit}
         label={t`Leave group`}
         onPress={() => setLeaving(true)}
         style={styles.leave}

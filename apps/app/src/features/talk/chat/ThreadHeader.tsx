@@ -1,7 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ShownConversation } from '@team-gantt/core/chat/shown';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Info from 'lucide-react-native/icons/info';
@@ -10,6 +9,7 @@ import { View } from 'react-native';
 import { chatTitle } from '@/data/chat-title';
 import { useReplica } from '@/data/replica';
 import { useSync } from '@/data/sync';
+import { ArrowBack } from '@/ui/arrows';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
@@ -38,7 +38,7 @@ export function ThreadHeader({ conversation, onBack, onLeft }: ThreadHeaderProps
   ];
   return (
     <View style={[styles.header, onBack && styles.withBack]}>
-      {onBack && <IconButton icon={ArrowLeft} label={t`Back`} tone="text" onPress={onBack} />}
+      {onBack && <IconButton icon={ArrowBack} label={t`Back`} tone="text" onPress={onBack} />}
       <ChatAvatar title={title} isGroup={isGroup} size={32} />
       <View style={styles.words}>
         <Text role="heading" aria-level={onBack ? 1 : 2} variant="strong" numberOfLines={1}>

@@ -2,7 +2,6 @@ import { Link, type Href } from 'expo-router';
 import { useMemo } from 'react';
 import { IS_TOUCH } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
-import { webProps } from '@/ui/keys';
 import { makeStyles } from '@/ui/theme';
 import { textParts } from './text-parts';
 
@@ -11,7 +10,7 @@ export function PostText({ text }: { text: string }) {
   const styles = useStyles();
   const parts = useMemo(() => textParts(text), [text]);
   return (
-    <Text selectable={!IS_TOUCH} {...webProps({ dir: 'auto' })}>
+    <Text selectable={!IS_TOUCH} style={styles.text}>
       {parts.map((part, index) =>
         part.href ? (
           <Link key={index} href={part.href as Href} target="_blank" rel="noopener noreferrer" style={styles.link}>
@@ -25,4 +24,8 @@ export function PostText({ text }: { text: string }) {
   );
 }
 
-const useStyles = makeStyles(({ color }) => ({ link: { color: color.accent, textDecorationLine: 'underline' } }));
+const useStyles = makeStyles(({ color }) => ({
+  // Paragraphs stand on the side where their own script begins.
+  text: { textAlign: 'auto' },
+  link: { color: color.accent, textDecorationLine: 'underline' },
+}));

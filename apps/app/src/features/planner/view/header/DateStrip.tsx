@@ -1,6 +1,7 @@
 import { partsOf, type Day, type DayRange, type Weekday } from '@team-gantt/core/model/day';
 import { memo } from 'react';
 import { formatDay } from '@/i18n/dates';
+import { localDigits } from '@/i18n/digits';
 import { useChart } from '../../chart';
 import { zoomOf } from '../../viewport/metrics';
 import { range, xOfDay, type Canvas } from '../canvas';
@@ -41,7 +42,7 @@ const Week = memo(function Week({
           {formatDay(day, number === 1 ? 'month' : 'weekdayInitial')}
         </Label>
         <Label fits style={styles.dayNumber} tone={tone}>
-          {String(number)}
+          {localDigits(number)}
         </Label>
       </Box>
     );
@@ -63,9 +64,9 @@ const Period = memo(function Period({ canvas, firstDay, lastDay, unit }: CellPro
       x={x}
       width={xOfDay(frame, lastDay + 1) - x}
     >
-      <Label style={styles.overline}>{isWeek ? formatDay(firstDay, 'month') : String(year)}</Label>
+      <Label style={styles.overline}>{isWeek ? formatDay(firstDay, 'month') : localDigits(year)}</Label>
       <Label style={styles.period} tone={today >= firstDay && today <= lastDay && styles.current}>
-        {isWeek ? `${day}–${partsOf(lastDay).day}` : formatDay(firstDay, 'month')}
+        {isWeek ? localDigits(`${day}–${partsOf(lastDay).day}`) : formatDay(firstDay, 'month')}
       </Label>
     </Box>
   );

@@ -2,8 +2,11 @@ import { createContext, use } from 'react';
 import { Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { ALIGN, isRtl } from '@/ui/direction';
+import { Mirror } from '@/ui/Mirror';
 import type { BoxProps, LabelProps, LinesProps, Placement } from './contract';
 
+const AT_START = { textAlign: ALIGN.start };
 const ACTIONS = [{ name: 'activate' }];
 
 function placed({ x, y, width, height }: Placement) {
@@ -32,7 +35,7 @@ export function Box(props: BoxProps) {
   return <View {...viewProps(props)} style={[props.style, props.tone, placed(props)]} />;
 }
 
-/** How far the finger has dragged, scrolling included. The shell provides it. */
+/** How far the finger has dragged to the right, scrolling included. The shell provides it. */
 export const DragOffset = createContext<SharedValue<number> | null>(null);
 
 /** The bar under the finger. It moves on the UI thread, so it ignores `offset`, which is a frame or more behind. */
@@ -47,15 +50,17 @@ export function DraggedBox(props: BoxProps & { offset?: number }) {
 
 export function Label(props: LabelProps) {
   return (
-    <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[props.style, props.tone, placed(props)]}>
+    <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[AT_START, props.style, props.tone, placed(props)]}>
       {props.children}
     </Text>
   );
 }
 
 export function Lines(props: LinesProps) {
-  return (
-    <Svg width={props.width} height={props.height} style={[props.style, placed(props)]} pointerEvents="none">
+  const style = [props.style, placed(props)];
+  const turned = isRtl() && !props.upright;
+  const drawing = (
+    <Svg width={props.width} height={props.height} style={!turned && style} pointerEvents="none">
       {props.strokes.map(({ path, color, width = props.strokeWidth }) => (
         <Path
           key={color}
@@ -69,4 +74,5 @@ export function Lines(props: LinesProps) {
       ))}
     </Svg>
   );
+  return turned ? <Mirror style={style}>{drawing}</Mirror> : drawing;
 }

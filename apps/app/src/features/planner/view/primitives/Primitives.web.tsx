@@ -1,17 +1,26 @@
 /** Bare elements: react-native-web's View and Text do work on every render that hundreds of rows cannot afford. */
+import { directionOfText } from '@team-gantt/core/rules/direction';
 import type { MouseEvent } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
+import { ALIGN, isRtl, useDirection } from '@/ui/direction';
 import type { Placement } from './contract';
 import type * as Native from './Primitives';
 
 // On the web, StyleSheet is also the function that turns styles into class names.
-const resolve = StyleSheet as unknown as (styles: unknown[]) => [className: string];
+const resolve = StyleSheet as unknown as (styles: unknown[], options: object) => [className: string];
 
 const base = StyleSheet.create({
   box: { boxSizing: 'border-box', borderStyle: 'solid', borderWidth: 0 },
-  label: { boxSizing: 'border-box', whiteSpace: 'pre' } as TextStyle,
-  cutShort: { boxSizing: 'border-box', whiteSpace: 'pre', overflow: 'hidden', textOverflow: 'ellipsis' } as TextStyle,
+  label: { boxSizing: 'border-box', textAlign: ALIGN.start, whiteSpace: 'pre' } as TextStyle,
+  cutShort: {
+    boxSizing: 'border-box',
+    textAlign: ALIGN.start,
+    whiteSpace: 'pre',
+    overflow: 'hidden',
+    textOverflow: 'ellipsis',
+  } as TextStyle,
   lines: { pointerEvents: 'none' },
+  turned: { transform: [{ scaleX: -1 }] },
 });
 
 /** Returns a function that gives the class names for a style and a tone on top of the base style. */
@@ -21,7 +30,10 @@ function classesOver(baseStyle: object) {
     let byTone = names.get(style);
     if (!byTone) names.set(style, (byTone = new Map<object | false, string>()));
     let name = byTone.get(tone);
-    if (name === undefined) byTone.set(tone, (name = resolve([baseStyle, style, tone])[0]));
+    if (name === undefined) {
+      [name] = resolve([baseStyle, style, tone], { writingDirection: useDirection.getState() });
+      byTone.set(tone, name);
+    }
     return name;
   };
 }
@@ -31,7 +43,15 @@ const labelClasses = classesOver(base.label);
 const cutShortClasses = classesOver(base.cutShort);
 const linesClasses = classesOver(base.lines);
 
-const placed = ({ x, y, width, height }: Placement) => ({ insetInlineStart: x, top: y, width, height });
+// Not `insetInlineStart`, which would follow a label's own direction.
+const placed = ({ x, y, width, height }: Placement) =>
+  isRtl() ? { right: x, top: y, width, height } : { left: x, top: y, width, height };
+
+/** Only for text that runs against the layout, since the attribute costs a browser time. */
+function dirOf(text: string) {
+  const own = directionOfText(text);
+  return own === useDirection.getState() ? undefined : own;
+}
 
 export const Box: typeof Native.Box = (props) => {
   const { testID, label, onActivate, current } = props;
@@ -58,13 +78,21 @@ export const Box: typeof Native.Box = (props) => {
 export const DraggedBox: typeof Native.DraggedBox = Box;
 
 export const Label: typeof Native.Label = (props) => (
-  <div className={(props.fits ? labelClasses : cutShortClasses)(props.style, props.tone)} style={placed(props)}>
+  <div
+    className={(props.fits ? labelClasses : cutShortClasses)(props.style, props.tone)}
+    style={placed(props)}
+    dir={dirOf(props.children)}
+  >
     {props.children}
   </div>
 );
 
 export const Lines: typeof Native.Lines = (props) => (
-  <svg className={linesClasses(props.style)} style={placed(props)} aria-hidden>
+  <svg
+    className={linesClasses(props.style, isRtl() && !props.upright && base.turned)}
+    style={placed(props)}
+    aria-hidden
+  >
     {props.strokes.map(({ path, color, width = props.strokeWidth }) => (
       <path
         key={color}

@@ -38,4 +38,6 @@ export interface LinesProps extends Placement {
   height: number;
   strokes: readonly { path: string; color: string; width?: number }[];
   strokeWidth: number;
+  /** It is not turned round where time runs to the left. */
+  upright?: boolean;
 }

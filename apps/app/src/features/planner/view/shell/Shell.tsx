@@ -19,7 +19,7 @@ export function Shell({ chart, metrics: { nameWidth }, label, header, body, pinn
   const jumps = useViewport(chart, (state) => state.jumps);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const { strip, columns, rows, offsetX, scrollTo } = useScrollers(chart);
-  const { gesture, dragOffset } = useTouches(chart, offsetX);
+  const { gesture, dragOffset } = useTouches(chart, offsetX, size.width);
   const jump = () => scrollTo(chart.viewport.x.offset, chart.viewport.y.offset, false);
 
   useLayoutEffect(() => chart.resize(size.width - nameWidth, size.height - HEADER_HEIGHT), [chart, size, nameWidth]);

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef, type CSSProperties } from 'react';
+import { forward } from '@/ui/direction';
 import { useTheme } from '@/ui/theme';
 import { useChart, useViewport, type Chart } from '../../chart';
 import { HEADER_HEIGHT, STRIP_HEIGHT } from '../../viewport/metrics';
@@ -48,7 +49,7 @@ export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, labe
     let hidden = false;
     const measure = () => {
       // While another screen is on top, this one has no size, and some browsers forget how far it was scrolled.
-      if (hidden) element.scrollTo(chart.viewport.x.offset, chart.viewport.y.offset);
+      if (hidden) element.scrollTo(forward(chart.viewport.x.offset), chart.viewport.y.offset);
       hidden = element.clientWidth === 0;
       if (hidden) return;
       chart.resize(element.clientWidth - nameWidth, element.clientHeight - HEADER_HEIGHT);
@@ -60,7 +61,7 @@ export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, labe
   }, [chart, nameWidth]);
 
   useLayoutEffect(() => {
-    if (jumps > 0) scroller.current?.scrollTo(chart.viewport.x.offset, chart.viewport.y.offset);
+    if (jumps > 0) scroller.current?.scrollTo(forward(chart.viewport.x.offset), chart.viewport.y.offset);
   }, [chart, jumps]);
 
   useLayoutEffect(() => {
@@ -68,7 +69,8 @@ export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, labe
     const listening = new AbortController();
     const still = matchMedia('(prefers-reduced-motion: reduce)');
     chart.focus = () => element.focus({ preventScroll: true });
-    chart.viewport.glide = (left, top) => element.scrollTo({ left, top, behavior: still.matches ? 'auto' : 'smooth' });
+    chart.viewport.glide = (x, top) =>
+      element.scrollTo({ left: forward(x), top, behavior: still.matches ? 'auto' : 'smooth' });
     const pointer = listenToPointers(chart, element, listening.signal);
     listenToKeys(chart, pointer, element, listening.signal);
     return () => {
@@ -130,7 +132,7 @@ export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, labe
             zIndex: 1,
             width: nameWidth,
             background: color.surface,
-            boxShadow: `inset -1px 0 ${color.line}`,
+            boxShadow: `inset ${forward(-1)}px 0 ${color.line}`,
           }}
         >
           {pinned}

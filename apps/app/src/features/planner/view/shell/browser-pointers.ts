@@ -1,3 +1,4 @@
+import { fromStart } from '@/ui/direction';
 import type { Chart } from '../../chart';
 import { runCommand } from '../../input/commands';
 import { hitTest, type Point } from '../../input/hit-test';
@@ -19,8 +20,9 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
   // Measuring forces a layout, so it is done as a pointer arrives, not as it moves.
   let corner = element.getBoundingClientRect();
   const measure = () => (corner = element.getBoundingClientRect());
+  const xOf = (clientX: number) => fromStart(clientX - corner.left, corner.width);
   const pointOf = ({ clientX, clientY }: { clientX: number; clientY: number }): Point => ({
-    x: clientX - corner.left,
+    x: xOf(clientX),
     y: clientY - corner.top,
   });
   let tap: (() => void) | null = null;
@@ -99,7 +101,7 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
   });
 
   const zoomAt = (dayWidth: number, clientX: number) =>
-    viewport.zoomTo(dayWidth, clientX - corner.left - viewport.metrics.nameWidth);
+    viewport.zoomTo(dayWidth, xOf(clientX) - viewport.metrics.nameWidth);
   intercept('wheel', (event) => {
     if (!event.ctrlKey && !event.metaKey) return;
     event.preventDefault();

@@ -2,6 +2,7 @@ import { useCallback, useRef } from 'react';
 import type Animated from 'react-native-reanimated';
 import { scrollTo, useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { fromStart, isRtl } from '@/ui/direction';
 import type { Chart } from '../../chart';
 
 /** A jump comes back as scroll events a little later, by when a pinch or a drag may have jumped further. */
@@ -15,6 +16,7 @@ export function useScrollers({ viewport }: Chart) {
   const stripLeads = useSharedValue(false);
   const offsetX = useSharedValue(0);
   const jumpedAt = useRef(0);
+  const rtl = isRtl();
   // Each scroll view reports its own axis alone.
   const report = useCallback(
     (x: number | null, y: number | null) => {
@@ -31,23 +33,27 @@ export function useScrollers({ viewport }: Chart) {
   });
   const onColumnsScroll = useAnimatedScrollHandler({
     onBeginDrag: () => stripLeads.set(false),
-    onScroll: ({ contentOffset: { x } }) => {
+    onScroll: ({ contentOffset: { x }, contentSize, layoutMeasurement }) => {
       if (!stripLeads.get()) scrollTo(strip, x, 0, false);
-      offsetX.set(x);
-      scheduleOnRN(report, x, null);
+      // Both systems count a scroll view's offset from the left, also where it starts at the right.
+      const offset = rtl ? contentSize.width - layoutMeasurement.width - x : x;
+      offsetX.set(offset);
+      scheduleOnRN(report, offset, null);
     },
   });
   const onRowsScroll = useAnimatedScrollHandler(({ contentOffset }) => scheduleOnRN(report, null, contentOffset.y));
 
   const scrollBoth = useCallback(
-    (x: number, y: number, animated: boolean) => {
+    (offset: number, y: number, animated: boolean) => {
+      const { contentWidth, width } = viewport.store.getState().frame;
+      const x = fromStart(offset, contentWidth - width);
       stripLeads.set(false);
       jumpedAt.current = animated ? 0 : Date.now();
       if (!animated) strip.current?.scrollTo({ x, animated });
       columns.current?.scrollTo({ x, animated });
       rows.current?.scrollTo({ y, animated });
     },
-    [strip, columns, rows, stripLeads],
+    [viewport, strip, columns, rows, stripLeads],
   );
 
   return {

@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { forward, fromStart } from '@/ui/direction';
 import type { Chart } from '../../chart';
 import { judge, type Claim } from '../../input/claim';
 import { Pointer } from '../../input/pointer';
@@ -10,12 +11,15 @@ import { Pointer } from '../../input/pointer';
  * The timeline's one gesture. The UI thread must choose between dragging and scrolling before the scroll views do, so
  * the chart tells it beforehand what it claims.
  */
-export function useTouches(chart: Chart, offsetX: SharedValue<number>) {
+export function useTouches(chart: Chart, offsetX: SharedValue<number>, width: number) {
   const claim = useSharedValue<Claim>('none');
   const origin = useSharedValue({ x: 0, y: 0, offsetX: 0 });
   const fingerX = useSharedValue(0);
   const taken = useSharedValue(false);
-  const dragOffset = useDerivedValue(() => fingerX.get() - origin.get().x + offsetX.get() - origin.get().offsetX);
+  const sign = forward(1);
+  const dragOffset = useDerivedValue(
+    () => fingerX.get() - origin.get().x + sign * (offsetX.get() - origin.get().offsetX),
+  );
   const pointer = useMemo(() => new Pointer(chart), [chart]);
   useEffect(() => () => pointer.cancel(), [pointer]);
 
@@ -25,9 +29,9 @@ export function useTouches(chart: Chart, offsetX: SharedValue<number>) {
     pointer.onClaim = (next) => claim.set(next);
     const down = (x: number, y: number, windowX: number, windowY: number) => {
       stoppedFling = viewport.isMoving;
-      pointer.down({ origin: { x, y }, inWindow: { x: windowX, y: windowY }, finger: true });
+      pointer.down({ origin: { x: fromStart(x, width), y }, inWindow: { x: windowX, y: windowY }, finger: true });
     };
-    const move = (x: number, y: number) => pointer.move({ x, y });
+    const move = (x: number, y: number) => pointer.move({ x: fromStart(x, width), y });
     const up = () => {
       const tap = pointer.up();
       if (!stoppedFling) tap?.();
@@ -67,11 +71,11 @@ export function useTouches(chart: Chart, offsetX: SharedValue<number>) {
       .withTestId('timeline-pinch')
       .runOnJS(true)
       .onChange(({ scaleChange, focalX }) =>
-        viewport.zoomTo(viewport.dayWidth * scaleChange, focalX - viewport.metrics.nameWidth),
+        viewport.zoomTo(viewport.dayWidth * scaleChange, fromStart(focalX, width) - viewport.metrics.nameWidth),
       );
 
     return Gesture.Simultaneous(touch, pinch);
-  }, [chart, pointer, claim, origin, fingerX, taken, offsetX]);
+  }, [chart, pointer, claim, origin, fingerX, taken, offsetX, width]);
 
   return { gesture, dragOffset };
 }

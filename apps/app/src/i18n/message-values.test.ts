@@ -1,10 +1,10 @@
 import { setupI18n } from '@lingui/core';
 import { expect, it } from 'vitest';
-import { keepValuesLiteral } from './literal-values';
+import { prepareValues } from './message-values';
 
 it("leaves a user's backslashes alone", () => {
   const i18n = setupI18n({ locale: 'en', messages: { en: { added: ['Added ', ['title']] } } });
-  keepValuesLiteral(i18n);
+  prepareValues(i18n);
   const values = { title: String.raw`C:\x64\u0041\ \u005c` };
   expect([i18n._('added', values), i18n.t({ id: 'added', values })]).toEqual(Array(2).fill(`Added ${values.title}`));
 });

@@ -1,0 +1,32 @@
+import type { I18n, MessageDescriptor } from '@lingui/core';
+import { directionOfLanguage, fromTheRight, isolated } from '@team-gantt/core/rules/direction';
+import { literal } from '@team-gantt/core/rules/message-values';
+import { hasOwnDigits, localDigits } from './digits';
+
+type Values = MessageDescriptor['values'];
+
+/**
+ * Makes every message show its values well: text exactly as it is, such as a task named `C:\x64`, and in its own
+ * direction; numbers in the locale's digits.
+ */
+export function prepareValues(i18n: I18n): void {
+  const translate = i18n._.bind(i18n) as (id: MessageDescriptor | string, values?: Values, options?: object) => string;
+  /** Lingui chooses a plural's form by the number, and writes that one itself. */
+  const isCount = (id: string, name: string) => JSON.stringify(i18n.messages[id] ?? '').includes(`["${name}","plural"`);
+
+  i18n.t = i18n._ = (message: MessageDescriptor | string, values?: Values, options?: object) => {
+    const rtl = directionOfLanguage(i18n.locale) === 'rtl';
+    const id = typeof message === 'string' ? message : message.id;
+    const show = (name: string, value: unknown) => {
+      if (typeof value === 'string') return literal(rtl ? isolated(value) : value);
+      return typeof value === 'number' && hasOwnDigits() && !isCount(id, name) ? localDigits(value) : value;
+    };
+    const shown = (given: Values) =>
+      given && Object.fromEntries(Object.entries(given).map(([name, value]) => [name, show(name, value)]));
+    const text =
+      typeof message === 'string'
+        ? translate(message, shown(values), options)
+        : translate({ ...message, values: shown(message.values) });
+    return rtl ? fromTheRight(text) : text;
+  };
+}
