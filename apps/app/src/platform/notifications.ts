@@ -37,7 +37,9 @@ export const notifications: Notifications = {
     return canAskAgain && !granted ? 'unasked' : 'denied';
   },
 
-  requestAccess: async () => void (await Expo.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })),
+  async requestAccess() {
+    await Expo.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  },
 
   openSettings: () => Linking.openSettings(),
 

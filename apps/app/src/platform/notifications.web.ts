@@ -43,7 +43,9 @@ addEventListener('pagehide', () => void dismiss(() => true));
 
 export const notifications: Notifications = {
   access: async () => (IS_SUPPORTED ? ACCESS[Notification.permission] : 'unsupported'),
-  requestAccess: async () => void (await Notification.requestPermission()),
+  async requestAccess() {
+    await Notification.requestPermission();
+  },
   openSettings: null,
   async nameChannels() {},
   pushToken: async () => null,

@@ -62,7 +62,9 @@ export function tokenInNotification(base64: string): string | undefined {
 export function googleClient(settings: GoogleSettings, now: () => number): GoogleClient {
   const call = playApi(settings);
 
-  const acknowledging = (path: string) => async () => void (await call('POST', `${path}:acknowledge`));
+  const acknowledging = (path: string) => async () => {
+    await call('POST', `${path}:acknowledge`);
+  };
 
   async function lookUpStarter(key: PurchaseKey): Promise<Standing | null> {
     const path = `products/${PRODUCT_IDS.starter}/tokens/${key.id}`;

@@ -38,9 +38,9 @@ export async function takeNotices({ db, now }: Services, user: User, inView: str
 export async function dropStaleNotices({ db, now }: Services): Promise<void> {
   await db
     .deleteFrom('notices')
-    .where(({ or, and, eb }) =>
-      or([
-        and([eb('push_at', 'is', null), eb('created_at', '<', now() - FRESH_MS)]),
+    .where((eb) =>
+      eb.or([
+        eb.and([eb('push_at', 'is', null), eb('created_at', '<', now() - FRESH_MS)]),
         eb('created_at', '<', now() - MS_PER_DAY),
       ]),
     )

@@ -34,7 +34,7 @@ export async function startExpoPush() {
     /** Error codes by token. */
     ticketErrors: new Map<string, string>(),
     receiptErrors: new Map<string, string>(),
-    close: () => void server.close().closeAllConnections(),
+    close: () => server.close().closeAllConnections(),
   };
 
   function send(pushes: Push[]): [number, object] {

@@ -21,7 +21,7 @@ export function treeOf(tasks, links = []) {
     tasks.map((task, i) => ({ ...blank, title: task.id, sortIndex: keys[i], ...task })),
     links.map(({ from, to, ...fields }) => ({
       ...ROW,
-      id: `${from}-${to}`,
+      id: [from, to].join('-'),
       fromTaskId: from,
       toTaskId: to,
       ...fields,

@@ -10,7 +10,9 @@ export function OpenLink() {
   useEffect(() => {
     router.dismissTo('/');
     // The router still counts this page while it unmounts.
-    return () => void (place && setTimeout(() => void goTo(place)));
+    return () => {
+      if (place) setTimeout(() => void goTo(place));
+    };
   }, [place]);
   return <Stack.Screen options={{ animation: 'none' }} />;
 }

@@ -22,7 +22,9 @@ export function startSender(services: Services) {
       if (more) await pause(BATCH_PAUSE_MS);
     }
   });
-  const sweep = async () => void (await Promise.all([work.request('pushes'), work.request('receipts')]));
+  const sweep = async () => {
+    await Promise.all([work.request('pushes'), work.request('receipts')]);
+  };
   const sweeper = setInterval(() => void sweep(), SWEEP_MS).unref();
 
   const stopListening = services.events.subscribe(({ kind }) => {

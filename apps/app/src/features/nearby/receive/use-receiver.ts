@@ -26,7 +26,10 @@ export function useReceiver(network: LocalNetwork) {
     (onStatus: OnStatus) => {
       const onState = (next: Receiving) => {
         // The screen has room for one sender, and an earlier receiver may still hold one.
-        if (serving.current && serving.current !== receiver) return void (next.step !== 'ended' && next.decline());
+        if (serving.current && serving.current !== receiver) {
+          if (next.step !== 'ended') next.decline();
+          return;
+        }
         serving.current = next.step === 'ended' ? null : receiver;
         announce(next);
         setState(next);
