@@ -52,9 +52,19 @@ export async function startSeaweed(program) {
   writeFileSync(join(folder, 's3.json'), JSON.stringify({ identities }));
   const ports = await freePorts(PARTS.length * 2);
   const flags = [
-    ...['-dir=.', `-ip=${HOST}`, `-ip.bind=${HOST}`, '-master.telemetry=false', '-master.volumeSizeLimitMB=256'],
-    ...['-volume.max=64', '-s3', '-s3.config=s3.json', `-s3.ip.bind=${HOST}`, '-s3.port.iceberg=0'],
-    ...['-filer.localSocket=filer.sock', '-s3.localSocket=s3.sock', '-master.electionTimeout=500ms'],
+    '-dir=.',
+    `-ip=${HOST}`,
+    `-ip.bind=${HOST}`,
+    '-master.telemetry=false',
+    '-master.volumeSizeLimitMB=256',
+    '-volume.max=64',
+    '-s3',
+    '-s3.config=s3.json',
+    `-s3.ip.bind=${HOST}`,
+    '-s3.port.iceberg=0',
+    '-filer.localSocket=filer.sock',
+    '-s3.localSocket=s3.sock',
+    '-master.electionTimeout=500ms',
     ...PARTS.flatMap((part, at) => [`-${part}.port=${ports[at]}`, `-${part}.port.grpc=${ports[at + PARTS.length]}`]),
   ];
   const bucket = `http://${HOST}:${ports[PARTS.indexOf('s3')]}/plans`;

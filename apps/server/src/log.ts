@@ -22,6 +22,9 @@ function describe(error: unknown): object {
 const write = (level: string, message: string, facts: object) =>
   console.error(JSON.stringify({ time: new Date().toISOString(), level, message, ...facts }));
 
+/** What a store or the push service has said, less anything like an address or a token. */
+export const scrubbed = (said: string): string => said.slice(0, 500).replace(/\S+@\S+|[\w.+/=-]{24,}|\d{9,}/g, '…');
+
 let errors = 0;
 export const errorsLogged = (): number => errors;
 

@@ -4,6 +4,7 @@ import type { Api } from '../http/api';
 import { HttpError } from '../http/errors';
 import { perNetwork } from '../http/rate-limit';
 import { inLanguage } from '../i18n/languages';
+import { logError } from '../log';
 import type { Mail } from '../mail/mailer';
 import { codeMail } from '../mail/messages';
 import { formerAccountId } from '../recovery/former-account';
@@ -29,7 +30,7 @@ export function codeRoutes(app: Api, services: Services): void {
     services.mailer.send(mail).then(
       () => true,
       (error: Error) => {
-        console.error(`A sign-in code could not be mailed. Check SMTP_URL. ${error.message}`);
+        logError('A sign-in code could not be mailed. Check SMTP_URL.', error);
         return false;
       },
     );

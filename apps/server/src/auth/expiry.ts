@@ -1,4 +1,5 @@
 import type { Api } from '../http/api';
+import { logAs } from '../log';
 import type { Services } from '../services';
 import { CODE_WINDOW_MS } from './codes';
 import { IDLE_MS } from './sessions';
@@ -9,6 +10,7 @@ export async function dropExpired({ db, now }: Services): Promise<void> {
     .deleteFrom('sign_in_codes')
     .where('expires_at', '<', now() - CODE_WINDOW_MS)
     .execute();
+  await db.deleteFrom('request_counts').where('ends_at', '<', now()).execute();
   await db.deleteFrom('passkey_challenges').where('expires_at', '<', now()).execute();
   await db
     .deleteFrom('sessions')
@@ -17,6 +19,9 @@ export async function dropExpired({ db, now }: Services): Promise<void> {
 }
 
 export function dropExpiredHourly(app: Api, services: Services): void {
-  const timer = setInterval(() => void dropExpired(services).catch(console.error), 3600_000).unref();
+  const timer = setInterval(
+    () => void dropExpired(services).catch(logAs('Expired sign-ins could not be dropped.')),
+    3600_000,
+  ).unref();
   app.addHook('onClose', async () => clearInterval(timer));
 }

@@ -4,6 +4,7 @@ import { MS_PER_DAY } from '@team-gantt/core/model/day';
 import type { Product } from '@team-gantt/core/rules/plans';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { logError, scrubbed } from '../log';
 import { settle } from './entitlements';
 import { refusal, type PurchaseKey, type Standing } from './store';
 import type { Billing } from './stores';
@@ -77,7 +78,7 @@ export async function follow(billing: Billing, key: PurchaseKey, claimant?: stri
 }
 
 export const reportStoreFailure = (error: unknown): void =>
-  console.error(`A purchase could not be checked with its store. ${String(error)}`);
+  logError('A purchase could not be checked with its store.', error, { said: scrubbed(String(error)) });
 
 export function storeUnavailable(error: unknown): never {
   reportStoreFailure(error);

@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { checkBucket } from '../attachments/s3-storage';
+import { closeGently } from '../http/drain';
 import { createServer } from '../http/server';
+import { logError } from '../log';
 import { closeServices, openServices } from '../services';
 import { readSettings, type Settings } from '../settings';
 import { SetupError } from '../setup-error';
@@ -38,14 +40,15 @@ export async function start(
   const settings = readSettings(env);
   if (settings.s3) await checkBucket(settings.s3);
   const services = await openServices(settings);
-  let app: FastifyInstance | undefined;
+  let close: (() => Promise<void>) | undefined;
   let stopping: Promise<void> | undefined;
   let stopAnswering: (() => Promise<void>) | undefined;
-  const stop = () => (stopping ??= Promise.all([app?.close(), stopAnswering?.()]).then(() => closeServices(services)));
+  const stop = () => (stopping ??= Promise.all([close?.(), stopAnswering?.()]).then(() => closeServices(services)));
   try {
     if (!settings.databaseUrl)
       stopAnswering = await answerRelayed(settings.dataDir, (words) => jobFor(words)(services));
-    app = await createServer(services, { webRoot });
+    const app = await createServer(services, { webRoot });
+    close = closeGently(app);
     return { url: await listen(app, settings), stop };
   } catch (error) {
     await stop();
@@ -55,13 +58,12 @@ export async function start(
 
 /** Serves the API and the web build in `webRoot` until the process is told to stop. */
 export async function serve(webRoot: string): Promise<void> {
-  try {
-    const { url, stop } = await start(process.env, webRoot);
-    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop());
-    console.log(`Team Gantt is running at ${url}`);
-  } catch (error) {
-    if (!(error instanceof SetupError)) throw error;
-    console.error(error.message);
-    process.exitCode = 1;
-  }
+  const { url, stop } = await start(process.env, webRoot);
+  // Node would print the error's message, which may quote a user.
+  process.on('uncaughtException', (error) => {
+    logError('The server has crashed.', error);
+    process.exit(1);
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop());
+  console.log(`Team Gantt is running at ${url}`);
 }

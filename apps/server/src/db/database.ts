@@ -4,6 +4,7 @@ import type { ChatTables } from '../chat/tables';
 import type { NotificationTables } from '../notifications/tables';
 import type { AuthTables } from '../auth/tables';
 import type { BillingTables } from '../billing/tables';
+import type { CountTables } from '../http/shared-counts';
 import type { InviteTables } from '../invites/tables';
 import type { RecoveryTables } from '../recovery/epoch';
 import type { PlanTables } from '../sync/tables';
@@ -16,6 +17,7 @@ export type Database = AuthTables &
   ChatTables &
   AttachmentTables &
   NotificationTables &
+  CountTables &
   RecoveryTables;
 
 /**

@@ -23,8 +23,8 @@ async function open() {
 }
 
 function spawnServer(prelude = '') {
-  const serve = new URL('../cli/serve.ts', import.meta.url).href;
-  const script = `${prelude};(await import(${JSON.stringify(serve)})).serve(${JSON.stringify(root)})`;
+  const cli = new URL('../cli/main.ts', import.meta.url).href;
+  const script = `${prelude};(await import(${JSON.stringify(cli)})).main([], async () => ${JSON.stringify(root)})`;
   const child = spawn(process.execPath, ['--import', 'tsx', '--input-type=module', '-e', script], {
     env: { PATH: process.env.PATH, DATA_DIR, PORT: '0' },
   });

@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { logAs } from '../log';
 import { SetupError } from '../setup-error';
 import type { Db } from './database';
 import { PARSERS } from './parsers';
@@ -16,7 +17,7 @@ export async function openPostgres(url: string): Promise<Db> {
   const pool = new pg.Pool(connectionTo(url));
   // An unheard error event ends the process. Whoever holds a broken connection learns of it from their next query.
   pool.on('connect', (client) => client.on('error', () => {}));
-  pool.on('error', (error) => console.error(`A database connection was lost: ${error.message}`));
+  pool.on('error', logAs('A database connection was lost.'));
   try {
     await pool.query('select 1');
   } catch (error) {

@@ -1,3 +1,5 @@
+import { logError } from '../log';
+
 /** Says only what has changed. Listeners read the rest from the database. */
 export interface ServerEvent {
   /** A `session` event means that the session has ended. A `chats` event names a user. */
@@ -23,7 +25,7 @@ export function localEvents(): Events {
           listener(event);
         } catch (error) {
           // The publisher has committed, and must still say so.
-          console.error(error);
+          logError('A listener failed.', error);
         }
       }
     },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { connectionTo } from '../db/postgres';
+import { logAs } from '../log';
 import { localEvents, type Events, type ServerEvent } from './events';
 
 const CHANNEL = 'team_gantt';
@@ -31,10 +32,7 @@ export async function postgresEvents(url: string): Promise<Events> {
     waiting.clear();
     sending = connected
       .query('select pg_notify($1, payload) from unnest($2::text[]) as payload', [CHANNEL, payloads])
-      .then(
-        () => {},
-        (error: Error) => console.error(`Other nodes could not be told of a change: ${error.message}`),
-      )
+      .then(() => {}, logAs('Other nodes could not be told of a change.'))
       .then(() => {
         sending = undefined;
         send();

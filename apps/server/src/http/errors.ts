@@ -1,6 +1,7 @@
-import type { FastifyError, FastifyReply } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { S3Error } from '../attachments/s3-request';
 import { logError } from '../log';
+import { routeOf } from './request-log';
 
 export const BODY_LIMIT_MB = 5;
 
@@ -25,7 +26,7 @@ export class RateLimited extends HttpError {
 /** Postgres's codes for a NUL in text and in JSON. Schemas refuse those first; this is for any that one misses. */
 const UNSTORABLE_TEXT = ['22021', '22P05'];
 
-function explain(error: FastifyError): HttpError {
+function explain(error: FastifyError, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
   const [issue] = error.validation ?? [];
   if (issue) {
@@ -37,13 +38,13 @@ function explain(error: FastifyError): HttpError {
   if (status === 413) return new HttpError(413, 'too_large', `A request's body may be ${BODY_LIMIT_MB} MB at most.`);
   if (status === 415) return new HttpError(415, 'bad_request', 'Send JSON, with "Content-Type: application/json".');
   if (status < 500) return new HttpError(status, 'bad_request', error.message);
-  logError('A request failed.', error);
+  logError('A request failed.', error, { method: request.method, route: routeOf(request) });
   if (error instanceof S3Error)
     return new HttpError(503, 'storage_unavailable', 'The files cannot be reached just now. Try again.');
   return new HttpError(500, 'internal', 'The server failed. Its log has the cause.');
 }
 
-export function sendError(error: FastifyError, _request: unknown, reply: FastifyReply): void {
-  const { status, code, message, details } = explain(error);
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, message, details } = explain(error, request);
   void reply.code(status).send({ ...details, code, message });
 }

@@ -7,6 +7,7 @@ import { BODY_LIMIT_MB, sendError } from './errors';
 import { refuseOutsiders } from './local-only';
 import { serveOpenApi } from './openapi';
 import { limitRates } from './rate-limit';
+import { logRequests } from './request-log';
 import { ROUTES } from './routes';
 import { addSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
@@ -31,7 +32,7 @@ async function serveApi(api: Api, services: Services): Promise<void> {
   api.setSerializerCompiler(serializerCompiler);
   allowEmptyJson(api);
   api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
-  await limitRates(api, services.settings);
+  await limitRates(api, services);
   requireSessions(api, services);
   await serveOpenApi(api);
   for (const addRoutes of ROUTES) await addRoutes(api, services);
@@ -51,6 +52,8 @@ export async function createServer(
     trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
   });
   app.setErrorHandler(sendError);
+  if (settings.logRequests) logRequests(app);
+  if (settings.metrics) (await import('./metrics')).serveMetrics(app, services.db, settings.metrics);
   await addSecurityHeaders(app, settings);
   if (!settings.publicUrl) app.addHook('onRequest', refuseOutsiders);
 

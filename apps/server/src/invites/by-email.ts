@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { User } from '../auth/sessions';
 import type { Db } from '../db/database';
 import { inLanguage } from '../i18n/languages';
+import { logAs } from '../log';
 import { inviteMail } from '../mail/messages';
 import { languageOf } from '../notifications/devices';
 import { announceNotices, queueNotices } from '../notifications/queue';
@@ -64,9 +65,7 @@ export async function inviteByEmail(services: Services, invite: EmailInvite): Pr
   announceNotices(services.events, readers);
   // The invite is in the inbox either way, so the reply does not wait for a mail server.
   if (mail) {
-    services.mailer
-      .send(mail)
-      .catch((error: Error) => console.error(`An invite could not be mailed. Check SMTP_URL. ${error.message}`));
+    services.mailer.send(mail).catch(logAs('An invite could not be mailed. Check SMTP_URL.'));
   }
   return id;
 }

@@ -1,6 +1,7 @@
 import { destination, NOTICE_KINDS } from '@team-gantt/core/api/notifications';
 import { z } from 'zod';
 import type { Api } from '../http/api';
+import { logAs } from '../log';
 import { anyCaseId } from '../projects/schemas';
 import type { Services } from '../services';
 import { registerDevice } from './devices';
@@ -49,7 +50,10 @@ export async function notificationRoutes(app: Api, services: Services): Promise<
     async ({ user, body }) => ({ notices: await takeNotices(services, user, body.inView) }),
   );
 
-  const upkeep = setInterval(() => void dropStaleNotices(services).catch(console.error), FRESH_MS).unref();
+  const upkeep = setInterval(
+    () => void dropStaleNotices(services).catch(logAs('Old notifications could not be dropped.')),
+    FRESH_MS,
+  ).unref();
   // The SDK is not even loaded on a server that does not push.
   const stopSender = canPush ? (await import('./push/sender')).startSender(services) : undefined;
   app.addHook('onClose', async () => {

@@ -1,3 +1,5 @@
+import { logAs } from '../log';
+
 /** Runs one job at a time for each key. Any number of calls during a run make one more run after it. */
 export class Coalescer {
   private readonly runs = new Map<string, { again: boolean; done: Promise<void> }>();
@@ -16,7 +18,7 @@ export class Coalescer {
     run.done = (async () => {
       while (run.again) {
         run.again = false;
-        await this.job(key).catch(console.error);
+        await this.job(key).catch(logAs('A background job failed.'));
       }
       this.runs.delete(key);
     })();

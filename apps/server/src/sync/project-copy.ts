@@ -6,6 +6,7 @@ import type { Tier } from '@team-gantt/core/rules/plans';
 import { PlanState } from '@team-gantt/core/state/plan-state';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
 import { noRows, rowsOf } from '@team-gantt/core/state/rows';
+import { logError } from '../log';
 import type { Page } from './read-page';
 import { StampBook, stampOf, type Win } from './stamps';
 
@@ -43,7 +44,7 @@ function attempt(state: PlanState, name: MutationName, args: unknown, context: C
   try {
     return runMutation(state, name, args as ArgsOf<MutationName>, context);
   } catch (error) {
-    console.error(error);
+    logError('A mutation failed, so its edit was refused.', error, { mutation: name });
     return { refusal: { code: 'invalid', field: 'args', problem: 'malformed' } };
   }
 }

@@ -2,6 +2,7 @@ import { BATCH_TEXT } from '@team-gantt/core/sync/protocol';
 import { z } from 'zod';
 import { commentRoutes } from '../comments/routes';
 import type { Api } from '../http/api';
+import { logAs } from '../log';
 import { requireMember } from '../projects/membership';
 import { projectRoutes } from '../projects/routes';
 import { anyCaseId, projectParams } from '../projects/schemas';
@@ -77,6 +78,9 @@ export async function planRoutes(app: Api, services: Services): Promise<void> {
   await socketRoute(app, services);
 
   await dropStale(services);
-  const upkeep = setInterval(() => void dropStale(services).catch(console.error), UPKEEP_MS).unref();
+  const upkeep = setInterval(
+    () => void dropStale(services).catch(logAs('Old operations could not be dropped.')),
+    UPKEEP_MS,
+  ).unref();
   app.addHook('onClose', async () => clearInterval(upkeep));
 }

@@ -4,6 +4,7 @@ import { HEARTBEAT_MS, SOCKET_UNAUTHORIZED } from '@team-gantt/core/sync/protoco
 import { z } from 'zod';
 import { authenticate } from '../auth/sessions';
 import type { Api } from '../http/api';
+import { logAs, logError } from '../log';
 import type { Services } from '../services';
 import { encode, Hub, type Peer } from './hub';
 import { parseJson } from './parse-json';
@@ -47,7 +48,7 @@ export function serveSocket(socket: WebSocket, hub: Hub, services: Services): vo
   socket.once('message', (message: Buffer) => {
     clearTimeout(late);
     admit(message.toString()).catch((error: unknown) => {
-      console.error(error);
+      logError('A socket could not be admitted.', error);
       socket.close(INTERNAL_ERROR);
     });
   });
@@ -69,7 +70,7 @@ export async function socketRoute(app: Api, services: Services): Promise<void> {
   const sweeper = setInterval(() => {
     sweeping ??= hub
       .sweep()
-      .catch(console.error)
+      .catch(logAs('The sweep of sockets failed.'))
       .finally(() => (sweeping = undefined));
   }, SWEEP_MS).unref();
   app.addHook('onClose', async () => {

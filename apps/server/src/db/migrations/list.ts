@@ -7,6 +7,7 @@ import { attachments } from './006-attachments';
 import { notifications } from './007-notifications';
 import { purchases } from './008-purchases';
 import { restores } from './009-restores';
+import { rateLimits } from './010-rate-limits';
 
 /** Each is a list of SQL statements. They run in the order of their names, and never change once released. */
 export const MIGRATIONS: Record<string, readonly string[]> = {
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, readonly string[]> = {
   '007-notifications': notifications,
   '008-purchases': purchases,
   '009-restores': restores,
+  '010-rate-limits': rateLimits,
 };

@@ -1,4 +1,5 @@
 import { Expo, type ExpoPushMessage, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
+import { logError, scrubbed } from '../../log';
 
 export type Push = ExpoPushMessage & { to: string };
 
@@ -62,5 +63,5 @@ export class ExpoService {
 /** Says each cause once, however many pushes it struck. Tokens stay out of the log. */
 export function logFailures(messages: readonly string[]): void {
   for (const message of new Set(messages.map((text) => text.replace(/Expo(nent)?PushToken\[.*?\]/g, 'a device'))))
-    console.error(`A notification could not be pushed. ${message.slice(0, 500)}`);
+    logError('A notification could not be pushed.', undefined, { said: scrubbed(message) });
 }
