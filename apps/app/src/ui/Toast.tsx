@@ -8,15 +8,17 @@ import { Touchable } from './Touchable';
 
 interface ToastProps {
   message: string;
+  /** Changes with each message, so that a screen reader also hears one that repeats the last. */
+  turn?: number;
   actions?: readonly { label: string; onPress: () => void }[];
 }
 
 /** Only the look: its host places it, times it and holds the live region. */
-export function Toast({ message, actions = [] }: ToastProps) {
+export function Toast({ message, turn, actions = [] }: ToastProps) {
   const styles = useStyles();
   return (
     <Appear motion="pop" style={[styles.toast, actions.length > 1 && styles.wrapping]}>
-      <Text tone="onInverse" variant="control" style={styles.message}>
+      <Text key={turn} tone="onInverse" variant="control" style={styles.message}>
         {message}
       </Text>
       <View style={styles.actions}>

@@ -22,7 +22,7 @@ export async function openPlanner({ tasks = undefined, tier = 'pro' } = {}) {
     now: JUNE_2,
     async prepare() {
       const { Dimensions } = require('react-native');
-      Dimensions.set({ window: { ...Dimensions.get('window'), ...SCREEN } });
+      Dimensions.set({ window: { ...Dimensions.get('window'), ...SCREEN, fontScale: 1 } });
       if (tasks) await setUpDevice({ tasks, tier });
     },
   });

@@ -6,6 +6,7 @@ import { Menu } from '@/ui/Menu';
 import type { Anchor } from '@/ui/Popover';
 import type { Chart } from './chart';
 import type { CommandName } from './input/commands';
+import { NUDGES } from './input/row-actions';
 import { applies, commandItem, grouped } from './menu-items';
 import { startPicking } from './select/picking';
 
@@ -13,6 +14,7 @@ import { startPicking } from './select/picking';
 export function RowMenu({ chart, anchor, onClose }: { chart: Chart; anchor: Anchor; onClose: () => void }) {
   const { t } = useLingui();
   const row = chart.selectedRow;
+  const { popup } = chart.state;
   const item = (name: CommandName) => applies(chart, name) && commandItem(chart, name);
   const items = (...names: CommandName[]) => names.map(item);
   const select = row?.kind === 'task' && { label: t`Select`, onSelect: () => startPicking(chart, row) };
@@ -30,6 +32,7 @@ export function RowMenu({ chart, anchor, onClose }: { chart: Chart; anchor: Anch
       ]
     : [
         [...items('open', 'rename', 'done', 'assign', 'addBelow', 'duplicate', 'link', 'shiftFollowing'), select],
+        popup?.kind === 'menu' && popup.nudges ? items(...NUDGES) : [],
         items('moveUp', 'moveDown', 'indent', 'outdent', 'collapse'),
         [archive, item('remove')],
       ];

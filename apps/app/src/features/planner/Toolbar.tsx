@@ -28,7 +28,7 @@ import { hasCriteria } from './find/criteria';
 import { FilterButton } from './find/FilterButton';
 import { COMMANDS, runCommand, type CommandName } from './input/commands';
 import { keyHint } from './input/keys';
-import { commandItem, grouped } from './menu-items';
+import { applies, commandItem, grouped } from './menu-items';
 import { onRequest } from './on-request';
 import { startPicking } from './select/picking';
 import { zoomOf } from './viewport/metrics';
@@ -96,6 +96,7 @@ function MoreMenu({ chart, empty }: Pick<ToolbarProps, 'chart' | 'empty'>) {
   const phone = layout === 'phone';
   const zoom = useViewport(chart, (state) => zoomOf(state.frame.dayWidth));
   const showsCritical = useChart(chart, (state) => state.showsCritical);
+  const rowSelected = useChart(chart, () => applies(chart, 'menu'));
   const history = useHistory();
   const hasArchived = useHasArchived();
   const item = (name: CommandName) => commandItem(chart, name);
@@ -108,6 +109,7 @@ function MoreMenu({ chart, empty }: Pick<ToolbarProps, 'chart' | 'empty'>) {
       : [],
     layout === 'desktop' || empty ? [] : ZOOMS.map((level) => ({ ...item(level), checked: level === zoom })),
     [
+      rowSelected && item('menu'),
       !empty && { label: t`Select tasks`, onSelect: () => startPicking(chart) },
       !empty && { ...item('critical'), checked: showsCritical },
       hasArchived && { label: t`Archived projects`, onSelect: () => void showPanel({ kind: 'archived' }) },

@@ -30,7 +30,8 @@ export interface Picked {
 export type Popup =
   | { kind: 'agenda'; day: Day }
   | { kind: 'month' | 'keys' | 'filter' | 'filterPerson' | 'assign' }
-  | { kind: 'menu'; x: number; y: number };
+  /** It offers `nudges` when it was not opened by a pointer, which could drag. */
+  | { kind: 'menu'; x: number; y: number; nudges?: boolean };
 
 export interface ChartState {
   /** Rises whenever the scene changes. */

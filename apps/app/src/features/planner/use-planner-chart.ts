@@ -1,4 +1,5 @@
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { usePanel } from '@/data/panel';
 import { usePrefs } from '@/data/prefs';
 import { replica } from '@/data/replica';
@@ -32,10 +33,11 @@ async function show(chart: Chart, target: RevealTarget) {
 /** The Planner's chart, kept in step with the replica, the window and what other screens ask of it. */
 export function usePlannerChart() {
   const layout = useLayout();
+  const { fontScale } = useWindowDimensions();
   const chosenWidth = usePrefs((prefs) => prefs.nameColumnWidth);
-  const [chart] = useState(() => new Chart(metricsFor(layout, IS_TOUCH, chosenWidth)));
+  const [chart] = useState(() => new Chart(metricsFor(layout, IS_TOUCH, chosenWidth, fontScale)));
   const nameWidth = useChart(chart, (state) => state.nameWidth) ?? chosenWidth;
-  const metrics = useMemo(() => metricsFor(layout, IS_TOUCH, nameWidth), [layout, nameWidth]);
+  const metrics = useMemo(() => metricsFor(layout, IS_TOUCH, nameWidth, fontScale), [layout, nameWidth, fontScale]);
   useLayoutEffect(() => chart.connect(), [chart]);
 
   const request = useRevealRequest();

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { notify, useNotice } from '@/data/notices';
@@ -12,6 +12,8 @@ const OFFERED_MS = 15_000;
 /** Shows the latest notice for a few seconds. */
 export function NoticeHost() {
   const notice = useNotice();
+  const [turn, setTurn] = useState(0);
+  useEffect(() => useNotice.subscribe(() => setTurn((last) => last + 1)), []);
   const insets = useSafeAreaInsets();
   const phone = useLayout() === 'phone';
   useEffect(() => {
@@ -31,7 +33,7 @@ export function NoticeHost() {
       aria-live="polite"
       style={[styles.host, phone && styles.besideAdd, { bottom: insets.bottom + (phone ? 72 : 24) }]}
     >
-      {notice && <Toast message={notice.text} actions={actions} />}
+      {notice && <Toast turn={turn} message={notice.text} actions={actions} />}
     </View>
   );
 }

@@ -43,7 +43,7 @@ const byPerson = always((chart) => chart.find({ byPerson: !chart.state.criteria.
 
 const command = (label: MessageDescriptor, action: Action, ...keys: string[]): Command => ({ label, action, keys });
 
-/** One table behind the keys, their list, the toolbar and the row menu. */
+/** One table behind the keys, their list, the toolbar, the row menu and a screen reader's actions. */
 export const COMMAND_GROUPS = {
   rows: {
     previous: command(msg`Select the row above`, previous, 'ArrowUp'),
@@ -54,6 +54,7 @@ export const COMMAND_GROUPS = {
     last: command(msg`Last row`, last, 'End'),
     showBar: command(msg`Scroll to the bar`, showBar, 'G'),
     collapse: command(msg`Collapse or expand`, collapse, 'C'),
+    menu: command(msg`Row actions`, view.menu, 'Shift+F10', 'ContextMenu'),
     escape: command(msg`Cancel or deselect`, always(view.escape), 'Escape'),
   },
   tasks: {

@@ -9,7 +9,7 @@ import { NO_CRITERIA } from '../find/criteria';
 import { clamp } from '../scene/clamp';
 import { indexOf, type Row } from '../scene/scene';
 import { pickUpTo } from '../select/picking';
-import type { Zoom } from '../viewport/metrics';
+import { HEADER_HEIGHT, type Zoom } from '../viewport/metrics';
 import { always, type Action } from './action';
 import { stopLinking } from './linking';
 
@@ -65,6 +65,15 @@ export const widenNames =
     metrics.nameWidth > 0 && (() => void setPrefs({ nameColumnWidth: metrics.nameWidth + by }));
 
 export const open = (popup: Popup): Action => always((chart) => chart.set({ popup }));
+
+/** The row's menu, for the keyboard and for screen readers. Its focus goes back to the row, which is then read out. */
+export const menu: Action = (chart, row) =>
+  (row?.kind === 'task' || row?.kind === 'project') &&
+  (() => {
+    chart.select(row);
+    chart.focus?.();
+    chart.set({ popup: { kind: 'menu', x: chart.viewport.metrics.nameWidth, y: HEADER_HEIGHT, nudges: true } });
+  });
 
 export const agenda: Action = (chart, row) => () =>
   chart.set({ popup: { kind: 'agenda', day: row?.node?.summary.endDate ?? chart.focusDay } });

@@ -34,11 +34,14 @@ const cursor = (name: string): ViewStyle => webProps({ cursor: name });
 // Phones need the clip to round a label's background. In a browser it would only slow painting.
 const ROUNDED = Platform.OS === 'web' ? {} : ({ overflow: 'hidden' } as const);
 
-function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: Metrics) {
+function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, textScale, touch }: Metrics) {
+  // The header and the round marks keep their size, so their text can grow only a little.
+  const confined = (size: number) => Math.round(size * Math.min(textScale, 1.2));
+  const headerSize = confined(fontSize / textScale);
   const absolute = { position: 'absolute' } as const;
   const line = { display: 'flex', flexDirection: 'row', alignItems: 'center' } as const;
   const centred = { ...line, justifyContent: 'center' } as const;
-  const text = { color: color.text, fontSize: fontSize + 1, lineHeight: 20, flexShrink: 1 };
+  const text = { color: color.text, fontSize: fontSize + 1, lineHeight: 20 * textScale, flexShrink: 1 };
   const caption = { ...text, fontSize, fontWeight: '500' } as const;
   return StyleSheet.create({
     free: absolute,
@@ -77,7 +80,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
     muted: { color: color.muted },
     badge: {
       fontSize: fontSize - 2,
-      lineHeight: 18,
+      lineHeight: 18 * textScale,
       fontWeight: '600',
       paddingHorizontal: 7,
       borderRadius: 9,
@@ -115,7 +118,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
     checked: { borderColor: color.accent, backgroundColor: color.accent },
     comments: { ...line, height: 20, gap: 2, paddingHorizontal: 3, borderRadius: 10 },
     floating: { backgroundColor: color.surface, boxShadow: `0 0 0 1px ${color.line}` },
-    commentCount: { color: color.muted, fontSize: 11, lineHeight: 16, fontWeight: '600', flexShrink: 0 },
+    commentCount: { color: color.muted, fontSize: confined(11), lineHeight: 16, fontWeight: '600', flexShrink: 0 },
     name: { ...text, ...absolute, lineHeight: rowHeight },
     initials: {
       ...absolute,
@@ -156,7 +159,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
       backgroundColor: color.dueTint,
       borderWidth: 1,
       borderColor: color.due,
-      fontSize: 11,
+      fontSize: confined(11),
       lineHeight: 14,
       fontWeight: '600',
       textAlign: 'center',
@@ -181,10 +184,10 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
       ...cursor('pointer'),
     },
     periodCell: { ...absolute, top: 0, height: STRIP_HEIGHT, paddingTop: 5, paddingStart: 8, ...cursor('pointer') },
-    overline: { color: color.muted, fontSize: 11, lineHeight: 16 },
+    overline: { color: color.muted, fontSize: confined(11), lineHeight: 16 },
     dayNumber: {
       color: color.text,
-      fontSize: fontSize + 1,
+      fontSize: headerSize + 1,
       fontWeight: '500',
       width: 24,
       lineHeight: 24,
@@ -192,7 +195,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
       ...ROUNDED,
       textAlign: 'center',
     },
-    period: { color: color.text, fontSize, fontWeight: '500', lineHeight: 24 },
+    period: { color: color.text, fontSize: headerSize, fontWeight: '500', lineHeight: 24 },
     today: { color: color.onAccent, backgroundColor: color.accent, fontWeight: '600' },
     marked: { color: color.accent, backgroundColor: color.accentTint },
     current: { color: color.accent, fontWeight: '600' },
@@ -200,8 +203,15 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
     lane: { ...absolute, top: STRIP_HEIGHT, height: LANE_HEIGHT, ...cursor('pointer') },
     chip: { ...absolute, height: 20, borderRadius: 5 },
     event: { backgroundColor: color.chip },
-    chipText: { color: color.text, fontSize: 11, lineHeight: 20, paddingStart: 4, paddingEnd: 1 },
-    more: { ...absolute, color: color.muted, fontSize: 11, fontWeight: '600', lineHeight: 20, textAlign: 'center' },
+    chipText: { color: color.text, fontSize: confined(11), lineHeight: 20, paddingStart: 4, paddingEnd: 1 },
+    more: {
+      ...absolute,
+      color: color.muted,
+      fontSize: confined(11),
+      fontWeight: '600',
+      lineHeight: 20,
+      textAlign: 'center',
+    },
 
     ring: {
       ...absolute,
@@ -225,7 +235,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, touch }: M
     dates: {
       color: color.onInverse,
       backgroundColor: color.inverse,
-      fontSize: 12,
+      fontSize: confined(12),
       lineHeight: 22,
       fontWeight: '500',
       paddingHorizontal: 8,
@@ -273,7 +283,7 @@ const looks = new Map<string, Look>();
 export function useLook(metrics: Metrics): Look {
   const theme = useTheme();
   // In a browser a style's class names depend on the direction.
-  const key = `${theme.scheme} ${metrics.touch} ${useDirection()}`;
+  const key = `${theme.scheme} ${metrics.touch} ${metrics.textScale} ${useDirection()}`;
   let look = looks.get(key);
   if (!look) {
     const tones: Partial<Record<Tone, ReturnType<typeof toneStyles>>> = {};

@@ -19,6 +19,8 @@ export interface Metrics {
   rowHeight: number;
   barHeight: number;
   fontSize: number;
+  /** The phone's text size, from 1 to 2. The three sizes above include it. */
+  textScale: number;
   /** Zero on phones, which have no name column. */
   nameWidth: number;
   /** The width of a row's small buttons. */
@@ -26,8 +28,15 @@ export interface Metrics {
   dayWidths: Record<Zoom, number>;
 }
 
-export function metricsFor(layout: Layout, coarsePointer: boolean, chosenNameWidth: number | null): Metrics {
+export function metricsFor(
+  layout: Layout,
+  coarsePointer: boolean,
+  chosenNameWidth: number | null,
+  fontScale = 1,
+): Metrics {
   const touch = coarsePointer || layout === 'phone';
+  const textScale = clamp(fontScale, 1, 2);
+  const growth = 2 * Math.round(9 * (textScale - 1));
   const nameWidth = clamp(
     chosenNameWidth ?? (layout === 'desktop' ? 280 : 200),
     NAME_WIDTHS.min,
@@ -35,9 +44,10 @@ export function metricsFor(layout: Layout, coarsePointer: boolean, chosenNameWid
   );
   return {
     touch,
-    rowHeight: touch ? 44 : 36,
-    barHeight: touch ? 28 : 24,
-    fontSize: touch ? 14 : 13,
+    rowHeight: (touch ? 44 : 36) + growth,
+    barHeight: (touch ? 28 : 24) + growth,
+    fontSize: Math.round((touch ? 14 : 13) * textScale),
+    textScale,
     nameWidth: layout === 'phone' ? 0 : nameWidth,
     buttonWidth: touch ? 44 : 28,
     dayWidths: { days: touch ? 40 : 34, weeks: 14, months: 4 },

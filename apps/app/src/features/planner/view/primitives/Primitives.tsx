@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Text, View } from 'react-native';
+import { Text, View, type AccessibilityActionEvent } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { ALIGN, isRtl } from '@/ui/direction';
@@ -16,7 +16,7 @@ function placed({ x, y, width, height }: Placement) {
   );
 }
 
-function viewProps({ testID, label, onActivate, expanded, current, children }: BoxProps) {
+function viewProps({ testID, label, actions = ACTIONS, onActivate, expanded, current, children }: BoxProps) {
   if (label === undefined) return { testID, children };
   return {
     testID,
@@ -26,8 +26,8 @@ function viewProps({ testID, label, onActivate, expanded, current, children }: B
     'aria-label': label,
     'aria-expanded': expanded,
     'aria-selected': current,
-    accessibilityActions: ACTIONS,
-    onAccessibilityAction: onActivate,
+    accessibilityActions: actions,
+    onAccessibilityAction: (event: AccessibilityActionEvent) => onActivate?.(event.nativeEvent.actionName),
   };
 }
 
@@ -48,9 +48,10 @@ export function DraggedBox(props: BoxProps & { offset?: number }) {
   );
 }
 
+/** The user's text size is in the style already, as it is in the height of the rows. */
 export function Label(props: LabelProps) {
   return (
-    <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[AT_START, props.style, props.tone, placed(props)]}>
+    <Text numberOfLines={1} allowFontScaling={false} style={[AT_START, props.style, props.tone, placed(props)]}>
       {props.children}
     </Text>
   );

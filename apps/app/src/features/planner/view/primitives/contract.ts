@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { TextStyle, ViewStyle } from 'react-native';
+import type { AccessibilityActionInfo, TextStyle, ViewStyle } from 'react-native';
 
 /** In pixels. `x` runs from the side where time begins. */
 export interface Placement {
@@ -16,7 +16,9 @@ export interface BoxProps extends Placement {
   testID?: string;
   /** Makes it a button for screen readers. Pointers are handled by the timeline as a whole. */
   label?: string;
-  onActivate?: () => void;
+  /** What a phone's screen reader offers, if more than activating it. */
+  actions?: readonly AccessibilityActionInfo[];
+  onActivate?: (action?: string) => void;
   expanded?: boolean;
   /** It is the timeline's selected row. */
   current?: boolean;

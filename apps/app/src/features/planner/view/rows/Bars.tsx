@@ -3,7 +3,7 @@ import type { Task } from '@team-gantt/core/model/records';
 import type { Summary } from '@team-gantt/core/rules/rollup';
 import { statusOf } from '@team-gantt/core/rules/status';
 import { memo, useMemo } from 'react';
-import { activateById } from '../../input/taps';
+import { actionsFor, actOnRow } from '../../input/row-actions';
 import { BAR_MARGIN, surelyFits, type Captions } from '../../scene/captions';
 import type { Canvas } from '../canvas';
 import { Box, DraggedBox, Label } from '../primitives/Primitives';
@@ -49,7 +49,8 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
   const bar = {
     testID: `bar-${task.id}`,
     label,
-    onActivate: () => activateById(chart, { projectId: task.projectId, taskId: task.id }, 'bar'),
+    actions: actionsFor(shape === 'task' ? 'resizable' : 'rigid'),
+    onActivate: (action?: string) => actOnRow(chart, { projectId: task.projectId, taskId: task.id }, action),
     current: props.selected,
     x,
     width,

@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { initialsOf } from '@/components/initials';
 import { i18n } from '@/i18n/setup';
 import type { Part } from '../../input/hit-test';
+import { actionsFor, actOnRow } from '../../input/row-actions';
 import { activateById } from '../../input/taps';
 import { surelyFits } from '../../scene/captions';
 import { buttonsEnd, indentOf } from '../../viewport/metrics';
@@ -63,7 +64,8 @@ export const ProjectName = memo(function ProjectName(
         label={name}
         expanded={!collapsed}
         current={selected}
-        onActivate={act('toggle')}
+        actions={actionsFor('project')}
+        onActivate={(action) => actOnRow(chart, { projectId: project.id, personId }, action)}
         style={styles.heading}
         tone={styles.pressable}
         x={inset}
