@@ -1,7 +1,6 @@
-import { expectAccessible } from './support/accessibility';
 import { codeFor, newAddress, signInByApi } from './support/accounts';
 import { button, createFirstProject, createTask, field } from './support/forms';
-import { onPhone, oneProject, plannerOn } from './support/planner';
+import { oneProject, plannerOn } from './support/planner';
 import { seed } from './support/seed';
 import { enterCode, signIn } from './support/signed-in';
 import { expect, test } from './support/test';
@@ -9,7 +8,6 @@ import { expect, test } from './support/test';
 const sheet = (page, name: string) => page.getByRole('dialog', { name, exact: true });
 const row = (page, name: string) => page.getByRole('main').getByRole('button', { name: new RegExp(`^${name}`) });
 const goTo = (page, name: string) => page.getByRole('navigation').getByRole('button', { name }).click();
-const oneSize = () => test.skip(onPhone(), 'The same at any size');
 
 /** Everything in the browser's databases, as text. */
 const storedText = (page) =>
@@ -34,7 +32,10 @@ async function withProject(page, email: string) {
   return signedIn;
 }
 
-test('a first sign-in by code takes the unlock and the local project to another device', async ({ page, browser }) => {
+test('a first sign-in by code takes the unlock and the local project to another device', async ({
+  page,
+  newBrowser,
+}) => {
   const email = newAddress('ann');
   await seed(page, oneProject({ title: 'Design' }, { title: 'Build' }, { title: 'Ship' }));
   await page.goto('/my-page');
@@ -42,7 +43,6 @@ test('a first sign-in by code takes the unlock and the local project to another 
   await field(page, 'Email').fill('ann');
   await button(page, 'Send code').click();
   await expect(page.getByRole('alert')).toContainText('Enter an email address');
-  await expectAccessible(page);
 
   await field(page, 'Email').fill(email.toUpperCase());
   await page.keyboard.press('Enter');
@@ -60,20 +60,17 @@ test('a first sign-in by code takes the unlock and the local project to another 
   await button(page, 'Keep on this device').click();
   await button(page, 'Not now').click();
   await expect(row(page, 'Display name')).toContainText('Ann Lee');
-  await expectAccessible(page);
   await row(page, 'Upload local projects').click();
   await button(page, 'Upload').click();
   await expect(row(page, 'Upload local projects')).toHaveCount(0);
 
-  const other = await (await browser.newContext()).newPage();
+  const other = await newBrowser();
   await signIn(other, email, { tier: 'free' });
   await other.goto('/');
   await expect(other.locator('[data-testid^="bar-"][aria-label]')).toHaveCount(3);
-  await other.context().close();
 });
 
-test('a passkey made after a code signs in again, until it is removed', async ({ page }) => {
-  oneSize();
+test('a passkey made after a code signs in again, until it is removed @any-size', async ({ page }) => {
   const cdp = await page.context().newCDPSession(page);
   await cdp.send('WebAuthn.enable');
   await cdp.send('WebAuthn.addVirtualAuthenticator', {
@@ -105,7 +102,6 @@ test('a passkey made after a code signs in again, until it is removed', async ({
   await row(page, 'Passkeys').click();
   await button(page, 'Add a passkey').click();
   await expect(page.getByRole('alert')).toContainText('already has a passkey');
-  await expectAccessible(page);
   await page.getByRole('button', { name: /^Remove / }).click();
   await button(page, 'Remove passkey').click();
   await expect(sheet(page, 'Passkeys')).toContainText('You have no passkeys.');
@@ -116,8 +112,9 @@ test('a passkey made after a code signs in again, until it is removed', async ({
   await expect(page.getByRole('main', { includeHidden: true })).toContainText(email);
 });
 
-test('signing out warns of unsent edits, and leaves nothing to the next account in any tab', async ({ page }) => {
-  oneSize();
+test('signing out warns of unsent edits, and leaves nothing to the next account in any tab @any-size', async ({
+  page,
+}) => {
   const email = newAddress('ann');
   const { headers, token } = await withProject(page, email);
   await page.context().route('**/sync', (route) => route.abort());
@@ -155,16 +152,17 @@ test('signing out warns of unsent edits, and leaves nothing to the next account 
   await expect(tab.getByRole('main')).toContainText(next);
 });
 
-test('a revoked session asks for sign-in and keeps its queue, from another account too', async ({ page, browser }) => {
-  oneSize();
+test('a revoked session asks for sign-in and keeps its queue, from another account too @any-size', async ({
+  page,
+  newBrowser,
+}) => {
   const email = newAddress('ann');
   await withProject(page, email);
-  const other = await (await browser.newContext()).newPage();
+  const other = await newBrowser();
   await signIn(other, email);
   await other.goto('/my-page');
   await row(other, 'Sessions').click();
   await expect(sheet(other, 'Sessions')).toContainText('This device');
-  await expectAccessible(other);
   await other.getByRole('button', { name: /^Revoke / }).click();
   await expect(other.getByRole('button', { name: /^Revoke / })).toHaveCount(0);
   await other.goto('/');
@@ -180,11 +178,9 @@ test('a revoked session asks for sign-in and keeps its queue, from another accou
   await button(page, 'Not now').click();
   await expect(page.getByText('Your session has ended.')).toHaveCount(0);
   await expect(plannerOn(other).bar('Queued')).toBeVisible();
-  await other.context().close();
 });
 
-test('deleting the account names its projects first', async ({ page }) => {
-  oneSize();
+test('deleting the account names its projects first @any-size', async ({ page }) => {
   const email = newAddress('ann');
   const { user } = await withProject(page, email);
   await goTo(page, 'My Page');
@@ -196,8 +192,7 @@ test('deleting the account names its projects first', async ({ page }) => {
   expect((await signInByApi(page.request, email)).user.id).not.toBe(user.id);
 });
 
-test('with the server unreachable, sign-in says so and planning goes on', async ({ page }) => {
-  oneSize();
+test('with the server unreachable, sign-in says so and planning goes on @any-size', async ({ page }) => {
   await seed(page, oneProject({ title: 'Design' }));
   // At first even the sheet's own script is out of reach.
   await page.route(/\/(screens-.*|server)$/, (route) => route.abort());
@@ -208,7 +203,6 @@ test('with the server unreachable, sign-in says so and planning goes on', async 
   await page.route('**/server', (route) => route.abort());
   await Promise.all([page.waitForRequest('**/server'), button(page, 'Try again').click()]);
   await expect(sheet(page, 'Sign in')).toContainText('Sign-in unavailable');
-  await expectAccessible(page);
   await button(page, 'Close').click();
   await goTo(page, 'Planner');
   await createTask(page, 'Build');

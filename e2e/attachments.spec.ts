@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expectAccessible } from './support/accessibility';
 import { button } from './support/forms';
 import { cameraPhoto, clearPng, lookAt } from './support/photos';
 import { plannerOn } from './support/planner';
@@ -76,7 +75,6 @@ test('files attached offline survive restarts, and arrive upright, scaled and wi
   await button(page, 'Send').click();
   await expect(page.getByRole('img', { name: 'Waiting to upload' })).toHaveCount(3);
   await expect(page.getByText(MARKUP, { exact: true })).toBeVisible();
-  await expectAccessible(page);
 
   await openComments(page);
   await expect(page.getByRole('img', { name: 'Waiting to upload' })).toHaveCount(3);

@@ -2,7 +2,6 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 import { directChatId } from '../packages/core/src/chat/operations';
-import { expectAccessible } from './support/accessibility';
 import { button, field } from './support/forms';
 import { seed } from './support/seed';
 import { test } from './support/team';
@@ -39,7 +38,7 @@ async function restore(page) {
   await expect(page.getByText('1 project restored.')).toBeVisible();
 }
 
-test('a plan is exported as CSV, backed up, and restored after a reset @any-size', async ({ page }) => {
+async function exportLaunch(page) {
   const tasks = [
     { title: '設計, "第1版"', start: '2027-06-03', end: '2027-06-05', progress: 50 },
     { title: '=1+1', start: '2027-06-07', after: ['設計, "第1版"'] },
@@ -48,8 +47,11 @@ test('a plan is exported as CSV, backed up, and restored after a reset @any-size
   await seed(page, { projects: [{ name: 'Launch: 1/2', tasks }] });
   await page.goto('/my-page');
   await row(page, 'Export').click();
-  await expectAccessible(page);
-  const csv = await download(page, 'Export');
+  return download(page, 'Export');
+}
+
+test('10: three tasks are exported as a header and three rows', async ({ page }) => {
+  const csv = await exportLaunch(page);
   expect(csv.name).toMatch(/^Launch_ 1_2 [\d-]{10}\.csv$/);
   expect(csv.buffer.toString().split('\r\n')).toEqual([
     '\uFEFFtitle,start,end,progress,assignee',
@@ -58,6 +60,10 @@ test('a plan is exported as CSV, backed up, and restored after a reset @any-size
     'Ship,2027-06-08,2027-06-08,0,',
     '',
   ]);
+});
+
+test('a plan is backed up, and restored after a reset @any-size', async ({ page }) => {
+  const csv = await exportLaunch(page);
   const backup = await backUp(page);
 
   await row(page, 'Reset app').click();

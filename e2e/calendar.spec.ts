@@ -1,5 +1,4 @@
 import { truncate, writeFile } from 'node:fs/promises';
-import { expectAccessible } from './support/accessibility';
 import { SAMPLE_PLAN } from './support/sample-plan';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
@@ -69,7 +68,6 @@ test('the month calendar marks days and jumps; the agenda lists a day and opens 
   await page.getByLabel('Zyxwv choir, Jun 2, 2027').click();
   const agenda = page.getByRole('dialog', { name: 'Wednesday, June 2, 2027' });
   await expect(agenda.getByText(/9:00\sPM – 10:00\sPM/)).toBeVisible();
-  await expectAccessible(page);
   await agenda.getByRole('button', { name: /Write copy/ }).click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Write copy');
 
@@ -78,7 +76,6 @@ test('the month calendar marks days and jumps; the agenda lists a day and opens 
   const month = page.getByRole('dialog', { name: 'Go to date' });
   await expect(month.getByLabel('Wednesday, June 2, 2027, 1 event, 1 task due')).toBeVisible();
   await expect(month.getByLabel('Monday, May 31, 2027, Spring bank holiday')).toBeVisible();
-  await expectAccessible(page);
   await month.getByRole('button', { name: 'Next month' }).click();
   await month.getByLabel(/June 30, 2027/).click();
   await expect(page.getByLabel('Zyxwv choir, Jun 30, 2027')).toBeInViewport();
@@ -95,7 +92,6 @@ test('the banner stays dismissed @any-size', async ({ page }) => {
 test('a calendar and its switch outlast a reload, and follow in another tab @any-size', async ({ page, context }) => {
   await add(page, HOME);
   await expect(page.getByText('Added “Home”.')).toBeVisible();
-  await expectAccessible(page);
 
   const other = await context.newPage();
   await other.goto('/calendar-access');

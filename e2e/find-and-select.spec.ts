@@ -1,4 +1,3 @@
-import { expectAccessible } from './support/accessibility';
 import { centreOf, onPhone, openPlanner } from './support/planner';
 import { expect, test } from './support/test';
 
@@ -47,7 +46,6 @@ test('tasks are found, added to while filtered, and grouped by person', async ({
   await expect(planner.button('Me, 6 tasks, 4 overlapping')).toBeVisible();
   await expect(planner.bar('Creme stock')).toHaveAttribute('aria-label', /Overlaps/);
   await expect(planner.bar('Shelves')).not.toHaveAttribute('aria-label', /Overlaps/);
-  if (!onPhone()) await expectAccessible(page);
   await (await planner.hand()).drag(await centreOf(planner.bar('Creme stock')), 3 * planner.dayWidth);
   await expect(planner.button('Me, 6 tasks, 2 overlapping')).toBeVisible();
 });

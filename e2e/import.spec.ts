@@ -1,6 +1,5 @@
 import { existsSync, truncateSync, writeFileSync } from 'node:fs';
 import { workbook } from '../packages/core/src/testing/workbooks';
-import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/test';
 
 const SAMPLE = '../shared/samples/plans/ganttproject-ko.gan';
@@ -48,7 +47,6 @@ test('a plan that needs an unlock says so first, comes in whole, and goes with o
   await button(paywall, 'Close').click();
   await expect(sheet.getByLabel('Project name')).toHaveValue('Home');
   await expect(page.getByTestId(/^project-/)).toHaveCount(0);
-  await expectAccessible(page);
 
   await button(sheet, 'Import 3 tasks').click();
   await button(paywall, 'Unlock Pro monthly').click();

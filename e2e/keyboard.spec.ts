@@ -50,6 +50,28 @@ test('leaving the field keeps what was typed, and the Enter that confirms an IME
   await expect.poll(planner.titles).toEqual(['A', '設計']);
 });
 
+test('a screen reader’s press on a bar opens a menu that moves, resizes and reorders it', async ({ page }) => {
+  const planner = await openPlanner(page, oneProject({ title: 'A' }, { title: 'B', start: '2027-06-03' }));
+  for (const [action, heard] of [
+    ['Move a day later', 'Moved 1 day later.'],
+    ['End a day later', 'Now takes 2 days.'],
+    ['Move up', 'Moved “B”.'],
+  ]) {
+    await planner.bar('B').dispatchEvent('click');
+    await page.getByRole('menuitem', { name: action }).click();
+    await expect(page.getByRole('status').filter({ hasText: heard })).toBeVisible();
+    await expect(planner.timeline).toBeFocused();
+  }
+  await expect(planner.bar('B')).toHaveAccessibleName(/^B, Jun 4, 2027 to Jun 5, 2027, 0% complete, 3 days left/);
+  await expect(planner.timeline).toHaveAttribute('aria-activedescendant', await planner.bar('B').getAttribute('id'));
+  expect(await planner.titles()).toEqual(['B', 'A']);
+
+  // For the readers that send a plain tap instead.
+  await planner.choose('More', 'Row actions');
+  await page.getByRole('menuitem', { name: 'Start a day earlier' }).click();
+  await planner.expectDates('B', 'Jun 3', 'Jun 5');
+});
+
 test.describe('with a keyboard', () => {
   test.skip(({ hasTouch }) => hasTouch);
 

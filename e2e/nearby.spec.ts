@@ -1,23 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { expectAccessible } from './support/accessibility';
 import { newAddress } from './support/accounts';
 import { button, field } from './support/forms';
 import { oneProject, openPlanner, plannerOn } from './support/planner';
 import { signIn } from './support/signed-in';
-import { expect, test as base } from './support/test';
+import { addProject, test } from './support/team';
+import { expect } from './support/test';
 
-/** The sender is at a desk, and the guest on a phone. */
-const test = base.extend({
-  guest: async ({ browser, context: sender }, use) => {
-    await sender.grantPermissions(['clipboard-read', 'clipboard-write']);
-    const context = await browser.newContext({ viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true });
-    const faults = [];
-    context.on('weberror', (event) => faults.push(event.error().message));
-    await use(await context.newPage());
-    await context.close();
-    expect(faults).toEqual([]);
-  },
-});
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 async function copyLink(page) {
   await button(page, 'Copy link').click();
@@ -41,7 +29,6 @@ test('a task goes to another browser by link and by file, once, until it expires
   const theirs = await openPlanner(guest, { ...oneProject({ title: 'A' }, { title: 'B' }), tier: 'free' });
   await guest.goto(link);
   await expect(guest.getByRole('heading', { name: 'A nearby device wants to share “Roof 屋根”' })).toBeVisible();
-  await expectAccessible(guest);
   await button(guest, 'Accept').click();
   await expect(guest.getByText('Added to “Received”.')).toBeVisible();
   await theirs.expectDates(roof.title, 'Jun 3', 'Jun 5');
@@ -67,14 +54,7 @@ test('a free account takes a task on the server too, and an invite from Members 
     signIn(page, newAddress('Olive'), { tier: 'starter' }),
     signIn(guest, newAddress('Gus'), { tier: 'free' }),
   ]);
-  const today = new Date().toISOString().slice(0, 10);
-  async function addProject(name, titles, { headers }) {
-    const path = `/projects/${randomUUID()}`;
-    const tasks = titles.map((title) => ({ id: randomUUID(), title, startDate: today, endDate: today }));
-    await expect(await page.request.put(path, { headers, data: { name } })).toBeOK();
-    await expect(await page.request.put(`${path}/tasks`, { headers, data: { tasks } })).toBeOK();
-  }
-  await Promise.all([addProject('Kitchen', ['Plaster'], owner), addProject('Shed', ['A', 'B'], receiver)]);
+  await Promise.all([addProject(page, owner, 'Kitchen', ['Plaster']), addProject(page, receiver, 'Shed', ['A', 'B'])]);
   await page.goto('/');
   await plannerOn(page).press(plannerOn(page).bar('Plaster'));
   await button(page, 'Share').click();

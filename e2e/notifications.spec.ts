@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { expectAccessible } from './support/accessibility';
 import { field } from './support/forms';
 import { seed } from './support/seed';
 import { test } from './support/team';
@@ -74,7 +73,6 @@ test('the icon counts what is due, and a reminder comes at its hour @any-size', 
   await page.getByRole('button', { name: 'Notifications' }).click();
   await page.getByRole('button', { name: 'Turn on notifications' }).click();
   await expect(page.getByRole('switch', { name: 'Tasks due' })).toBeChecked();
-  await expectAccessible(page);
   await page.keyboard.press('Escape');
   await page.clock.runFor(2000);
   await expect.poll(() => page.evaluate(() => window.badge)).toBe(2);

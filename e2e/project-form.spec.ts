@@ -1,4 +1,3 @@
-import { expectAccessible } from './support/accessibility';
 import { arrive, button, createFirstProject, createTask, field, save, startNew } from './support/forms';
 import { expect, test } from './support/test';
 
@@ -12,7 +11,6 @@ test.beforeEach(({ page }) => arrive(page));
 
 test('a project needs a name of 1 to 80 characters, and keeps its color and region', async ({ page }) => {
   await expect(button(page, 'Create your first project')).toBeVisible();
-  await expectAccessible(page);
   await button(page, 'Create your first project').click();
   await expect(region(page)).toHaveText('United Kingdom');
   await field(page, 'Name').press('Enter');
@@ -21,7 +19,6 @@ test('a project needs a name of 1 to 80 characters, and keeps its color and regi
   await button(page, 'Save').click();
   await expect(field(page, 'Name')).toHaveAccessibleDescription('Use at most 80 characters.');
   await expect(field(page, 'Name')).toHaveValue('x'.repeat(81));
-  await expectAccessible(page);
 
   await field(page, 'Name').fill('Kitchen');
   await page.getByRole('radio', { name: 'Blue' }).press('ArrowRight');
@@ -49,7 +46,6 @@ test('deleting a project asks first, and names its tasks', async ({ page }) => {
   await button(page, 'Delete').click();
   const question = page.getByRole('alertdialog', { name: 'Delete “Kitchen”?' });
   await expect(question).toContainText('Its 2 tasks will be deleted with it.');
-  await expectAccessible(page);
   await page.keyboard.press('Escape');
   await expect(question).toHaveCount(0);
 

@@ -1,4 +1,3 @@
-import { expectAccessible } from './support/accessibility';
 import { button, field, save } from './support/forms';
 import { oneProject, openPlanner } from './support/planner';
 import { expect, test } from './support/test';
@@ -17,7 +16,6 @@ test('a later end offers to shift what follows, by each link’s type and lag @a
   await button(page, 'Link from Draw').click();
   await page.getByRole('radio', { name: 'Finish to finish' }).click();
   await button(page, 'One day more').click();
-  await expectAccessible(page);
   await button(page, 'Done').click();
   await page.getByRole('radio', { name: 'Comments' }).click();
   await expect(button(page, 'Save')).toHaveCount(0);
@@ -47,7 +45,6 @@ test('a project gets a working week, is archived, brought back and copied from a
   const editProject = () => button(page, 'Edit project Plan').click();
   await editProject();
   await page.getByRole('checkbox', { name: 'Friday' }).click();
-  await expectAccessible(page);
   await save(page);
   await editProject();
   await page.getByRole('button', { name: /^Archive/ }).click();

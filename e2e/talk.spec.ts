@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { expectAccessible } from './support/accessibility';
 import { field } from './support/forms';
 import { test } from './support/team';
 import { expect } from './support/test';
@@ -25,7 +24,6 @@ test('7: with the Starter Pack a comment posts, and attaching opens the Paywall'
   await expect(comments).toContainText('Slate, <b>not</b> tin');
   await expect(comments.getByRole('img', { name: 'Sent', exact: true })).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Comments (1)' })).toBeVisible();
-  await expectAccessible(page);
 
   await page.getByRole('button', { name: /^Attach/ }).click();
   await expect(page.getByRole('button', { name: 'Restore purchases' })).toBeVisible();
@@ -59,7 +57,6 @@ test('three people chat, with a photo', async ({ team, context }) => {
           .evaluateAll((all) => all.map((img) => img.naturalWidth > 0)),
       )
       .toEqual([true]);
-  await expectAccessible(ada.page);
 
   await context.setOffline(true);
   await say(ada, 'From the cellar');

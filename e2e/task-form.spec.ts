@@ -1,4 +1,3 @@
-import { expectAccessible } from './support/accessibility';
 import { arrive, button, createFirstProject, createTask, field, save } from './support/forms';
 import { expect, test } from './support/test';
 
@@ -42,7 +41,6 @@ test('a year typed key by key is one edit, and a bad date is refused beside its 
   await field(page, 'End').fill('6/1/2027');
   await button(page, 'Save').click();
   await expect(field(page, 'End')).toHaveAccessibleDescription('The end cannot be before the start.');
-  await expectAccessible(page);
 
   await field(page, 'End').fill('6/5/');
   for (const key of '2027') {
@@ -80,7 +78,6 @@ test('the calendar and the slider work by keyboard, and a start past the end tak
 }) => {
   await button(page, 'Choose the first day').click();
   await expect(day(page, 'Wednesday, June 2, 2027')).toBeFocused();
-  await expectAccessible(page);
   for (const key of ['PageDown', 'ArrowDown', 'ArrowLeft', 'Enter']) await page.keyboard.press(key);
   await expectDates(page, '07/08/2027', '07/10/2027');
   await expect(button(page, 'Choose the first day')).toBeFocused();

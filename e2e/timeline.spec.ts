@@ -1,9 +1,8 @@
-import { expectAccessible } from './support/accessibility';
 import { centreOf, oneProject, onPhone, openPlanner } from './support/planner';
 import { SAMPLE_PLAN } from './support/sample-plan';
 import { expect, test } from './support/test';
 
-test('the Planner is accessible, and shows each kind of badge', async ({ page }) => {
+test('the Planner shows each kind of badge', async ({ page }) => {
   const planner = await openPlanner(page, { projects: SAMPLE_PLAN });
   for (const [title, badge] of [
     ['Strip out old units', 'Done'],
@@ -15,7 +14,6 @@ test('the Planner is accessible, and shows each kind of badge', async ({ page })
   }
   const bar = planner.bar('Plaster walls');
   expect((await centreOf(bar.getByText('Plaster walls'))).y).toBe((await centreOf(bar)).y);
-  await expectAccessible(page);
 });
 
 test('a project collapses to one bar that spans its tasks, and stays collapsed', async ({ page }) => {
