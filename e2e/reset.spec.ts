@@ -2,6 +2,7 @@ import { expectAccessible } from './support/accessibility';
 import { newAddress } from './support/accounts';
 import { button, createFirstProject, createTask } from './support/forms';
 import { oneProject, openPlanner } from './support/planner';
+import { seed } from './support/seed';
 import { signIn } from './support/signed-in';
 import { expect, test } from './support/test';
 
@@ -47,6 +48,24 @@ test('11: a reset erases plans, calendars, the plan and settings, and shows the 
   await page.getByRole('button', { name: 'Calendar access' }).click();
   await expect(page.getByRole('button', { name: /^Add/ })).toBeVisible();
   await expect(page.getByText('Home', { exact: true })).toHaveCount(0);
+});
+
+test('a reset right after the start still takes the last run’s badge off @any-size', async ({ page }) => {
+  let badge = 3;
+  await page.exposeFunction('showBadge', (count) => (badge = count));
+  await page.addInitScript(() => (navigator.setAppBadge = (count) => window.showBadge(count)));
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route('**/parts-*.js', (route) => held.then(() => route.continue()));
+  await seed(page, {});
+  await page.goto('/my-page', { waitUntil: 'commit' });
+  await button(page, 'Reset app').click();
+  await button(page, 'Erase and reset').click();
+  expect(badge).toBe(3);
+
+  const restarted = page.waitForEvent('framenavigated').then(() => badge);
+  release();
+  expect(await restarted).toBe(0);
 });
 
 test('a reset reaches every tab, and a reply that comes after it writes nothing @any-size', async ({

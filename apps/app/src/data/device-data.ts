@@ -1,6 +1,7 @@
 /**
  * Where data that lies outside `openStore` signs up to be erased: files, reminders, widgets, push tokens.
- * Register at the top of a module that the app loads at its start, and `import()` heavy code inside the job.
+ * Register at the top of a module that the app loads at its start, and `import()` heavy code inside the job:
+ * a job in a lazy chunk would be missed by a reset that comes before it.
  */
 type AccountJob = (account: string) => unknown;
 type ResetJob = () => unknown;

@@ -2,7 +2,6 @@ import { digestDue, type DueDigest } from '@team-gantt/core/rules/due';
 import { DueCache } from '@team-gantt/core/sync/due-cache';
 import type { Plans } from '@team-gantt/core/sync/my-tasks';
 import { AppState } from 'react-native';
-import { onAccountErased, onReset } from './device-data';
 import { planStoreOf } from './plan-stores';
 import { replica, useOpenAccount } from './replica';
 import { today, watchClock } from './today';
@@ -46,7 +45,7 @@ function inTurn(job: () => Promise<unknown>): Promise<unknown> {
   return (queue = queue.then(job).catch(console.warn));
 }
 
-const tell = (digest: DueDigest, told = [...listeners]) => Promise.all(told.map(async (listener) => listener(digest)));
+const tell = (digest: DueDigest) => Promise.all([...listeners].map(async (listener) => listener(digest)));
 
 function refresh(): void {
   clearTimeout(timer);
@@ -83,14 +82,11 @@ export function watchDue(listener: Listener): () => void {
   };
 }
 
+/** Tells `listener` that nothing is due, after any round under way. Those who still watch soon hear what is. */
+export const clearDue = (listener: Listener): Promise<void> =>
+  inTurn(async () => listener(digestDue(today(), []))).then(refreshDue);
+
 replica.subscribe((event) => cache.hear(event, replica.state) && refreshDue());
 useOpenAccount.subscribe(refreshDue);
 // Leaving the app may be the last chance, and it may come back in another time zone.
 AppState.addEventListener('change', (state) => (state === 'active' ? refreshDue() : refresh()));
-
-onAccountErased(() => inTurn(() => tell(digestDue(today(), []))).then(refreshDue));
-onReset(() => {
-  const told = [...listeners];
-  listeners.clear();
-  return inTurn(() => tell(digestDue(today(), []), told));
-});

@@ -1,7 +1,7 @@
 import { i18n } from '@lingui/core';
 import { AppState } from 'react-native';
 import { goTo } from '@/data/destinations';
-import { onAccountErased, onReset } from '@/data/device-data';
+import { clearDue } from '@/data/due';
 import { useSession } from '@/data/session';
 import { useSync } from '@/data/sync';
 import { notifications } from '@/platform/notifications';
@@ -11,10 +11,8 @@ import { keepRegistered } from './register';
 import { keepReminders } from './reminders';
 import { followThreadInView, showNotices } from './take';
 
-const dismissAll = () => notifications.dismiss(() => true);
-
-onAccountErased(dismissAll);
-onReset(dismissAll);
+export const erase = () =>
+  Promise.all([notifications.dismiss(() => true), clearDue(() => notifications.setReminders([]))]);
 
 /** All that notifications do while no screen of theirs is open. Returns how to stop. */
 export function start(): () => void {

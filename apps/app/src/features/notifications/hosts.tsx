@@ -1,15 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import { Suspense, useState } from 'react';
-import { useBackgroundPart } from '@/data/background-part';
+import { backgroundPart } from '@/data/background-part';
 import { deferred } from '@/ui/deferred';
 import { ListRow } from '@/ui/ListRow';
 
 const load = () => import('./parts');
 const NotificationSettings = deferred(load);
+const useNotifications = backgroundPart(load);
 
 export function NotificationsHost() {
-  useBackgroundPart(load);
+  useNotifications();
   return null;
 }
 

@@ -1,3 +1,3 @@
 // One lazy chunk for both, since Metro would put what two of them share into the first screen's script.
-export { start } from './background';
+export { erase, start } from './background';
 export { NotificationSettings as default } from './NotificationSettings';

@@ -1,12 +1,13 @@
 import { Suspense } from 'react';
-import { useBackgroundPart } from '@/data/background-part';
+import { backgroundPart } from '@/data/background-part';
 import { useTodayList } from '@/data/destinations';
 import { deferred } from '@/ui/deferred';
 
 const load = () => import('./parts');
 const TodayList = deferred(load);
+const useWidgets = backgroundPart(load);
 
 export function WidgetsHost() {
-  useBackgroundPart(load);
+  useWidgets();
   return <Suspense>{useTodayList() && <TodayList />}</Suspense>;
 }
