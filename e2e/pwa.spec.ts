@@ -18,13 +18,25 @@ const version = (page) => page.locator('html');
 const comeBackTo = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 const statusOf = (page, path) => page.evaluate(async (url) => (await fetch(url, { cache: 'no-store' })).status, path);
 
-test('after one visit the app starts with no server, with every chunk and the holidays', async ({ page, site }) => {
+test('after one visit the app starts with no server, with every chunk, its language and the holidays', async ({
+  page,
+  site,
+}) => {
   await install(page);
   await expect(banner(page)).toBeHidden();
+  await page.goto('/my-page');
+  await page.getByRole('button', { name: /Language/ }).click();
+  await page.getByRole('option', { name: 'العربية' }).click();
+  const keptCatalogs = () =>
+    page.evaluate(async () => {
+      const kept = await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()));
+      return kept.flat().flatMap(({ url }) => /\/(\w\w)-\w+\.js/.exec(url)?.[1] ?? []);
+    });
+  await expect.poll(keptCatalogs).toEqual(['ar']);
   await site.stop();
 
   await page.goto('/?from=home-screen');
-  await expect(page.getByRole('navigation').getByText('Planner')).toBeVisible();
+  await expect(page.getByRole('navigation')).toHaveText(/\p{Script=Arabic}/u);
   for (const path of [...site.scripts(), '/holidays/regions.json', '/holidays/KR.json'])
     expect(await statusOf(page, path), path).toBe(200);
 });

@@ -1,3 +1,5 @@
+const withLanguages = require('./plugins/with-languages');
+
 /** The pages of a server that open in the app. Its `apple-app-site-association` names the same. */
 const LINKED_PATHS = ['/invite', '/nearby'];
 
@@ -24,11 +26,11 @@ module.exports = ({ config }) => {
     GOOGLE_SERVICES_JSON,
     APPLE_TEAM_ID,
   } = process.env;
-  const own = {
+  const own = withLanguages({
     ...config,
     ios: { ...config.ios, appleTeamId: APPLE_TEAM_ID },
     android: { ...config.android, googleServicesFile: GOOGLE_SERVICES_JSON },
     extra: { ...config.extra, ...(projectId && { eas: { projectId } }) },
-  };
+  });
   return server?.startsWith('https://') ? withDomain(own, new URL(server).hostname) : own;
 };

@@ -1,5 +1,6 @@
 import { appendFileSync, cpSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { languageOfChunk } from '../../apps/app/src/platform/catalog-chunks';
 import { startTestServer } from '../../apps/server/src/testing/test-server';
 import { WEB_BUILD } from '../../scripts/lib/paths.js';
 import { writeServiceWorker } from '../../scripts/lib/service-worker.js';
@@ -17,7 +18,8 @@ async function startSite(folder: string) {
 
   return {
     url,
-    scripts,
+    /** Without the catalogs, of which a browser keeps only those that it has shown. */
+    scripts: () => scripts().filter((path) => !languageOfChunk(path)),
     stop: () => (stopping ??= server.close()),
 
     /** Replaces the build as a deployment does: the entry script gets a new name, and the old one is gone. */

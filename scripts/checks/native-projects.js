@@ -3,10 +3,13 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { parse as parsePlist } from '@expo/plist/build/parse.js';
+import catalogs from '../../apps/app/plugins/read-catalogs.js';
 import { APP } from '../lib/paths.js';
 import { Failure, runTool } from '../lib/run.js';
 
 export const HOST = 'plan.example.com';
+
+const LANGUAGES = catalogs.languagesIn(join(APP, 'src/i18n/catalogs')).sort();
 
 const APP_GROUP = { 'com.apple.security.application-groups': ['group.app.teamgantt.planner'] };
 
@@ -23,6 +26,10 @@ const EXPECTED = {
   'iOS purposes in our own words': ['Calendars', 'CalendarsFullAccess', 'Camera', 'LocalNetwork', 'PhotoLibrary'],
   'iOS purposes in stock words': [],
   'iOS Bonjour services': ['_teamgantt._tcp'],
+  'iOS languages': LANGUAGES,
+  'iOS languages of the purposes': LANGUAGES,
+  'iOS widget resources': ['Localizable.xcstrings'],
+  'Android languages': LANGUAGES,
   'Android widgets': ['NextDue'],
   'Android links': ['/invite', '/nearby'],
   // Its Android side clashes with react-native-android-widget.
@@ -56,6 +63,7 @@ const found = (text, pattern) => [...new Set([...text.matchAll(pattern)].map(([,
 function readIos(folder) {
   /** @type {(path: string) => Record<string, unknown>} */
   const parse = (path) => JSON.parse(JSON.stringify(parsePlist(read(folder, path))));
+  const project = read(folder, 'TeamGantt.xcodeproj/project.pbxproj');
   const info = parse('TeamGantt/Info.plist');
   /** @param {boolean} own */
   const purposes = (own) => {
@@ -63,7 +71,7 @@ function readIos(folder) {
     return found(keys.join(' '), /NS(\w+)UsageDescription/g);
   };
   return {
-    'iOS targets': found(read(folder, 'TeamGantt.xcodeproj/project.pbxproj'), /for PBXNativeTarget "(\w+)"/g),
+    'iOS targets': found(project, /for PBXNativeTarget "(\w+)"/g),
     'iOS widgets': found(read(folder, 'ExpoWidgetsTarget/index.swift'), /^ +(\w+)\(\)$/gm),
     'iOS lock screen families': found(read(folder, 'ExpoWidgetsTarget/DueToday.swift'), /\.(accessory\w+)/g),
     'iOS entitlements': parse('TeamGantt/TeamGantt.entitlements'),
@@ -71,6 +79,9 @@ function readIos(folder) {
     'iOS purposes in our own words': purposes(true),
     'iOS purposes in stock words': purposes(false),
     'iOS Bonjour services': info.NSBonjourServices,
+    'iOS languages': /** @type {string[]} */ (info.CFBundleLocalizations).sort(),
+    'iOS languages of the purposes': found(project, /([\w-]+)\.lproj\/InfoPlist\.strings/g),
+    'iOS widget resources': found(project, /(\w+\.xcstrings) in Resources/g),
   };
 }
 
@@ -94,6 +105,7 @@ async function readAndroid(folder) {
   const asked = found([own, ...theirs].join(), /<uses-permission[^>]*android:name="[\w.]*\.(\w+)"/g);
   const removed = found(own, /<uses-permission android:name="[\w.]*\.(\w+)"[^>]*tools:node="remove"/g);
   return {
+    'Android languages': found(read(folder, 'app/src/main/res/xml/locales_config.xml'), /android:name="([\w-]+)"/g),
     'Android widgets': found(own, /<receiver android:name="\.widget\.(\w+)"/g),
     'Android links': found(own, /android:scheme="https" android:host="[^"]+" android:path="([^"]+)"/g),
     'Android links expo-widgets': libraries.some((each) => each.includes('expo-widgets')),

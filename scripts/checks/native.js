@@ -51,7 +51,7 @@ export async function prebuildNative(options) {
   const copy = join(CACHE, 'prebuild');
   rmSync(copy, { recursive: true, force: true });
   mkdirSync(copy, { recursive: true });
-  for (const name of ['app.json', 'app.config.js', 'package.json', 'assets'])
+  for (const name of ['app.json', 'app.config.js', 'package.json', 'assets', 'plugins', 'src/i18n/catalogs'])
     cpSync(join(APP, name), join(copy, name), { recursive: true });
   const env = { EXPO_NO_GIT_STATUS: '1', EXPO_PUBLIC_SERVER_URL: `https://${HOST}`, GOOGLE_SERVICES_JSON: undefined };
   await runExpo(['prebuild', '--no-install'], { ...options, cwd: copy, env });

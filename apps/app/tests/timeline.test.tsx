@@ -25,6 +25,20 @@ test('a long press lifts a row with a tick, and dropping it reorders', async () 
   expect((await openPlanner()).titles()).toEqual(['C', 'A', 'B']);
 });
 
+test('from the right, a drag to the left is later, and scroll offsets count from the far end', async () => {
+  const { screen, finger, bar, styleOf } = await openPlanner({ tasks, direction: 'rtl' });
+  const days = screen.getByTestId('timeline-days');
+  const today = styleOf(screen.getByTestId('today-line')).start + 1;
+  const { width } = styleOf(days.findAll((node) => node.type === 'View' && styleOf(node)?.overflow === 'hidden')[0]);
+  const { scrollTo } = require('react-native').ScrollView.prototype;
+  expect(scrollTo).toHaveBeenCalledWith({ x: width - 390 - (today - 3.5 * DAY_WIDTH), animated: false });
+
+  await finger.press('A');
+  await finger.moveBy(-2 * DAY_WIDTH, 0);
+  await finger.release();
+  expect(bar('A').props['aria-label']).toMatch(/Jun 3, 2027 to Jun 5, 2027/);
+});
+
 test('a pinch zooms', async () => {
   const { act, bar } = await openPlanner({ tasks });
   const { handlers } = require('react-native-gesture-handler/jest-utils').getByGestureTestId('timeline-pinch');

@@ -17,12 +17,13 @@ async function setUpDevice({ tasks, tier }) {
 }
 
 /** Opens the Planner on a phone on June 2, 2027. Without `tasks` it is a restart. */
-export async function openPlanner({ tasks = undefined, tier = 'pro' } = {}) {
+export async function openPlanner({ tasks = undefined, tier = 'pro', direction = 'ltr' } = {}) {
   const app = await launchApp({
     now: JUNE_2,
     async prepare() {
       const { Dimensions } = require('react-native');
       Dimensions.set({ window: { ...Dimensions.get('window'), ...SCREEN, fontScale: 1 } });
+      require('@/ui/direction').useDirection.setState(direction);
       if (tasks) await setUpDevice({ tasks, tier });
     },
   });
@@ -64,8 +65,9 @@ export async function openPlanner({ tasks = undefined, tier = 'pro' } = {}) {
       const today = styleOf(screen.getByTestId('today-line')).start + 1;
       const { start, width } = styleOf(bar(title));
       // The chart opens with today as its fourth day.
+      const x = start + width / 2 - today + 3.5 * DAY_WIDTH;
       at = {
-        x: start + width / 2 - today + 3.5 * DAY_WIDTH,
+        x: direction === 'rtl' ? SCREEN.width - x : x,
         y: HEADER_HEIGHT + (titles().indexOf(title) + 1.5) * ROW_HEIGHT,
       };
       await deliver('onTouchesDown');

@@ -1,3 +1,4 @@
+import { directionOfLanguage, fromTheRight } from '@team-gantt/core/rules/direction';
 import { readdirSync, readFileSync } from 'node:fs';
 import { setupI18n, type I18n } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
@@ -12,7 +13,12 @@ function readCatalog(file: URL, locale: string): I18n {
   );
   const messages = Object.fromEntries(translated.map(({ msgid, msgstr }) => [msgid, compileMessage(msgstr.join(''))]));
   // A message's id is its English text, which stands in where a translation is missing.
-  return setupI18n({ locale, messages: { [locale]: messages } }).setMessagesCompiler(compileMessage);
+  const i18n = setupI18n({ locale, messages: { [locale]: messages } }).setMessagesCompiler(compileMessage);
+  if (directionOfLanguage(locale) === 'rtl') {
+    const translate = i18n._.bind(i18n) as (...parts: unknown[]) => string;
+    i18n._ = (...parts: unknown[]) => fromTheRight(translate(...parts));
+  }
+  return i18n;
 }
 
 /** Takes a language tag or an Accept-Language header. Without a match, it speaks English. */
