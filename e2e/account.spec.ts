@@ -32,7 +32,7 @@ async function withProject(page, email: string) {
   return signedIn;
 }
 
-test('a first sign-in by code takes the unlock and the local project to another device', async ({
+test('a first sign-in by code takes the unlock and the local project to another device @any-size', async ({
   page,
   newBrowser,
 }) => {

@@ -32,7 +32,7 @@ test.beforeEach(async ({ page }) => {
   await page.goto('/calendar-access');
 });
 
-test('the banner leads to adding a file, whose events show, outlast a reload and are never sent', async ({
+test('the banner leads to adding a file, whose events show, outlast a reload and are never sent @any-size', async ({
   page,
   context,
 }) => {

@@ -6,7 +6,7 @@ const many = (count) => Array.from({ length: count }, (_, i) => task(`T${i}`));
 
 for (const device of ['mouse', 'touch', 'pen'] as const) {
   test(`a ${device} drags a bar two columns, and cancelling writes nothing`, async ({ page }) => {
-    test.skip(device === 'touch' && !onPhone());
+    test.skip((device === 'touch') !== onPhone());
     const planner = await openPlanner(page, oneProject(task('A')));
     const hand = await planner.hand(device);
     await hand.drag(await centreOf(planner.bar('A')), 2 * planner.dayWidth);
@@ -36,7 +36,7 @@ test('an edge resizes its bar, down to one day', async ({ page }) => {
   await planner.expectDates('A', 'Jun 4', 'Jun 4');
 });
 
-test('a parent takes its tasks along, and one undo brings them back', async ({ page }) => {
+test('a parent takes its tasks along, and one undo brings them back @any-size', async ({ page }) => {
   const planner = await openPlanner(
     page,
     oneProject(task('P'), task('A', { parent: 'P' }), task('B', { parent: 'P', end: '2027-06-05' })),

@@ -59,7 +59,7 @@ test('a plan that needs an unlock says so first, comes in whole, and goes with o
   await expect(button(page, 'Create your first project')).toBeVisible();
 });
 
-test('a column is reassigned and an ambiguous date is asked about', async ({ page }) => {
+test('a column is reassigned and an ambiguous date is asked about @any-size', async ({ page }) => {
   const sheet = sheetOf(page);
   await choose(page, csv('roof.csv', ['Task;Start;End;Revised', 'Roof;03/04/2027;05/04/2027;09/04/2027']));
   await expect(sheet.getByRole('radiogroup', { name: 'Which day is 03/04/2027?' })).toBeVisible();

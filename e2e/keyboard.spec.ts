@@ -24,7 +24,9 @@ test('a plan is typed like a list, nested with Tab, and undone task by task', as
   await expect.poll(planner.titles).toEqual(['Design']);
 });
 
-test('a title typed past the free limit waits behind the Paywall, and is added after unlocking', async ({ page }) => {
+test('a title typed past the free limit waits behind the Paywall, and is added after unlocking @any-size', async ({
+  page,
+}) => {
   const planner = await openPlanner(page, { ...oneProject(task('A'), task('B')), tier: 'free' });
   await planner.press(planner.button('Add a task to Plan'));
   await page.keyboard.type('Third\n');
@@ -38,7 +40,7 @@ test('a title typed past the free limit waits behind the Paywall, and is added a
   await expect(page.getByRole('textbox')).toBeFocused();
 });
 
-test('leaving the field keeps what was typed, and the Enter that confirms an IME word adds nothing', async ({
+test('leaving the field keeps what was typed, and the Enter that confirms an IME word adds nothing @any-size', async ({
   page,
 }) => {
   const planner = await openPlanner(page, oneProject(task('A')));

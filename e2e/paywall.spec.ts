@@ -7,7 +7,7 @@ test.beforeEach(async ({ page }) => {
   await button(page, 'Upgrade').click();
 });
 
-test('the Paywall compares the plans, charges nothing, and an unlock lasts', async ({ page }) => {
+test('the Paywall compares the plans, charges nothing, and an unlock lasts @any-size', async ({ page }) => {
   const paywall = page.getByRole('dialog', { name: 'Upgrade' });
   await expect(paywall).toContainText('There is no charge');
   await expect(paywall.getByRole('row', { name: /^Tasks/ }).getByRole('cell')).toHaveText([

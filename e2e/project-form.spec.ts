@@ -9,7 +9,7 @@ test.use({ locale: 'en-GB' });
 
 test.beforeEach(({ page }) => arrive(page));
 
-test('a project needs a name of 1 to 80 characters, and keeps its color and region', async ({ page }) => {
+test('a project needs a name of 1 to 80 characters, and keeps its color and region @any-size', async ({ page }) => {
   await expect(button(page, 'Create your first project')).toBeVisible();
   await button(page, 'Create your first project').click();
   await expect(region(page)).toHaveText('United Kingdom');
@@ -38,7 +38,7 @@ test('a project needs a name of 1 to 80 characters, and keeps its color and regi
   await expect(region(page)).toHaveText('None');
 });
 
-test('deleting a project asks first, and names its tasks', async ({ page }) => {
+test('deleting a project asks first, and names its tasks @any-size', async ({ page }) => {
   await createFirstProject(page, 'Kitchen');
   await createTask(page, 'Plaster');
   await createTask(page, 'Paint');
@@ -54,7 +54,9 @@ test('deleting a project asks first, and names its tasks', async ({ page }) => {
   await expect(button(page, 'Create your first project')).toBeVisible();
 });
 
-test('a second project goes on after the unlock, and a new task can then choose its project', async ({ page }) => {
+test('a second project goes on after the unlock, and a new task can then choose its project @any-size', async ({
+  page,
+}) => {
   await createFirstProject(page, 'Kitchen');
   await startNew(page, 'New project');
   await expect(page.getByText('The Free plan has room for 1 project.')).toBeVisible();

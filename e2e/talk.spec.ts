@@ -29,7 +29,7 @@ test('7: with the Starter Pack a comment posts, and attaching opens the Paywall'
   await expect(page.getByRole('button', { name: 'Restore purchases' })).toBeVisible();
 });
 
-test('three people chat, with a photo', async ({ team, context }) => {
+test('three people chat, with a photo @any-size', async ({ team, context }) => {
   const [ada, ben, cy] = (await team({ Ada: 'pro', Ben: 'pro', Cy: 'free' })).people;
   await Promise.all([ada, ben, cy].map(({ page }) => page.goto('/chats')));
   await ada.button('New chat').click();

@@ -112,7 +112,7 @@ test('a dependency that makes a loop is refused as it is picked @any-size', asyn
   await expect(button(page, 'Remove Paint')).toBeVisible();
 });
 
-test('asking for a parent opens the Paywall above the form, and then goes on', async ({ page }) => {
+test('asking for a parent opens the Paywall above the form, and then goes on @any-size', async ({ page }) => {
   await field(page, 'Percent done').fill('60');
   await page.getByRole('combobox', { name: 'Parent task' }).click();
   await expect(page.getByText('Parent tasks and subtasks come with Pro.')).toBeVisible();
@@ -182,7 +182,7 @@ test('beside the panel the chart stays live', async ({ page, isMobile }) => {
   await expect(field(page, 'Title')).toHaveValue('Plaster');
 });
 
-test('Delete asks nothing, and can be undone', async ({ page }) => {
+test('Delete asks nothing, and can be undone @any-size', async ({ page }) => {
   await button(page, 'Delete').click();
   await expect(bar(page, 'Paint')).toHaveCount(0);
   await button(page, 'Undo').first().click();

@@ -2,7 +2,7 @@ import { centreOf, oneProject, onPhone, openPlanner } from './support/planner';
 import { SAMPLE_PLAN } from './support/sample-plan';
 import { expect, test } from './support/test';
 
-test('the Planner shows each kind of badge', async ({ page }) => {
+test('the Planner shows each kind of badge @any-size', async ({ page }) => {
   const planner = await openPlanner(page, { projects: SAMPLE_PLAN });
   for (const [title, badge] of [
     ['Strip out old units', 'Done'],

@@ -1,7 +1,7 @@
 import { button } from './support/forms';
 import { expect, test } from './support/test';
 
-test('the tour has six steps, shows once, and reopens from My Page', async ({ page }) => {
+test('the tour has six steps, shows once, and reopens from My Page @any-size', async ({ page }) => {
   await page.goto('/my-page');
   for (let step = 1; step <= 6; step++) {
     await expect(page.getByText(`Step ${step} of 6`)).toBeVisible();

@@ -48,7 +48,9 @@ test('a pinch zooms', async () => {
 
 test('tasks are typed in place, by a screen reader too', async () => {
   const { screen, fireEvent, wait, titles } = await openPlanner({ tasks });
-  fireEvent(screen.getByRole('button', { name: 'Add a task to Plan' }), 'accessibilityAction');
+  fireEvent(screen.getByRole('button', { name: 'Add a task to Plan' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'activate' },
+  });
   for (const title of ['D', 'E', '']) {
     const field = await screen.findByLabelText('New task title');
     fireEvent.changeText(field, title);
