@@ -2,9 +2,8 @@ import type { Day } from '@team-gantt/core/model/day';
 import { Suspense, useEffect, useRef, useState, type ComponentType, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { calendarStatusLoaded } from '@/data/calendar';
+import { useHolidays, useShownRegions } from '@/data/holidays';
 import { showPanel } from '@/data/panel';
-import { prefsLoaded } from '@/data/prefs';
 import { replica, useReplica } from '@/data/replica';
 import { sidesOf } from '@/ui/direction';
 import { useLayout } from '@/ui/theme';
@@ -12,13 +11,14 @@ import { AddButton } from './AddButton';
 import { useChart, type Chart } from './chart';
 import type { ChartState } from './chart-state';
 import { hasCriteria } from './find/criteria';
+import { headStart } from './head-start';
 import { newProject } from './new-items';
 import { onRequest } from './on-request';
 import { isInPlanner } from './scene/listing';
 import { Toolbar } from './Toolbar';
-import { usePlannerChart } from './use-planner-chart';
+import { useMetrics, usePlannerChart } from './use-planner-chart';
+import { useLook } from './view/look';
 import { Timeline } from './view/Timeline';
-import { lastPositionLoaded } from './viewport/last-position';
 
 const AssignPicker = onRequest('AssignPicker');
 const FilterMenu = onRequest('FilterMenu');
@@ -143,16 +143,21 @@ function LoadedPlanner(props: PlannerProps) {
   );
 }
 
-let settingsRead = false;
-const settingsLoaded = Promise.all([prefsLoaded, lastPositionLoaded, calendarStatusLoaded]).then(
-  () => (settingsRead = true),
-);
+/** Makes the timeline's styles and fetches its holidays while the stores are being read, whichever tab is first. */
+export function PlannerHeadStart() {
+  useLook(useMetrics());
+  useHolidays(useShownRegions());
+  return null;
+}
+
+let storesRead = false;
+const storesLoaded = headStart.then(() => (storesRead = true));
 
 /** Waits the few milliseconds that the device's stores take, so that nothing jumps after the first paint. */
 export function Planner(props: PlannerProps) {
-  const [hasSettings, setHasSettings] = useState(settingsRead);
-  useEffect(() => void settingsLoaded.then(setHasSettings), []);
-  return useReplica(() => replica.ready) && hasSettings && <LoadedPlanner {...props} />;
+  const [hasStores, setHasStores] = useState(storesRead);
+  useEffect(() => void storesLoaded.then(setHasStores), []);
+  return useReplica(() => replica.ready) && hasStores && <LoadedPlanner {...props} />;
 }
 
 const styles = StyleSheet.create({

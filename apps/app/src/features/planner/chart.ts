@@ -7,10 +7,11 @@ import { replica } from '@/data/replica';
 import { today } from '@/data/today';
 import { FIRST_STATE, type ChartState, type Typing } from './chart-state';
 import type { Criteria } from './find/criteria';
+import { sectionsNear } from './scene/near';
 import { idOf, indexOf, Scene, type Row } from './scene/scene';
 import { lastPosition, rememberPosition } from './viewport/last-position';
 import { TILE_ROWS, type Metrics } from './viewport/metrics';
-import { tilePool, Viewport, type ViewportState } from './viewport/viewport';
+import { Viewport, type ViewportState } from './viewport/viewport';
 
 const wholeScene = (state: PlanState) => new Scene(state);
 
@@ -186,13 +187,12 @@ export class Chart {
 
   private loadInView(): void {
     if (!this.isOpen) return;
-    const { firstTile, frame } = this.viewport.store.getState();
-    // A screen further each way, so that scrolling finds its rows ready.
-    const rows = tilePool(frame) * TILE_ROWS;
-    const ids = this.scene
-      .sectionsIn(firstTile * TILE_ROWS - rows, firstTile * TILE_ROWS + 2 * rows)
-      .filter((section) => !section.tree && !this.requested.has(section.id))
-      .map((section) => section.id);
+    const { firstTile, endTile } = this.viewport.store.getState();
+    const [top, bottom] = [firstTile * TILE_ROWS, endTile * TILE_ROWS];
+    const sections = this.viewport.hasMargins
+      ? sectionsNear(this.scene, top, bottom)
+      : this.scene.sectionsIn(top, bottom);
+    const ids = sections.filter((section) => !section.tree && !this.requested.has(section.id)).map(({ id }) => id);
     if (ids.length === 0) return;
     for (const id of ids) this.requested.add(id);
     void replica.load(ids).then(() => ids.forEach((id) => this.requested.delete(id)));

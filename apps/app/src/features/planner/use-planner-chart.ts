@@ -10,7 +10,7 @@ import { Chart, useChart, useViewport } from './chart';
 import { NO_CRITERIA } from './find/criteria';
 import { indexOf } from './scene/scene';
 import { admit, expandTo } from './showing';
-import { metricsFor } from './viewport/metrics';
+import { metricsFor, type Metrics } from './viewport/metrics';
 
 async function show(chart: Chart, target: RevealTarget) {
   if ('day' in target) return chart.goToDay(target.day);
@@ -30,23 +30,29 @@ async function show(chart: Chart, target: RevealTarget) {
   chart.showBar(row);
 }
 
-/** The Planner's chart, kept in step with the replica, the window and what other screens ask of it. */
-export function usePlannerChart() {
+/** `draggedWidth` is the name column's, while its edge is being dragged. */
+export function useMetrics(draggedWidth: number | null = null): Metrics {
   const layout = useLayout();
   const { fontScale } = useWindowDimensions();
   const chosenWidth = usePrefs((prefs) => prefs.nameColumnWidth);
-  const [chart] = useState(() => new Chart(metricsFor(layout, IS_TOUCH, chosenWidth, fontScale)));
-  const nameWidth = useChart(chart, (state) => state.nameWidth) ?? chosenWidth;
-  const metrics = useMemo(() => metricsFor(layout, IS_TOUCH, nameWidth, fontScale), [layout, nameWidth, fontScale]);
+  const nameWidth = draggedWidth ?? chosenWidth;
+  return useMemo(() => metricsFor(layout, IS_TOUCH, nameWidth, fontScale), [layout, nameWidth, fontScale]);
+}
+
+/** The Planner's chart, kept in step with the replica, the window and what other screens ask of it. */
+export function usePlannerChart() {
+  const atRest = useMetrics();
+  const [chart] = useState(() => new Chart(atRest));
+  const metrics = useMetrics(useChart(chart, (state) => state.nameWidth));
   useLayoutEffect(() => chart.connect(), [chart]);
 
   const request = useRevealRequest();
-  const measured = useViewport(chart, (state) => state.frame.width > 0);
+  const due = useViewport(chart, (state) => !!request && state.frame.width > 0);
   useEffect(() => {
-    if (!request || !measured) return;
+    if (!request || !due) return;
     reveal(null);
     void show(chart, request);
-  }, [chart, request, measured]);
+  }, [chart, request, due]);
 
   useEffect(
     () => usePanel.subscribe((panel) => panel?.kind === 'task' && chart.select(chart.scene.find(panel))),

@@ -14,13 +14,17 @@ function speedAt(at: number, from: number, length: number): number {
   return Math.round(clamp(past / EDGE, -2, 2) * SPEED);
 }
 
-/** Scrolls one frame's worth if the pointer is near an edge. Returns whether the chart moved. */
-export function scrollAtEdges(viewport: Viewport, { scrolls }: Drag, origin: Point, point: Point): boolean {
-  const { x, y, metrics } = viewport;
+/** How far the chart scrolls in a frame, or null unless the pointer is near an edge. */
+export function edgeSpeed({ x, y, metrics }: Viewport, { scrolls }: Drag, origin: Point, point: Point): Point | null {
   const dx = scrolls.x ? speedAt(point.x - metrics.nameWidth, origin.x - metrics.nameWidth, x.screen) : 0;
   const dy = scrolls.y ? speedAt(point.y - HEADER_HEIGHT, origin.y - HEADER_HEIGHT, y.screen) : 0;
-  if (dx === 0 && dy === 0) return false;
+  return dx === 0 && dy === 0 ? null : { x: dx, y: dy };
+}
+
+/** Returns whether the chart moved. */
+export function scrollBy(viewport: Viewport, distance: Point): boolean {
+  const { x, y } = viewport;
   const before = [x.position, y.position];
-  viewport.moveTo(x.position + dx, y.position + dy);
+  viewport.moveTo(x.position + distance.x, y.position + distance.y);
   return x.position !== before[0] || y.position !== before[1];
 }

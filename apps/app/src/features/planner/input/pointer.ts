@@ -6,7 +6,7 @@ import { idOf, indexOf } from '../scene/scene';
 import { judge, type Claim } from './claim';
 import { dragFor, isOnBar, mayLift } from './choose-drag';
 import type { Drag } from './drags';
-import { scrollAtEdges } from './edge-scroll';
+import { edgeSpeed, scrollBy } from './edge-scroll';
 import { hitTest, type Hit, type Point } from './hit-test';
 import { openMenu, tap, type Picking } from './taps';
 
@@ -147,12 +147,19 @@ export class Pointer {
     if (id?.taskId !== this.chart.state.hovered?.taskId) this.chart.set({ hovered: id });
   }
 
+  private get edgeSpeed(): Point | null {
+    const { state } = this;
+    return state.name === 'dragging'
+      ? edgeSpeed(this.chart.viewport, state.drag, state.press.origin, state.point)
+      : null;
+  }
+
   private scrollSoon(): void {
+    if (!this.edgeSpeed) return;
     this.frame ??= requestAnimationFrame(() => {
       this.frame = null;
-      const { state } = this;
-      if (state.name === 'dragging' && scrollAtEdges(this.chart.viewport, state.drag, state.press.origin, state.point))
-        this.move(state.point);
+      const { state, edgeSpeed: speed } = this;
+      if (state.name === 'dragging' && speed && scrollBy(this.chart.viewport, speed)) this.move(state.point);
     });
   }
 }

@@ -1,11 +1,11 @@
-import { plural } from '@lingui/core/macro';
-import { useLingui } from '@lingui/react/macro';
+import { plural, t } from '@lingui/core/macro';
+import type { DayRange } from '@team-gantt/core/model/day';
 import { touches } from '@team-gantt/core/model/events';
 import type { Dates } from '@team-gantt/core/model/records';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
-import { useEvents } from '@/data/calendar';
-import { loadedHolidays } from '@/data/holidays';
+import { useEvents, type CalendarEvent } from '@/data/calendar';
+import { loadedHolidays, type RegionHolidays } from '@/data/holidays';
 import { replica } from '@/data/replica';
 import { personIn } from '../find/criteria';
 import { snapped } from '../scene/preview';
@@ -22,22 +22,25 @@ interface DayHintProps {
   line: number;
 }
 
-function Clashes({ canvas, row, dates, line }: DayHintProps) {
-  const { t } = useLingui();
-  // The drawn days alone are read: their events are in memory, however long the task is.
-  const { days } = canvas.chart.viewport.store.getState();
-  const { startDate, endDate } = snapped(dates);
-  const span = { firstDay: Math.max(days.firstDay, startDate), lastDay: Math.min(days.lastDay, endDate) };
-  const events = useEvents(days).filter((event) => event.allDay && touches(event, span));
-  const holidays = loadedHolidays(row.section.project.holidayRegion ?? '');
+function clashText(events: readonly CalendarEvent[], holidays: RegionHolidays | undefined, span: DayRange): string {
   const all = new Set([
-    ...events.map(({ title }) => title || t`No title`),
+    ...events.filter((event) => event.allDay && touches(event, span)).map(({ title }) => title || t`No title`),
     ...range(span.firstDay, span.lastDay + 1).flatMap((day) => holidays?.get(day) ?? []),
   ]);
   const names = [...all].slice(0, MOST_NAMED).join(', ');
   const more = all.size - MOST_NAMED;
-  let text = names && t`Falls on ${names}`;
-  if (more > 0) text = plural(more, { one: `Falls on ${names} and # more`, other: `Falls on ${names} and # more` });
+  if (more > 0) return plural(more, { one: `Falls on ${names} and # more`, other: `Falls on ${names} and # more` });
+  return names && t`Falls on ${names}`;
+}
+
+function Clashes({ canvas, row, dates, line }: DayHintProps) {
+  // The drawn days alone are read: their events are in memory, however long the task is.
+  const { days } = canvas.chart.viewport.store.getState();
+  const { startDate, endDate } = snapped(dates);
+  const [firstDay, lastDay] = [Math.max(days.firstDay, startDate), Math.min(days.lastDay, endDate)];
+  const events = useEvents(days);
+  const holidays = loadedHolidays(row.section.project.holidayRegion ?? '');
+  const text = useMemo(() => clashText(events, holidays, { firstDay, lastDay }), [events, holidays, firstDay, lastDay]);
 
   useEffect(() => {
     // iOS has no live regions.

@@ -4,17 +4,17 @@ import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Stretch } from '../scene/captions';
 import { clamp } from '../scene/clamp';
+import { daysToDraw, mostTiles, tilesToDraw } from './drawn';
 import { DAY_WIDTHS, TILE_ROWS, type Metrics } from './metrics';
 import { ScrollAxis } from './scroll-axis';
 
-/** The drawn days reach this far past the screen, and move on this many pixels at a time. */
-const DAY_MARGIN = 200;
-const DAY_STEP = 700;
 /** Empty room under the last row, so that nothing floating covers it. */
 const ROOM_BELOW = 120;
 /** How far across the screen a day is put when jumping to it. */
 const FOCUS = 0.33;
 const REST_MS = 140;
+/** How long after a whole new screen the margins around it are drawn, unless scrolling needs them sooner. */
+const MARGINS_MS = 250;
 
 /** What turns days and rows into the scroller's pixels. It changes on zoom and resize, and rarely on scrolling. */
 export interface Frame {
@@ -34,6 +34,7 @@ export interface ViewportState {
   /** The days and tiles to draw. */
   days: DayRange;
   firstTile: number;
+  endTile: number;
   /** What the screen shows, for captions that keep clear of its edges. Null while those are not kept up. */
   screen: Stretch | null;
   /** The first day that the screen mostly shows. */
@@ -51,7 +52,7 @@ export interface Position {
   dayWidth: number;
 }
 
-export const tilePool = ({ height, metrics }: Frame): number => Math.ceil(height / (TILE_ROWS * metrics.rowHeight)) + 3;
+export const tilePool = ({ height, metrics }: Frame): number => mostTiles(height, metrics.rowHeight);
 
 export class Viewport {
   readonly x = new ScrollAxis(60_000);
@@ -62,6 +63,9 @@ export class Viewport {
   onRest: (() => void) | null = null;
   private rowCount = 0;
   private sliding = false;
+  /** Whether the days and the rows just off the screen are drawn too. */
+  private margins = { days: false, rows: false };
+  private marginsTimer: ReturnType<typeof setTimeout> | undefined;
   private restTimer: ReturnType<typeof setTimeout> | null = null;
 
   constructor(
@@ -73,6 +77,10 @@ export class Viewport {
 
   get isMoving(): boolean {
     return this.restTimer !== null;
+  }
+
+  get hasMargins(): boolean {
+    return this.margins.rows;
   }
 
   get position(): Position {
@@ -113,6 +121,7 @@ export class Viewport {
   /** `shift` is how many rows came or went above the screen, which must not push its content about. */
   setRowCount(rowCount: number, shift = 0): void {
     if (rowCount === this.rowCount && shift === 0) return;
+    if (Math.abs(rowCount - this.rowCount - shift) > TILE_ROWS) this.margins.rows = false;
     this.rowCount = rowCount;
     this.moveTo(this.x.position, this.y.position + shift * this.metrics.rowHeight);
   }
@@ -124,6 +133,7 @@ export class Viewport {
     this.x.position = this.x.origin + offsetX;
     this.y.position = this.y.origin + offsetY;
     this.sliding ||= movedX;
+    this.margins = { days: true, rows: true };
     this.restLater(() => this.moveTo(this.x.position, this.y.position));
     this.publish(false);
   }
@@ -134,6 +144,7 @@ export class Viewport {
     this.y.moveTo(y, Math.max(this.y.screen, this.rowCount * this.metrics.rowHeight + ROOM_BELOW));
     this.publish(!shallow(before, [this.x.offset, this.y.offset]));
     if (!this.isMoving) this.onRest?.();
+    if (!this.hasMargins) this.drawMarginsLater();
   }
 
   /** Glides when the way is short, and jumps otherwise. */
@@ -162,8 +173,18 @@ export class Viewport {
   }
 
   dispose(): void {
+    clearTimeout(this.marginsTimer);
     if (this.restTimer) clearTimeout(this.restTimer);
+    this.marginsTimer = undefined;
     this.restTimer = null;
+  }
+
+  private drawMarginsLater(): void {
+    this.marginsTimer ??= setTimeout(() => {
+      this.marginsTimer = undefined;
+      this.margins = { days: true, rows: true };
+      this.publish(false);
+    }, MARGINS_MS);
   }
 
   private restLater(rest: () => void): void {
@@ -184,9 +205,6 @@ export class Viewport {
   private derive(previous: ViewportState | null, jumped: boolean): ViewportState {
     const { x, y, metrics, dayWidth } = this;
     const keep = <T>(old: T | undefined, next: T) => (shallow(old, next) ? (old as T) : next);
-    const step = Math.ceil(DAY_STEP / dayWidth / 7) * 7;
-    const firstDay = Math.max(0, Math.floor((x.position - DAY_MARGIN) / dayWidth / step) * step);
-    const dayCount = Math.ceil((x.screen + 2 * DAY_MARGIN) / dayWidth) + step;
     // Beside a name column the titles can be read anyway, so the captions wait until sliding stops.
     const left = this.sliding ? Math.round(x.position / 8) * 8 : x.position;
     const screen = this.sliding && metrics.nameWidth > 0 ? null : { left, right: left + x.screen };
@@ -202,11 +220,10 @@ export class Viewport {
     return {
       frame: keep(previous?.frame, frame),
       contentHeight: y.size,
-      days: keep(previous?.days, { firstDay, lastDay: Math.min(LAST_DAY, firstDay + dayCount) }),
-      firstTile: Math.max(0, Math.floor(y.position / (TILE_ROWS * metrics.rowHeight)) - 1),
+      days: keep(previous?.days, daysToDraw(x, dayWidth, this.margins.days)),
+      ...tilesToDraw(y, metrics.rowHeight, this.margins.rows),
       screen: keep(previous?.screen, screen),
       firstShownDay: Math.round(x.position / dayWidth),
-
       moving: this.isMoving,
       jumps: (previous?.jumps ?? 0) + Number(jumped),
     };

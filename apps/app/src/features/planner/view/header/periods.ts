@@ -10,7 +10,7 @@ const bySlot = (periods: Period[]) => periods.sort((a, b) => a.slot - b.slot);
 
 export function weeksIn({ firstDay, lastDay }: DayRange, weekStart: Weekday): Period[] {
   const first = startOfWeek(firstDay, weekStart);
-  const count = Math.ceil((lastDay - firstDay + 1) / 7) + 1;
+  const count = Math.floor((lastDay - first) / 7) + 1;
   return bySlot(
     range(0, count).map((i) => ({
       firstDay: first + 7 * i,

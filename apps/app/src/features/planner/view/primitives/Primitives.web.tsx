@@ -1,6 +1,6 @@
 /** Bare elements: react-native-web's View and Text do work on every render that hundreds of rows cannot afford. */
 import { directionOfText } from '@team-gantt/core/rules/direction';
-import type { MouseEvent } from 'react';
+import type { CSSProperties, MouseEvent } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { ALIGN, isRtl, useDirection } from '@/ui/direction';
 import type { Placement } from './contract';
@@ -43,9 +43,17 @@ const labelClasses = classesOver(base.label);
 const cutShortClasses = classesOver(base.cutShort);
 const linesClasses = classesOver(base.lines);
 
-// Not `insetInlineStart`, which would follow a label's own direction.
-const placed = ({ x, y, width, height }: Placement) =>
-  isRtl() ? { right: x, top: y, width, height } : { left: x, top: y, width, height };
+/** Leaves out what is not given, since React would still call the browser to clear each of those. */
+function placed({ x, y, width, height }: Placement): CSSProperties | undefined {
+  if ((x ?? y ?? width ?? height) === undefined) return undefined;
+  const style: CSSProperties = {};
+  // Not `insetInlineStart`, which would follow a label's own direction.
+  if (x !== undefined) style[isRtl() ? 'right' : 'left'] = x;
+  if (y !== undefined) style.top = y;
+  if (width !== undefined) style.width = width;
+  if (height !== undefined) style.height = height;
+  return style;
+}
 
 /** Only for text that runs against the layout, since the attribute costs a browser time. */
 function dirOf(text: string) {

@@ -7,7 +7,7 @@ import { TILE_ROWS } from '../../viewport/metrics';
 import { range, yOfRow, type Canvas } from '../canvas';
 import { Box, Lines } from '../primitives/Primitives';
 import { barBox, captionsOf } from './bar-layout';
-import { ProjectBar, TaskBar } from './Bars';
+import { BESIDE_WIDTH, ProjectBar, TaskBar } from './Bars';
 import { isCritical, noteOf, scheduleOf } from './notes';
 import type { TileProps } from './Tiles';
 
@@ -88,17 +88,19 @@ export const BarTile = memo(function BarTile({
     const dates = drawnDates(node, preview);
     const dragged = preview?.node === node;
     const note = noteOf(canvas, section, node);
-    const captions = captionsOf(canvas, row, dates, screen, note);
+    const bar = stretchOfBar(frame.dayWidth, node, dates);
+    const far = bar.right + BESIDE_WIDTH < drawn.left || bar.left - BESIDE_WIDTH > drawn.right;
+    const captions = far ? null : captionsOf(canvas, row, dates, screen, note);
     const parent = node.children.length > 0 && (section.isCollapsed(node) ? 'collapsedParent' : 'parent');
     return (
       <TaskBar
         key={slot}
         {...shared}
-        {...barBox(frame, days, stretchOfBar(frame.dayWidth, node, dates), node.summary.progress)}
+        {...barBox(frame, days, bar, node.summary.progress)}
         task={node.task}
         summary={node.summary}
-        title={captions.title}
-        badge={dates === node.summary ? captions.badge : 'none'}
+        title={captions?.title}
+        badge={captions && dates === node.summary ? captions.badge : 'none'}
         shape={parent || (isMilestone(node) ? 'milestone' : 'task')}
         note={note}
         critical={isCritical(canvas, section, node)}

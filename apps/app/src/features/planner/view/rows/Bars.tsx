@@ -11,11 +11,13 @@ import { badgeText, barLabel } from '../wording';
 import { Badge } from './Badge';
 import { summaryLine, type BarBox } from './bar-layout';
 
-const BESIDE_WIDTH = 400;
+export const BESIDE_WIDTH = 400;
 const BEFORE_WIDTH = 240;
 
-interface TaskBarProps extends BarBox, Captions {
+interface TaskBarProps extends BarBox, Pick<Captions, 'badge'> {
   canvas: Canvas;
+  /** Undefined for a bar so far from the screen that it is there only for screen readers. */
+  title: Captions['title'] | undefined;
   task: Task;
   summary: Summary;
   color: ProjectColor;
@@ -80,13 +82,15 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
     );
   }
 
+  const { rowHeight, barHeight, fontSize } = frame.metrics;
+  const top = y + (rowHeight - barHeight) / 2;
+  if (!title) return <Frame {...bar} style={styles.bar} tone={tone.bar} y={top} />;
+
   const caption = (
     <Label style={title === 'before' ? styles.captionOverArrow : styles.caption} tone={muted}>
       {task.title}
     </Label>
   );
-  const { rowHeight, barHeight, fontSize } = frame.metrics;
-  const top = y + (rowHeight - barHeight) / 2;
   return (
     <>
       {milestone ? (

@@ -32,6 +32,7 @@ export function Tiles({
 }: Pick<TileProps, 'canvas' | 'holidays'> & { Tile: ComponentType<TileProps> }) {
   const { chart, frame } = canvas;
   const firstTile = useViewport(chart, (state) => state.firstTile);
+  const endTile = useViewport(chart, (state) => state.endTile);
   const days = useViewport(chart, (state) => state.days);
   const screen = useViewport(chart, (state) => state.screen);
   const revision = useChart(chart, (state) => state.revision);
@@ -41,18 +42,16 @@ export function Tiles({
   const selectedRow = selected ? indexOf(selected) : -1;
   const pool = tilePool(frame);
 
-  return recycled(firstTile, Math.min(firstTile + pool, Math.ceil(chart.scene.rowCount / TILE_ROWS)), pool).map(
-    (tile) => {
-      const firstRow = tile * TILE_ROWS;
-      const touches = (top: number, bottom: number) => bottom >= firstRow && top < firstRow + TILE_ROWS;
-      return (
-        <Tile
-          key={tile % pool}
-          {...{ canvas, firstRow, revision, holidays, days, screen, picked }}
-          preview={preview && touches(...preview.reach) ? preview : null}
-          selectedRow={touches(selectedRow, selectedRow) ? selectedRow : null}
-        />
-      );
-    },
-  );
+  return recycled(firstTile, Math.min(endTile, Math.ceil(chart.scene.rowCount / TILE_ROWS)), pool).map((tile) => {
+    const firstRow = tile * TILE_ROWS;
+    const touches = (top: number, bottom: number) => bottom >= firstRow && top < firstRow + TILE_ROWS;
+    return (
+      <Tile
+        key={tile % pool}
+        {...{ canvas, firstRow, revision, holidays, days, screen, picked }}
+        preview={preview && touches(...preview.reach) ? preview : null}
+        selectedRow={touches(selectedRow, selectedRow) ? selectedRow : null}
+      />
+    );
+  });
 }

@@ -20,6 +20,7 @@ const SCROLLER: CSSProperties = {
   WebkitTouchCallout: 'none',
   outline: 'none',
   contain: 'strict',
+  willChange: 'scroll-position',
 };
 
 /** Covers the rows while they scroll, so that the browser need not find the one under the mouse on every frame. */
@@ -88,7 +89,8 @@ export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, labe
       aria-label={label}
       aria-activedescendant={selected ?? undefined}
       tabIndex={0}
-      style={SCROLLER}
+      // Only over an opaque ground can the compositor scroll text without the main thread's help.
+      style={{ ...SCROLLER, background: color.surface }}
     >
       <div
         style={{
