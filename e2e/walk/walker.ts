@@ -15,15 +15,15 @@ export function walkerOn(page: Page, touch: boolean, look: (name: string) => Pro
 
   /** Looks at the layer that a control or a function opens, and goes on inside it. Escape must then close it. */
   async function visit(name: string, opener: Locator | (() => Promise<unknown>), inside?: () => Promise<unknown>) {
-    const mark = String(++opened);
-    await page.locator(LAYER).evaluateAll((layers) => layers.forEach((each) => (each.dataset.walk ??= '')));
+    const mark = `data-before-${++opened}`;
+    await page.locator(LAYER).evaluateAll((all, mark) => all.forEach((each) => each.toggleAttribute(mark)), mark);
+    const layer = page.locator(`${LAYER}:not([${mark}])`);
     const control = typeof opener === 'function' ? null : await opener.elementHandle();
     await (typeof opener === 'function' ? opener() : press(opener));
-    await page.locator(`${LAYER}:not([data-walk])`).evaluate((layer, mark) => (layer.dataset.walk = mark), mark);
+    await layer.waitFor();
     await look(name);
     await inside?.();
 
-    const layer = page.locator(`[data-walk="${mark}"]`);
     if ((await layer.count()) === 0) return;
     await page.keyboard.press('Escape');
     await expect(layer, `${name} closes`).toHaveCount(0);

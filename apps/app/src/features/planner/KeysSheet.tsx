@@ -20,7 +20,8 @@ export function KeysSheet({ onClose }: { onClose: () => void }) {
   };
   return (
     <Sheet wide title={t`Keyboard shortcuts`} onClose={onClose}>
-      <View style={styles.groups}>
+      {/* Without a stop for the focus, the keys could not scroll it. */}
+      <View tabIndex={0} style={styles.groups}>
         {Object.entries(COMMAND_GROUPS).map(([group, commands]) => (
           <View key={group} style={styles.group}>
             <Text role="heading" aria-level={3} variant="strong" style={styles.title}>

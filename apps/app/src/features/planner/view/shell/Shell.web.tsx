@@ -43,7 +43,7 @@ export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, labe
   const screenWidth = useViewport(chart, (state) => state.frame.width);
   const height = useViewport(chart, (state) => state.contentHeight);
   const jumps = useViewport(chart, (state) => state.jumps);
-  const selected = useChart(chart, ({ selected: id }) => id && testIdOf(id));
+  const selected = useChart(chart, ({ selected: id }) => id && chart.selectedRow && testIdOf(id));
 
   useLayoutEffect(() => {
     const element = scroller.current as HTMLDivElement;
