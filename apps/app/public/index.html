@@ -52,6 +52,9 @@
       * {
         scrollbar-width: thin;
       }
+      dialog::backdrop {
+        background: none;
+      }
       /* No specificity, so that a component's own outline wins. Drawn inside, where no scroller clips it. */
       :where(:focus-visible) {
         outline: 2px solid var(--accent);

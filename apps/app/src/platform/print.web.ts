@@ -13,9 +13,11 @@ const IN_PLACE_OF_THE_APP = `
 }`;
 
 let appTitle: string | null = null;
+let sheet: CSSStyleSheet | null = null;
 
 function tidy(): void {
   document.getElementById(ID)?.remove();
+  document.adoptedStyleSheets = document.adoptedStyleSheets.filter((each) => each !== sheet);
   if (appTitle !== null) document.title = appTitle;
   appTitle = null;
 }
@@ -23,8 +25,14 @@ function tidy(): void {
 export const printer: Printer = {
   async print({ name, css, body }, language) {
     tidy();
-    const pages = Object.assign(document.createElement('div'), { id: ID, lang: language, innerHTML: body });
-    pages.append(Object.assign(document.createElement('style'), { textContent: IN_PLACE_OF_THE_APP + css }));
+    // The content security policy allows styles that a script sets, but none in markup. Users' quotes are escaped.
+    const innerHTML = body.replaceAll(' style="', ' data-style="');
+    const pages = Object.assign(document.createElement('div'), { id: ID, lang: language, innerHTML });
+    for (const each of pages.querySelectorAll<HTMLElement>('[data-style]'))
+      each.style.cssText = each.dataset.style ?? '';
+    sheet = new CSSStyleSheet();
+    sheet.replaceSync(IN_PLACE_OF_THE_APP + css);
+    document.adoptedStyleSheets = [...document.adoptedStyleSheets, sheet];
     document.body.append(pages);
     // The title names the PDF.
     appTitle = document.title;

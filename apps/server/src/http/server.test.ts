@@ -72,7 +72,7 @@ describe('files', () => {
   test('the page may run only its own scripts, and works over plain HTTP', async () => {
     const { headers } = await get('/', PAGE);
     expect(headers['content-security-policy']).toContain("default-src 'self'");
-    expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
+    expect(headers['content-security-policy']).not.toMatch(/upgrade-insecure-requests|unsafe-/);
     expect(headers['strict-transport-security']).toBeUndefined();
   });
 });

@@ -85,10 +85,5 @@ export function Layer({ label, role, onClose, children }: LayerProps): ReactNode
 }
 
 export function LayerHost({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <>
-      <style>{'dialog::backdrop { background: none }'}</style>
-      {children}
-    </>
-  );
+  return children;
 }
