@@ -33,6 +33,10 @@ function start(session: Session) {
     clock,
     transport: transportFor(session),
     onStatus: (status) => useSync.setState(status),
+    async onHandedBack(projectId, posts) {
+      const files = posts.flatMap(({ authorId, attachments }) => (authorId === session.userId ? attachments : []));
+      if (files.length > 0) await (await import('./attachments/send')).sendAttachments(projectId, files);
+    },
     onAccount({ entitlement, pendingInvites }) {
       setAccountEntitlement(entitlement, session);
       useSync.setState({ pendingInvites });

@@ -56,7 +56,16 @@ onEachDriver({}, (server) => {
       return reply.json();
     }
     const clock = { now, random: () => 0, after: () => () => {} };
-    const engine = new SyncEngine({ replica, chats, clock, transport: { request, connect: () => () => {} } });
+    const files = [];
+    const onHandedBack = async (projectId, posts) =>
+      void files.push(...posts.flatMap(({ attachments }) => attachments.map(({ id }) => [projectId, id])));
+    const engine = new SyncEngine({
+      replica,
+      chats,
+      clock,
+      onHandedBack,
+      transport: { request, connect: () => () => {} },
+    });
     engines.push(engine);
     async function sync() {
       await replica.saved();
@@ -68,7 +77,7 @@ onEachDriver({}, (server) => {
     }
     await sync();
     const edit = (projectId, edits) => expect(replica.mutate('editTasks', { projectId, ...edits }).refusal).toBeNull();
-    return { user, replica, chats, history: new History(replica), sync, edit };
+    return { user, replica, chats, history: new History(replica), sync, edit, files };
   }
 
   /** A restore ends every session. */
@@ -195,6 +204,25 @@ onEachDriver({}, (server) => {
     ]).toEqual(before);
     expect([fresh.replica.state.isCollapsed(shed.id), device.chats.list[0].last.n]).toEqual([true, 80]);
     expect(outcomeOf(await bob.request('GET', `${team.path}/tasks`))).toBe('403 not_member');
+  });
+
+  test('a device is told which files to send again, and they can then be read', async () => {
+    const { ann, bob, team } = await newCrew();
+    const restore = await backUp();
+    const [first, second] = [1, 2].map(() => ({ id: randomUUID(), name: 'a.json', mime: 'text/plain', bytes: 2 }));
+    const comment = { taskId: await team.addTask('Roof'), body: '', attachments: [first] };
+    await must(ann, 'PUT', `${team.path}/comments/${randomUUID()}`, comment);
+    await chat(ann, await startChat(team.id, ann, bob), [say('', { attachments: [second] })]);
+    const device = await deviceOf(ann);
+
+    await restore();
+    await signInAgain(ann, bob);
+    await device.sync();
+    expect(device.files).toEqual([first, second].map(({ id }) => [team.id, id]));
+    for (const key of device.files) {
+      await must(ann, 'PUT', `/attachments/${key.join('/')}`, {});
+      expect(await must(bob, 'GET', `/attachments/${key.join('/')}`)).toEqual({});
+    }
   });
 
   test('nothing comes back that was changed, is of this epoch or is offered by an outsider', async () => {

@@ -2,6 +2,7 @@ import type { Refusal } from '../mutations/refusal';
 import { refusalOf } from '../mutations/refusal-of';
 import { failureOf, type KeyValueStore, type StorageFailure } from '../sync/key-value';
 import type { Post } from '../sync/project-exchange';
+import type { OnHandedBack } from '../sync/recovery';
 import { ChatStore, heldKey, lengthOf, queuedKey, type Queued } from './chat-store';
 import { isStillAsked, isWorthKeeping, requestOf, writesOf } from './exchange';
 import type { Writes } from './mirror';
@@ -161,12 +162,16 @@ export class Chats {
   }
 
   /** Pushes the outbox and pulls what has changed. Rejects if the server or the store fails. */
-  async exchange(post: Post, syncProject: (projectId: string) => Promise<boolean>): Promise<void> {
+  async exchange(
+    post: Post,
+    syncProject: (projectId: string) => Promise<boolean>,
+    onHandedBack?: OnHandedBack,
+  ): Promise<void> {
     for (let again = true; again && !this.closed;) {
       await this.run(() => this.store.load());
       const request = requestOf(this.store);
       const reply = await post<ChatExchange>('/conversations/sync', request);
-      for (const id of reply.restored ?? []) await this.handBack(id, post, syncProject);
+      for (const id of reply.restored ?? []) await this.handBack(id, post, syncProject, onHandedBack);
       if (reply.restored) continue;
       await this.write(() => {
         again = !isStillAsked(this.store, request);
@@ -177,11 +182,21 @@ export class Chats {
   }
 
   /** Its project goes first, since a restored server may lack that too. */
-  private async handBack(id: string, post: Post, syncProject: (projectId: string) => Promise<boolean>): Promise<void> {
+  private async handBack(
+    id: string,
+    post: Post,
+    syncProject: (projectId: string) => Promise<boolean>,
+    onHandedBack?: OnHandedBack,
+  ): Promise<void> {
     const held = this.store.conversation(id);
     if (!held?.epoch) return;
     if (!(await syncProject(held.projectId))) throw new Error('Its project could not be synced');
     for (const offer of await offersOf(this.store, held)) await post(`/conversations/${id}/recovery`, offer, true);
+    const messages = await this.store.allMessages(id);
+    await onHandedBack?.(
+      held.projectId,
+      messages.map(({ senderId, attachments }) => ({ authorId: senderId, attachments })),
+    );
     await this.write(() => {
       const now = this.store.conversation(id);
       return new Map(now?.epoch === held.epoch ? [[heldKey(id), { ...now, epoch: '' }]] : []);

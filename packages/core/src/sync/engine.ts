@@ -12,7 +12,7 @@ import { LiveSocket } from './live-socket';
 import { BATCH_OPERATIONS, type AccountExchange, type ExchangeRequest, type Frame, PROTOCOL } from './protocol';
 import { commitFor, commitToErase, fitOf, updateOf } from './receive';
 import { exchangeProject, type Post } from './project-exchange';
-import { lostViews } from './recovery';
+import { lostViews, type OnHandedBack } from './recovery';
 import type { Replica } from './replica';
 import { backoff, MAX_BACKOFF_MS, type Clock, type RequestFailure, type Transport } from './transport';
 
@@ -43,6 +43,7 @@ export interface EngineOptions {
   clock: Clock;
   onStatus?: (status: SyncStatus) => void;
   onAccount?: (account: AccountExchange) => void;
+  onHandedBack?: OnHandedBack;
 }
 
 /** It is idle until `setConnected(true)`. */
@@ -234,7 +235,7 @@ export class SyncEngine {
     const { chats } = this.options;
     if (!this.connected) return false;
     try {
-      await chats?.exchange(this.post, (projectId) => this.sync(projectId));
+      await chats?.exchange(this.post, (projectId) => this.sync(projectId), this.options.onHandedBack);
     } catch (error) {
       // A server from before chats must not look offline.
       if ((error as Partial<RequestFailure>).status !== 404 || chats?.isWaiting) throw error;
@@ -254,7 +255,7 @@ export class SyncEngine {
       operations,
     };
     if (stream === ACCOUNT_STREAM) return this.exchangeAccount(request);
-    await this.record(await exchangeProject(replica, this.post, stream, request));
+    await this.record(await exchangeProject(replica, this.post, stream, request, this.options.onHandedBack));
   }
 
   /** Each failure allows more time, or a slow link would never get a large reply through. */

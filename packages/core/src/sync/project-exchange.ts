@@ -2,7 +2,7 @@ import { mergeRows } from '../state/rows';
 import type { Commit } from './commit';
 import type { ExchangeRequest, ProjectExchange } from './protocol';
 import { commitFor, updateOf, type Update } from './receive';
-import { offersOf, replacing } from './recovery';
+import { offersOf, replacing, type OnHandedBack } from './recovery';
 import type { Replica } from './replica';
 
 /** `isLong` allows for a reply that takes a while to work out or to arrive. */
@@ -38,6 +38,7 @@ export async function exchangeProject(
   post: Post,
   projectId: string,
   request: ExchangeRequest,
+  onHandedBack?: OnHandedBack,
 ): Promise<() => Commit | null> {
   const path = `/projects/${projectId}`;
   const reply = await pushAndPull(post, `${path}/sync`, request);
@@ -46,6 +47,7 @@ export async function exchangeProject(
   const { rows, seals } = await replica.confirmed(projectId);
   for (const offer of offersOf(rows, seals, request.cursor.epoch, reply.restored.since))
     await post(`${path}/recovery`, offer, true);
+  await onHandedBack?.(projectId, rows.comments);
   const { update, results } = await pushAndPull(post, `${path}/sync`, { ...request, cursor: null });
   const whole = update && { ...update, rows: replacing(rows, update.rows) };
   return () => commitFor(replica, projectId, whole, results);

@@ -2,11 +2,18 @@
  * A device's part after its server has been restored from a backup: it hands back what it holds that is newer, with
  * the seals that the rows came with, and then reads each stream anew.
  */
+import type { Attachment } from '../model/posts';
 import { isLive, type Task, type View } from '../model/records';
 import type { PlanState } from '../state/plan-state';
 import { noRows, type Rows } from '../state/rows';
 import { ACCOUNT_STREAM, type Operation, type Seal } from './commit';
 import { BATCH_TEXT, type ProjectOffer } from './protocol';
+
+/** Hears of the comments or messages that a restored server has been offered. It may lack their files. */
+export type OnHandedBack = (
+  projectId: string,
+  posts: readonly { authorId: string; attachments: readonly Attachment[] }[],
+) => Promise<void>;
 
 /** Lists small enough for a request each. There is always one, if only an empty one. */
 export function inBatches<Item>(items: readonly Item[]): Item[][] {

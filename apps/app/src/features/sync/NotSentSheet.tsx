@@ -6,6 +6,7 @@ import { commitToDiscard } from '@team-gantt/core/sync/receive';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { sendAttachments } from '@/data/attachments/send';
 import { mutate } from '@/data/mutate';
 import { replica, useReplica } from '@/data/replica';
 import { copyText } from '@/platform/share';
@@ -27,6 +28,11 @@ async function retry(item: NotSent): Promise<NotSent | null> {
   const { name, args } = item.operation;
   const refusal = await mutate(name, args as ArgsOf<MutationName>);
   if (refusal) return item.refusal.code === 'not_member' && refusal.code === 'forbidden' ? item : { ...item, refusal };
+  if (name === 'addComment') {
+    const { projectId, attachments } = args as ArgsOf<'addComment'>;
+    // What stopped the comment stopped its files too. One that cannot be queued keeps its own Retry.
+    await sendAttachments(projectId, attachments).catch(() => undefined);
+  }
   if (await replica.saved()) await discard([item]);
   return null;
 }
