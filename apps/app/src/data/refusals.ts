@@ -62,6 +62,8 @@ export function describeRefusal(refusal: Refusal): string {
       return t`That person is no longer a member of the project.`;
     case 'received_only':
       return t`This project takes only tasks that others share with you.`;
+    case 'too_old':
+      return t`This edit is too old to tell whether it was saved. Check before you retry it.`;
     case 'forbidden':
       return t`You are not allowed to change this.`;
   }

@@ -49,6 +49,8 @@ function messageOf(refusal: Refusal): string {
       return 'An assignee must be a member of the project.';
     case 'received_only':
       return 'This project takes only tasks that are shared from another device.';
+    case 'too_old':
+      return 'The server no longer knows whether it has run this operation.';
     case 'forbidden':
       return 'Your role in this project does not allow this change.';
   }

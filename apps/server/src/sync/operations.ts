@@ -1,4 +1,5 @@
 /** Runs a batch of operations at most once each, whatever their stream. */
+import { MS_PER_DAY } from '@team-gantt/core/model/day';
 import { id as lowerCaseId } from '@team-gantt/core/model/schemas';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { settledStamp, type OperationResult, type SentOperation } from '@team-gantt/core/sync/protocol';
@@ -7,6 +8,7 @@ import type { z } from 'zod';
 import type { Db } from '../db/database';
 import { inChunks } from './in-chunks';
 import { sentOperation, type Exchange } from './schemas';
+import { RESULT_DAYS } from './upkeep';
 
 export interface Stream {
   userId: string;
@@ -31,6 +33,7 @@ type Logged = OperationResult & { inverse?: string | null };
 /** One user's operations in one stream. The transaction must hold the stream's lock. */
 export class OperationLog {
   private readonly added = new Map<string, Logged>();
+  private forgottenUntil: Promise<number> | undefined;
 
   constructor(
     private readonly trx: Db,
@@ -44,6 +47,22 @@ export class OperationLog {
       .where(this.among(ids))
       .execute();
     return new Map(rows.map((row) => [row.id, row]));
+  }
+
+  /** Whether an unknown operation of this time may be one whose result has been dropped. See `dropOldResults`. */
+  async mayHaveForgotten(stamp: number, now: number): Promise<boolean> {
+    const keptSince = now - RESULT_DAYS * MS_PER_DAY;
+    // A repeat is stamped anew, by a clock that may have drifted.
+    const earliest = stamp - MS_PER_DAY;
+    if (earliest >= keptSince) return false;
+    const { userId, streamId } = this.stream;
+    const until = await (this.forgottenUntil ??= this.trx
+      .selectFrom('operations')
+      .select(sql<number | null>`max(stamp)`.as('stamp'))
+      .where(sql<boolean>`user_id = ${userId} and stream_id = ${streamId} and created_at < ${keptSince}`)
+      .executeTakeFirstOrThrow()
+      .then((row) => row.stamp ?? -Infinity));
+    return earliest <= until;
   }
 
   add(operation: Logged): void {
@@ -108,7 +127,10 @@ export async function runOperations(
     if (!result) {
       const { data: operation, error } = sentOperation.safeParse(sent);
       const stamp = Math.round(operation ? settledStamp(operation, clock, floor, now) : floor);
-      const ran = operation ? await run(operation, stamp, log) : { refusal: malformed(fieldOf(error)) };
+      let ran: Ran | null;
+      if (!operation) ran = { refusal: malformed(fieldOf(error)) };
+      else if (await log.mayHaveForgotten(stamp, now)) ran = { refusal: { code: 'too_old' } };
+      else ran = await run(operation, stamp, log);
       if (!ran) break;
       result = { id, refusal: ran.refusal, stamp };
       known.set(id, result);

@@ -14,7 +14,7 @@ import { ProjectCache } from './project-cache';
 import { exchangeProject } from './project-exchange';
 import { exchangeRequest, MAX_PARTS } from './schemas';
 import { socketRoute } from './socket';
-import { dropStale, UPKEEP_MS } from './upkeep';
+import { dropOldResults, dropStale, UPKEEP_MS } from './upkeep';
 
 const uploadParams = projectParams.extend({ id: anyCaseId });
 
@@ -79,7 +79,10 @@ export async function planRoutes(app: Api, services: Services): Promise<void> {
 
   await dropStale(services);
   const upkeep = setInterval(
-    () => void dropStale(services).catch(logAs('Old operations could not be dropped.')),
+    () =>
+      void dropStale(services)
+        .then(() => dropOldResults(services))
+        .catch(logAs('Old operations could not be dropped.')),
     UPKEEP_MS,
   ).unref();
   app.addHook('onClose', async () => clearInterval(upkeep));

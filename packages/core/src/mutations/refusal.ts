@@ -16,6 +16,8 @@ export type Refusal =
   | { code: 'not_assignable' }
   /** The "Received" project takes only tasks that someone has shared. */
   | { code: 'received_only' }
+  /** The server no longer knows whether it has run this operation. */
+  | { code: 'too_old' }
   | { code: 'forbidden' };
 
 export class Refused extends Error {
