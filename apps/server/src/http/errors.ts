@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { S3Error } from '../attachments/s3-request';
 import { logError } from '../log';
+import { outageOf } from './outages';
 import { routeOf } from './request-log';
 
 export const BODY_LIMIT_MB = 5;
@@ -39,8 +39,8 @@ function explain(error: FastifyError, request: FastifyRequest): HttpError {
   if (status === 415) return new HttpError(415, 'bad_request', 'Send JSON, with "Content-Type: application/json".');
   if (status < 500) return new HttpError(status, 'bad_request', error.message);
   logError('A request failed.', error, { method: request.method, route: routeOf(request) });
-  if (error instanceof S3Error)
-    return new HttpError(503, 'storage_unavailable', 'The files cannot be reached just now. Try again.');
+  const outage = outageOf(error);
+  if (outage) return new HttpError(...outage);
   return new HttpError(500, 'internal', 'The server failed. Its log has the cause.');
 }
 

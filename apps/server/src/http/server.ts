@@ -2,6 +2,7 @@ import Fastify, { type FastifyInstance, type RouteOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { requireSessions } from '../auth/guard';
 import type { Services } from '../services';
+import { limitAccounts } from './account-limits';
 import type { Api } from './api';
 import { BODY_LIMIT_MB, sendError } from './errors';
 import { refuseOutsiders } from './local-only';
@@ -34,6 +35,7 @@ async function serveApi(api: Api, services: Services): Promise<void> {
   api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   await limitRates(api, services);
   requireSessions(api, services);
+  limitAccounts(api, services);
   await serveOpenApi(api);
   for (const addRoutes of ROUTES) await addRoutes(api, services);
 }
@@ -47,6 +49,8 @@ export async function createServer(
   const app = Fastify({
     // Browsers hold connections open ahead of need, which would otherwise stall a shutdown.
     forceCloseConnections: true,
+    // A request that stalls half way would otherwise hold its body for ever. No app waits this long for a reply.
+    connectionTimeout: 300_000,
     frameworkErrors: sendError,
     bodyLimit: BODY_LIMIT_MB * 1024 * 1024,
     trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
@@ -54,7 +58,7 @@ export async function createServer(
   app.setErrorHandler(sendError);
   if (settings.logRequests) logRequests(app);
   if (settings.metrics) (await import('./metrics')).serveMetrics(app, services.db, settings.metrics);
-  await addSecurityHeaders(app, settings);
+  await addSecurityHeaders(app, settings, webRoot);
   if (!settings.publicUrl) app.addHook('onRequest', refuseOutsiders);
 
   await app.register(async (api: Api) => {

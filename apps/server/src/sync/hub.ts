@@ -59,6 +59,10 @@ export class Hub {
     void this.accountNews.request(id);
   }
 
+  peerCount(userId: string): number {
+    return this.listeners.get(userId)?.peers.size ?? 0;
+  }
+
   leave(peer: Peer): void {
     const { id, sessionId } = peer.user;
     const sharing = this.sessions.get(sessionId);

@@ -3,6 +3,7 @@ import websocket, { type WebSocket } from '@fastify/websocket';
 import { HEARTBEAT_MS, SOCKET_UNAUTHORIZED } from '@team-gantt/core/sync/protocol';
 import { z } from 'zod';
 import { authenticate } from '../auth/sessions';
+import { SOCKETS_PER_ACCOUNT } from '../http/account-limits';
 import type { Api } from '../http/api';
 import { logAs, logError } from '../log';
 import type { Services } from '../services';
@@ -14,12 +15,15 @@ const SWEEP_MS = 5000;
 /** A device this far behind is better off reconnecting and pulling. */
 const MAX_BUFFERED_BYTES = 4_000_000;
 const INTERNAL_ERROR = 1011;
+const TRY_LATER = 1013;
 
 const greeting = z.object({ token: z.string() });
 
 /** A browser cannot put a header on a socket, and a URL ends up in logs, so the token is the first message. */
 export function serveSocket(socket: WebSocket, hub: Hub, services: Services): void {
   const send = (text: string) => (socket.bufferedAmount > MAX_BUFFERED_BYTES ? socket.terminate() : socket.send(text));
+  // Each ping is answered, whether or not the answers are read.
+  socket.on('ping', () => socket.bufferedAmount > MAX_BUFFERED_BYTES && socket.terminate());
   const late = setTimeout(() => socket.close(SOCKET_UNAUTHORIZED), TOKEN_WAIT_MS);
   socket.on('close', () => clearTimeout(late));
 
@@ -28,6 +32,8 @@ export function serveSocket(socket: WebSocket, hub: Hub, services: Services): vo
     const user = token && (await authenticate(services, token));
     if (!user) return socket.close(SOCKET_UNAUTHORIZED);
     if (socket.readyState !== socket.OPEN) return;
+    if (services.settings.publicUrl && hub.peerCount(user.id) >= SOCKETS_PER_ACCOUNT)
+      return socket.close(TRY_LATER, `An account may have ${SOCKETS_PER_ACCOUNT} sockets.`);
 
     const peer: Peer = { user, send, close: (code) => socket.close(code) };
     let hasAnswered = true;
