@@ -13,12 +13,13 @@ import { announceNotices, queueNotices } from '../notifications/queue';
 import { restoredChats } from '../recovery/chat';
 import type { Services } from '../services';
 import { isId, malformed, OperationLog, runOperations } from '../sync/operations';
+import { anyEpoch } from '../sync/schemas';
 import { membersOf } from './membership';
 import { OpenConversation } from './open-conversation';
 import { advanceReadMarks, pullChats } from './read';
 
 export const chatRequest = z.object({
-  known: z.record(id, z.object({ epoch: z.string(), seq: z.int().min(0), readTo: z.int().min(0) })),
+  known: z.record(id, z.object({ epoch: anyEpoch, seq: z.int().min(0), readTo: z.int().min(0) })),
   // The rest of each is checked when its turn comes, so that a malformed one is refused alone.
   operations: z
     .array(z.looseObject({ id: z.string(), conversationId: id }).describe('{ id, conversationId, name, args }'))

@@ -6,6 +6,7 @@ import { claimAttachments } from '../attachments/claim';
 import { membersOf } from '../chat/membership';
 import type { Db } from '../db/database';
 import type { Services } from '../services';
+import { anyEpoch } from '../sync/schemas';
 import { firstSeqAt, lastRestore } from './epoch';
 import { Sealer, type Unsealed } from './seals';
 
@@ -13,7 +14,7 @@ type Shared = ReturnType<typeof sharedPartOf>;
 
 const sealed = z.object({ row: z.unknown(), seal: z.string() });
 
-export const chatOffer = z.object({ epoch: z.string(), conversation: sealed, messages: z.array(sealed) });
+export const chatOffer = z.object({ epoch: anyEpoch, conversation: sealed, messages: z.array(sealed) });
 
 export function sealMessages(
   key: Buffer,

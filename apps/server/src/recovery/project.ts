@@ -6,6 +6,7 @@ import type { Db } from '../db/database';
 import { refuseIfErased } from '../projects/membership';
 import type { Services } from '../services';
 import { openProject, type Planning } from '../sync/open-project';
+import { anyEpoch } from '../sync/schemas';
 import { lastRestore } from './epoch';
 import { recoverMembers, recreateProject } from './members';
 import { mergeOffered, type Offered } from './merge';
@@ -14,7 +15,7 @@ import { Sealer } from './seals';
 const sealed = { row: z.unknown(), seal: z.string() };
 
 export const projectOffer = z.object({
-  epoch: z.string(),
+  epoch: anyEpoch,
   project: z.object(sealed),
   rows: z.array(z.object({ ...sealed, table: z.enum(PROJECT_TABLES) })),
 });

@@ -4,6 +4,9 @@ import { z } from 'zod';
 
 export const MAX_PARTS = 1000;
 
+/** The server makes them, so any other text is a mistake, and some would not pass into a query. */
+export const anyEpoch = z.string().regex(/^[\w-]{0,100}$/);
+
 export const sentOperation = z.object({
   id,
   name: z.string(),
@@ -15,7 +18,7 @@ export const sentOperation = z.object({
 
 export const exchangeRequest = z.object({
   protocol: z.int().optional(),
-  cursor: z.object({ epoch: z.string(), seq: z.int().min(0) }).nullable(),
+  cursor: z.object({ epoch: anyEpoch, seq: z.int().min(0) }).nullable(),
   page: z.string().optional(),
   clock: z.number(),
   floor: z.number().min(0),

@@ -17,7 +17,7 @@ import { checkStructure } from './structure';
 import { editTasks } from './tasks';
 import { arrange } from './views';
 
-const MUTATIONS = {
+export const MUTATIONS = {
   createProject,
   updateProject,
   deleteProject,
