@@ -35,6 +35,7 @@ export const STEPS = {
     await ensurePostgres(options);
     await runTool('vitest', ['vitest', 'run', ...args], options);
   },
+  faults: (options) => runTool('tsx', ['tsx', 'scripts/faults/main.ts', '--quick'], options),
   phone: (options, args) => runTool('jest', ['jest', ...args], { ...options, cwd: APP }),
   async browser(options, args) {
     const { ensureChromium } = await import('../lib/chromium.js');

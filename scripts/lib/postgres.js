@@ -52,6 +52,17 @@ function unprivilegedUser() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
+/** @param {import('node:child_process').ChildProcessByStdio<null, null, import('node:stream').Readable>} server */
+const ready = (server) =>
+  new Promise((resolve, reject) => {
+    let log = '';
+    server.stderr.setEncoding('utf8').on('data', function read(text) {
+      if (!(log += text).includes('ready to accept connections')) return;
+      resolve(server.stderr.off('data', read).resume());
+    });
+    once(server, 'exit').then(() => reject(new Failure(`The tests' Postgres did not start.\n${log}`)), reject);
+  });
+
 /**
  * Starts a throwaway cluster that listens only on a socket in its own private folder.
  * @param {string} programs
@@ -71,28 +82,22 @@ export async function startCluster(programs, { durable = false } = {}) {
       options,
     );
     const flags = ['-D', 'data', '-k', folder, '-h', '', '-c', `fsync=${durable}`, '-c', 'max_connections=200'];
-    const server = spawn(join(programs, 'postgres'), flags, { ...options, stdio: ['ignore', 'ignore', 'pipe'] });
-    const abandon = () => void server.kill('SIGQUIT');
+    const launch = () => spawn(join(programs, 'postgres'), flags, { ...options, stdio: ['ignore', 'ignore', 'pipe'] });
+    let server = launch();
     process.once('exit', () => {
-      abandon();
+      server.kill('SIGQUIT');
       remove();
     });
-    const exited = once(server, 'exit');
-    await new Promise((resolve, reject) => {
-      let log = '';
-      server.stderr.setEncoding('utf8').on('data', function read(text) {
-        if (!(log += text).includes('ready to accept connections')) return;
-        resolve(server.stderr.off('data', read).resume());
-      });
-      exited.then(() => reject(new Failure(`The tests' Postgres did not start.\n${log}`)), reject);
-    });
+    /** With no checkpoint, as in a crash. */
+    async function crash() {
+      if (server.kill('SIGQUIT')) await once(server, 'exit');
+    }
+    await ready(server);
     return {
       url: `postgres://postgres@localhost:5432/postgres?host=${encodeURIComponent(folder)}`,
-      async stop() {
-        abandon();
-        await exited;
-        remove();
-      },
+      crash,
+      start: () => ready((server = launch())),
+      stop: () => crash().then(remove),
     };
   } catch (error) {
     remove();
