@@ -1,6 +1,7 @@
 import { APP, ROOT } from '../lib/paths.js';
 import { ensurePostgres } from '../lib/postgres.js';
 import { Failure, runTool } from '../lib/run.js';
+import { findSeaweed, SEAWEED_ADVICE } from '../lib/seaweed.js';
 import { buildWeb } from '../lib/web-build.js';
 import { checkCatalog } from './catalog.js';
 import { exportNative, prebuildNative } from './native.js';
@@ -33,6 +34,7 @@ export const STEPS = {
   catalog: checkCatalog,
   async unit(options, args) {
     await ensurePostgres(options);
+    if (!findSeaweed()) console.log(`Skipped: the tests of S3. ${SEAWEED_ADVICE}`);
     await runTool('vitest', ['vitest', 'run', ...args], options);
   },
   faults: (options) => runTool('tsx', ['tsx', 'scripts/faults/main.ts', '--quick'], options),

@@ -5,7 +5,6 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
-import { AwsClient } from 'aws4fetch';
 
 const HOST = '127.0.0.1';
 const KEYS = { accessKeyId: 'tests', secretAccessKey: 'tests-secret' };
@@ -31,6 +30,8 @@ async function freePorts(count) {
 
 /** @param {string} bucket */
 async function takesFiles(bucket) {
+  // Not at the top, as `npm test` loads this file before it installs the packages.
+  const { AwsClient } = await import('aws4fetch');
   const client = new AwsClient({ ...KEYS, service: 's3', retries: 0 });
   try {
     await client.fetch(bucket, { method: 'PUT' });

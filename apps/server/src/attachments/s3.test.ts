@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { findSeaweed, SEAWEED_ADVICE, startSeaweed } from '../../../../scripts/lib/seaweed.js';
+import { findSeaweed, startSeaweed } from '../../../../scripts/lib/seaweed.js';
 import { unlock } from '../billing/entitlements';
 import { runCommand } from '../cli/main';
 import { readSettings } from '../settings';
@@ -16,7 +16,6 @@ import { startTestServer } from '../testing/test-server';
 import { checkBucket, s3Storage } from './s3-storage';
 
 const program = findSeaweed();
-if (!program) console.log(`Skipped: the tests of S3. ${SEAWEED_ADVICE}`);
 
 describe.runIf(program && DRIVERS.includes('postgres'))('two nodes on Postgres and S3', () => {
   let seaweed, database, env, one, two, ada, team, taskId;
