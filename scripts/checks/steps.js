@@ -3,13 +3,20 @@ import { ensurePostgres } from '../lib/postgres.js';
 import { Failure, runTool } from '../lib/run.js';
 import { findSeaweed, SEAWEED_ADVICE } from '../lib/seaweed.js';
 import { buildWeb } from '../lib/web-build.js';
-import { checkCatalog } from './catalog.js';
 import { exportNative, prebuildNative } from './native.js';
 
 /** @typedef {(options: import('../lib/run.js').RunOptions, args: string[]) => Promise<unknown>} Step */
 
 const TYPED_PROJECTS = ['packages/core', 'apps/app', 'apps/app/service-worker', 'apps/server', 'scripts'];
-const UNTYPED_CODE = ['**/*.test.*', 'e2e', 'apps/app/tests', 'apps/app/metro', 'bench', '**/*.config.*'];
+const UNTYPED_CODE = [
+  '**/*.test.*',
+  'e2e',
+  'apps/app/tests',
+  'apps/app/metro',
+  'apps/app/plugins',
+  'bench',
+  '**/*.config.*',
+];
 
 /**
  * The quick ones come first. Those that import a package do it late, since it may not be installed yet.
@@ -31,7 +38,7 @@ export const STEPS = {
     if (violations.length > 0) throw new Failure(report);
   },
   unused: (options) => runTool('knip', ['knip', '--no-progress'], options),
-  catalog: checkCatalog,
+  catalog: async (options) => (await import('./catalog.js')).checkCatalog(options),
   async unit(options, args) {
     await ensurePostgres(options);
     if (!findSeaweed()) console.log(`Skipped: the tests of S3. ${SEAWEED_ADVICE}`);
