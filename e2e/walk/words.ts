@@ -15,5 +15,5 @@ const patternOf = (text: string) =>
 /** Matches a name that begins with this message, in the walk's language. A placeholder matches anything. */
 export function words(message: string): RegExp {
   const texts = [message, ...entries.filter(([id, text]) => id === message && text).map(([, text]) => text)];
-  return new RegExp(`^(${texts.map(patternOf).join('|')})($|[\\s,،、.])`);
+  return new RegExp(`^\\u200f?(${texts.map(patternOf).join('|')})($|[\\s,،、.])`);
 }

@@ -4,6 +4,7 @@ import type { HolidayRegion } from '@team-gantt/core/formats/holidays';
 import Holidays from 'date-holidays';
 import { HOLIDAYS_FOLDER } from './bundled';
 import { countryFile } from './country-file';
+import { countryNames } from './country-names';
 
 const GENERATED = new URL('../../apps/app/src/platform/holiday-index/', import.meta.url);
 const HEADER = '// Written by `npm run holidays`.\n';
@@ -28,6 +29,7 @@ regions.sort((a, b) => a.name.localeCompare(b.name, 'en'));
 writeData('regions.json', regions);
 
 const codes = Object.keys(countries);
+writeData('country-names.json', countryNames(codes));
 writeFileSync(
   new URL('countries.ts', GENERATED),
   `${HEADER}export const HOLIDAY_COUNTRIES: readonly string[] = '${codes.join(' ')}'.split(' ');\n`,
@@ -35,9 +37,11 @@ writeFileSync(
 const path = (name: string) => `'../../../public/holidays/${name}.json'`;
 writeFileSync(
   new URL('bundle.ts', GENERATED),
-  `${HEADER}import type { HolidayFile, HolidayRegion } from '@team-gantt/core/formats/holidays';
+  `${HEADER}import type { CountryNames, HolidayFile, HolidayRegion } from '@team-gantt/core/formats/holidays';
 
 export const bundledRegions = (): HolidayRegion[] => require(${path('regions')});
+
+export const bundledCountryNames = (): CountryNames => require(${path('country-names')});
 
 export const BUNDLED_COUNTRIES: Record<string, () => HolidayFile> = {
 ${codes.map((code) => `  ${code}: () => require(${path(code)}),`).join('\n')}

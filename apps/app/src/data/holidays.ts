@@ -1,8 +1,10 @@
-import { countryOf, holidaysByDay, type HolidayRegion } from '@team-gantt/core/formats/holidays';
+import { countryOf, holidaysByDay, type HolidayFile, type HolidayRegion } from '@team-gantt/core/formats/holidays';
 import type { Day } from '@team-gantt/core/model/day';
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { holidayNameIn, translateRegions } from '@/i18n/holiday-names';
+import { i18n } from '@/i18n/setup';
 import { holidayFiles } from '@/platform/holiday-files';
 import { HOLIDAY_COUNTRIES } from '@/platform/holiday-index/countries';
 import { deviceRegion } from '@/platform/locale';
@@ -25,11 +27,34 @@ const useLoaded = create<{ days: ReadonlyMap<string, RegionHolidays>; regions: r
 /** Undefined until the region has been loaded. */
 export const loadedHolidays = (region: string): RegionHolidays | undefined => useLoaded.getState().days.get(region);
 
+const files = new Map<string, HolidayFile>();
+
+function namesOf(file: HolidayFile, region: string): RegionHolidays {
+  const field = holidayNameIn(region);
+  return new Map([...holidaysByDay(file, region)].map(([day, names]) => [day, names[field]]));
+}
+
+i18n.on('change', () =>
+  useLoaded.setState({
+    days: new Map([...files].map(([region, file]) => [region, namesOf(file, region)])),
+    regions: null,
+  }),
+);
+
 export async function loadRegion(region: string): Promise<void> {
   if (useLoaded.getState().days.has(region) || !HOLIDAY_COUNTRIES.includes(countryOf(region))) return;
-  const holidays = holidaysByDay(await holidayFiles.country(countryOf(region)), region);
-  const names = new Map([...holidays].map(([day, { name }]) => [day, name]));
+  const file = await holidayFiles.country(countryOf(region));
+  files.set(region, file);
+  const names = namesOf(file, region);
   useLoaded.setState((state) => (state.days.has(region) ? state : { days: new Map(state.days).set(region, names) }));
+}
+
+async function loadRegions(): Promise<void> {
+  const [regions, names] = await Promise.all([
+    holidayFiles.regions(),
+    i18n.locale !== 'en' && holidayFiles.countryNames(),
+  ]);
+  useLoaded.setState({ regions: names ? translateRegions(regions, names) : regions });
 }
 
 /** Loads now, and again every so often while it fails. Returns how to stop. */
@@ -62,10 +87,7 @@ export function useHolidays(regions: readonly string[]): ReadonlyMap<string, Reg
 /** Every region that has holidays, sorted by name. Null while the list loads. */
 export function useHolidayRegions(): readonly HolidayRegion[] | null {
   const regions = useLoaded((state) => state.regions);
-  useEffect(
-    () => (regions ? undefined : keepTrying(async () => useLoaded.setState({ regions: await holidayFiles.regions() }))),
-    [regions],
-  );
+  useEffect(() => (regions ? undefined : keepTrying(loadRegions)), [regions]);
   return regions;
 }
 

@@ -1,5 +1,5 @@
 import type { HolidayFiles } from './holiday-files.types';
-import { BUNDLED_COUNTRIES, bundledRegions } from './holiday-index/bundle';
+import { BUNDLED_COUNTRIES, bundledCountryNames, bundledRegions } from './holiday-index/bundle';
 
 export const holidayFiles: HolidayFiles = {
   async country(code) {
@@ -8,4 +8,5 @@ export const holidayFiles: HolidayFiles = {
     return load();
   },
   regions: async () => bundledRegions(),
+  countryNames: async () => bundledCountryNames(),
 };

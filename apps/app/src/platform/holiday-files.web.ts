@@ -7,4 +7,8 @@ async function fetchFile<T>(name: string): Promise<T> {
   return response.json();
 }
 
-export const holidayFiles: HolidayFiles = { country: fetchFile, regions: () => fetchFile('regions') };
+export const holidayFiles: HolidayFiles = {
+  country: fetchFile,
+  regions: () => fetchFile('regions'),
+  countryNames: () => fetchFile('country-names'),
+};

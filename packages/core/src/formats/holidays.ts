@@ -29,6 +29,9 @@ export interface HolidayRegion {
   name: string;
 }
 
+/** Language → country → its name. */
+export type CountryNames = Record<string, Record<string, string | undefined>>;
+
 export const countryOf = (region: string): string => region.slice(0, 2);
 
 export const eachHoliday = (holidays: readonly HolidayDays[]): (HolidayNames & { day: Day })[] =>

@@ -101,7 +101,8 @@ const useStyles = makeStyles(({ color }) => ({
   },
   foot: { borderBottomStartRadius: RADIUS.card, borderBottomEndRadius: RADIUS.card },
   lit: { backgroundColor: color.accentTint },
-  centred: { textAlign: 'center' },
+  // A long word breaks rather than run into the next column.
+  centred: { maxWidth: '100%', textAlign: 'center' },
   bold: { fontWeight: '600' },
   regular: { fontWeight: '400' },
 }));

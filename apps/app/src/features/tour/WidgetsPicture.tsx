@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { Box, Caption, Card, Words } from '@/components/drawing/shapes';
+import { localDigits } from '@/i18n/digits';
 import { useTheme } from '@/ui/theme';
 import { SHADOW } from '@/ui/tokens';
 
@@ -36,7 +37,7 @@ export function WidgetsPicture() {
       <Box at={[212, 74, 76, 76]} radius={38} fill={color.accent} style={{ boxShadow: SHADOW.floating }}>
         <CalendarCheck size={13} color={color.onAccent} />
         <Words size={20} tone="onAccent" bold>
-          {2}
+          {localDigits(2)}
         </Words>
         <Words size={8} tone="onAccent" bold>{t`Due today`}</Words>
       </Box>

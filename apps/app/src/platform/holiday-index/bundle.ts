@@ -1,7 +1,9 @@
 // Written by `npm run holidays`.
-import type { HolidayFile, HolidayRegion } from '@team-gantt/core/formats/holidays';
+import type { CountryNames, HolidayFile, HolidayRegion } from '@team-gantt/core/formats/holidays';
 
 export const bundledRegions = (): HolidayRegion[] => require('../../../public/holidays/regions.json');
+
+export const bundledCountryNames = (): CountryNames => require('../../../public/holidays/country-names.json');
 
 export const BUNDLED_COUNTRIES: Record<string, () => HolidayFile> = {
   AD: () => require('../../../public/holidays/AD.json'),
