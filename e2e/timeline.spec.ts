@@ -64,6 +64,7 @@ test('a row whose bar is out of view points to it', async ({ page }) => {
     page,
     oneProject({ title: 'Far', start: '2199-12-30', end: '2199-12-31' }, { title: 'Old', start: '1970-01-01' }),
   );
+  await expect(planner.button('Scroll to Old')).toContainText('20,971 days overdue');
   for (const title of ['Far', 'Old']) {
     await planner.button(`Scroll to ${title}`).click();
     await expect(planner.bar(title)).toBeInViewport({ ratio: 1 });

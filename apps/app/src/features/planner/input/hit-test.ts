@@ -2,7 +2,7 @@ import type { Day } from '@team-gantt/core/model/day';
 import { isMilestone } from '@team-gantt/core/rules/milestone';
 import type { Chart } from '../chart';
 import { mayAdd, mayArrange } from '../rights';
-import { placeCaptions } from '../scene/captions';
+import { placeCaptions, POINTER_WIDTH } from '../scene/captions';
 import { idOf, type Row, type TaskRow } from '../scene/scene';
 import { stretchOfBar } from '../scene/stretch';
 import { buttonsEnd, HEADER_HEIGHT, indentOf, STRIP_HEIGHT, trailingStart, trailingWidth } from '../viewport/metrics';
@@ -59,7 +59,7 @@ function partOfBar(chart: Chart, row: TaskRow, x: number, finger: boolean): Part
   const { title } = placeCaptions(bar, 0, 0, { left: axis.position, right: axis.position + axis.screen });
   const fromEdge =
     title === 'offStart' ? x - axis.position : title === 'offEnd' ? axis.position + axis.screen - x : Infinity;
-  return fromEdge < (metrics.nameWidth > 0 ? 110 : axis.screen) ? 'jump' : 'grid';
+  return fromEdge < (metrics.nameWidth > 0 ? POINTER_WIDTH : axis.screen) ? 'jump' : 'grid';
 }
 
 function partOf(chart: Chart, row: Row, point: Point, finger: boolean): Part {

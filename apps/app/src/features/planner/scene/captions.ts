@@ -8,6 +8,8 @@ export interface Stretch {
 export const TITLE_INSET = 8;
 /** Room between a bar and what stands beside it, for arrows and the link dot. */
 export const BAR_MARGIN = 18;
+/** Beside a name column, the width of the pointer to a bar that is out of view. */
+export const POINTER_WIDTH = 110;
 /** A bar with less than this on screen counts as out of view. */
 const STUB = 12;
 /** A long title is cut short inside a bar with this much room, and put beside a smaller one. */

@@ -52,7 +52,7 @@ function Dots({ canvas, row }: { canvas: Canvas; row: Row | null | undefined }) 
   const box = boxOf(canvas, row);
   if (!box) return null;
   const { rowHeight, touch } = canvas.frame.metrics;
-  const gap = touch ? 8 : 3;
+  const gap = touch ? 4 : 3;
   return [box.x - gap - 16, box.x + box.width + gap].map((x, side) => (
     <Box
       key={side}

@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
 import type { Task } from '@team-gantt/core/model/records';
 import type { Summary } from '@team-gantt/core/rules/rollup';
+import { statusOf } from '@team-gantt/core/rules/status';
 import { memo } from 'react';
 import { formatDay } from '@/i18n/dates';
 import { activateById } from '../../input/taps';
-import { TITLE_INSET, type Captions } from '../../scene/captions';
+import { POINTER_WIDTH, TITLE_INSET, type Captions } from '../../scene/captions';
 import type { Canvas } from '../canvas';
 import { Glyph } from '../Glyph';
 import { Box, Label } from '../primitives/Primitives';
@@ -40,8 +41,10 @@ export const EdgeCaptions = memo(function EdgeCaptions({
 
   if (title === 'offStart' || title === 'offEnd') {
     const earlier = title === 'offStart';
-    const width = nameWidth > 0 ? 110 : end - 24;
+    const width = nameWidth > 0 ? POINTER_WIDTH : end - 24;
     const name = task.title;
+    // Late work is the first to slip off the screen, and must not look settled there.
+    const late = statusOf(summary, canvas.today) === 'overdue';
     return (
       <Box
         label={t`Scroll to ${name}`}
@@ -53,9 +56,12 @@ export const EdgeCaptions = memo(function EdgeCaptions({
         width={width}
       >
         {earlier && <Glyph look={look} name="back" />}
-        <Label style={styles.pointerText} fits={nameWidth > 0}>
-          {nameWidth > 0 ? formatDay(earlier ? summary.endDate : summary.startDate, 'medium') : name}
-        </Label>
+        {!(late && nameWidth > 0) && (
+          <Label style={styles.pointerText} fits={nameWidth > 0}>
+            {nameWidth > 0 ? formatDay(earlier ? summary.endDate : summary.startDate, 'medium') : name}
+          </Label>
+        )}
+        {late && <Badge canvas={canvas} summary={summary} note="" />}
         {!earlier && <Glyph look={look} name="forward" />}
       </Box>
     );

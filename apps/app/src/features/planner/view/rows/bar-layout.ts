@@ -2,7 +2,14 @@ import type { DayRange } from '@team-gantt/core/model/day';
 import type { Dates } from '@team-gantt/core/model/records';
 import { isMilestone } from '@team-gantt/core/rules/milestone';
 import type { Summary } from '@team-gantt/core/rules/rollup';
-import { BAR_MARGIN, estimateWidth, placeCaptions, type Captions, type Stretch } from '../../scene/captions';
+import {
+  BAR_MARGIN,
+  estimateWidth,
+  placeCaptions,
+  TITLE_INSET,
+  type Captions,
+  type Stretch,
+} from '../../scene/captions';
 import { clamp } from '../../scene/clamp';
 import type { TaskRow } from '../../scene/scene';
 import { DIAMOND, stretchOf, stretchOfBar } from '../../scene/stretch';
@@ -51,13 +58,17 @@ export function captionsOf(canvas: Canvas, row: TaskRow, dates: Dates, screen: S
   const free = screen && trailing > 0 ? { left: screen.left, right: screen.right - trailing } : screen;
   // However short, no title fits inside a diamond.
   const captions = placeCaptions(bar, isMilestone(node) ? titleWidth + DIAMOND : titleWidth, badge, free);
-  if (!free || captions.badge !== 'after' || (trailing === 0 && !note)) return captions;
+  if (!free || captions.badge !== 'after' || (metrics.nameWidth > 0 && !note)) return captions;
 
-  // A badge may run off the screen, but not under the row's own marks, nor take a note with it.
+  // On a phone, or with a note, a badge changes sides to stay on screen. It never runs under the row's own marks.
   const end = bar.right + BAR_MARGIN + (captions.title === 'after' ? titleWidth : 0) + badge;
   if (end <= free.right) return captions;
   const fitsBefore = captions.title !== 'before' && bar.left - BAR_MARGIN - badge >= free.left;
-  return { ...captions, badge: fitsBefore ? 'before' : trailing > 0 ? 'none' : 'after' };
+  if (fitsBefore) return { ...captions, badge: 'before' };
+  const isEmptyBar = captions.title === 'after' && node.children.length === 0 && !isMilestone(node);
+  if (isEmptyBar && Math.min(bar.right, free.right) - Math.max(bar.left, free.left) >= badge + TITLE_INSET)
+    return { ...captions, badge: 'inside' };
+  return trailing > 0 ? { ...captions, badge: 'none' } : captions;
 }
 
 /** A parent's or a project's bar is a thin line. Without a name column it lies under the name. */
