@@ -68,8 +68,8 @@ test('the chart prints as the pages promised, in place of the app @any-size', as
     start: '2027-06-03',
     end: '2027-08-20',
   }));
-  await openPlanner(page, oneProject(...rows));
-  await page.getByRole('navigation').getByRole('button', { name: 'My Page' }).click();
+  const planner = await openPlanner(page, { projects: [{ name: 'Other' }, { name: 'Plan', tasks: rows }] });
+  await planner.button('Edit project Plan').click();
   await page.getByRole('button', { name: /^Export/ }).click();
   await page.getByRole('radio', { name: 'PDF or print' }).click();
   await button(page, 'Next').click();
@@ -90,6 +90,6 @@ test('the chart prints as the pages promised, in place of the app @any-size', as
   await expect(page.getByText('設計 <b>29</b>').filter({ visible: true })).toHaveCount(2);
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.emulateMedia({ media: 'screen' });
-  await button(page, 'Close').click();
+  await page.getByRole('dialog', { name: 'PDF of “Plan”' }).getByRole('button', { name: 'Close' }).click();
   await expect(page.getByText('Page 1 of 4')).toHaveCount(0);
 });

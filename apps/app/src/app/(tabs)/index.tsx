@@ -1,6 +1,7 @@
 import { Suspense } from 'react';
 import { usePanel } from '@/data/panel';
 import { CalendarBanner } from '@/features/calendar/CalendarBanner';
+import { ExportRow } from '@/features/export/ExportRow';
 import { PlannerDrop } from '@/features/import/PlannerDrop';
 import { EmptyPlanner } from '@/features/planner-empty/EmptyPlanner';
 import { Planner } from '@/features/planner/Planner';
@@ -19,7 +20,7 @@ function OpenPanel() {
   return (
     <Suspense>
       {(kind === 'task' || kind === 'newTask') && <TaskPanel Comments={LazyComments} />}
-      {(kind === 'project' || kind === 'newProject' || kind === 'archived') && <ProjectPanel />}
+      {(kind === 'project' || kind === 'newProject' || kind === 'archived') && <ProjectPanel ExportRow={ExportRow} />}
       {kind === 'import' && <ImportSheet />}
     </Suspense>
   );

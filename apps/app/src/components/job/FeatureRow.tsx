@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { allows, FEATURE_TIERS, type Feature } from '@team-gantt/core/rules/plans';
-import { Suspense, useState, type ComponentType } from 'react';
+import { Suspense, useState, type ReactNode } from 'react';
 import { requirePlan, useTier } from '@/data/plan';
 import { useOpenAccount } from '@/data/replica';
 import { TIER_NAMES } from '@/i18n/tiers';
@@ -13,11 +13,11 @@ interface FeatureRowProps {
   icon: Icon;
   title: string;
   subtitle: string;
-  sheet: ComponentType<{ onClose: () => void }>;
+  sheet: (onClose: () => void) => ReactNode;
 }
 
 /** A row that opens a sheet, by way of the Paywall if the plan lacks the feature. */
-export function FeatureRow({ feature, sheet: FeatureSheet, ...row }: FeatureRowProps) {
+export function FeatureRow({ feature, sheet, ...row }: FeatureRowProps) {
   const { t } = useLingui();
   const [open, setOpen] = useState(false);
   const account = useOpenAccount();
@@ -29,7 +29,7 @@ export function FeatureRow({ feature, sheet: FeatureSheet, ...row }: FeatureRowP
         trailing={locked && <Tag label={t(TIER_NAMES[FEATURE_TIERS[feature]])} />}
         onPress={() => void requirePlan(feature).then(setOpen)}
       />
-      <Suspense>{open && <FeatureSheet key={account} onClose={() => setOpen(false)} />}</Suspense>
+      <Suspense key={account}>{open && sheet(() => setOpen(false))}</Suspense>
     </>
   );
 }

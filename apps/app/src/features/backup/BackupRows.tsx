@@ -17,14 +17,14 @@ export function BackupRows() {
         icon={LockKeyhole}
         title={t`Back up`}
         subtitle={t`Everything in one encrypted file`}
-        sheet={BackupSheet}
+        sheet={(close) => <BackupSheet onClose={close} />}
       />
       <FeatureRow
         feature="backup"
         icon={ArchiveRestore}
         title={t`Restore a backup`}
         subtitle={t`Bring back what is missing`}
-        sheet={RestoreSheet}
+        sheet={(close) => <RestoreSheet onClose={close} />}
       />
     </>
   );

@@ -5,7 +5,8 @@ import { deferred } from '@/ui/deferred';
 
 const ExportSheet = deferred(() => import('./ExportSheet'));
 
-export function ExportRow() {
+/** Its sheet starts on the project, if one is given. */
+export function ExportRow({ projectId }: { projectId?: string }) {
   const { t } = useLingui();
   return (
     <FeatureRow
@@ -13,7 +14,7 @@ export function ExportRow() {
       icon={FileOutput}
       title={t`Export`}
       subtitle={t`A project’s plan or its conversations`}
-      sheet={ExportSheet}
+      sheet={(close) => <ExportSheet firstId={projectId} onClose={close} />}
     />
   );
 }

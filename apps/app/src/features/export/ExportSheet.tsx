@@ -27,10 +27,10 @@ async function exportProject(project: Project, format: SavedFormat, job: Job): P
   return archive.gaps;
 }
 
-export default function ExportSheet({ onClose }: { onClose: () => void }) {
+export default function ExportSheet({ firstId, onClose }: { firstId?: string; onClose: () => void }) {
   const { t } = useLingui();
   const projects = useReplica((state) => state.projects());
-  const [projectId, setProjectId] = useState<string>();
+  const [projectId, setProjectId] = useState(firstId);
   const [format, setFormat] = useState(FORMATS[0]);
   const [warning, setWarning] = useState('');
   const [handedOver, setHandedOver] = useState(false);

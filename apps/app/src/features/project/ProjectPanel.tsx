@@ -5,7 +5,7 @@ import type { ProjectFields } from '@team-gantt/core/model/schemas';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { isOwner } from '@team-gantt/core/rules/access';
 import { projectKeyAt } from '@team-gantt/core/rules/placement';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ComponentType } from 'react';
 import { View, type TextInput } from 'react-native';
 import { LeaveProjectDialog } from '@/components/LeaveProjectDialog';
 import { Panel } from '@/components/Panel';
@@ -25,7 +25,12 @@ import { ProjectActions } from './ProjectActions';
 import { RegionField } from './RegionField';
 import { WorkingWeekField } from './WorkingWeekField';
 
-function ProjectEdit({ projectId }: { projectId?: string }) {
+/** Another feature's row, which the route hands in. */
+interface Slots {
+  ExportRow: ComponentType<{ projectId: string }>;
+}
+
+function ProjectEdit({ projectId, ExportRow }: Slots & { projectId?: string }) {
   const { t } = useLingui();
   const [id] = useState(() => projectId ?? newId());
   const [blank] = useState(blankProject);
@@ -106,6 +111,7 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
         {isLive(project) && (
           <View>
             <MembersRow project={project} dirty={dirty} />
+            <ExportRow projectId={project.id} />
             <ProjectActions project={project} owned={!readOnly} />
           </View>
         )}
@@ -117,9 +123,9 @@ function ProjectEdit({ projectId }: { projectId?: string }) {
 }
 
 /** Project Edit, for the project or the new project that `usePanel` names, or the archived projects. */
-export default function ProjectPanel() {
+export default function ProjectPanel(slots: Slots) {
   const panel = usePanel();
-  if (panel?.kind === 'project') return <ProjectEdit key={panel.projectId} projectId={panel.projectId} />;
+  if (panel?.kind === 'project') return <ProjectEdit key={panel.projectId} projectId={panel.projectId} {...slots} />;
   if (panel?.kind === 'archived') return <ArchivedProjects />;
-  return panel?.kind === 'newProject' && <ProjectEdit />;
+  return panel?.kind === 'newProject' && <ProjectEdit {...slots} />;
 }
