@@ -1,3 +1,5 @@
+import { button } from './support/forms';
+import { seed } from './support/seed';
 import { expect, test } from './support/test';
 
 const weekStart = (page) => page.getByRole('button', { name: 'Week starts on' });
@@ -29,3 +31,13 @@ for (const [locale, day] of [
     });
   });
 }
+
+test('My Page opens after the connection has gone, before any service worker @any-size', async ({ page, context }) => {
+  await seed(page, {});
+  const fetched = page.waitForEvent('requestfinished', (request) => request.url().includes('/MyPage-'));
+  await page.goto('/');
+  await fetched;
+  await context.setOffline(true);
+  await button(page, 'My Page').click();
+  await expect(weekStart(page)).toBeVisible();
+});

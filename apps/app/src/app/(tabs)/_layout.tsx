@@ -2,6 +2,9 @@ import { MembersHost } from '@/features/members/MembersHost';
 import { ShareHost } from '@/features/nearby/entries';
 import { PlannerHeadStart } from '@/features/planner/Planner';
 import { Shell } from '@/features/shell/Shell';
+// The router would load these only when they are opened, too late to fetch their parts before a connection goes.
+import './invites';
+import './my-page';
 
 export default function TabsLayout() {
   return (

@@ -1,1 +1,2 @@
 export { LazyInviteInbox as default } from '@/features/invites/lazy-screens';
+export { CrashScreen as ErrorBoundary } from '@/features/status/CrashScreen';

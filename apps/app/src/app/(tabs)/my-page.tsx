@@ -7,6 +7,8 @@ import { NearbyRow } from '@/features/nearby/entries';
 import { NotificationsRow } from '@/features/notifications/hosts';
 import { deferred } from '@/ui/deferred';
 
+export { CrashScreen as ErrorBoundary } from '@/features/status/CrashScreen';
+
 const MyPage = deferred(() => import('@/features/my-page/MyPage'));
 
 export default function MyPageRoute() {
