@@ -9,12 +9,14 @@ const LENGTHS: Record<string, number> = {
   name: LIMITS.projectName,
   title: LIMITS.taskTitle,
   description: LIMITS.description,
+  body: LIMITS.post,
 };
 
 export function describeProblem(field: string, problem: Problem): string {
   switch (problem) {
     case 'required':
       if (field === 'name') return t`Enter a name.`;
+      if (field === 'body') return describeProblem(field, 'malformed');
       return field === 'title' ? t`Enter a title.` : t`Enter a date.`;
     case 'too_long': {
       const limit = LENGTHS[field] ?? 0;

@@ -4,7 +4,7 @@ import type { ArgsOf, MutationName } from '@team-gantt/core/mutations/run';
 import type { NotSent } from '@team-gantt/core/sync/commit';
 import { commitToDiscard } from '@team-gantt/core/sync/receive';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { sendAttachments } from '@/data/attachments/send';
 import { mutate } from '@/data/mutate';
@@ -16,9 +16,10 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
-import { describeOperation, describeReason, operationAsText } from './wording';
+import { contentOf, describeOperation, describeReason, operationAsText } from './wording';
 
 const SHOWN = 50;
+const PREVIEW_LENGTH = 400;
 
 const discard = (items: readonly NotSent[]) =>
   replica.record(() => commitToDiscard(items.map(({ operation }) => operation.id)));
@@ -43,12 +44,18 @@ function Item({ item, onDiscard }: { item: NotSent; onDiscard: () => void }) {
   const [retried, setRetried] = useState<NotSent | null>(null);
   const [copied, setCopied] = useState(false);
   const title = describeOperation(item.operation);
+  const content = useMemo(() => contentOf(item.operation).slice(0, PREVIEW_LENGTH), [item]);
   const reason = describeReason(retried ?? item);
   return (
     <View role="group" aria-label={title} style={styles.item}>
       <Text variant="strong" numberOfLines={3}>
         {title}
       </Text>
+      {content !== '' && (
+        <Text tone="muted" numberOfLines={3}>
+          {content}
+        </Text>
+      )}
       <Text tone="late" aria-live="polite">
         {retried ? t`Still refused: ${reason}` : reason}
       </Text>

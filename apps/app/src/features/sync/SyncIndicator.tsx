@@ -16,7 +16,7 @@ import { Text } from '@/ui/Text';
 import { useLayout, useTheme } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
-import { describeReason } from './wording';
+import { describeOperation, describeReason } from './wording';
 
 const NotSentSheet = deferred(() => import('./NotSentSheet'));
 
@@ -36,6 +36,10 @@ function useLasting(condition: boolean): boolean {
 function useRefusalNotices(onView: (open: true) => void) {
   const { t } = useLingui();
   useEffect(() => {
+    function view() {
+      notify(null);
+      onView(true);
+    }
     let known = new Set(replica.notSent.map(({ operation }) => operation.id));
     return replica.subscribe((event) => {
       if (event.type !== 'status') return;
@@ -44,9 +48,10 @@ function useRefusalNotices(onView: (open: true) => void) {
       if (!item) return;
       const reason = describeReason(item);
       notify({
-        text: t`Not sent: ${reason}`,
+        // It may come long after the edit, and on another screen.
+        text: [describeOperation(item.operation), t`Not sent: ${reason}`].join('\n'),
         tone: 'error',
-        action: { label: t({ message: 'View', comment: 'Button' }), run: () => onView(true) },
+        action: { label: t({ message: 'View', comment: 'Button' }), run: view },
       });
     });
   }, [t, onView]);

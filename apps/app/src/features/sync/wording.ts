@@ -24,8 +24,8 @@ export function describeOperation({ name, args, about: { project, task, taskCoun
   return taskCount === 0 ? t`Change the links of “${task}” in “${project}”` : t`Change “${task}” in “${project}”`;
 }
 
-/** What the user typed or chose, a line per task, to paste elsewhere. */
-export function operationAsText(operation: Operation): string {
+/** What the user typed or chose, a line per task. */
+export function contentOf(operation: Operation): string {
   const { add = [], tasks = [], update = [] } = operation.args as ArgsOf<'editTasks'> & ArgsOf<'importPlan'>;
   const received = operation.name === 'receiveTask' ? [(operation.args as ArgsOf<'receiveTask'>).task] : [];
   const written =
@@ -42,5 +42,9 @@ export function operationAsText(operation: Operation): string {
       .join(' · '),
   );
   const { body } = operation.args as { body?: string };
-  return [describeOperation(operation), body, ...lines].filter(Boolean).join('\n');
+  return [body, ...lines].filter(Boolean).join('\n');
 }
+
+/** To paste elsewhere. */
+export const operationAsText = (operation: Operation): string =>
+  [describeOperation(operation), contentOf(operation)].filter(Boolean).join('\n');

@@ -44,7 +44,7 @@ export function ThreadHeader({ conversation, onBack, onLeft }: ThreadHeaderProps
         <Text role="heading" aria-level={onBack ? 1 : 2} variant="strong" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption" tone={online ? 'muted' : 'due'} numberOfLines={1}>
+        <Text variant="caption" tone={online ? 'muted' : 'due'} numberOfLines={online ? 1 : 2}>
           {online ? details.filter(Boolean).join(' · ') : t`Offline. Messages will be sent later.`}
         </Text>
       </View>
