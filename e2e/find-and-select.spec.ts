@@ -101,6 +101,11 @@ test('a drag names a holiday, links join either end, and the critical path is ma
   await hand.release();
   await expect(page.getByText('“Shelves” now depends on “Creme stock”.')).toBeVisible();
 
+  await page.keyboard.press('o');
+  await expect.poll(planner.titles).toEqual([]);
+  await page.keyboard.press('Shift+O');
+  await expect.poll(planner.titles).toEqual(ALL);
+
   await page.keyboard.press('k');
   await expect(planner.bar('Soup')).toHaveAttribute('aria-label', /Critical/);
   await expect(planner.bar('Crème brûlée')).not.toHaveAttribute('aria-label', /Critical/);

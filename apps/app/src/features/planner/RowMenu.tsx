@@ -36,5 +36,7 @@ export function RowMenu({ chart, anchor, onClose }: { chart: Chart; anchor: Anch
         items('moveUp', 'moveDown', 'indent', 'outdent', 'collapse'),
         [archive, item('remove')],
       ];
-  return <Menu label={t`Row actions`} anchor={anchor} items={grouped(...groups)} onClose={onClose} />;
+  // On a phone the menu covers its row.
+  const name = !chart.state.picked && (row?.node?.task.title ?? row?.section.project.name);
+  return <Menu label={name || t`Row actions`} anchor={anchor} items={grouped(...groups)} onClose={onClose} />;
 }

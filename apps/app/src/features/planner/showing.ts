@@ -21,6 +21,14 @@ export function toggleCollapsed(chart: Chart, { section, node }: Row): void {
   else if (node.children.length > 0) setCollapsed(chart, section, node, !section.isCollapsed(node));
 }
 
+/** The projects that collapsing or expanding them all would change. */
+export const projectsToTurn = (chart: Chart, collapsed: boolean): Section[] =>
+  chart.scene.sections.filter((section) => !section.person && section.collapsed !== collapsed);
+
+export function setAllCollapsed(chart: Chart, collapsed: boolean): void {
+  for (const section of projectsToTurn(chart, collapsed)) setCollapsed(chart, section, undefined, collapsed);
+}
+
 /** Expands the project, and every task from `parent` up. */
 export function expandTo(chart: Chart, section: Section, parent: TaskNode | null): void {
   if (section.collapsed) setCollapsed(chart, section, undefined, false);

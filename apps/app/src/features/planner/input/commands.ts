@@ -7,7 +7,7 @@ import { newTask } from '../new-items';
 import { mayArrange, mayEdit } from '../rights';
 import { idOf } from '../scene/scene';
 import { pickAll, togglePicked } from '../select/picking';
-import { openDetails, toggleCollapsed } from '../showing';
+import { openDetails, projectsToTurn, setAllCollapsed, toggleCollapsed } from '../showing';
 import { always, onTask, type Action } from './action';
 import { startLinking } from './linking';
 import * as tasks from './task-actions';
@@ -27,6 +27,10 @@ const first = view.walk(() => -Infinity);
 const last = view.walk(() => Infinity);
 const showBar: Action = (chart, row) => row && (() => chart.showBar(row));
 const collapse: Action = (chart, row) => row && row.node?.children.length !== 0 && (() => toggleCollapsed(chart, row));
+const turnAll =
+  (collapsed: boolean): Action =>
+  (chart) =>
+    projectsToTurn(chart, collapsed).length > 0 && (() => setAllCollapsed(chart, collapsed));
 const pick = onTask((row, chart) => togglePicked(chart, row));
 const open: Action = (_chart, row) => row && row.kind !== 'person' && (() => openDetails(row));
 const comments = onTask((row) => openDetails(row, 'comments'));
@@ -54,6 +58,8 @@ export const COMMAND_GROUPS = {
     last: command(msg`Last row`, last, 'End'),
     showBar: command(msg`Scroll to the bar`, showBar, 'G'),
     collapse: command(msg`Collapse or expand`, collapse, 'C'),
+    collapseAll: command(msg`Collapse all projects`, turnAll(true), 'O'),
+    expandAll: command(msg`Expand all projects`, turnAll(false), 'Shift+O'),
     menu: command(msg`Row actions`, view.menu, 'Shift+F10', 'ContextMenu'),
     escape: command(msg`Cancel or deselect`, always(view.escape), 'Escape'),
   },
