@@ -69,7 +69,7 @@ export const outOfReach = async (page: Page) =>
     });
   });
 
-/** Tabs once round. Within a menu, a list or a group of radio buttons, the arrow keys do the rest. */
+/** Tabs once round. Within a menu, a list or a group, the arrow keys do the rest. */
 export async function keyboardFaults(page: Page): Promise<string[]> {
   const controls = await controlsOn(page);
   const round = await page.evaluateHandle(() => {
@@ -83,7 +83,7 @@ export async function keyboardFaults(page: Page): Promise<string[]> {
       // A field has its caret, and the timeline its selected row.
       noted.shown.set(element, ringOf(element) || element.matches('input, textarea, body, [aria-activedescendant]'));
     };
-    addEventListener('keyup', note, { capture: true, signal: noted.listening.signal });
+    addEventListener('focusin', note, { capture: true, signal: noted.listening.signal });
     return noted;
   });
   for (let left = (await controls.evaluate((all) => all.length)) + 6; left > 0; left--)
@@ -92,9 +92,14 @@ export async function keyboardFaults(page: Page): Promise<string[]> {
     listening.abort();
     first.focus();
     const nameOf = (each) => each.ariaLabel ?? each.textContent.slice(0, 60);
-    const groupOf = (each) => each.closest('[role=radiogroup], [role=menu], [role=grid]') ?? each;
+    const groupOf = (each) => each.closest('[role=radiogroup], [role=menu], [role=group]') ?? each;
     const reached = new Set([...shown.keys()].map(groupOf));
-    const missed = all.filter((each) => each.isConnected && each.role !== 'option' && !reached.has(groupOf(each)));
+    const missed = all.filter(
+      (each) =>
+        each.isConnected &&
+        each.role !== 'option' &&
+        !(each.tabIndex < 0 ? reached.has(groupOf(each)) : shown.has(each)),
+    );
     return [
       ...missed.map((each) => `Tab does not reach ${nameOf(each)}`),
       ...[...shown].flatMap(([each, visible]) => (visible ? [] : `No focus shows on ${nameOf(each)}`)),

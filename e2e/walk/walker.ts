@@ -7,9 +7,12 @@ const LAYER = ':is(dialog[open], [role=dialog])';
 /** Opens and closes things by touch on a phone and by keyboard elsewhere, and calls `look` at each new sight. */
 export function walkerOn(page: Page, touch: boolean, look: (name: string) => Promise<void>) {
   let opened = 0;
-  /** The last of its name, which is the one in the top layer. */
+  /** The last of its name, which is the one in the top layer. The timeline takes keys as a whole. */
   const find = (role: Parameters<Page['getByRole']>[0], message: string) =>
-    page.getByRole(role, { name: words(message) }).last();
+    page
+      .getByRole(role, { name: words(message) })
+      .and(page.locator(':not([data-testid=timeline] *)'))
+      .last();
   const button = (message: string) => find('button', message);
   const press = (control: Locator) => (touch ? control.tap() : control.press('Enter'));
 

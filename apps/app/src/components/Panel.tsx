@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useLayoutEffect, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type KeyboardEvent, type ReactNode, type RefObject } from 'react';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showPanel } from '@/data/panel';
@@ -15,14 +15,23 @@ import { LeaveGuard } from './LeaveGuard';
 
 const leave = () => void showPanel(null);
 
+/** Runs after the menu that led here has given the focus back, and before any field after it takes the focus. */
+function NoteFocus({ into }: { into: RefObject<HTMLElement | null> }) {
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web') into.current = document.activeElement as HTMLElement | null;
+  }, [into]);
+  return null;
+}
+
 /** Not modal, so the chart beside it stays live. */
 function SidePanel(content: SheetContentProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const frame = useRef<View>(null);
-  const [opener] = useState(() => (Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null));
+  const focused = useRef<HTMLElement>(null);
 
   useLayoutEffect(() => {
+    const opener = focused.current;
     if (!opener) return undefined;
     const element = frame.current as unknown as HTMLElement;
     // Opened by keyboard, it takes the focus. Opened by a click, it leaves the keys to the chart.
@@ -30,7 +39,7 @@ function SidePanel(content: SheetContentProps) {
     return () => {
       if (element.contains(document.activeElement)) opener.focus({ preventScroll: true });
     };
-  }, [opener]);
+  }, []);
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -58,6 +67,7 @@ function SidePanel(content: SheetContentProps) {
       {...webProps({ onKeyDownCapture: leaveOnEscape })}
       style={[styles.side, { paddingTop: 4, paddingBottom: insets.bottom }]}
     >
+      <NoteFocus into={focused} />
       <KeyboardSpace>
         <SheetContent {...content} />
       </KeyboardSpace>
