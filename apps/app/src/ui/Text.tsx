@@ -1,9 +1,11 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { ALIGN } from './direction';
 import { TYPE } from './metrics';
-import { useTheme } from './theme';
+import { makeStyles } from './theme';
 
-export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'late' | 'due' | 'onInverse' | 'accentOnInverse';
+const TONES = ['text', 'muted', 'accent', 'onAccent', 'late', 'due', 'onInverse', 'accentOnInverse'] as const;
+
+export type Tone = (typeof TONES)[number];
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE;
@@ -11,15 +13,14 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone = 'text', style, ...props }: TextProps) {
-  const { color } = useTheme();
-  return (
-    <NativeText
-      maxFontSizeMultiplier={2}
-      {...props}
-      style={[styles.text, TYPE[variant], { color: color[tone] }, style]}
-    />
-  );
+  const tones = useTones();
+  return <NativeText maxFontSizeMultiplier={2} {...props} style={[styles.text, styles[variant], tones[tone], style]} />;
 }
 
-// Each text runs in its own direction, but stands at the layout's start.
-const styles = StyleSheet.create({ text: { textAlign: ALIGN.start } });
+const styles = StyleSheet.create({
+  ...TYPE,
+  // Each text runs in its own direction, but stands at the layout's start.
+  text: { textAlign: ALIGN.start },
+});
+
+const useTones = makeStyles(({ color }) => Object.fromEntries(TONES.map((tone) => [tone, { color: color[tone] }])));

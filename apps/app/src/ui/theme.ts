@@ -1,5 +1,6 @@
 import { Appearance, Dimensions, StyleSheet } from 'react-native';
 import { create } from 'zustand';
+import { preloadSoon } from './deferred';
 import { BREAKPOINTS, THEMES, type Theme } from './tokens';
 
 export type Layout = 'phone' | 'tablet' | 'desktop';
@@ -29,11 +30,15 @@ export const useTheme = (): Theme => useDevice((device) => device.theme);
 
 export const useLayout = (): Layout => useDevice((device) => device.layout);
 
-/** Returns a hook that gives the current theme's styles. Each theme's sheet is made once, on first use. */
+/**
+ * Returns a hook that gives the current theme's styles. Each theme's sheet is made once: on first use, or soon after
+ * the start, since a new rule makes a browser match the page's styles again in the middle of an interaction.
+ */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: Theme) => T): () => T {
   const sheets: Partial<Record<Theme['scheme'], T>> = {};
+  const sheetOf = (theme: Theme) => (sheets[theme.scheme] ??= StyleSheet.create(build(theme)));
+  preloadSoon(async () => sheetOf(useDevice.getState().theme));
   return function useStyles() {
-    const theme = useTheme();
-    return (sheets[theme.scheme] ??= StyleSheet.create(build(theme)));
+    return sheetOf(useTheme());
   };
 }

@@ -97,11 +97,11 @@ function MoreMenu({ chart, empty }: Pick<ToolbarProps, 'chart' | 'empty'>) {
   const zoom = useViewport(chart, (state) => zoomOf(state.frame.dayWidth));
   const showsCritical = useChart(chart, (state) => state.showsCritical);
   const rowSelected = useChart(chart, () => applies(chart, 'menu'));
-  const history = useHistory();
+  const history = useHistory((steps) => phone && steps);
   const hasArchived = useHasArchived();
   const item = (name: CommandName) => commandItem(chart, name);
   const items = grouped(
-    phone
+    history
       ? [
           { ...item('undo'), icon: Undo, disabled: !history.undo },
           { ...item('redo'), icon: Redo, disabled: !history.redo },

@@ -48,7 +48,8 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, textScale,
     tile: { ...absolute, start: 0, ...webProps({ contain: 'size layout style' }) },
 
     inert: { pointerEvents: 'none' },
-    glyph: { flexShrink: 0 },
+    // Without a clip, a browser paints it together with its neighbours.
+    glyph: { flexShrink: 0, overflow: 'visible' },
 
     bar: {
       ...absolute,

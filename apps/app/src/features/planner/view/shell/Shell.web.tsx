@@ -39,6 +39,7 @@ function Shield({ chart, width, height }: { chart: Chart; width: number; height:
 export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, label, header, body, pinned, editor }) => {
   const { color } = useTheme();
   const scroller = useRef<HTMLDivElement>(null);
+  const grip = useRef<HTMLDivElement>(null);
   const width = useViewport(chart, (state) => state.frame.contentWidth);
   const screenWidth = useViewport(chart, (state) => state.frame.width);
   const height = useViewport(chart, (state) => state.contentHeight);
@@ -72,7 +73,7 @@ export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, labe
     chart.focus = () => element.focus({ preventScroll: true });
     chart.viewport.glide = (x, top) =>
       element.scrollTo({ left: forward(x), top, behavior: still.matches ? 'auto' : 'smooth' });
-    const pointer = listenToPointers(chart, element, listening.signal);
+    const pointer = listenToPointers(chart, element, grip.current as HTMLDivElement, listening.signal);
     listenToKeys(chart, pointer, element, listening.signal);
     return () => {
       listening.abort();
@@ -145,6 +146,7 @@ export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, labe
         </div>
         <div style={{ position: 'relative', flex: 'none', width, height, contain: 'strict' }}>{body}</div>
       </div>
+      <div ref={grip} />
       <Shield chart={chart} width={nameWidth + width} height={HEADER_HEIGHT + height} />
     </div>
   );

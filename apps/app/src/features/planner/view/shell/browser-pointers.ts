@@ -7,8 +7,11 @@ import { openMenu } from '../../input/taps';
 
 const isField = (target: EventTarget | null) => target instanceof HTMLInputElement;
 
-/** Feeds the chart a browser's mouse, pen, touch, wheel and scroll events. */
-export function listenToPointers(chart: Chart, element: HTMLElement, signal: AbortSignal): Pointer {
+/**
+ * Feeds the chart a browser's mouse, pen, touch, wheel and scroll events. `grip` is an empty child that holds the
+ * pointer during a drag: a cursor set on the scroller itself would restyle every row.
+ */
+export function listenToPointers(chart: Chart, element: HTMLElement, grip: HTMLElement, signal: AbortSignal): Pointer {
   const { viewport } = chart;
   const pointer = new Pointer(chart);
   const on = <Name extends keyof HTMLElementEventMap>(
@@ -43,6 +46,7 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
     addEventListener(name, handle, { signal, capture: true, passive: name !== 'wheel' });
   };
 
+  intercept('mousedown');
   intercept('mousemove');
   intercept('scroll', () => {
     viewport.scrolled(Math.abs(element.scrollLeft), element.scrollTop);
@@ -69,11 +73,10 @@ export function listenToPointers(chart: Chart, element: HTMLElement, signal: Abo
     if (!event.isPrimary) return;
     if (event.buttons === 0) return pointer.hover(pointOf(event));
     pointer.move(pointOf(event));
-    if (!pointer.isHolding || element.hasPointerCapture(event.pointerId)) return;
-    element.setPointerCapture(event.pointerId);
-    element.style.cursor = cursor.endsWith('resize') || cursor === 'crosshair' ? cursor : 'grabbing';
+    if (!pointer.isHolding || grip.hasPointerCapture(event.pointerId)) return;
+    grip.setPointerCapture(event.pointerId);
+    grip.style.cursor = cursor.endsWith('resize') || cursor === 'crosshair' ? cursor : 'grabbing';
   });
-  on('lostpointercapture', () => element.style.removeProperty('cursor'));
   const release = () => {
     openedMenu = pointer.isLongPress;
     tap = pointer.up();
