@@ -11,6 +11,7 @@ import { Platform, View } from 'react-native';
 import { useHasArchived } from '@/data/archived-projects';
 import { useHistory } from '@/data/mutate';
 import { showPanel } from '@/data/panel';
+import { useReplica } from '@/data/replica';
 import { formatDay } from '@/i18n/dates';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
@@ -99,6 +100,8 @@ function MoreMenu({ chart, empty }: Pick<ToolbarProps, 'chart' | 'empty'>) {
   const rowSelected = useChart(chart, () => applies(chart, 'menu'));
   const history = useHistory((steps) => phone && steps);
   const hasArchived = useHasArchived();
+  const several = useReplica((state) => state.projects().length > 1);
+  const byPerson = useChart(chart, (state) => state.criteria.byPerson);
   const item = (name: CommandName) => commandItem(chart, name);
   const items = grouped(
     history
@@ -108,6 +111,7 @@ function MoreMenu({ chart, empty }: Pick<ToolbarProps, 'chart' | 'empty'>) {
         ]
       : [],
     layout === 'desktop' || empty ? [] : ZOOMS.map((level) => ({ ...item(level), checked: level === zoom })),
+    several && !byPerson ? [item('collapseAll'), item('expandAll')] : [],
     [
       rowSelected && item('menu'),
       !empty && { label: t`Select tasks`, onSelect: () => startPicking(chart) },

@@ -141,7 +141,8 @@ export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, labe
           {pinned}
           {editor}
           {nameWidth > 0 && (
-            <div style={{ position: 'absolute', insetBlock: 0, insetInlineEnd: -3, width: 6, cursor: 'col-resize' }} />
+            // Inside the column: where it stuck out, Chromium left stale pixels of the chart.
+            <div style={{ position: 'absolute', insetBlock: 0, insetInlineEnd: 0, width: 3, cursor: 'col-resize' }} />
           )}
         </div>
         <div style={{ position: 'relative', flex: 'none', width, height, contain: 'strict' }}>{body}</div>
