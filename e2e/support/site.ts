@@ -1,11 +1,11 @@
 import { appendFileSync, cpSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { languageOfChunk } from '../../apps/app/src/platform/catalog-chunks';
 import { startTestServer } from '../../apps/server/src/testing/test-server';
 import { WEB_BUILD } from '../../scripts/lib/paths.js';
 import { writeServiceWorker } from '../../scripts/lib/service-worker.js';
 import { test as base } from './test';
 
+const CATALOG = /\/[a-z]{2}-/;
 const SCRIPTS = '/_expo/static/js/web';
 
 /** The real server on a copy of the build, which one test may stop or update without disturbing the others. */
@@ -19,7 +19,7 @@ async function startSite(folder: string) {
   return {
     url,
     /** Without the catalogs, of which a browser keeps only those that it has shown. */
-    scripts: () => scripts().filter((path) => !languageOfChunk(path)),
+    scripts: () => scripts().filter((path) => !CATALOG.test(path)),
     stop: () => (stopping ??= server.close()),
 
     /** Replaces the build as a deployment does: the entry script gets a new name, and the old one is gone. */

@@ -1,7 +1,15 @@
 import { directionOfText } from '@team-gantt/core/rules/direction';
 import { useState, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { ALIGN, useDirection } from './direction';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { useDirection } from './direction';
 import { useEcho } from './echo';
 import { webProps } from './keys';
 import { CONTROL, TYPE } from './metrics';
@@ -20,6 +28,14 @@ export interface InputProps extends TextInputProps {
   /** It gets no gray ground while read-only. */
   plain?: boolean;
 }
+
+/**
+ * A name stands at the layout's start like its label, whatever its script. Only iOS mirrors a field's left and right.
+ */
+const AT_START = StyleSheet.create({
+  ltr: { textAlign: 'left' },
+  rtl: { textAlign: Platform.OS === 'ios' ? 'left' : 'right' },
+});
 
 /** A text box whose label is for screen readers only. Forms use `Field`. */
 export function Input(allProps: InputProps) {
@@ -64,7 +80,12 @@ export function Input(allProps: InputProps) {
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.text, props.multiline && styles.lines, style]}
+        style={[
+          styles.text,
+          props.multiline && styles.lines,
+          (plain || !props.multiline) && AT_START[direction],
+          style,
+        ]}
       />
       {after}
     </View>
@@ -98,8 +119,6 @@ const useStyles = makeStyles(({ color }) => ({
     color: color.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
-    // It would follow the system's language.
-    ...(Platform.OS === 'ios' && { textAlign: ALIGN.start }),
   },
   lines: { minHeight: 96, paddingVertical: 8, lineHeight: TYPE.body.lineHeight, textAlignVertical: 'top' },
 }));

@@ -10,6 +10,7 @@ import { notify } from '@/data/notices';
 import { replica, useReplica } from '@/data/replica';
 import { useSession } from '@/data/session';
 import { syncNow, useSync } from '@/data/sync';
+import { localDigits } from '@/i18n/digits';
 import { deferred } from '@/ui/deferred';
 import { CONTROL, ICON } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
@@ -98,7 +99,7 @@ function Indicator() {
         <Glyph size={ICON} color={color[tone]} />
         {(roomy || count > 0) && (
           <Text variant="label" tone={tone} numberOfLines={1}>
-            {roomy ? label : count}
+            {roomy ? label : localDigits(count)}
           </Text>
         )}
       </Touchable>
