@@ -13,6 +13,7 @@ import { bytesSinceCheckpoint, UPKEEP_CHECK_MS } from './upkeep';
 
 const root = fs.mkdtempSync(join(tmpdir(), 'team-gantt-test-'));
 const DATA_DIR = join(root, 'data');
+fs.writeFileSync(join(root, 'index.html'), '');
 afterAll(() => fs.rmSync(root, { recursive: true }));
 afterEach(() => void vi.useRealTimers().restoreAllMocks());
 
