@@ -19,7 +19,7 @@ const MISSING = [
   /\b(?:localStorage|sessionStorage|indexedDB|navigator\.locks)\./,
 ];
 
-/** The start of a path under node_modules, and what may be named there. */
+/** Part of a file's path, and what may be named there. */
 const HARMLESS = {
   // Each tests for it first.
   'uuid/dist/v4': 'randomUUID',
@@ -35,6 +35,7 @@ const HARMLESS = {
   'jschardet/': 'TextDecoder',
   // The keys of a `require.context` are an array.
   'expo-router/build/get': '.keys()',
+  'src/i18n/catalog-files': '.keys()',
 };
 
 const COMMENT = /^\s*(?:\/\/|\/?\*)/;
@@ -52,7 +53,7 @@ export function findGaps(code, sourceMap) {
       const entry = map.findEntry(line, index);
       const [source, at] = 'originalSource' in entry ? [entry.originalSource, entry.originalLine + 1] : ['', 0];
       const allowed = Object.entries(HARMLESS).some(
-        ([path, name]) => source.includes(`node_modules/${path}`) && use.includes(name),
+        ([path, name]) => source.includes(`/${path}`) && use.includes(name),
       );
       return allowed ? [] : `  ${source}:${at}: ${use}`;
     }),
