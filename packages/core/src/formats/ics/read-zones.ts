@@ -8,6 +8,9 @@ import { readTime, type WrittenTime } from './times';
 import WINDOWS from './windows-zones.json';
 import { ianaZone, toInstant, toWall, zoneOf } from './zones';
 
+/** Several times what the busiest real zone has until the end of time. A few lines could ask for millions. */
+const MAX_CHANGES = 3000;
+
 const windowsZones = new Map(Object.entries(WINDOWS.zones).map(([windows, iana]) => [windows.toLowerCase(), iana]));
 
 function knownToIntl(name: string): string | undefined {
@@ -26,25 +29,33 @@ function ianaName(tzid: string): string | undefined {
   return knownToIntl(segments.slice(-3).join('/')) ?? knownToIntl(segments.slice(-2).join('/'));
 }
 
-function observanceChanges(observance: Component): { at: number; from: number; to: number }[] {
+interface Change {
+  at: number;
+  from: number;
+  to: number;
+}
+
+function* observanceChanges(observance: Component): Generator<Change> {
   const offset = (name: string) =>
     ICAL.UtcOffset.fromString(String(propertiesOf(observance, name)[0]?.values[0])).toSeconds() * 1000;
   const [from, to] = [offset('TZOFFSETFROM'), offset('TZOFFSETTO')];
   const wallOf = ({ wall, isUtc }: WrittenTime) => (isUtc ? wall + from : wall);
   const origin = readTime(propertiesOf(observance, 'DTSTART')[0]?.values[0]).wall;
   const dates = propertiesOf(observance, 'RDATE').flatMap(({ values }) => values.map((date) => wallOf(readTime(date))));
-  const repeats = propertiesOf(observance, 'RRULE').flatMap((property) => {
-    const rule = readRule(property, origin, wallOf);
-    if (rule.frequency !== 'YEARLY') throw new Error('Clocks change by yearly rules');
-    return [...ruleStarts(rule, origin, -366 * MS_PER_DAY, END_OF_TIME)];
-  });
-  return [origin, ...dates, ...repeats].map((time) => ({ at: time - from, from, to }));
+  for (const time of [origin, ...dates]) yield { at: time - from, from, to };
+  const [property, another] = propertiesOf(observance, 'RRULE');
+  if (!property) return;
+  const rule = readRule(property, origin, wallOf);
+  if (another || rule.frequency !== 'YEARLY') throw new Error('Clocks change by one yearly rule');
+  for (const time of ruleStarts(rule, origin, -366 * MS_PER_DAY, END_OF_TIME)) yield { at: time - from, from, to };
 }
 
 function readTransitions(definition: Component): Transitions | undefined {
   try {
-    const changes = definition.children.flatMap(observanceChanges).sort((a, b) => a.at - b.at);
-    const [first] = changes;
+    const changes: Change[] = [];
+    for (const observance of definition.children)
+      for (const change of observanceChanges(observance)) if (changes.push(change) > MAX_CHANGES) return undefined;
+    const [first] = changes.sort((a, b) => a.at - b.at);
     return first && [[first.at - 1, first.from], ...changes.map(({ at, to }): Transitions[number] => [at, to])];
   } catch {
     return undefined;

@@ -110,7 +110,12 @@ export function* ruleStarts(rule: Rule, origin: WallTime, from: WallTime, to: Wa
     // Positions count within the whole period, so only without them can it be cut to the window.
     if (!positions) [day, next] = [Math.max(day, firstDay), Math.min(next, lastDay + 1)];
     const times: WallTime[] = [];
-    for (; day < next; day++) if (fallsOn(rule, day)) times.push(...timesOn(day, rule, origin));
+    while (day < next) {
+      const { year, month } = partsOf(day);
+      const end = Math.min(next, dayOf(year, month + 1, 1));
+      if (rule.months?.includes(month) === false) day = end;
+      for (; day < end; day++) if (fallsOn(rule, day)) times.push(...timesOn(day, rule, origin));
+    }
 
     for (const [index, time] of times.entries()) {
       const picked = positions?.some((nth) => isNth(nth, index, 0, times.length)) ?? true;
