@@ -33,7 +33,7 @@ const put = (path, body) => owner.request('PUT', team.path + path, body);
 const putTask = (fields) => put('/tasks', { tasks: [task(fields)] });
 function nested(depth) {
   const tasks = [];
-  while (tasks.length < depth) tasks.push(task({ parentId: tasks.at(-1)?.id ?? null }));
+  while (tasks.length <= depth) tasks.push(task({ parentId: tasks.at(-1)?.id ?? null }));
   return put('/tasks', { tasks });
 }
 const comment = async (length) =>
@@ -78,7 +78,8 @@ test.each([
 
 test("an account's rate is its own, and starts afresh each minute", async () => {
   const upload = (user) => user.request('PUT', '/attachments/no/id', {});
-  const replies = await Promise.all(Array.from({ length: ACCOUNT_LIMITS.uploads + 1 }, () => upload(member)));
+  const replies = [];
+  while (replies.length <= ACCOUNT_LIMITS.uploads) replies.push(await upload(member));
   const refused = replies.filter(({ statusCode }) => statusCode === 429);
   expect(refused.map(({ headers }) => headers['retry-after'])).toEqual(['60']);
   expect([await upload(owner), await member.request('GET', '/me')].map(outcomeOf)).toEqual(['400 invalid', '200']);

@@ -13,6 +13,13 @@ const PROBLEMS: Record<Problem, string> = {
   malformed: 'is missing or malformed',
 };
 
+const LENGTHS: Record<string, number> = {
+  name: LIMITS.projectName,
+  title: LIMITS.taskTitle,
+  description: LIMITS.description,
+  body: LIMITS.post,
+};
+
 const FEATURES: Record<Feature, string> = {
   moreProjects: `More than ${FREE_LIMITS.projects} project`,
   moreTasks: `More than ${FREE_LIMITS.tasks} tasks`,
@@ -29,8 +36,10 @@ const FEATURES: Record<Feature, string> = {
 
 function messageOf(refusal: Refusal): string {
   switch (refusal.code) {
-    case 'invalid':
-      return `${refusal.field} ${PROBLEMS[refusal.problem]}.`;
+    case 'invalid': {
+      const most = refusal.problem === 'too_long' && LENGTHS[refusal.field];
+      return `${refusal.field} ${PROBLEMS[refusal.problem]}${most ? `: it may have ${most} characters` : ''}.`;
+    }
     case 'plan':
       return `${FEATURES[refusal.feature]} needs ${followsOwnersPlan(refusal.feature) ? "the project's owner" : 'you'} to have "${FEATURE_TIERS[refusal.feature]}".`;
     case 'limit':

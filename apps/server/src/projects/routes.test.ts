@@ -42,7 +42,7 @@ describe.each(DRIVERS)('the REST routes on %s', (driver) => {
     ]);
     expect((await owner.request('PUT', `/projects/${id}`, { name: 'x'.repeat(81) })).json()).toMatchObject({
       code: 'invalid',
-      message: 'name is too long.',
+      message: 'name is too long: it may have 80 characters.',
     });
     await client.project(id).push(owner, [client.operation('deleteProject', { id })]);
     expect((await owner.request('GET', '/projects')).json().projects).toEqual([]);
