@@ -27,6 +27,8 @@ export class Crew {
   private readonly written: Texts = new Map();
   /** Each device renames only the tasks that it added, so that the last title is known. */
   private readonly ownTasks = new Map<Device, string[]>();
+  /** Also of devices that do not have the project yet. */
+  private readonly engines: Device['engine'][] = [];
   private timer: NodeJS.Timeout | undefined;
 
   constructor(readonly people: [Person, ...Person[]]) {}
@@ -48,9 +50,10 @@ export class Crew {
 
   async addDevice(person: Person): Promise<Device> {
     const device = await liveDevice(person.id, person.transport);
-    this.devices.push(device);
+    this.engines.push(device.engine);
     device.engine.setConnected(true);
     await until('a device had the project', () => device.replica.state.project(this.projectId));
+    this.devices.push(device);
     return device;
   }
 
@@ -105,7 +108,7 @@ export class Crew {
 
   stop(): void {
     this.pause();
-    for (const { engine } of this.devices) engine.stop();
+    for (const engine of this.engines) engine.stop();
   }
 
   private edit(mostRows: number): void {

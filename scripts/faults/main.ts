@@ -6,6 +6,7 @@ import { fullDisk } from './cases/full-disk';
 import { herd } from './cases/herd';
 import { killEmbedded, killNode } from './cases/kills';
 import { s3Down, smtpDown } from './cases/outages';
+import { oversize } from './cases/oversize';
 import { listenDrop, postgresRestart } from './cases/postgres';
 import { restore } from './cases/restore';
 import { slowReader } from './cases/slow-reader';
@@ -24,6 +25,7 @@ const CASES: Record<string, Case> = {
   'full-disk': fullDisk,
   restore,
   'slow-reader': slowReader,
+  oversize,
   herd,
   soak,
 };

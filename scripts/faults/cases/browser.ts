@@ -60,8 +60,8 @@ async function signIn(page: Page, person: Person): Promise<void> {
   await field(page, 'Email').fill(person.email);
   await button(page, 'Send code').click();
   await field(page, 'Code').fill((await person.printedCode()) ?? '');
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-  await button(page, 'Planner').click();
+  await page.getByRole('dialog', { name: 'What should your team call you?' }).waitFor();
+  await page.goto(person.origin ?? '');
 }
 
 async function beginSaving(page: Page, title: string): Promise<void> {

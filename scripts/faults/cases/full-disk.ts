@@ -3,8 +3,12 @@ import { spawnSync } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { rmSync, statfsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Skipped, type Case } from '../scene';
 import { until } from '../waiting';
+
+/** Postgres's code, as it is logged. */
+const DISK_FULL = '"53100"';
 
 const succeeds = (program: string, ...args: string[]) => spawnSync(program, args).status === 0;
 
@@ -34,10 +38,8 @@ export const fullDisk: Case = async (scene) => {
 
   leaveFree(0);
   crew.write({ everyMs: 10 });
-  await until(
-    'the database had run out of room',
-    () => !node.origin || (crew.unsent > 300 && /No space left/.test(node.output)),
-  );
+  await until('the database had run out of room', () => !node.origin || node.output.includes(DISK_FULL));
+  await sleep(3000);
   const outcome = node.origin ? 'refused writes and went on' : 'stopped';
 
   rmSync(filler);

@@ -44,7 +44,7 @@ export const smtpDown: Case = async (scene) => {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   scene.atEnd(() => smtp.close());
   const readCode = (email: string) =>
-    until('a code had arrived', () => /^\s*(\d{8})\s*$/m.exec(inbox.get(email) ?? '')?.[1]);
+    until('a code had arrived', () => /code is (\d{8})/.exec(inbox.get(email) ?? '')?.[1]);
   const SMTP_URL = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
   const node = await scene.node({ ...PUBLIC, SMTP_URL }).start();
   const crew = await scene.crew([node], readCode);
