@@ -29,7 +29,8 @@ export const RULES = [
   forbid('core-imports-no-workspace', { path: CORE }, { path: '^(apps|scripts)/' }),
   forbid('core-imports-no-node', { path: CORE, pathNot: TESTS }, { dependencyTypes: ['core'] }),
   forbid('core-imports-no-react', { path: CORE }, { path: packages('react[^/]*|expo[^/]*|@lingui|zustand') }),
-  forbid('app-and-server-stay-apart', { path: '^apps/([^/]+)/' }, { path: '^(apps|scripts)/', pathNot: '^apps/$1/' }),
+  forbid('app-and-server-stay-apart', { path: '^apps/([^/]+)/' }, { path: '^apps/', pathNot: '^apps/$1/' }),
+  forbid('only-tests-import-scripts', { path: '^apps/', pathNot: TESTS }, { path: '^scripts/' }),
   forbid('app-imports-no-node', { path: APP, pathNot: TESTS }, { dependencyTypes: ['core'] }),
 
   ...LAYERS.slice(1).map((layer, index) =>

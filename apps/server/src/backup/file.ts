@@ -110,10 +110,10 @@ async function* entriesOf(file: FileHandle, end: number): AsyncGenerator<Entry, 
   }
 }
 
-/** Checks the whole file before `use` sees any of it. */
+/** Checks the whole file before `load` sees any of it. */
 export async function readBackup<T>(
   path: string,
-  use: (manifest: Manifest, entries: AsyncIterable<Entry>) => Promise<T>,
+  load: (manifest: Manifest, entries: AsyncIterable<Entry>) => Promise<T>,
 ): Promise<T> {
   const file = await fs.open(path);
   try {
@@ -126,7 +126,7 @@ export async function readBackup<T>(
     const first = (await isWhole(file, end)) ? (await entries.next()).value : undefined;
     if (!first || !('manifest' in first))
       throw new SetupError(`${path} has been cut short or altered: its checksum does not match. Use another copy.`);
-    return await use(first.manifest, entries);
+    return await load(first.manifest, entries);
   } finally {
     await file.close();
   }
