@@ -4,6 +4,7 @@ import type { LinkType } from '@team-gantt/core/model/schemas';
 import { NO_CRITERIA, type Criteria } from './find/criteria';
 import type { RowId } from './scene/listing';
 import type { Preview } from './scene/preview';
+import { NO_ROW, type Reach } from './scene/reach';
 import type { PlaceId, Row } from './scene/scene';
 
 /** What a gesture draws over the rows. `x` and `y` are in pixels from day 0 and row 0. */
@@ -36,6 +37,8 @@ export type Popup =
 export interface ChartState {
   /** Rises whenever the scene changes. */
   revision: number;
+  /** Rows outside `reach` still look as they did at the revision `since`. */
+  changed: { since: number; reach: Reach };
   /** The row that has the keyboard. Commands act on it unless tasks are `picked`. */
   selected: RowId | null;
   picked: Picked | null;
@@ -60,6 +63,7 @@ export interface ChartState {
 
 export const FIRST_STATE: ChartState = {
   revision: 0,
+  changed: { since: 0, reach: NO_ROW },
   selected: null,
   picked: null,
   hovered: null,

@@ -8,6 +8,7 @@ import { today } from '@/data/today';
 import { FIRST_STATE, type ChartState, type Typing } from './chart-state';
 import type { Criteria } from './find/criteria';
 import { sectionsNear } from './scene/near';
+import { EVERY_ROW, joined, NO_ROW, reachOfWrite } from './scene/reach';
 import { idOf, indexOf, Scene, type Row } from './scene/scene';
 import { lastPosition, rememberPosition } from './viewport/last-position';
 import { TILE_ROWS, type Metrics } from './viewport/metrics';
@@ -170,7 +171,9 @@ export class Chart {
       event.type === 'written' &&
       (event.rows.views.length > 0 ||
         (after?.node && event.moved.get(after.section.id)?.some((node) => isWithin(after.node, node))));
-    this.sceneChanged(after && before !== undefined && !leftItsPlace ? indexOf(after) - before : 0);
+    // Any edit can move the critical path anywhere.
+    const reach = event.type === 'written' && !this.state.showsCritical ? reachOfWrite(this.scene, event) : EVERY_ROW;
+    this.sceneChanged(after && before !== undefined && !leftItsPlace ? indexOf(after) - before : 0, reach);
   }
 
   private renewScene(): void {
@@ -179,9 +182,15 @@ export class Chart {
     if (typing?.kind === 'add') this.scene.holdOpen(typing.place);
   }
 
-  private sceneChanged(rowsGainedAbove = 0): void {
+  private sceneChanged(rowsGainedAbove = 0, reach = EVERY_ROW): void {
     this.viewport.setRowCount(this.scene.rowCount, rowsGainedAbove);
-    this.set({ revision: this.state.revision + 1 });
+    const { changed } = this.state;
+    const revision = this.state.revision + 1;
+    this.set({
+      revision,
+      changed:
+        reach === EVERY_ROW ? { since: revision, reach: NO_ROW } : { ...changed, reach: joined(changed.reach, reach) },
+    });
     this.loadInView();
   }
 

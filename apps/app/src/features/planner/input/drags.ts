@@ -2,12 +2,13 @@
 import { clampDay, FIRST_DAY, LAST_DAY } from '@team-gantt/core/model/day';
 import type { LinkType } from '@team-gantt/core/model/schemas';
 import { lengthOf } from '@team-gantt/core/rules/rollup';
-import { flatten, type TaskNode } from '@team-gantt/core/state/nodes';
+import type { TaskNode } from '@team-gantt/core/state/nodes';
 import { setPrefs } from '@/data/prefs';
 import type { Chart } from '../chart';
 import { canLink, moveTasks, placeProject, placeTasks, resizeTask } from '../edits';
 import { clamp } from '../scene/clamp';
 import { dropAt } from '../scene/drop';
+import { EVERY_ROW, reachOfDrag } from '../scene/reach';
 import { outermost, placed } from '../scene/rearrange';
 import { idOf, indexOf, type Row, type TaskRow } from '../scene/scene';
 import { stretchOfBar } from '../scene/stretch';
@@ -34,27 +35,13 @@ function current(chart: Chart, row: Row): TaskRow | undefined {
 export const draggedWith = (chart: Chart, row: TaskRow): Batch[] =>
   isPicked(chart, row) ? targetsOf(chart) : [{ section: row.section, nodes: [row.node] }];
 
-const EVERY_ROW = [0, Infinity] as const;
-
-function reachOf({ section, node }: TaskRow): [number, number] {
-  let [top, bottom] = [Infinity, -Infinity];
-  for (const each of flatten([node])) {
-    for (const end of [each, ...each.edges.flatMap((edge) => [edge.from, edge.to])]) {
-      if (!section.rows?.has(end)) continue;
-      top = Math.min(top, section.rowOf(end));
-      bottom = Math.max(bottom, section.rowOf(end));
-    }
-  }
-  return [top - 1, bottom + 1];
-}
-
 export function dragBar(chart: Chart, row: TaskRow, part: 'bar' | 'start' | 'end', origin: Point): Drag {
   const dayAt = (point: Point) => onGrid(chart, point).x / chart.viewport.dayWidth;
   const held = part === 'end' ? 'endDate' : 'startDate';
   // Measured from the day under the pointer, so that the bar stays there if someone else moves the task meanwhile.
   const grip = dayAt(origin) - row.node.summary[held];
   const along = part === 'bar' && isPicked(chart, row) ? chart.state.picked?.ids : undefined;
-  let reach = { revision: chart.state.revision, rows: reachOf(row) };
+  let reach = { revision: chart.state.revision, rows: reachOfDrag(row.section, row.node) };
   let [startShift, endShift] = [0, 0];
   return {
     scrolls: { x: true },
@@ -62,7 +49,7 @@ export function dragBar(chart: Chart, row: TaskRow, part: 'bar' | 'start' | 'end
       const now = current(chart, row);
       if (!now) return chart.set({ preview: null });
       const { revision } = chart.state;
-      if (reach.revision !== revision) reach = { revision, rows: reachOf(now) };
+      if (reach.revision !== revision) reach = { revision, rows: reachOfDrag(now.section, now.node) };
       const { summary } = now.node;
       const slack = lengthOf(summary) - 1;
       const least = part === 'end' ? -slack : FIRST_DAY - summary.startDate;

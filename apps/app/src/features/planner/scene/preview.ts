@@ -1,5 +1,6 @@
 import type { Dates } from '@team-gantt/core/model/records';
 import type { TaskNode } from '@team-gantt/core/state/nodes';
+import type { Reach } from './reach';
 
 /** A bar in mid-drag, with all that lies under it. The shifts are in days and need not be whole. */
 export interface Preview {
@@ -8,8 +9,8 @@ export interface Preview {
   along?: { has(taskId: string): boolean };
   startShift: number;
   endShift: number;
-  /** The first and the last chart row that look different because of it. */
-  reach: readonly [number, number];
+  /** The rows that look different because of it. */
+  reach: Reach;
 }
 
 const isDragged = (node: TaskNode | null, preview: Preview): boolean =>

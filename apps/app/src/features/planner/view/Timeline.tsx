@@ -13,7 +13,7 @@ import { LiftedRow } from './LiftedRow';
 import { useLook } from './look';
 import { Marks } from './Marks';
 import { BarTile } from './rows/BarTile';
-import { PinnedTile } from './rows/PinnedTile';
+import { isAtEdge, PinnedTile } from './rows/PinnedTile';
 import { Tiles } from './rows/Tiles';
 import { Shell } from './shell/Shell';
 import { TitleEditor } from './TitleEditor';
@@ -55,7 +55,7 @@ export function Timeline({ chart, metrics }: { chart: Chart; metrics: Metrics })
         pinned={
           measured && (
             <>
-              <Tiles canvas={canvas} holidays={showsCritical && byRegion} Tile={PinnedTile} />
+              <Tiles canvas={canvas} holidays={showsCritical && byRegion} Tile={PinnedTile} minds={isAtEdge} />
               {byPerson && <PersonRows canvas={canvas} layer="names" />}
               <LiftedRow canvas={canvas} />
             </>

@@ -14,6 +14,9 @@ interface CellProps extends DayRange {
   canvas: Canvas;
 }
 
+/** Asks for one of the first seven days, whose texts are kept. */
+const initialOf = (day: Day) => formatDay(day % 7, 'weekdayInitial');
+
 const Week = memo(function Week({
   canvas,
   firstDay,
@@ -39,7 +42,7 @@ const Week = memo(function Week({
         width={frame.dayWidth}
       >
         <Label fits style={styles.overline} tone={number === 1 && styles.current}>
-          {formatDay(day, number === 1 ? 'month' : 'weekdayInitial')}
+          {number === 1 ? formatDay(day, 'month') : initialOf(day)}
         </Label>
         <Label fits style={styles.dayNumber} tone={tone}>
           {localDigits(number)}

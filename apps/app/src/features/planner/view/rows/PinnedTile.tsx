@@ -1,11 +1,11 @@
 import { Fragment, memo } from 'react';
 import { mayAdd } from '../../rights';
 import { estimateWidth, TITLE_INSET } from '../../scene/captions';
-import { drawnDates } from '../../scene/preview';
+import { drawnDates, type Preview } from '../../scene/preview';
 import type { Row } from '../../scene/scene';
 import { stretchOf } from '../../scene/stretch';
 import { indentOf, TILE_ROWS, trailingWidth } from '../../viewport/metrics';
-import { range, yOfRow } from '../canvas';
+import { range, yOfRow, type Canvas } from '../canvas';
 import { Box } from '../primitives/Primitives';
 import { badgeWidth, captionsOf, trailingRoom } from './bar-layout';
 import { EdgeCaptions } from './EdgeCaptions';
@@ -15,6 +15,19 @@ import { CommentCount, PickMark } from './RowMarks';
 import type { TileProps } from './Tiles';
 
 const SLOTS = range(0, TILE_ROWS);
+
+/** No caption of a bar that keeps this far inside the screen is pinned. */
+const CLEAR_OF_EDGE = 64;
+
+export function isAtEdge({ chart, frame }: Canvas, preview: Preview): boolean {
+  const { position, screen } = chart.viewport.x;
+  const { node, along } = preview;
+  const bars = [node.summary, drawnDates(node, preview)].map((dates) => stretchOf(frame.dayWidth, dates));
+  return (
+    !!along ||
+    bars.some(({ left, right }) => left < position + CLEAR_OF_EDGE || right > position + screen - CLEAR_OF_EDGE)
+  );
+}
 
 /** The part of a few rows that stays put while the days scroll: names, and captions at the screen's edges. */
 export const PinnedTile = memo(function PinnedTile({

@@ -24,19 +24,22 @@ export interface TileProps {
   picked: TaskIds | undefined;
 }
 
+interface TilesProps extends Pick<TileProps, 'canvas' | 'holidays'> {
+  Tile: ComponentType<TileProps>;
+  /** Whether a drag can change how these tiles look. */
+  minds?: (canvas: Canvas, preview: Preview) => boolean;
+}
+
 /** The tiles in view. Scrolling hands the views of a tile that left to the one that came. */
-export function Tiles({
-  canvas,
-  holidays,
-  Tile,
-}: Pick<TileProps, 'canvas' | 'holidays'> & { Tile: ComponentType<TileProps> }) {
+export function Tiles({ canvas, holidays, Tile, minds = () => true }: TilesProps) {
   const { chart, frame } = canvas;
   const firstTile = useViewport(chart, (state) => state.firstTile);
   const endTile = useViewport(chart, (state) => state.endTile);
   const days = useViewport(chart, (state) => state.days);
   const screen = useViewport(chart, (state) => state.screen);
   const revision = useChart(chart, (state) => state.revision);
-  const preview = useChart(chart, (state) => state.preview);
+  const changed = useChart(chart, (state) => state.changed);
+  const preview = useChart(chart, (state) => (state.preview && minds(canvas, state.preview) ? state.preview : null));
   const picked = useChart(chart, (state) => state.picked?.ids);
   const selected = chart.scene.find(useChart(chart, (state) => state.selected));
   const selectedRow = selected ? indexOf(selected) : -1;
@@ -48,7 +51,8 @@ export function Tiles({
     return (
       <Tile
         key={tile % pool}
-        {...{ canvas, firstRow, revision, holidays, days, screen, picked }}
+        {...{ canvas, firstRow, holidays, days, screen, picked }}
+        revision={touches(...changed.reach) ? revision : changed.since}
         preview={preview && touches(...preview.reach) ? preview : null}
         selectedRow={touches(selectedRow, selectedRow) ? selectedRow : null}
       />

@@ -5,6 +5,7 @@ import { hitTest, type Point } from '../../input/hit-test';
 import { Pointer } from '../../input/pointer';
 import { openMenu } from '../../input/taps';
 
+const isZoom = (event: Event) => event instanceof WheelEvent && (event.ctrlKey || event.metaKey);
 const isField = (target: EventTarget | null) => target instanceof HTMLInputElement;
 
 /**
@@ -40,10 +41,11 @@ export function listenToPointers(chart: Chart, element: HTMLElement, grip: HTMLE
   ) => {
     const handle = (event: WindowEventMap[Name]) => {
       if (!(event.target instanceof Node) || !element.contains(event.target) || isField(event.target)) return;
+      if (isZoom(event)) return;
       event.stopPropagation();
       listener?.(event);
     };
-    addEventListener(name, handle, { signal, capture: true, passive: name !== 'wheel' });
+    addEventListener(name, handle, { signal, capture: true, passive: true });
   };
 
   intercept('mousedown');
@@ -105,11 +107,20 @@ export function listenToPointers(chart: Chart, element: HTMLElement, grip: HTMLE
 
   const zoomAt = (dayWidth: number, clientX: number) =>
     viewport.zoomTo(dayWidth, xOf(clientX) - viewport.metrics.nameWidth);
-  intercept('wheel', (event) => {
-    if (!event.ctrlKey && !event.metaKey) return;
+  function onWheel(event: WheelEvent) {
+    if (!isZoom(event)) return;
     event.preventDefault();
     zoomAt(viewport.dayWidth * Math.exp(-Math.max(-25, Math.min(25, event.deltaY)) / 100), event.clientX);
-  });
+  }
+  // The browser holds back each turn of the wheel for a listener that may cancel it, so there is none in mid-scroll.
+  const allowZoom = () => on('wheel', onWheel);
+  allowZoom();
+  intercept('wheel', () => viewport.isMoving && element.removeEventListener('wheel', onWheel));
+  on('keydown', allowZoom, window);
+  signal.addEventListener(
+    'abort',
+    viewport.store.subscribe((now, before) => before.moving && !now.moving && allowZoom()),
+  );
 
   let spread = 0;
   function onTouchMove(event: TouchEvent) {
