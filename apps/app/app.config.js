@@ -19,7 +19,9 @@ function withDomain(config, host) {
 }
 
 /** Adds to app.json what differs between publishers. The settings are in docs/phones.md. */
-module.exports = ({ config }) => {
+module.exports = ({ config: given }) => {
+  // Expo passes app.json in, but knip does not.
+  const config = { ...given, ...require('./app.json').expo };
   const {
     EXPO_PUBLIC_SERVER_URL: server,
     EAS_PROJECT_ID: projectId,

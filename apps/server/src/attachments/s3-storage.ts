@@ -72,7 +72,9 @@ export function s3Storage(s3: S3Settings): FileStorage {
       await upload(s3, path, content);
       const headers = { 'x-amz-copy-source': `/${bucketName}${path}` };
       return {
-        commit: async () => void (await readReply(await s3Request(s3, 'PUT', pathOf(key), { headers }))),
+        async commit() {
+          await readReply(await s3Request(s3, 'PUT', pathOf(key), { headers }));
+        },
         discard: () => removePaths([path]).catch(logAs('A staged upload is left for the sweep.')),
       };
     },

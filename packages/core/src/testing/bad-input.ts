@@ -5,7 +5,10 @@ export const amountOf = (usual) => usual * Number(process.env.FUZZ ?? 1);
 
 /** The same name gives the same numbers. */
 export function dice(name) {
-  const seed = [...`${name} ${process.env.SEED ?? ''}`].reduce((sum, each) => (sum * 31 + each.codePointAt(0)) | 0, 7);
+  const seed = Array.from(`${name} ${process.env.SEED ?? ''}`).reduce(
+    (sum, each) => (sum * 31 + each.codePointAt(0)) | 0,
+    7,
+  );
   let [pool, round] = [[], 0];
   function below(limit) {
     if (pool.length === 0) pool = fc.sample(fc.noBias(fc.nat()), { seed: seed + round++, numRuns: 1000 });
