@@ -19,9 +19,9 @@ function withDomain(config, host) {
 }
 
 /** Adds to app.json what differs between publishers. The settings are in docs/phones.md. */
-module.exports = ({ config: given }) => {
-  // Expo passes app.json in, but knip does not.
-  const config = { ...given, ...require('./app.json').expo };
+module.exports = ({ config }) => {
+  // knip calls this too, without app.json.
+  if (!config.slug) return config;
   const {
     EXPO_PUBLIC_SERVER_URL: server,
     EAS_PROJECT_ID: projectId,
