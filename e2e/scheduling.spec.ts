@@ -73,7 +73,7 @@ test('the chart prints as the pages promised, in place of the app @any-size', as
   await page.getByRole('button', { name: /^Export/ }).click();
   await page.getByRole('radio', { name: 'PDF or print' }).click();
   await button(page, 'Next').click();
-  await page.getByRole('radio', { name: 'Days' }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: 'Days' }).click();
   await expect(page.getByText('6 pages')).toBeVisible();
   await field(page, 'To').fill('1/1/2100');
   await expect(page.getByText('at most 200 pages')).toBeVisible();

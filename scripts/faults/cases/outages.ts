@@ -31,20 +31,22 @@ export const s3Down: Case = async (scene) => {
 };
 
 export const smtpDown: Case = async (scene) => {
-  const inbox = new Map<string | undefined, string>();
+  const inbox: string[] = [];
   let state: 'up' | 'refusing' | 'silent' = 'up';
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 1,
     onConnect: (_session, done) => state !== 'silent' && done(state === 'up' ? null : new Error('Down')),
-    onData: (stream, { envelope }, done) =>
-      void text(stream).then((mail) => inbox.set(envelope.rcptTo[0]?.address, mail) && done()),
+    onData: (stream, _session, done) => void text(stream).then((mail) => inbox.push(mail) && done()),
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   scene.atEnd(() => smtp.close());
   const readCode = (email: string) =>
-    until('a code had arrived', () => /code is (\d{8})/.exec(inbox.get(email) ?? '')?.[1]);
+    until(
+      'a code had arrived',
+      () => /code is (\d{8})/.exec(inbox.filter((mail) => mail.includes(`To: ${email}`)).join())?.[1],
+    );
   const SMTP_URL = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
   const node = await scene.node({ ...PUBLIC, SMTP_URL }).start();
   const crew = await scene.crew([node], readCode);
