@@ -94,19 +94,28 @@ export function Menu({ anchor, ...menu }: MenuProps) {
   );
 }
 
-interface MenuTriggerProps extends Pick<MenuProps, 'label' | 'items'> {
+interface MenuTriggerProps extends Pick<MenuProps, 'label'> {
+  /** A function is asked only while the menu is open, so the button need not follow what its items depend on. */
+  items: MenuProps['items'] | (() => MenuProps['items']);
   /** Spread the props on a `Button` or an `IconButton`. */
   children: (props: { ref: RefObject<View | null>; onPress: () => void; 'aria-expanded': boolean }) => ReactNode;
 }
 
 /** A button together with the menu that it opens. */
-export function MenuTrigger({ children, ...menu }: MenuTriggerProps) {
+export function MenuTrigger({ children, label, items }: MenuTriggerProps) {
   const ref = useRef<View>(null);
   const [open, setOpen] = useState(false);
   return (
     <>
       {children({ ref, onPress: () => setOpen(true), 'aria-expanded': open, ...webProps({ 'aria-haspopup': 'menu' }) })}
-      {open && <Menu {...menu} anchor={ref} onClose={() => setOpen(false)} />}
+      {open && (
+        <Menu
+          label={label}
+          items={typeof items === 'function' ? items() : items}
+          anchor={ref}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -95,37 +95,38 @@ function MoreMenu({ chart, empty }: Pick<ToolbarProps, 'chart' | 'empty'>) {
   const { t } = useLingui();
   const layout = useLayout();
   const phone = layout === 'phone';
-  const zoom = useViewport(chart, (state) => zoomOf(state.frame.dayWidth));
-  const showsCritical = useChart(chart, (state) => state.showsCritical);
-  const rowSelected = useChart(chart, () => applies(chart, 'menu'));
-  const history = useHistory((steps) => phone && steps);
   const hasArchived = useHasArchived();
   const several = useReplica((state) => state.projects().length > 1);
-  const byPerson = useChart(chart, (state) => state.criteria.byPerson);
-  const item = (name: CommandName) => commandItem(chart, name);
-  const items = grouped(
-    history
-      ? [
-          { ...item('undo'), icon: Undo, disabled: !history.undo },
-          { ...item('redo'), icon: Redo, disabled: !history.redo },
-        ]
-      : [],
-    layout === 'desktop' || empty ? [] : ZOOMS.map((level) => ({ ...item(level), checked: level === zoom })),
-    several && !byPerson ? [item('collapseAll'), item('expandAll')] : [],
-    [
-      rowSelected && item('menu'),
-      !empty && { label: t`Select tasks`, onSelect: () => startPicking(chart) },
-      !empty && { ...item('critical'), checked: showsCritical },
-      hasArchived && { label: t`Archived projects`, onSelect: () => void showPanel({ kind: 'archived' }) },
-      Platform.OS === 'web' && !phone && !empty && item('keys'),
-    ],
-  );
+  if (empty && !phone && !hasArchived) return null;
+
+  function items() {
+    const { criteria, showsCritical } = chart.state;
+    const history = useHistory.getState();
+    const zoom = zoomOf(chart.viewport.dayWidth);
+    const item = (name: CommandName) => commandItem(chart, name);
+    return grouped(
+      phone
+        ? [
+            { ...item('undo'), icon: Undo, disabled: !history.undo },
+            { ...item('redo'), icon: Redo, disabled: !history.redo },
+          ]
+        : [],
+      layout === 'desktop' || empty ? [] : ZOOMS.map((level) => ({ ...item(level), checked: level === zoom })),
+      several && !criteria.byPerson ? [item('collapseAll'), item('expandAll')] : [],
+      [
+        applies(chart, 'menu') && item('menu'),
+        !empty && { label: t`Select tasks`, onSelect: () => startPicking(chart) },
+        !empty && { ...item('critical'), checked: showsCritical },
+        hasArchived && { label: t`Archived projects`, onSelect: () => void showPanel({ kind: 'archived' }) },
+        Platform.OS === 'web' && !phone && !empty && item('keys'),
+      ],
+    );
+  }
+
   return (
-    items.length > 0 && (
-      <MenuTrigger label={t`More`} items={items}>
-        {(props) => <IconButton {...props} icon={Ellipsis} label={t`More`} />}
-      </MenuTrigger>
-    )
+    <MenuTrigger label={t`More`} items={items}>
+      {(props) => <IconButton {...props} icon={Ellipsis} label={t`More`} />}
+    </MenuTrigger>
   );
 }
 
