@@ -36,6 +36,8 @@ export function ThreadHeader({ conversation, onBack, onLeft }: ThreadHeaderProps
     project?.name,
     isGroup && !closed && plural(memberIds.length, { one: '# member', other: '# members' }),
   ];
+  // A phone's header has no room for the sentence.
+  const offline = onBack ? t`Offline` : t`Offline. Messages will be sent later.`;
   return (
     <View style={[styles.header, onBack && styles.withBack]}>
       {onBack && <IconButton icon={ArrowBack} label={t`Back`} tone="text" onPress={onBack} />}
@@ -44,8 +46,8 @@ export function ThreadHeader({ conversation, onBack, onLeft }: ThreadHeaderProps
         <Text role="heading" aria-level={onBack ? 1 : 2} variant="strong" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption" tone={online ? 'muted' : 'due'} numberOfLines={online ? 1 : 2}>
-          {online ? details.filter(Boolean).join(' · ') : t`Offline. Messages will be sent later.`}
+        <Text variant="caption" tone={online ? 'muted' : 'due'} numberOfLines={1}>
+          {online ? details.filter(Boolean).join(' · ') : offline}
         </Text>
       </View>
       {!closed && (
