@@ -19,7 +19,7 @@ import { invite } from './invite';
 import { NewLink } from './NewLink';
 
 const format = (time: string, options?: Intl.DateTimeFormatOptions) =>
-  new Date(time).toLocaleString(formatLocale(), { month: 'short', day: 'numeric', calendar: 'gregory', ...options });
+  new Date(time).toLocaleString(formatLocale(), { month: 'long', day: 'numeric', calendar: 'gregory', ...options });
 
 export function InviteLinks({ project: { id: projectId, name, members } }: { project: Project }) {
   const { t } = useLingui();

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { allows, FEATURE_TIERS, TIERS, type Feature, type Tier } from '@team-gantt/core/rules/plans';
 import Check from 'lucide-react-native/icons/check';
+import Endless from 'lucide-react-native/icons/infinity';
 import Minus from 'lucide-react-native/icons/minus';
 import { View } from 'react-native';
 import { TIER_NAMES } from '@/i18n/tiers';
@@ -29,9 +30,14 @@ export function PlanTable({ current, suggested, wanted }: PlanTableProps) {
     const { limit } = words[feature];
     const included = allows(tier, feature);
     if (limit !== undefined) {
-      return (
-        <Text variant="caption" tone={included ? 'text' : 'muted'} style={styles.centred}>
-          {included ? t`Unlimited` : i18n.number(limit)}
+      // The word is too long for the column in many languages.
+      return included ? (
+        <View accessible role="img" aria-label={t`Unlimited`}>
+          <Endless size={20} color={color.accent} />
+        </View>
+      ) : (
+        <Text variant="caption" tone="muted">
+          {i18n.number(limit)}
         </Text>
       );
     }
@@ -52,7 +58,11 @@ export function PlanTable({ current, suggested, wanted }: PlanTableProps) {
       <View role="row" style={styles.row}>
         <View role="cell" style={styles.name} />
         {TIERS.map((tier) => (
-          <View key={tier} role="columnheader" style={[styles.cell, styles.head, tier === suggested && styles.lit]}>
+          <View
+            key={tier}
+            role="columnheader"
+            style={[styles.cell, tier === 'starter' && styles.wide, styles.head, tier === suggested && styles.lit]}
+          >
             <Text variant="label" tone={tier === suggested ? 'accent' : 'text'} style={[styles.centred, styles.bold]}>
               {t(TIER_NAMES[tier])}
             </Text>
@@ -77,7 +87,12 @@ export function PlanTable({ current, suggested, wanted }: PlanTableProps) {
             <View
               key={tier}
               role="cell"
-              style={[styles.cell, tier === suggested && styles.lit, feature === FEATURES.at(-1) && styles.foot]}
+              style={[
+                styles.cell,
+                tier === 'starter' && styles.wide,
+                tier === suggested && styles.lit,
+                feature === FEATURES.at(-1) && styles.foot,
+              ]}
             >
               {renderValue(feature, tier)}
             </View>
@@ -92,7 +107,8 @@ const useStyles = makeStyles(({ color }) => ({
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1, borderColor: color.line },
   name: { flex: 1.7, justifyContent: 'center', paddingVertical: 4 },
-  cell: { flex: 1, minHeight: 32, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
+  wide: { flex: 1.25 },
+  cell: { flex: 0.9, minHeight: 32, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
   head: {
     paddingVertical: 8,
     justifyContent: 'flex-end',

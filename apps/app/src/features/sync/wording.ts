@@ -1,8 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
-import { toIso } from '@team-gantt/core/model/day';
 import type { ArgsOf } from '@team-gantt/core/mutations/run';
 import type { NotSent, Operation } from '@team-gantt/core/sync/commit';
 import { describeRefusal } from '@/data/refusals';
+import { formatDay } from '@/i18n/dates';
+import { i18n } from '@/i18n/setup';
 
 export const describeReason = ({ refusal }: NotSent): string =>
   refusal.code === 'not_member' ? t`You are no longer a member of this project.` : describeRefusal(refusal);
@@ -33,9 +34,9 @@ export function contentOf(operation: Operation): string {
   const lines = written.map(({ title, startDate, endDate, progress, description }) =>
     [
       title,
-      startDate !== undefined && toIso(startDate),
-      endDate !== undefined && toIso(endDate),
-      progress !== undefined && `${progress}%`,
+      startDate !== undefined && formatDay(startDate, 'medium'),
+      endDate !== undefined && formatDay(endDate, 'medium'),
+      progress !== undefined && i18n.number(progress / 100, { style: 'percent' }),
       description,
     ]
       .filter(Boolean)

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   code: { alignItems: 'center' },
   note: { textAlign: 'center', fontVariant: ['tabular-nums'] },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, flexBasis: 120 },
+  button: { flexGrow: 1 },
 });
