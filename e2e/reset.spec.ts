@@ -86,6 +86,8 @@ test('a reset reaches every tab, and a reply that comes after it writes nothing 
 
   let reachable = false;
   await context.route('**/sync', (route) => (reachable ? route.fallback() : route.abort()));
+  // A tab behind another draws once a second, and each click waits for two frames.
+  await page.bringToFront();
   await createTask(page, 'Unsent');
   await myPage(page);
   await button(page, 'Reset app').click();
@@ -100,7 +102,9 @@ test('a reset reaches every tab, and a reply that comes after it writes nothing 
     const response = await route.fetch();
     replies.push(() => route.fulfill({ response }).catch(() => {}));
   });
+  await other.bringToFront();
   await createTask(other, 'Late');
+  await page.bringToFront();
   await expect.poll(() => replies.length).toBeGreaterThan(0);
   await context.route(
     (url) => url.pathname === '/',

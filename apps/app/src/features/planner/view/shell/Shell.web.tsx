@@ -18,7 +18,6 @@ const SCROLLER: CSSProperties = {
   userSelect: 'none',
   WebkitUserSelect: 'none',
   WebkitTouchCallout: 'none',
-  outline: 'none',
   contain: 'strict',
   willChange: 'scroll-position',
 };
