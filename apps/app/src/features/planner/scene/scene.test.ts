@@ -35,10 +35,13 @@ it('shows the same rows and links after any edits as a walk over everything does
       if (!outcome.refusal) history.record(outcome);
       if (step[1] % 7 === 0) history.step('undo');
 
-      const expected = state.projects().flatMap(({ id }) => {
-        const ids = unfold(state, state.tree(id).roots).map((node) => node.task.id);
-        return state.isCollapsed(id) ? ['project'] : ['project', ...(ids.length > 0 ? ids : ['empty'])];
-      });
+      const expected = state
+        .projects()
+        .filter(({ archived }) => !archived)
+        .flatMap(({ id }) => {
+          const ids = unfold(state, state.tree(id).roots).map((node) => node.task.id);
+          return state.isCollapsed(id) ? ['project'] : ['project', ...(ids.length > 0 ? ids : ['empty'])];
+        });
       const rows = Array.from({ length: scene.rowCount }, (_, index) => scene.rowAt(index));
       expect(rows.map((row) => row.node?.task.id ?? row.kind).join()).toBe(expected.join());
 
