@@ -30,10 +30,18 @@ function emsOf(char: string): number {
   return char <= 'Z' || char === 'm' || char === 'w' ? 0.7 : 0.58;
 }
 
+/** On a phone, each row asks for its title's and its badge's on every frame of sliding. */
+const emsByText = new Map<string, number>();
+
 /** Near enough to choose a layout: measuring would cost a layout pass for every row. */
 export function estimateWidth(text: string, fontSize: number): number {
-  let ems = 0;
-  for (let i = 0; i < text.length && ems < 60; i++) ems += emsOf(text.charAt(i));
+  let ems = emsByText.get(text);
+  if (ems === undefined) {
+    ems = 0;
+    for (let i = 0; i < text.length && ems < 60; i++) ems += emsOf(text.charAt(i));
+    if (emsByText.size > 2000) emsByText.clear();
+    emsByText.set(text, ems);
+  }
   return ems * fontSize;
 }
 

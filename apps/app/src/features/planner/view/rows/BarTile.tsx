@@ -1,6 +1,7 @@
+import type { DayRange } from '@team-gantt/core/model/day';
 import { isMilestone } from '@team-gantt/core/rules/milestone';
 import { memo } from 'react';
-import { drawArrows, type ArrowDrawing } from '../../scene/arrows';
+import { drawArrows } from '../../scene/arrows';
 import { drawnDates } from '../../scene/preview';
 import { stretchOf, stretchOfBar } from '../../scene/stretch';
 import { TILE_ROWS } from '../../viewport/metrics';
@@ -13,27 +14,37 @@ import type { TileProps } from './Tiles';
 
 const SLOTS = range(0, TILE_ROWS);
 
+const drawnStretch = ({ frame }: Canvas, days: DayRange) =>
+  stretchOf(frame.dayWidth, { startDate: days.firstDay, endDate: days.lastDay });
+
+/** Apart from the bars, so that the screen's edges, which move captions on every frame, do not route these again. */
 const Arrows = memo(function Arrows({
-  canvas: { frame, look },
-  x,
-  width,
-  kept,
-  critical,
-  violated,
-}: ArrowDrawing & { canvas: Canvas }) {
+  canvas,
+  firstRow,
+  days,
+  preview,
+}: Omit<TileProps, 'screen' | 'selectedRow' | 'picked'>) {
+  const { chart, frame, look } = canvas;
+  const { rowHeight } = frame.metrics;
+  const drawing = drawArrows(
+    chart.scene,
+    { firstRow, rowCount: TILE_ROWS, rowHeight, dayWidth: frame.dayWidth, ...drawnStretch(canvas, days) },
+    preview,
+    (section) => scheduleOf(canvas, section),
+  );
+  if (!drawing) return null;
   const strokes = [
-    { path: kept, color: look.color.arrow },
-    { path: violated, color: look.color.late },
-    ...(critical ? [{ path: critical, color: look.color.text, width: 2 }] : []),
+    { path: drawing.kept, color: look.color.arrow },
+    { path: drawing.violated, color: look.color.late },
+    ...(drawing.critical ? [{ path: drawing.critical, color: look.color.text, width: 2 }] : []),
   ];
-  const height = TILE_ROWS * frame.metrics.rowHeight;
   return (
     <Lines
       style={look.styles.free}
-      x={x - frame.originX}
+      x={drawing.x - frame.originX}
       y={0}
-      width={width}
-      height={height}
+      width={drawing.width}
+      height={TILE_ROWS * rowHeight}
       strokes={strokes}
       strokeWidth={1.2}
     />
@@ -41,25 +52,11 @@ const Arrows = memo(function Arrows({
 });
 
 /** The part of a few rows that scrolls with the days. */
-export const BarTile = memo(function BarTile({
-  canvas,
-  firstRow,
-  days,
-  screen,
-  preview,
-  selectedRow,
-  picked,
-}: TileProps) {
+export const BarTile = memo(function BarTile({ screen, selectedRow, picked, ...tile }: TileProps) {
+  const { canvas, firstRow, days, preview } = tile;
   const { chart, frame, look } = canvas;
   const { rowHeight } = frame.metrics;
-  const drawn = stretchOf(frame.dayWidth, { startDate: days.firstDay, endDate: days.lastDay });
-  const arrows = drawArrows(
-    chart.scene,
-    { firstRow, rowCount: TILE_ROWS, rowHeight, dayWidth: frame.dayWidth, ...drawn },
-    preview,
-    (section) => scheduleOf(canvas, section),
-  );
-
+  const drawn = drawnStretch(canvas, days);
   const rows = SLOTS.map((slot) => chart.scene.rowAt(firstRow + slot));
   const isPicked = (slot: number) => !!picked?.has(rows[slot]?.node?.task.id ?? '');
 
@@ -118,7 +115,7 @@ export const BarTile = memo(function BarTile({
         SLOTS.filter(isPicked).map((slot) => (
           <Box key={slot} style={look.styles.pickedBand} y={slot * rowHeight} width={frame.contentWidth} />
         ))}
-      {arrows && <Arrows canvas={canvas} {...arrows} />}
+      <Arrows {...tile} />
       {SLOTS.map(barIn)}
     </Box>
   );
