@@ -92,6 +92,8 @@ test('a task of a century draws no more than a task of a week @any-size', async 
   const count = async (task) => {
     const planner = await openPlanner(page, oneProject({ title: 'A', ...task }));
     expect((await planner.bar('A').boundingBox()).width).toBeLessThan(5000);
+    // A day in the margin, which is drawn after the screen.
+    await expect(planner.timeline.getByLabel(/^\w+day, /).nth(55)).toBeAttached();
     const cells = await planner.timeline.getByLabel(/^\w+day, /).count();
     await page.goto('/health');
     await page.evaluate(
@@ -157,6 +159,7 @@ test.describe('in Los Angeles', () => {
     const planner = await openPlanner(page, oneProject({ title: 'A', start: '2026-07-16' }), '2026-07-17T05:00:00Z');
     await expect(page.getByText('Due today')).toBeVisible();
     await (await planner.hand()).drag(await centreOf(planner.bar('A')), planner.dayWidth);
+    await planner.expectDates('A', 'Jul 17', 'Jul 17');
     await page.reload();
     await planner.expectDates('A', 'Jul 17', 'Jul 17');
   });

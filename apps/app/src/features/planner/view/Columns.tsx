@@ -7,6 +7,7 @@ import type { RegionHolidays } from '@/data/holidays';
 import { useWeekStart } from '@/data/week-start';
 import { useChart, useViewport } from '../chart';
 import type { Scene } from '../scene/scene';
+import type { DrawnDays } from '../viewport/drawn';
 import { TILE_ROWS, zoomOf } from '../viewport/metrics';
 import { tilePool } from '../viewport/viewport';
 import { range, xOfDay, yOfRow, type Canvas } from './canvas';
@@ -26,7 +27,7 @@ function breaksIn(workDays: number): { weekday: Weekday; length: number }[] {
 
 interface DaysOffProps {
   canvas: Canvas;
-  days: DayRange;
+  days: DrawnDays;
   workDays: number;
   /** Without these it runs from top to bottom. */
   y?: number;
@@ -57,7 +58,7 @@ export const PeriodLines = memo(function PeriodLines({
   weekStart,
 }: {
   canvas: Canvas;
-  days: DayRange;
+  days: DrawnDays;
   weekStart: Weekday;
 }) {
   const { styles } = look;

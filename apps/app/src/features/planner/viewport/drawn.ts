@@ -7,11 +7,18 @@ import type { ScrollAxis } from './scroll-axis';
 const DAY_MARGIN = 200;
 const DAY_STEP = 700;
 
-export function daysToDraw({ position, screen }: ScrollAxis, dayWidth: number, margins: boolean): DayRange {
-  const margin = margins ? DAY_MARGIN : 0;
-  const step = margins ? Math.ceil(DAY_STEP / dayWidth / 7) * 7 : 1;
-  const firstDay = Math.max(0, Math.floor((position - margin) / dayWidth / step) * step);
-  return { firstDay, lastDay: Math.min(LAST_DAY, firstDay + Math.ceil((screen + 2 * margin) / dayWidth) + step - 1) };
+export interface DrawnDays extends DayRange {
+  /** How many weeks they can touch with their margins. Views are recycled by it, so the margins' coming moves none. */
+  mostWeeks: number;
+}
+
+export function daysToDraw({ position, screen }: ScrollAxis, dayWidth: number, margins: boolean): DrawnDays {
+  const step = Math.ceil(DAY_STEP / dayWidth / 7) * 7;
+  const weeks = Math.ceil(((screen + 2 * DAY_MARGIN) / dayWidth + step) / 7);
+  const from = margins ? Math.floor((position - DAY_MARGIN) / dayWidth / step) * step : Math.floor(position / dayWidth);
+  const firstDay = Math.max(0, from);
+  const count = margins ? weeks * 7 : Math.ceil(screen / dayWidth) + 1;
+  return { firstDay, lastDay: Math.min(LAST_DAY, firstDay + count - 1), mostWeeks: weeks + 1 };
 }
 
 export const mostTiles = (height: number, rowHeight: number): number => Math.ceil(height / (TILE_ROWS * rowHeight)) + 3;

@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { weeksIn } from '../view/header/periods';
 import { metricsFor } from './metrics';
 import { Viewport } from './viewport';
 
@@ -23,10 +24,10 @@ it('draws the screen first, and its margins soon after', () => {
   const viewport = openViewport();
   expect(drawn(viewport)).toEqual({ days: [100, 110], tiles: [10, 15] });
   vi.runAllTimers();
-  expect(drawn(viewport)).toEqual({ days: [84, 126], tiles: [9, 17] });
+  expect(drawn(viewport)).toEqual({ days: [84, 132], tiles: [9, 17] });
 
   viewport.setRowCount(300);
-  expect(drawn(viewport)).toEqual({ days: [84, 126], tiles: [10, 15] });
+  expect(drawn(viewport)).toEqual({ days: [84, 132], tiles: [10, 15] });
   vi.runAllTimers();
   expect(drawn(viewport).tiles).toEqual([9, 17]);
 });
@@ -34,5 +35,14 @@ it('draws the screen first, and its margins soon after', () => {
 it('draws the margins at once when the user scrolls', () => {
   const viewport = openViewport();
   viewport.scrolled(viewport.x.offset, viewport.y.offset + 5);
-  expect(drawn(viewport)).toEqual({ days: [84, 126], tiles: [9, 17] });
+  expect(drawn(viewport)).toEqual({ days: [84, 132], tiles: [9, 17] });
+});
+
+it('keeps each week in its view when the margins come', () => {
+  const viewport = openViewport();
+  const weeks = () => weeksIn(viewport.store.getState().days, 0);
+  const first = weeks();
+  vi.runAllTimers();
+  expect(weeks()).toEqual(expect.arrayContaining(first));
+  expect(new Set(weeks().map(({ slot }) => slot)).size).toBe(weeks().length);
 });

@@ -1,10 +1,10 @@
-import { LAST_DAY, type Day, type DayRange } from '@team-gantt/core/model/day';
+import { LAST_DAY, type Day } from '@team-gantt/core/model/day';
 import type { Dates } from '@team-gantt/core/model/records';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Stretch } from '../scene/captions';
 import { clamp } from '../scene/clamp';
-import { daysToDraw, mostTiles, tilesToDraw } from './drawn';
+import { daysToDraw, mostTiles, tilesToDraw, type DrawnDays } from './drawn';
 import { DAY_WIDTHS, TILE_ROWS, type Metrics } from './metrics';
 import { ScrollAxis } from './scroll-axis';
 
@@ -32,7 +32,7 @@ export interface ViewportState {
   frame: Frame;
   contentHeight: number;
   /** The days and tiles to draw. */
-  days: DayRange;
+  days: DrawnDays;
   firstTile: number;
   endTile: number;
   /** What the screen shows, for captions that keep clear of its edges. Null while those are not kept up. */

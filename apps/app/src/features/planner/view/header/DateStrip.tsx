@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { formatDay } from '@/i18n/dates';
 import { localDigits } from '@/i18n/digits';
 import { useChart } from '../../chart';
+import type { DrawnDays } from '../../viewport/drawn';
 import { zoomOf } from '../../viewport/metrics';
 import { range, xOfDay, type Canvas } from '../canvas';
 import { Box, Label } from '../primitives/Primitives';
@@ -82,7 +83,7 @@ export function DateStrip({
   holidays,
 }: {
   canvas: Canvas;
-  days: DayRange;
+  days: DrawnDays;
   weekStart: Weekday;
   holidays: Holidays;
 }) {

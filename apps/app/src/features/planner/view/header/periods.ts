@@ -1,4 +1,5 @@
 import { partsOf, startOfMonth, startOfWeek, type Day, type DayRange, type Weekday } from '@team-gantt/core/model/day';
+import type { DrawnDays } from '../../viewport/drawn';
 import { range } from '../canvas';
 
 export interface Period extends DayRange {
@@ -8,14 +9,14 @@ export interface Period extends DayRange {
 
 const bySlot = (periods: Period[]) => periods.sort((a, b) => a.slot - b.slot);
 
-export function weeksIn({ firstDay, lastDay }: DayRange, weekStart: Weekday): Period[] {
+export function weeksIn({ firstDay, lastDay, mostWeeks }: DrawnDays, weekStart: Weekday): Period[] {
   const first = startOfWeek(firstDay, weekStart);
   const count = Math.floor((lastDay - first) / 7) + 1;
   return bySlot(
     range(0, count).map((i) => ({
       firstDay: first + 7 * i,
       lastDay: first + 7 * i + 6,
-      slot: (Math.floor(first / 7) + 1 + i) % count,
+      slot: (Math.floor(first / 7) + 1 + i) % mostWeeks,
     })),
   );
 }
