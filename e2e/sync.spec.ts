@@ -86,7 +86,7 @@ test.describe('by mouse', { tag: '@any-size' }, () => {
     await putTasks({ id: roof, assigneeId });
     await ben.page.reload();
     await ben.button('1 not sent').click();
-    await expect(ben.page.getByRole('group', { name: 'Change “Roof” in “House”' })).toContainText('2027-06-02');
+    await expect(ben.page.getByRole('group', { name: 'Change “Roof” in “House”' })).toContainText('Jun 2, 2027');
     await ben.button('Retry').click();
     await expect(ben.page.getByText('Nothing is left here')).toBeVisible();
     await ada.expectDates('Roof', 'Jun 2', 'Jun 4');
