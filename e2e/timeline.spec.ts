@@ -77,15 +77,15 @@ test('each project is shaded for its own region @any-size', async ({ page }) => 
     { name: 'Tokyo', holidayRegion: 'JP', tasks: [{ title: 'B' }] },
   ];
   const planner = await openPlanner(page, { projects });
-  const { x } = await centreOf(page.getByLabel('Monday, May 31, 2027, Spring bank holiday'));
   const shaded = async (title) => {
+    const { x } = await centreOf(page.getByLabel('Monday, May 31, 2027, Spring bank holiday'));
     const { y } = await centreOf(planner.bar(title));
     const boxes = await page
       .getByTestId('holiday')
       .evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON()));
     return boxes.some((box) => box.left < x && x < box.right && box.top < y && y < box.bottom);
   };
-  expect([await shaded('A'), await shaded('B')]).toEqual([true, false]);
+  await expect.poll(async () => [await shaded('A'), await shaded('B')]).toEqual([true, false]);
 });
 
 test('a task of a century draws no more than a task of a week @any-size', async ({ page }) => {

@@ -4,8 +4,8 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { Suspense, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Suspense, useEffect, useRef, useState, type RefObject } from 'react';
+import { Platform, StyleSheet, type View } from 'react-native';
 import { notify } from '@/data/notices';
 import { replica, useReplica } from '@/data/replica';
 import { useSession } from '@/data/session';
@@ -34,10 +34,12 @@ function useLasting(condition: boolean): boolean {
 }
 
 /** Says why, each time the server refuses an edit. */
-function useRefusalNotices(onView: (open: true) => void) {
+function useRefusalNotices(indicator: RefObject<View | null>, onView: (open: true) => void) {
   const { t } = useLingui();
   useEffect(() => {
     function view() {
+      // The toast goes, so the focus needs another place to come back to.
+      if (Platform.OS === 'web') indicator.current?.focus();
       notify(null);
       onView(true);
     }
@@ -55,7 +57,7 @@ function useRefusalNotices(onView: (open: true) => void) {
         action: { label: t({ message: 'View', comment: 'Button' }), run: view },
       });
     });
-  }, [t, onView]);
+  }, [t, indicator, onView]);
 }
 
 function Indicator() {
@@ -69,7 +71,8 @@ function Indicator() {
   const refused = useReplica(() => replica.notSent.length);
   const syncing = useLasting(busy || unsent > 0);
   const [listOpen, setListOpen] = useState(false);
-  useRefusalNotices(setListOpen);
+  const indicator = useRef<View>(null);
+  useRefusalNotices(indicator, setListOpen);
 
   let [Glyph, label] = [CloudCheck, t`Synced`];
   if (refused > 0) [Glyph, label] = [CloudAlert, plural(refused, { one: '# not sent', other: '# not sent' })];
@@ -95,7 +98,7 @@ function Indicator() {
 
   return (
     <>
-      <Touchable aria-label={label} onPress={onPress} style={styles.indicator}>
+      <Touchable ref={indicator} aria-label={label} onPress={onPress} style={styles.indicator}>
         <Glyph size={ICON} color={color[tone]} />
         {(roomy || count > 0) && (
           <Text variant="label" tone={tone} numberOfLines={1}>
