@@ -26,6 +26,8 @@ test('3: dragging a bar two days moves its task, for good', async ({ page }) => 
   const planner = await openPlanner(page, oneProject(ROOF));
   await (await planner.hand()).drag(await centreOf(planner.bar('Roof')), 2 * planner.dayWidth);
   await planner.expectDates('Roof', 'Jun 5', 'Jun 7');
+  // Until it is stored, the page would ask before a reload.
+  await expect.poll(planner.writes).toBe(2);
   await page.reload();
   await planner.expectDates('Roof', 'Jun 5', 'Jun 7');
 });

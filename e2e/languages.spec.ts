@@ -31,6 +31,7 @@ test.describe('in Arabic', () => {
     }
     await hand.release();
     await planner.expectDays('Roof', '٥', '٧');
+    await expect.poll(planner.writes).toBe(2);
     await page.reload();
     await planner.expectDays('Roof', '٥', '٧');
   });

@@ -160,6 +160,7 @@ test.describe('in Los Angeles', () => {
     await expect(page.getByText('Due today')).toBeVisible();
     await (await planner.hand()).drag(await centreOf(planner.bar('A')), planner.dayWidth);
     await planner.expectDates('A', 'Jul 17', 'Jul 17');
+    await expect.poll(planner.writes).toBe(2);
     await page.reload();
     await planner.expectDates('A', 'Jul 17', 'Jul 17');
   });

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { depthOf } from '@team-gantt/core/state/nodes';
-import { useEffect, useRef, useState } from 'react';
-import { View, type TextInput } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { Platform, View, type TextInput } from 'react-native';
 import { reportRefusal } from '@/data/mutate';
 import { Input } from '@/ui/Input';
 import { isImeKey, type KeyEvent } from '@/ui/keys';
@@ -21,6 +21,12 @@ function Editor({ canvas: { chart, frame }, typing }: { canvas: Canvas; typing: 
   // The Paywall takes the focus away, and closing does too; neither means that the user left the field.
   const busy = useRef(false);
   const row = typingRow(chart, typing);
+
+  // react-native-web selects a moment after the focus, by when a quick typist has begun.
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web' && typing.kind === 'rename')
+      (input.current as unknown as HTMLInputElement | null)?.select();
+  }, [typing.kind]);
 
   // A phone's keyboard makes the screen shorter.
   useEffect(() => showTyping(chart), [chart, frame.height]);
@@ -76,7 +82,7 @@ function Editor({ canvas: { chart, frame }, typing }: { canvas: Canvas; typing: 
         value={title}
         onChangeText={setTitle}
         autoFocus
-        selectTextOnFocus={typing.kind === 'rename'}
+        selectTextOnFocus={typing.kind === 'rename' && Platform.OS !== 'web'}
         enterKeyHint={typing.kind === 'add' ? 'next' : 'done'}
         submitBehavior="submit"
         // The only spelling that react-native-web knows.
