@@ -38,11 +38,10 @@ test('team news shows once across tabs, opens its task, and spares the thread in
   const [ada, ben] = people;
   const comment = (body) => ben.call('PUT', `~/comments/${randomUUID()}`, { taskId, body });
   await standInForSystem(context);
-  await page.goto('/');
+  await Promise.all([page.waitForResponse('**/me/notifications'), page.goto('/')]);
 
   // The question comes after a look at a thread, and not at the start.
   await ada.press(ada.bar('Roof'));
-  await page.waitForResponse('**/me/notifications');
   await page.getByRole('radio', { name: 'Comments' }).click();
   await expect(ada.button('Turn on')).toHaveCount(0);
   await ada.button('Close').click();
