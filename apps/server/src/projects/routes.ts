@@ -1,18 +1,14 @@
 import { PROJECT_COLORS } from '@team-gantt/core/model/colors';
 import { DEFAULTS } from '@team-gantt/core/model/defaults';
-import { isLive, type Project } from '@team-gantt/core/model/records';
-import type { MutationName } from '@team-gantt/core/mutations/run';
+import { type Project } from '@team-gantt/core/model/records';
 import { keyBetween } from '@team-gantt/core/rules/order';
 import { z } from 'zod';
 import type { Api } from '../http/api';
-import { HttpError } from '../http/errors';
 import { openProject, type Planning } from '../sync/open-project';
-import type { Edit, ProjectCopy } from '../sync/project-copy';
 import { projectJson } from '../sync/read-page';
+import { applyOrThrow, liveProject } from '../sync/rest-edits';
 import { linkEdits, linkJson, listLinks } from './links';
 import { listTasks, taskJson } from './list-tasks';
-import { notMember } from './membership';
-import { refusalError } from './refusal-error';
 import {
   linkBody,
   linkReply,
@@ -33,17 +29,6 @@ const replyOf = (project: Project) => ({
   createdAt: new Date(project.createdAt).toISOString(),
   updatedAt: new Date(project.updatedAt).toISOString(),
 });
-
-function liveProject({ project }: ProjectCopy): Project {
-  if (!project) throw notMember();
-  if (!isLive(project)) throw new HttpError(404, 'project_deleted', 'This project has been deleted.');
-  return project;
-}
-
-function apply(copy: ProjectCopy, name: MutationName, args: unknown, edit: Edit): void {
-  const { refusal } = copy.apply(name, args, edit);
-  if (refusal) throw refusalError(refusal);
-}
 
 export function projectRoutes(app: Api, planning: Planning): void {
   const { db, now } = planning;
@@ -80,8 +65,8 @@ export function projectRoutes(app: Api, planning: Planning): void {
       openProject(planning, { projectId: id, userId: user.id, adds: true }, ({ copy, tier }) => {
         const edit = { userId: user.id, tier, stamp: now() };
         const defaults = { color: PROJECT_COLORS[0], holidayRegion: null, sortIndex: keyBetween(null, null) };
-        if (copy.project) apply(copy, 'updateProject', { id: liveProject(copy).id, fields: body }, edit);
-        else apply(copy, 'createProject', { ...defaults, ...body, id }, edit);
+        if (copy.project) applyOrThrow(copy, 'updateProject', { id: liveProject(copy).id, fields: body }, edit);
+        else applyOrThrow(copy, 'createProject', { ...defaults, ...body, id }, edit);
         return replyOf(liveProject(copy));
       }),
   );
@@ -118,7 +103,12 @@ export function projectRoutes(app: Api, planning: Planning): void {
         liveProject(copy);
         const stamp = now();
         const rowStamps = new Map(tasks.map(({ id, updatedAt = stamp }) => [id, Math.min(updatedAt, stamp)]));
-        apply(copy, 'editTasks', taskEdits(projectId, copy.tree, tasks), { userId: user.id, tier, stamp, rowStamps });
+        applyOrThrow(copy, 'editTasks', taskEdits(projectId, copy.tree, tasks), {
+          userId: user.id,
+          tier,
+          stamp,
+          rowStamps,
+        });
         return { tasks: tasks.flatMap(({ id }) => copy.tree.node(id) ?? []).map((node) => taskJson(copy, node)) };
       }),
   );
@@ -153,7 +143,11 @@ export function projectRoutes(app: Api, planning: Planning): void {
     ({ user, params: { projectId }, body: { links } }) =>
       openProject(planning, { projectId, userId: user.id, adds: false }, ({ copy, tier }) => {
         liveProject(copy);
-        apply(copy, 'editTasks', linkEdits(projectId, copy.tree, links), { userId: user.id, tier, stamp: now() });
+        applyOrThrow(copy, 'editTasks', linkEdits(projectId, copy.tree, links), {
+          userId: user.id,
+          tier,
+          stamp: now(),
+        });
         return { links: links.flatMap(({ id }) => copy.tree.edge(id) ?? []).map(({ link }) => linkJson(link)) };
       }),
   );
