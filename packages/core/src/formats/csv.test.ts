@@ -74,6 +74,13 @@ it.each([
   '작업 이름;시작 날짜;종료 날짜;진행률',
   '任务名称;开始时间;完成时间;完成百分比',
   '任務名稱;開始日期;結束日期;進度',
+  'Nazwa zadania;Rozpoczęcie;Zakończenie;% wykonania',
+  'GÖREV ADI;BAŞLANGIÇ;BİTİŞ;İLERLEME',
+  'ΕΡΓΑΣΙΑ;ΕΝΑΡΞΗ;ΛΗΞΗ;ΠΡΟΟΔΟΣ',
+  'Название задачи;Начало;Окончание;% завершения',
+  '\u200Fاسم المهمة;تاريخ البدء;تاريخ الانتهاء;التقدّم',
+  'فعاليت;تاريخ شروع;تاريخ پايان;پيشرفت',
+  'ชื่องาน;วันที่เริ่ม;วันที่สิ้นสุด;ความคืบหน้า',
   'task_name;startDate;DUE-DATE;Percent Complete',
 ])('knows the headers %s', (header) => {
   const { tasks, warnings } = planOf([header, 'A;2027-06-03;2027-06-25;40']);
@@ -86,7 +93,7 @@ it('prefers the more exact of two headers, wherever it stands', () => {
   expect(plan.tasks).toMatchObject([{ title: 'Roof', end: '2027-06-25' }]);
 });
 
-it.each([[['Taak;Aanvang;Einde']], [[]]])('guesses columns from their content, and says so: %j', (header) => {
+it.each([[['Zeregina;Hasiera;Amaiera']], [[]]])('guesses columns from their content, and says so: %j', (header) => {
   const { tasks, warnings } = planOf([...header, 'Dak;2027-06-03;2027-06-25']);
   expect(tasks).toMatchObject([{ title: 'Dak', start: '2027-06-03', end: '2027-06-25' }]);
   expect(warnings.columns_guessed).toHaveLength(3);

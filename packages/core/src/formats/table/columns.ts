@@ -27,10 +27,11 @@ function rolesFromHeaders(headers: string[]): (Role | null)[] {
   const matches = headers.map(matchHeader);
   const best = new Map<Role, number>();
   matches.forEach((match, column) => {
-    if (match && match.rank < (matches[best.get(match.role) ?? -1]?.rank ?? Infinity)) best.set(match.role, column);
+    if (match && match.rank < (matches[best.get(match.meaning) ?? -1]?.rank ?? Infinity))
+      best.set(match.meaning, column);
   });
   return matches.map((match, column) =>
-    match && (REPEATABLE.has(match.role) || best.get(match.role) === column) ? match.role : null,
+    match && (REPEATABLE.has(match.meaning) || best.get(match.meaning) === column) ? match.meaning : null,
   );
 }
 

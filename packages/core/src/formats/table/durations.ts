@@ -1,5 +1,6 @@
 import { isWeekend, type Day } from '../../model/day';
 import { decimal, fold } from './cell-text';
+import { dictionary } from './words';
 
 /** Whether a duration of 5 days skips Saturdays and Sundays. */
 export type DayCount = 'working' | 'calendar';
@@ -10,31 +11,33 @@ export interface Duration {
 }
 
 /** Each unit's length in days. Hours, weeks and months are MS Project's: 8 hours a day, 20 working days a month. */
-const UNITS: [RegExp, Record<DayCount, number>][] = [
-  [/^(|d|dys?|days?|t|tage?|j|jrs?|jours?|dias?|日間?|일|天|个?工作日|個工作日)$/, { working: 1, calendar: 1 }],
-  [/^(w|wks?|weeks?|wochen?|sem|semaines?|semanas?|週間?|周|주)$/, { working: 5, calendar: 7 }],
-  [/^(h|hrs?|hours?|std|stunden?|heures?|horas?|時間|小时|小時|시간)$/, { working: 1 / 8, calendar: 1 / 24 }],
-  [/^(mins?|minutes?|minuten|minutos?|分|分钟|분)$/, { working: 1 / 480, calendar: 1 / 1440 }],
-  [/^(mo|mons?|months?|monate?|mois|mes|meses|[かヶ个個]月|개월)$/, { working: 20, calendar: 30 }],
-];
+const UNITS = {
+  minutes: { working: 1 / 480, calendar: 1 / 1440 },
+  hours: { working: 1 / 8, calendar: 1 / 24 },
+  days: { working: 1, calendar: 1 },
+  weeks: { working: 5, calendar: 7 },
+  months: { working: 20, calendar: 30 },
+};
+
+const unitWord = dictionary<keyof typeof UNITS>('units');
 
 /** More than the supported years hold, in any unit. */
 const MAX_AMOUNT = 1e7;
 
 /** Reads `5`, `5 days`, `1,5 Wochen`, and MS Project's `2 wks?` (estimated) and `3 edays` (elapsed). */
-export function parseDays(text: string, usual: DayCount): Duration | null {
-  const [, digits = '', word = ''] = /^([\d.,]+)\s*([^\d\s.,?]*)\.?\??$/.exec(fold(text)) ?? [];
+export function parseDays(text: string, usual: DayCount, language?: string): Duration | null {
+  const [, digits = '', word = ''] = /^([\d.,]+)\s*([\p{L}\p{M}]*)\.?\??$/u.exec(fold(text)) ?? [];
   const amount = decimal(digits);
   const elapsed = /^e./.test(word);
-  const unit = UNITS.find(([pattern]) => pattern.test(elapsed ? word.slice(1) : word));
+  const unit = word === '' ? 'days' : unitWord(elapsed ? word.slice(1) : word, language)?.meaning;
   if (amount === null || amount > MAX_AMOUNT || !unit) return null;
   const count = elapsed ? 'calendar' : usual;
-  return { days: amount * unit[1][count], count };
+  return { days: amount * UNITS[unit][count], count };
 }
 
 /** In whole days: a milestone, or a task of a few hours, still takes its day. */
-export function parseDuration(text: string, usual: DayCount): Duration | null {
-  const duration = parseDays(text, usual);
+export function parseDuration(text: string, usual: DayCount, language?: string): Duration | null {
+  const duration = parseDays(text, usual, language);
   return duration && { ...duration, days: Math.max(1, Math.ceil(duration.days)) };
 }
 

@@ -53,7 +53,7 @@ export function* readDates(sheet: Sheet, { dateOrder, dayCount = 'working' }: Da
       return { startDate: known, endDate: known };
     }
 
-    const duration = parseDuration(text, dayCount) ?? refuse({ code: 'bad_duration', row, text });
+    const duration = parseDuration(text, dayCount, sheet.unitLanguage) ?? refuse({ code: 'bad_duration', row, text });
     const other = otherEnd(known, duration, start === undefined ? -1 : 1);
     if (other < FIRST_DAY || other > LAST_DAY) refuse(badYear({ row, text }));
     sheet.warnings.add(`from_${duration.count}_days`, row, `${sheet.titles[task]} (${text})`);

@@ -30,10 +30,10 @@ const isListOfIds = (text: string) => text.split(' ').every((part) => /^$|\d$/.t
 
 const typeNamed = (word = 'FS') => LINK_TYPES.find((type) => TYPE_WORDS[type].includes(word.toUpperCase()))!;
 
-function writtenLag(sign: string, digits: string, unit: string): WrittenLag | null {
+function writtenLag(sign: string, digits: string, unit: string, language?: string): WrittenLag | null {
   const direction = sign.includes('-') ? -1 : 1;
   if (/^e?%$/.test(unit)) return { amount: direction * decimal(digits)!, unit: 'percent' };
-  const duration = parseDays(digits + unit, 'working');
+  const duration = parseDays(digits + unit, 'working', language);
   return duration && { amount: direction * duration.days, unit: duration.count };
 }
 
@@ -53,7 +53,7 @@ export function readLinks(sheet: Sheet, findTask: FindTask, dates: (Dates | null
     const from = findTask(text.slice(0, match.index), task);
     if (from === undefined) return undefined;
 
-    const written = writtenLag(sign, digits, unit);
+    const written = writtenLag(sign, digits, unit, sheet.unitLanguage);
     if (!written) warnings.add('unread_lag', rows[task]!, text);
     const predecessorLength = () => (dates[from] ? calendar.lengthOf(dates[from]) : 1);
     const setting = { workDays: calendar.workDays, predecessorLength, warnings };

@@ -3,9 +3,10 @@ import { checkPlan } from '../plan/check-plan';
 import type { Plan, PlanTask } from '../plan/plan';
 import { attempt, refuse, type Reading } from '../plan/refusal';
 import { WarningLog } from '../plan/warnings';
-import { fold, isBlank, titleText, unguarded } from './cell-text';
+import { isBlank, titleText, unguarded } from './cell-text';
 import type { Mapping } from './columns';
 import { isDate } from './date-text';
+import { matchHeader } from './header-words';
 import { readDates, type DateOptions } from './read-dates';
 import { readLinks } from './read-links';
 import { readMilestones } from './read-milestones';
@@ -14,6 +15,7 @@ import { readProgress } from './read-progress';
 import { taskFinder } from './references';
 import type { Sheet } from './sheet';
 import type { Row, Table } from './table';
+import { meaningOf } from './words';
 
 const summary = (cells: string[]) =>
   cells
@@ -22,13 +24,11 @@ const summary = (cells: string[]) =>
     .slice(0, 4)
     .join(', ');
 
-const TOTAL = /^((grand )?totals?|sum|summe|gesamt|somme|suma|soma|合計|合计|总计|總計|합계):?$/;
-
 const OWN_HEADERS = 'title,start,end,progress,assignee';
 
 function isTotalRow({ cells }: Row): boolean {
   const label = cells.find((cell) => cell.trim() !== '') ?? '';
-  return TOTAL.test(fold(label)) && !cells.some(isDate);
+  return meaningOf(label) === 'total' && !cells.some(isDate);
 }
 
 /** Keeps the rows that are tasks, and notes the others. */
@@ -67,6 +67,7 @@ function* toSheet(table: Table, { roles, guessed }: Mapping): Steps<Sheet> {
     levels: rows.map(({ level = 0 }) => level),
     isOwnExport,
     from1904: table.from1904,
+    unitLanguage: matchHeader(headers[roles.indexOf('duration')] ?? '')?.language,
     titleCells,
     columns: (role) =>
       used

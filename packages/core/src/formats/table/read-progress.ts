@@ -4,10 +4,9 @@ import { wholePercent } from '../plan/values';
 import { decimal, fold, isBlank } from './cell-text';
 import { isDate } from './date-text';
 import type { Sheet } from './sheet';
+import { meaningOf } from './words';
 
-const DONE =
-  /^(done|completed?|closed|resolved|finished|yes|true|x|✓|✔|erledigt|fertig|abgeschlossen|ja|wahr|terminee?|fait|oui|vrai|(completad|terminad|finalizad|concluid)[oa]|hecho|feito|sim?|完了|완료|已?完成)$/;
-const NOT_BEGUN = /^(no|false|not started|to ?do|open|nein|falsch|offen|non|faux|nao|未着手|未开始)$/;
+const isDone = (cell: string) => ['yes', 'done'].includes(meaningOf(cell) ?? '');
 
 interface Amount {
   value: number;
@@ -19,11 +18,10 @@ function parseAmount(cell: string): Amount | null {
   if (isBlank(cell)) return { value: 0, bare: false };
   const plain = decimal(cell);
   if (plain !== null) return { value: plain, bare: true };
-  const text = fold(cell);
-  if (DONE.test(text)) return { value: 100, bare: false };
-  if (NOT_BEGUN.test(text)) return { value: 0, bare: false };
-  const value = decimal(text.replace('%', '').trim());
-  return value === null ? null : { value, bare: !text.includes('%') };
+  const value = decimal(fold(cell).replace('%', ''));
+  if (value !== null) return { value, bare: false };
+  if (isDone(cell)) return { value: 100, bare: false };
+  return meaningOf(cell) === 'no' ? { value: 0, bare: false } : null;
 }
 
 /** Each task's progress, from 0 to 100. A status such as "Done", or the day it was completed, stands in for a number. */
@@ -43,7 +41,7 @@ export function* readProgress(sheet: Sheet): Steps<number[]> {
 
   const percents = mapInSteps(amounts, ({ value, bare }, task) => {
     const status = statuses[task];
-    if (status && isBlank(cells[task] ?? '')) return DONE.test(fold(status)) || isDate(status) ? 100 : 0;
+    if (status && isBlank(cells[task] ?? '')) return isDone(status) || isDate(status) ? 100 : 0;
     const isFraction = bare && value > 0 && (oneIsAll || value < 1);
     if (isFraction && !plainlyFractions) sheet.warnings.add('progress_as_fraction', sheet.rows[task]!, cells[task]!);
     const percent = isFraction ? value * 100 : value;

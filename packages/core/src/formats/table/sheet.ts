@@ -12,6 +12,8 @@ export interface Sheet {
   /** The app's own export, whose cells mean just what they say. */
   isOwnExport: boolean;
   from1904: boolean;
+  /** That of the duration's header. A lone "t" is a day in German, an hour in Danish and a week in Polish. */
+  unitLanguage: string | undefined;
   /** The trimmed cells of each column that has the role. */
   columns: (role: Role) => string[][];
   warnings: WarningLog;
