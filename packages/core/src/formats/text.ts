@@ -26,3 +26,6 @@ export function* decode(chunks: Iterable<Uint8Array>, size: number, encoding: En
   }
   yield { text: decoder?.decode() ?? '', share: 1 };
 }
+
+/** A copy to keep. V8 cuts a substring as a view, which would hold all of its piece of the file in memory. */
+export const detached = (text: string): string => text && ` ${text}`.slice(1);

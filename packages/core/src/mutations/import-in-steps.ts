@@ -1,14 +1,16 @@
 import { LIMITS } from '../model/limits';
 import type { Change, Task } from '../model/records';
-import { between, type Steps } from '../model/steps';
+import { between, eachInSteps, type Steps } from '../model/steps';
 import { ProjectTree } from '../state/project-tree';
 import type { PlanReader } from '../state/reader';
 import { rowsOf } from '../state/rows';
 import { checkAccess } from './access';
 import { importPlan } from './import-plan';
+import { linkRow } from './links';
 import type { Context } from './mutation';
 import { refuse, Refused } from './refusal';
 import { beginEdit, parse, type ArgsOf, type Outcome } from './run';
+import { needRoom, projectToEdit, taskRow } from './tasks';
 
 const ROWS_PER_PART = 2000;
 
@@ -23,25 +25,31 @@ function* inParts<T>(rows: readonly T[], take: (part: T[]) => void): Steps<void>
 }
 
 /**
- * What `runMutation` gives for `importPlan`, worked out a part at a time. The rows must be a checked plan's, since
- * only the server checks their fields, nesting and loops again: here that would double the time. Throws `NotLoaded`.
+ * What `runMutation` gives for `importPlan`, worked out a part at a time. The rows must be a checked plan's under
+ * fresh ids, since only the server checks their fields, ids, nesting and loops: here that would triple the time.
+ * Throws `NotLoaded`.
  */
 export function* importInSteps(state: PlanReader, args: ImportArgs, context: Context): Steps<Outcome> {
   const { projectId, newProject, tasks = [], links = [] } = args;
   const { scope, outcomeOf } = beginEdit(state, context);
-  const run = (part: Partial<ImportArgs>) => importPlan.run(scope, { projectId, ...part });
   try {
-    run(parse(importPlan.args, { projectId, newProject }));
+    importPlan.run(scope, parse(importPlan.args, { projectId, newProject }));
+    const project = projectToEdit(scope, projectId, tasks);
     if (scope.draft.taskCount(projectId) + tasks.length > LIMITS.tasksPerProject) {
       refuse({ code: 'limit', limit: 'tasksPerProject' });
     }
-    const adding = inParts(tasks, (part) => run({ tasks: part }));
-    const linking = inParts(links, (part) => run({ links: part }));
-    yield* between(0, 0.45, adding);
-    yield* between(0.45, 0.95, linking);
     const changes = scope.draft.changes();
+    const adding = eachInSteps(tasks, (task) =>
+      changes.push({ table: 'tasks', before: null, after: taskRow(scope, project, task) }),
+    );
+    const linking = eachInSteps(links, (link) =>
+      changes.push({ table: 'links', before: null, after: linkRow(scope, projectId, link) }),
+    );
+    yield* between(0, 0.4, adding);
+    yield* between(0.4, 0.8, linking);
+    needRoom(scope, project, tasks.length);
     const checking = inParts(changes, (part) => checkAccess(state, scope, part));
-    yield* between(0.95, 1, checking);
+    yield* between(0.8, 1, checking);
     return outcomeOf(changes);
   } catch (error) {
     if (error instanceof Refused) return { refusal: error.refusal };

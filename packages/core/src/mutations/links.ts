@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { withoutDefaults } from '../model/defaults';
+import { DEFAULTS } from '../model/defaults';
 import { isLive, type Link } from '../model/records';
 import { id, linkFields } from '../model/schemas';
 import { deleted, liveTask, patched, winning, type Scope } from './mutation';
@@ -24,23 +24,21 @@ export function putLinks({ draft }: Scope, projectId: string, links: readonly Li
   }
 }
 
+export function linkRow({ stamp }: Scope, projectId: string, fields: NewLink): Link {
+  const { fromTaskId, toTaskId, type, lag } = fields;
+  const link: Link = { id: fields.id, projectId, fromTaskId, toTaskId, updatedAt: stamp, deletedAt: null };
+  if (type && type !== DEFAULTS.type) link.type = type;
+  if (lag) link.lag = lag;
+  return link;
+}
+
 export function addLinks(scope: Scope, projectId: string, links: readonly NewLink[]): void {
   if (new Set(links.map((link) => link.id)).size < links.length) refuse({ code: 'exists' });
   const rows = links.map((link): Link => {
     if (scope.draft.link(projectId, link.id)) refuse({ code: 'exists' });
     const fromTaskId = liveTask(scope, projectId, link.fromTaskId).id;
     const toTaskId = liveTask(scope, projectId, link.toTaskId).id;
-    const { type, lag } = link;
-    return withoutDefaults({
-      id: link.id,
-      projectId,
-      fromTaskId,
-      toTaskId,
-      type,
-      lag,
-      updatedAt: scope.stamp,
-      deletedAt: null,
-    });
+    return linkRow(scope, projectId, { ...link, fromTaskId, toTaskId });
   });
   putLinks(scope, projectId, rows);
 }

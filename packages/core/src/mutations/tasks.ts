@@ -23,29 +23,44 @@ function needLockedFields(scope: Scope, project: Project, before: Pick<Task, 'de
   if (after.parentId !== before.parentId) scope.need(project, 'parents');
 }
 
+export function taskRow(scope: Scope, project: Project, fields: NewTask): Task {
+  const task: Task = {
+    id: fields.id,
+    projectId: project.id,
+    title: fields.title,
+    description: fields.description ?? NEW_TASK.description,
+    parentId: fields.parentId ?? NEW_TASK.parentId,
+    assigneeId: fields.assigneeId ?? NEW_TASK.assigneeId,
+    startDate: fields.startDate,
+    endDate: fields.endDate,
+    progress: fields.progress ?? NEW_TASK.progress,
+    sortIndex: fields.sortIndex,
+    updatedAt: scope.stamp,
+    deletedAt: null,
+  };
+  if (fields.milestone) task.milestone = true;
+  needLockedFields(scope, project, NEW_TASK, task);
+  return task;
+}
+
+/** Call it before the tasks are in the draft. */
+export function needRoom(scope: Scope, project: Project, count: number): void {
+  if (count > 0 && freeRoom(scope.draft, project) < count) scope.need(project, 'moreTasks');
+}
+
 export function addTasks(scope: Scope, project: Project, tasks: readonly NewTask[]): void {
-  const { draft, stamp } = scope;
-  for (const fields of tasks) {
-    if (draft.task(project.id, fields.id)) refuse({ code: 'exists' });
-    const task: Task = {
-      id: fields.id,
-      projectId: project.id,
-      title: fields.title,
-      description: fields.description ?? NEW_TASK.description,
-      parentId: fields.parentId ?? NEW_TASK.parentId,
-      assigneeId: fields.assigneeId ?? NEW_TASK.assigneeId,
-      startDate: fields.startDate,
-      endDate: fields.endDate,
-      progress: fields.progress ?? NEW_TASK.progress,
-      sortIndex: fields.sortIndex,
-      updatedAt: stamp,
-      deletedAt: null,
-    };
-    if (fields.milestone) task.milestone = true;
-    needLockedFields(scope, project, NEW_TASK, task);
-    draft.putTask(task);
+  const rows = tasks.map((fields) => taskRow(scope, project, fields));
+  needRoom(scope, project, rows.length);
+  for (const task of rows) {
+    if (scope.draft.task(project.id, task.id)) refuse({ code: 'exists' });
+    scope.draft.putTask(task);
   }
-  if (tasks.length > 0 && freeRoom(draft, project) < 0) scope.need(project, 'moreTasks');
+}
+
+/** Refuses tasks for "Received", which takes only those that are shared. */
+export function projectToEdit(scope: Scope, projectId: string, added: readonly NewTask[] = []): Project {
+  const project = editableProject(scope, projectId);
+  return project.received && added.length > 0 ? refuse({ code: 'received_only' }) : project;
 }
 
 /** Deletes the tasks and their links. Subtasks that stay take the place of their deleted ancestor. */
@@ -90,8 +105,7 @@ export const editTasks = defineMutation(
     removeLinks: listOf(id),
   }),
   (scope, args) => {
-    const project = editableProject(scope, args.projectId);
-    if (project.received && args.add?.length) refuse({ code: 'received_only' });
+    const project = projectToEdit(scope, args.projectId, args.add);
     addTasks(scope, project, args.add ?? []);
     for (const edit of args.update ?? []) {
       const before = liveTask(scope, project.id, edit.id);

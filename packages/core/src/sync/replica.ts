@@ -129,9 +129,9 @@ export class Replica {
   *import(args: ImportArgs): Steps<Made | { refusal: Refusal }> {
     const { state, writes, userId } = this;
     const stamp = this.options.now();
-    const outcome = yield* between(0, 0.75, importInSteps(state, args, { ...this.options, userId, stamp }));
+    const outcome = yield* between(0, 0.3, importInSteps(state, args, { ...this.options, userId, stamp }));
     if (outcome.refusal) return outcome;
-    const tree = args.newProject && (yield* between(0.75, 1, treeInSteps(outcome.changes)));
+    const tree = args.newProject && (yield* between(0.3, 1, treeInSteps(outcome.changes)));
     // What it was checked against has changed meanwhile.
     if (state !== this.state || (!tree && writes !== this.writes)) return this.mutate('importPlan', args);
     return this.make({ name: 'importPlan', args, stamp }, outcome, tree);

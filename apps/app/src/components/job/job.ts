@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-const HOLD_MS = 50;
+const HOLD_MS = 80;
 
 let drawnAt = 0;
 

@@ -22,7 +22,7 @@ export async function runImport({ plan, assigneeIds }: Review, to: Destination, 
   if (existing && !(await replica.load([existing]))) return { code: 'missing' };
   const after = (existing && replica.state.tree(existing)?.roots.at(-1)?.task.sortIndex) ?? null;
   const landing = { after, today: today(), assigneeIds, newId: idSeries() };
-  const rows = await runSteps(job, label, between(0, 0.2, importRows(plan, landing)));
+  const rows = await runSteps(job, label, between(0, 0.35, importRows(plan, landing)));
 
   const projectId = existing ?? newId();
   const newProject = existing
@@ -30,7 +30,7 @@ export async function runImport({ plan, assigneeIds }: Review, to: Destination, 
     : { ...blankProject(), name: to.name, workDays: plan.workDays, sortIndex: projectKeyAt(replica.state) };
   const notice = plural(plan.tasks.length, { one: 'Imported # task.', other: 'Imported # tasks.' });
   const adding = mutateImport({ projectId, newProject, ...rows }, notice);
-  const refusal = await runSteps(job, label, between(0.2, 1, adding));
+  const refusal = await runSteps(job, label, between(0.35, 1, adding));
   if (!refusal) reveal({ projectId, taskId: existing ? rows.tasks[0]?.id : undefined });
   return refusal;
 }

@@ -7,7 +7,7 @@ import { EXTRAS, type Extra, type Person, type Plan, type PlanTask } from '../pl
 import { refuse } from '../plan/refusal';
 import { datesFrom, dayReader, readPercent, readTitle } from '../plan/values';
 import type { WarningLog } from '../plan/warnings';
-import type { TextPiece } from '../text';
+import { detached, type TextPiece } from '../text';
 import { readXml, type Attribute, type XmlListener } from '../xml/read-xml';
 import { GanCalendar } from './calendar';
 
@@ -56,7 +56,7 @@ class GanFile implements XmlListener {
   close(name: string, text: string): void {
     const task = this.tasks[this.openTasks.at(-1) ?? -1];
     if (name === 'task') this.openTasks.pop();
-    else if (name === 'notes' && task) task.notes = text.trim();
+    else if (name === 'notes' && task) task.notes = detached(text.trim());
   }
 
   private openTask(attribute: Attribute): void {
@@ -69,7 +69,7 @@ class GanFile implements XmlListener {
     this.times.push({ start: this.readDay({ row, text: attribute('start') }), duration: attribute('duration') });
     tasks.push({
       row,
-      title: readTitle({ row, text: attribute('name') }, this.warnings),
+      title: readTitle({ row, text: detached(attribute('name')) }, this.warnings),
       dates: null,
       progress: readPercent({ row, text: attribute('complete') }),
       milestone: attribute('meeting') === 'true',

@@ -4,6 +4,7 @@ import type { Extra, PlanTask } from '../plan/plan';
 import { refuse } from '../plan/refusal';
 import { readPercent, readTitle, type ReadDay } from '../plan/values';
 import type { WarningLog } from '../plan/warnings';
+import { detached } from '../text';
 import { LINK_TYPE_CODES, START_NO_EARLIER_THAN } from './codes';
 import type { XmlRecord } from './records';
 
@@ -21,6 +22,7 @@ export interface WrittenTask {
   level: number;
   start: Day | undefined;
   finish: Day | undefined;
+  /** Read only in place of a missing date. */
   duration: string;
   links: WrittenLink[];
 }
@@ -65,9 +67,10 @@ export const isNoTask = (record: XmlRecord): boolean =>
 /** `place` counts from 1, and stands in for a missing ID, which is the row that MS Project shows. */
 export function readTask(record: XmlRecord, place: number, readDay: ReadDay, warnings: WarningLog): WrittenTask {
   const row = Number(record.text('ID')) || place;
-  const title = readTitle({ row, text: record.text('Name') }, warnings);
+  const title = readTitle({ row, text: detached(record.text('Name')) }, warnings);
   if (record.isUnset('Active')) warnings.add('inactive', row, title);
-  const duration = record.text('Duration');
+  const start = readDay({ row, text: record.text('Start') || record.text('ManualStart') });
+  const finish = readDay({ row, text: record.text('Finish') || record.text('ManualFinish') });
   return {
     task: {
       row,
@@ -75,16 +78,16 @@ export function readTask(record: XmlRecord, place: number, readDay: ReadDay, war
       dates: null,
       progress: readPercent({ row, text: record.text('PercentComplete') }),
       milestone: record.isSet('Milestone'),
-      notes: record.fields.get('Notes') ?? '',
+      notes: detached(record.untrimmed('Notes')),
       parent: null,
       links: [],
       people: [],
     },
     uid: record.text('UID'),
     level: levelOf(record, row),
-    start: readDay({ row, text: record.text('Start') || record.text('ManualStart') }),
-    finish: readDay({ row, text: record.text('Finish') || record.text('ManualFinish') }),
-    duration,
+    start,
+    finish,
+    duration: start === undefined || finish === undefined ? record.text('Duration') : '',
     links: record.all('PredecessorLink').map((link) => readLink(link, row)),
   };
 }

@@ -2,15 +2,26 @@ import type { XmlListener } from '../xml/read-xml';
 
 /** An element that has children. */
 export class XmlRecord {
-  /** The text of each child that has no children. */
-  readonly fields = new Map<string, string>();
+  /** The children that have no children. Searching these few is quicker than hashing every name in a file. */
+  private readonly fields: string[] = [];
+  private readonly texts: string[] = [];
   readonly children: XmlRecord[] = [];
 
   constructor(readonly name: string) {}
 
-  /** Trimmed, and '' when it is missing. */
+  add(field: string, text: string): void {
+    this.fields.push(field);
+    this.texts.push(text);
+  }
+
+  /** '' when it is missing. */
+  untrimmed(field: string): string {
+    const at = this.fields.indexOf(field);
+    return at < 0 ? '' : this.texts[at]!;
+  }
+
   text(field: string): string {
-    return this.fields.get(field)?.trim() ?? '';
+    return this.untrimmed(field).trim();
   }
 
   isSet(field: string): boolean {
@@ -46,7 +57,7 @@ export function recordListener(root: XmlRecord, onItem: (item: XmlRecord) => voi
     },
     close(name, text, depth) {
       const record = open[depth];
-      if (!record) open[depth - 1]!.fields.set(name, text);
+      if (!record) open[depth - 1]!.add(name, text);
       else if (depth === ITEM_DEPTH) onItem(record);
       else if (depth > ITEM_DEPTH) open[depth - 1]!.children.push(record);
     },

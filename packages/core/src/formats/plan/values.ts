@@ -27,7 +27,10 @@ export type ReadDay = (spot: Spot) => Day | undefined;
 /** It remembers, since a long plan has the same dates many times over. */
 export function dayReader(): ReadDay {
   const known = new Map<string, Day>();
-  return (spot) => known.get(spot.text) ?? (spot.text ? known.set(spot.text, isoDay(spot)).get(spot.text) : undefined);
+  return (spot) => {
+    const date = spot.text.slice(0, 'YYYY-MM-DDT'.length);
+    return known.get(date) ?? (date ? known.set(date, isoDay(spot)).get(date) : undefined);
+  };
 }
 
 /** `days` working days, one at least, from a start or up to an end. `spot` is where the file gives that number. */

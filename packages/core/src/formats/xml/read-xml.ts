@@ -48,8 +48,8 @@ export function* readXml(pieces: Iterable<TextPiece>, listener: XmlListener, eno
   const attribute: Attribute = (name) => {
     const all = attributes();
     let value = all[name];
-    if (name.startsWith(':')) for (const key in all) if (key.endsWith(name)) value = all[key];
-    return unescaped(value ?? '');
+    if (name[0] === ':') for (const key in all) if (key.endsWith(name)) value = all[key];
+    return value ? unescaped(value) : '';
   };
   parser.on('openTag', (name, getAttributes) => {
     if (openNames.length > MAX_DEPTH) refuse({ code: 'broken_xml' });
