@@ -1,6 +1,6 @@
 import { CHAT_ARGS, featureFor, type ChatAction, type ChatActionName } from '@team-gantt/core/chat/operations';
 import type { ChatExchange } from '@team-gantt/core/chat/protocol';
-import { id } from '@team-gantt/core/model/schemas';
+import { id, isId } from '@team-gantt/core/model/schemas';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { invalid } from '@team-gantt/core/mutations/refusal-of';
 import { allows, tierOf } from '@team-gantt/core/rules/plans';
@@ -12,7 +12,7 @@ import type { Db } from '../db/database';
 import { announceNotices, queueNotices } from '../notifications/queue';
 import { restoredChats } from '../recovery/chat';
 import type { Services } from '../services';
-import { isId, malformed, OperationLog, runOperations } from '../sync/operations';
+import { malformed, OperationLog, runOperations } from '../sync/operations';
 import { anyEpoch } from '../sync/schemas';
 import { membersOf } from './membership';
 import { OpenConversation } from './open-conversation';

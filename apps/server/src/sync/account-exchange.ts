@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { View } from '@team-gantt/core/model/records';
+import { isId } from '@team-gantt/core/model/schemas';
 import { runMutation, type ArgsOf } from '@team-gantt/core/mutations/run';
 import { PlanState } from '@team-gantt/core/state/plan-state';
 import { noRows, rowsOf } from '@team-gantt/core/state/rows';
@@ -10,7 +11,7 @@ import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { summarizeAccounts } from './account-summary';
 import { inChunks } from './in-chunks';
-import { isId, malformed, OperationLog, runOperations } from './operations';
+import { malformed, OperationLog, runOperations } from './operations';
 import type { Exchange } from './schemas';
 import { StampBook, type Win } from './stamps';
 

@@ -1,6 +1,6 @@
 /** Runs a batch of operations at most once each, whatever their stream. */
 import { MS_PER_DAY } from '@team-gantt/core/model/day';
-import { id as lowerCaseId } from '@team-gantt/core/model/schemas';
+import { isId } from '@team-gantt/core/model/schemas';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { settledStamp, type OperationResult, type SentOperation } from '@team-gantt/core/sync/protocol';
 import { sql } from 'kysely';
@@ -25,8 +25,6 @@ export interface Ran {
 export type Run = (operation: SentOperation, stamp: number, log: OperationLog) => Promise<Ran | null> | Ran;
 
 export const malformed = (field: string): Refusal => ({ code: 'invalid', field, problem: 'malformed' });
-
-export const isId = (value: unknown): value is string => lowerCaseId.safeParse(value).success;
 
 type Logged = OperationResult & { inverse?: string | null };
 

@@ -1,3 +1,4 @@
+import { isId } from '@team-gantt/core/model/schemas';
 import { inverseOf } from '@team-gantt/core/mutations/revert';
 import { isMutationName, projectOf, type MutationName } from '@team-gantt/core/mutations/run';
 import { isMember } from '@team-gantt/core/rules/access';
@@ -6,7 +7,7 @@ import { HttpError } from '../http/errors';
 import { restoredSeq } from '../recovery/project';
 import { notMember, refuseIfErased } from '../projects/membership';
 import { openProject, OtherEpoch, type OpenProject, type Planning } from './open-project';
-import { isId, malformed, OperationLog, runOperations, type Ran, type Run } from './operations';
+import { malformed, OperationLog, runOperations, type Ran, type Run } from './operations';
 import { parseJson } from './parse-json';
 import { takeParts } from './parts';
 import { pull } from './pull';

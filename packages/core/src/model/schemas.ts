@@ -24,7 +24,9 @@ export const name = (limit: number) => text(limit).check(z.trim(), z.minLength(1
 const between = (min: number, max: number) =>
   z.int(problem('out_of_range')).check(z.gte(min, problem('out_of_range')), z.lte(max, problem('out_of_range')));
 
-export const id = z.string().check(z.regex(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/));
+const ID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
+export const id = z.string().check(z.regex(ID));
+export const isId = (value: unknown): value is string => typeof value === 'string' && ID.test(value);
 /** Milliseconds since 1970. */
 export const instant = between(0, 8.64e15);
 const day = between(FIRST_DAY, LAST_DAY);

@@ -34,13 +34,14 @@ function pick(row: object, names: readonly string[]): Fields {
   return fields;
 }
 
+const steps = () => ({
+  restore: [] as string[],
+  remove: [] as string[],
+  fields: [] as { id: string; from: Fields; to: Fields }[],
+});
+
 /** The arguments that take an edit back, or null if it changed nothing that undo covers. */
 export function inverseOf(of: string, changes: readonly Change[]): RevertArgs | null {
-  const steps = () => ({
-    restore: [] as string[],
-    remove: [] as string[],
-    fields: [] as { id: string; from: Fields; to: Fields }[],
-  });
   const args = {
     of,
     projectId: null as string | null,

@@ -106,7 +106,7 @@ export const editTasks = defineMutation(
   }),
   (scope, args) => {
     const project = projectToEdit(scope, args.projectId, args.add);
-    addTasks(scope, project, args.add ?? []);
+    if (args.add) addTasks(scope, project, args.add);
     for (const edit of args.update ?? []) {
       const before = liveTask(scope, project.id, edit.id);
       const after = patched(before, winning(scope, 'tasks', edit.id, edit.fields), scope.stamp);
@@ -114,9 +114,9 @@ export const editTasks = defineMutation(
       needLockedFields(scope, project, before, after);
       scope.draft.putTask(after);
     }
-    updateLinks(scope, project.id, args.updateLinks ?? []);
-    removeLinks(scope, project.id, args.removeLinks ?? []);
-    addLinks(scope, project.id, args.addLinks ?? []);
-    removeTasks(scope, project.id, args.remove ?? []);
+    if (args.updateLinks) updateLinks(scope, project.id, args.updateLinks);
+    if (args.removeLinks) removeLinks(scope, project.id, args.removeLinks);
+    if (args.addLinks) addLinks(scope, project.id, args.addLinks);
+    if (args.remove) removeTasks(scope, project.id, args.remove);
   },
 );

@@ -1,7 +1,6 @@
 import type { Day, Weekday } from '../model/day';
 import { DEFAULTS } from '../model/defaults';
 import type { Dates } from '../model/records';
-import { firstIndexWhere } from './order';
 
 /** 1969-12-29. */
 const A_MONDAY = -3;
@@ -9,17 +8,32 @@ const A_MONDAY = -3;
 /** The weekday's bit in a project's `workDays`. */
 export const weekdayBit = (weekday: Weekday): number => 1 << ((weekday + 6) % 7);
 
-/** A project's working week, less its holidays. Counting takes constant time, and finding a day a binary search. */
+/** Tells from a table how many of some rising whole numbers are no greater than a given one. */
+class Tally {
+  private readonly before: number;
+  private readonly counts: Int32Array;
+
+  constructor(numbers: readonly number[]) {
+    const before = (this.before = (numbers[0] ?? 0) - 1);
+    this.counts = new Int32Array((numbers.at(-1) ?? before) - before + 1);
+    numbers.forEach((number, i) => this.counts.fill(i + 1, number - before, (numbers[i + 1] ?? Infinity) - before));
+  }
+
+  upTo(number: number): number {
+    return this.counts[Math.max(0, Math.min(this.counts.length - 1, number - this.before))]!;
+  }
+}
+
+/** A project's working week, less its holidays. Counting and finding a day take constant time. */
 export class WorkingCalendar {
   /** The week's working days, as days after its Monday. */
   private readonly offsets: number[] = [];
   /** For each day from Monday on, how many working days of its week come before it. */
   private readonly earlier: number[] = [];
-  private readonly firstHoliday: Day;
-  /** For each day from the first holiday to the day after the last, how many working days they have taken before it. */
-  private readonly taken: Int32Array;
-  /** For each holiday that takes one, the rank of the working day after it. */
-  private readonly holidayRanks: number[];
+  /** The days after the holidays that take a working day. */
+  private readonly holidaysByDay: Tally;
+  /** The ranks of the working days after those. */
+  private readonly holidaysByRank: Tally;
 
   constructor(
     readonly workDays: number = DEFAULTS.workDays,
@@ -32,10 +46,8 @@ export class WorkingCalendar {
     const days = [...new Set(holidays)]
       .filter((day) => this.rankInWeeks(day + 1) > this.rankInWeeks(day))
       .sort((a, b) => a - b);
-    const first = (this.firstHoliday = days[0] ?? 0);
-    this.taken = new Int32Array((days.at(-1) ?? first) - first + 2);
-    days.forEach((day, i) => this.taken.fill(i + 1, day + 1 - first, (days[i + 1] ?? Infinity) + 1 - first));
-    this.holidayRanks = days.map((day, passed) => this.rankInWeeks(day) - passed);
+    this.holidaysByDay = new Tally(days.map((day) => day + 1));
+    this.holidaysByRank = new Tally(days.map((day, passed) => this.rankInWeeks(day) - passed));
   }
 
   isWorking(day: Day): boolean {
@@ -76,11 +88,11 @@ export class WorkingCalendar {
 
   /** Working days are numbered in order. A day off has the number of the next one. */
   private rank(day: Day): number {
-    return this.rankInWeeks(day) - this.taken[Math.max(0, Math.min(this.taken.length - 1, day - this.firstHoliday))]!;
+    return this.rankInWeeks(day) - this.holidaysByDay.upTo(day);
   }
 
   private dayAt(rank: number): Day {
-    const inWeeks = rank + firstIndexWhere(this.holidayRanks, (next) => next > rank);
+    const inWeeks = rank + this.holidaysByRank.upTo(rank);
     const weeks = Math.floor(inWeeks / this.offsets.length);
     return A_MONDAY + weeks * 7 + this.offsets[inWeeks - weeks * this.offsets.length]!;
   }

@@ -26,17 +26,24 @@ export function latestById<T extends { id: string }>(rows: readonly T[]): T[] {
   return [...latest.values()];
 }
 
+/** As `flat`, which takes many times as long over large lists. */
+export const joinLists = <T>(lists: readonly (readonly T[])[]): T[] => {
+  const all: T[] = [];
+  for (const list of lists) for (const item of list) all.push(item);
+  return all;
+};
+
 export function mergeRows(batches: readonly Rows[]): Rows {
   if (batches.length < 2) return batches[0] ?? noRows();
-  const all = <T extends Table>(table: T) => batches.flatMap((batch): Tables[T][] => batch[table]);
+  const all = <T extends Table>(table: T) => joinLists(batches.map((batch): Tables[T][] => batch[table]));
   // The ids of a project's rows are chosen by their authors, and are unique only within it.
   const projects = [...byProject({ tasks: all('tasks'), links: all('links'), comments: all('comments') }).values()];
   return {
     projects: latestById(all('projects')),
     views: latestById(all('views')),
-    tasks: projects.flatMap(({ tasks }) => latestById(tasks)),
-    links: projects.flatMap(({ links }) => latestById(links)),
-    comments: projects.flatMap(({ comments }) => latestById(comments)),
+    tasks: joinLists(projects.map(({ tasks }) => latestById(tasks))),
+    links: joinLists(projects.map(({ links }) => latestById(links))),
+    comments: joinLists(projects.map(({ comments }) => latestById(comments))),
   };
 }
 

@@ -1,5 +1,4 @@
 import { firstIndexWhere } from '../rules/order';
-import { latestById } from '../state/rows';
 import type { KeyValueStore } from './key-value';
 
 const CHUNK_ROWS = 256;
@@ -36,7 +35,11 @@ export async function rewriteChunks(store: KeyValueStore, prefix: string, rows: 
   const rewrite: Rewrite = { entries: new Map(), gained: 0 };
   for (const [first, group] of arrivals) {
     const old = JSON.parse(stored.get(prefix + first) ?? '[]') as Row[];
-    const merged = latestById(old.concat(group)).sort((a, b) => (a.id < b.id ? -1 : 1));
+    const merged = old
+      .concat(group)
+      .sort((a, b) => (a.id < b.id ? -1 : Number(a.id > b.id)))
+      // The sort is stable, so the last row with an id is the latest.
+      .filter((row, at, all) => row.id !== all[at + 1]?.id);
     rewrite.gained += countLive(merged) - countLive(old);
     const size = merged.length > 2 * CHUNK_ROWS ? CHUNK_ROWS : merged.length;
     for (let at = 0; at < merged.length; at += size) {

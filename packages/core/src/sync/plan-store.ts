@@ -16,7 +16,7 @@
  * Every write replaces `head` and goes through only if `head` is as the writer last saw it.
  */
 import type { Table, Tables } from '../model/records';
-import { byProject, countRows, latestById, mergeRows, noRows, TABLES, type Rows } from '../state/rows';
+import { byProject, countRows, joinLists, latestById, mergeRows, noRows, TABLES, type Rows } from '../state/rows';
 import { rewriteChunks } from './chunks';
 import { STORE_FORMAT, type Commit, type NotSent, type Operation, type Seal, type StreamState } from './commit';
 import { StorageError, type KeyValueStore } from './key-value';
@@ -204,10 +204,7 @@ export class PlanStore {
     }
     for (const projectId of new Set(log.flatMap(({ commit }) => Object.keys(commit.seals ?? {})))) {
       if (projectId !== newest?.erased)
-        await put(
-          sealPrefix(projectId),
-          log.flatMap(({ commit }) => commit.seals?.[projectId] ?? []),
-        );
+        await put(sealPrefix(projectId), joinLists(log.map(({ commit }) => commit.seals?.[projectId] ?? [])));
     }
     if (newest?.erased) {
       for (const prefix of [projectPrefix(newest.erased), sealPrefix(newest.erased)])

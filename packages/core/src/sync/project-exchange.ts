@@ -1,4 +1,4 @@
-import { mergeRows } from '../state/rows';
+import { joinLists, mergeRows } from '../state/rows';
 import type { Commit } from './commit';
 import type { ExchangeRequest, ProjectExchange } from './protocol';
 import { commitFor, updateOf, type Update } from './receive';
@@ -26,7 +26,7 @@ async function pushAndPull(post: Post, path: string, request: ExchangeRequest) {
           from: head.from,
           cursor: last.cursor,
           rows: mergeRows(updates.map(({ rows }) => rows)),
-          seals: updates.flatMap(({ seals = [] }) => seals),
+          seals: joinLists(updates.map(({ seals = [] }) => seals)),
         }
       : null;
   return { ...first, update };

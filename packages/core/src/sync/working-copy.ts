@@ -2,7 +2,7 @@ import type { Refusal } from '../mutations/refusal';
 import { runMutation, type ArgsOf, type MutationName } from '../mutations/run';
 import { PlanState, type Written } from '../state/plan-state';
 import type { ProjectTree } from '../state/project-tree';
-import { byProject, countRows, mergeRows, rowsOf } from '../state/rows';
+import { byProject, countRows, joinLists, mergeRows, rowsOf } from '../state/rows';
 import { ACCOUNT_STREAM, type Commit, type NotSent, type StreamState } from './commit';
 import { changesIn, type Pending } from './operations';
 
@@ -39,7 +39,7 @@ export class WorkingCopy {
   /** `newTree` has the tasks and links already, of the project that the edits create. */
   add(edits: readonly Pending[], newTree?: ProjectTree): void {
     this.pending.push(...edits);
-    const rows = rowsOf(edits.flatMap((edit) => edit.changes));
+    const rows = rowsOf(joinLists(edits.map((edit) => edit.changes)));
     if (newTree) this.state.adopt(rows.projects[0]!.id, newTree);
     const written = this.state.write(newTree ? { ...rows, tasks: [], links: [] } : rows);
     this.observer.written({ ...written, rows });
