@@ -1,16 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Project } from '@team-gantt/core/model/records';
 import { api } from '@/data/api';
+import { describeInviteError } from '@/data/invite-errors';
 import { showMembers } from '@/data/members';
 import { notify } from '@/data/notices';
 import { closePanel } from '@/data/panel';
 import { syncNow } from '@/data/sync';
-import { useInviteCall } from '@/data/use-invite-call';
 import { Dialog } from '@/ui/Dialog';
+import { useAction } from '@/ui/use-action';
 
 export function LeaveProjectDialog({ project: { id, name }, onCancel }: { project: Project; onCancel: () => void }) {
   const { t } = useLingui();
-  const { busy, error, run } = useInviteCall();
+  const { busy, error, run } = useAction(describeInviteError);
 
   async function leave() {
     // Queued edits go first, while they can still be taken.

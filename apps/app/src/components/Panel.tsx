@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useLayoutEffect, useRef, type KeyboardEvent, type ReactNode, type RefObject } from 'react';
-import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showPanel } from '@/data/panel';
 import { Exit } from '@/ui/arrows';
+import { takeBackButton } from '@/ui/back-button';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { isImeKey, webProps } from '@/ui/keys';
@@ -40,14 +41,7 @@ function SidePanel(content: SheetContentProps) {
       if (element.contains(document.activeElement)) opener.focus({ preventScroll: true });
     };
   }, []);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      leave();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => takeBackButton(leave), []);
 
   function leaveOnEscape(event: KeyboardEvent) {
     // React also sends the keys of pickers opened from here, which lie elsewhere in the document.

@@ -1,5 +1,6 @@
 import { i18n } from '@lingui/core';
 import { expireSession, sessionLoaded, useSession, type Session } from './session';
+import { unlessStalled } from './stall';
 
 export class ApiError extends Error {
   /** 0 when no answer came: the server was unreachable, the time ran out or the caller gave up. */
@@ -35,14 +36,9 @@ export async function request<T>(
   method: Method,
   path: string,
   body?: unknown,
-  { timeoutMs = 8000, signal }: Options = {},
+  { timeoutMs = 8000, signal: outer }: Options = {},
 ): Promise<T> {
-  const controller = new AbortController();
-  const abort = () => controller.abort();
-  const timer = setTimeout(abort, timeoutMs);
-  signal?.addEventListener('abort', abort);
-  if (signal?.aborted) abort();
-  try {
+  async function exchange(signal: AbortSignal): Promise<T> {
     const response = await fetch(serverUrl + path, {
       method,
       headers: {
@@ -52,18 +48,17 @@ export async function request<T>(
         ...(body === undefined ? {} : { 'content-type': 'application/json' }),
       },
       body: body === undefined ? undefined : JSON.stringify(body),
-      signal: controller.signal,
+      signal,
     });
     const reply = parseReply(response.status, await response.text());
     if (response.ok) return reply as T;
     const { code = 'failed', message = `Status ${response.status}` } = (reply ?? {}) as Partial<ApiError>;
     throw new ApiError(response.status, code, message);
-  } catch (error) {
-    throw error instanceof ApiError ? error : new ApiError(0, 'unreachable', String(error));
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abort);
   }
+
+  return unlessStalled(outer, exchange, timeoutMs).catch((error: unknown) => {
+    throw error instanceof ApiError ? error : new ApiError(0, 'unreachable', String(error));
+  });
 }
 
 /**

@@ -6,6 +6,9 @@ export const appLink = (server: string, secret: string): string =>
 
 export const originOf = (url: string): string | undefined => /^https?:\/\/[^/?#]+/.exec(url)?.[0];
 
+export const isOnThisDevice = (origin: string): boolean =>
+  /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/.test(origin);
+
 /** The fragment of an offer's link of any origin or scheme, also among other words. */
 export const offerFragmentOf = (text: string): string | undefined =>
   /\/nearby\/?(?:\?[^#\s]*)?#([\w-]+)/.exec(text)?.[1];

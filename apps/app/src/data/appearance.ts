@@ -27,7 +27,7 @@ async function load(language: string): Promise<void> {
   if (wanted !== language) return;
   if (!catalog) {
     wanted = i18n.locale;
-    return notify({ text: t`The language could not be loaded. Check your connection.`, tone: 'error' });
+    return notify({ text: t`The language could not be loaded. Check your connection.` });
   }
   activateLanguage(deviceRegion(), { language, messages: catalog.messages });
   device.announceLanguage(language);

@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import type { DayRange } from '@team-gantt/core/model/day';
 import type { CalendarEvent } from '@team-gantt/core/model/events';
 import { useEffect, useState } from 'react';
@@ -7,8 +6,7 @@ import { shallow } from 'zustand/shallow';
 import { calendarSource } from '@/platform/calendar';
 import { TooManyEvents, type CalendarAccess, type CalendarInfo } from '@/platform/calendar.types';
 import { EventPages } from './event-pages';
-import { notify } from './notices';
-import { persisted } from './persisted';
+import { persisted, setterOf } from './persisted';
 
 export type { CalendarEvent, CalendarInfo };
 
@@ -47,9 +45,7 @@ export const useCalendars = create<CalendarState>(() => ({
   pages: null,
 }));
 
-export async function setCalendarPrefs(values: Partial<CalendarPrefs>): Promise<void> {
-  if (await prefs.set(values)) notify({ text: t`This setting could not be saved on this device.`, tone: 'error' });
-}
+export const setCalendarPrefs = setterOf(prefs);
 
 function statusOf(access: CalendarAccess, calendars: readonly CalendarInfo[]): CalendarStatus {
   if (access === 'denied') return 'denied';

@@ -1,7 +1,7 @@
 import { digestDue, type DueDigest } from '@team-gantt/core/rules/due';
 import { DueCache } from '@team-gantt/core/sync/due-cache';
 import type { Plans } from '@team-gantt/core/sync/my-tasks';
-import { AppState } from 'react-native';
+import { isInFront, watchAppState } from '@/platform/foreground';
 import { planStoreOf } from './plan-stores';
 import { replica, useOpenAccount } from './replica';
 import { today, watchClock } from './today';
@@ -14,8 +14,6 @@ const PATIENCE_MS = 10_000;
 const BREATH_MS = 4;
 
 type Listener = (digest: DueDigest) => void | Promise<void>;
-
-const isInFront = () => AppState.currentState !== 'background';
 
 let lastBreath = 0;
 
@@ -89,4 +87,4 @@ export const clearDue = (listener: Listener): Promise<void> =>
 replica.subscribe((event) => cache.hear(event, replica.state) && refreshDue());
 useOpenAccount.subscribe(refreshDue);
 // Leaving the app may be the last chance, and it may come back in another time zone.
-AppState.addEventListener('change', (state) => (state === 'active' ? refreshDue() : refresh()));
+watchAppState((state) => (state === 'active' ? refreshDue() : refresh()));

@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { failureOf, type StorageFailure } from '@team-gantt/core/sync/key-value';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { openStore } from '@/platform/storage';
+import { notify } from './notices';
 
 const store = openStore('device');
 
@@ -51,3 +53,10 @@ export function persisted<T extends object>(name: string, defaults: T): Persiste
     },
   };
 }
+
+/** The setter of what the user chooses, which tells them if it could not be stored. */
+export const setterOf =
+  <T>(settings: Persisted<T>) =>
+  async (values: Partial<T>): Promise<void> => {
+    if (await settings.set(values)) notify({ text: t`This setting could not be saved on this device.` });
+  };

@@ -1,7 +1,5 @@
-import { t } from '@lingui/core/macro';
 import type { Weekday } from '@team-gantt/core/model/day';
-import { notify } from './notices';
-import { persisted } from './persisted';
+import { persisted, setterOf } from './persisted';
 
 export interface Prefs {
   tourSeenVersion: number;
@@ -26,6 +24,4 @@ const prefs = persisted<Prefs>('prefs', {
 export const usePrefs = prefs.use;
 export const prefsLoaded = prefs.loaded;
 
-export async function setPrefs(values: Partial<Prefs>): Promise<void> {
-  if (await prefs.set(values)) notify({ text: t`This setting could not be saved on this device.`, tone: 'error' });
-}
+export const setPrefs = setterOf(prefs);

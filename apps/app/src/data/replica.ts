@@ -1,5 +1,5 @@
 import type { Project } from '@team-gantt/core/model/records';
-import { isOwner } from '@team-gantt/core/rules/access';
+import { canEditAll, isOwner } from '@team-gantt/core/rules/access';
 import { tierOf, type Tier } from '@team-gantt/core/rules/plans';
 import type { PlanState } from '@team-gantt/core/state/plan-state';
 import { LOCAL_USER, Replica } from '@team-gantt/core/sync/replica';
@@ -22,6 +22,10 @@ export const tierOfProject = (project?: Project): Tier =>
 
 /** The plans of whoever is signed in, or else those made without an account. */
 export const replica: Replica = new Replica({ tierOf: tierOfProject, now: () => Date.now(), newId });
+
+/** Whether the user may add tasks of their own to it. */
+export const takesNewTasks = (project: Project): boolean =>
+  canEditAll(project, replica.userId) && !project.received && !project.archived;
 
 /** The `accountKey` whose store the replica has taken up. Undefined at the start, and while it changes over. */
 export const useOpenAccount = create<string | null | undefined>(() => undefined);

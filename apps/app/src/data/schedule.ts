@@ -12,7 +12,7 @@ import { replica } from './replica';
 type CalendarFields = Pick<Project, 'workDays' | 'holidayRegion'>;
 
 const NO_HOLIDAYS: RegionHolidays = new Map();
-const calendars = new Map<RegionHolidays, Map<number | undefined, WorkingCalendar>>();
+const calendars = new WeakMap<RegionHolidays, Map<number | undefined, WorkingCalendar>>();
 
 /** The same object until the project's week or region changes, or the region's holidays arrive. */
 export function calendarOf({ workDays, holidayRegion }: CalendarFields): WorkingCalendar {

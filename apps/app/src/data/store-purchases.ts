@@ -2,7 +2,7 @@
 import type { EntitlementReply } from '@team-gantt/core/api/account';
 import type { BillingReply, PurchaseRefusal } from '@team-gantt/core/api/billing';
 import type { Product } from '@team-gantt/core/rules/plans';
-import { AppState } from 'react-native';
+import { onReturn } from '@/platform/foreground';
 import { phoneStore } from '@/platform/purchases';
 import { StoreError, type PhoneStore, type Receipt } from '@/platform/purchases.types';
 import { api, ApiError } from './api';
@@ -107,6 +107,6 @@ export function followStorePurchases(keep: (reply: EntitlementReply, session: Se
   };
 
   watchServer(() => void catchUp());
-  AppState.addEventListener('change', (state) => state === 'active' && void catchUp());
+  onReturn(() => void catchUp());
   void catchUp();
 }

@@ -1,8 +1,9 @@
 import { SyncEngine, type SyncStatus } from '@team-gantt/core/sync/engine';
 import type { Clock } from '@team-gantt/core/sync/transport';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { onReturn } from '@/platform/foreground';
 import { watchNetwork } from '@/platform/network';
+import { isOnThisDevice } from './app-links';
 import { useChats } from './chat';
 import { setAccountEntitlement } from './plan';
 import { followSession, replica, useOpenAccount } from './replica';
@@ -43,19 +44,16 @@ function start(session: Session) {
     },
   });
   // A server on this machine answers without any network.
-  const isLocal = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/.test(session.serverUrl);
+  const isLocal = isOnThisDevice(session.serverUrl);
   let connected = false;
   const stopWatching = watchNetwork((has) => engine.setConnected((connected = has || isLocal)));
-  const foreground = AppState.addEventListener(
-    'change',
-    (state) => state === 'active' && engine.setConnected(connected),
-  );
+  const stopReturns = onReturn(() => engine.setConnected(connected));
   return {
     engine,
     token: session.token,
     stop() {
       stopWatching();
-      foreground.remove();
+      stopReturns();
       engine.stop();
     },
   };

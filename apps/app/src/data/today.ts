@@ -1,6 +1,6 @@
 import { localDay, type Day } from '@team-gantt/core/model/day';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { watchAppState } from '@/platform/foreground';
 
 const MINUTE = 60_000;
 
@@ -19,10 +19,10 @@ export function watchClock(check: () => void): () => void {
     );
   };
   wait();
-  const foreground = AppState.addEventListener('change', check);
+  const stopWatching = watchAppState(check);
   return () => {
     clearTimeout(timer);
-    foreground.remove();
+    stopWatching();
   };
 }
 

@@ -54,10 +54,12 @@ export async function localProjects(): Promise<LocalProject[]> {
     .map(({ id, name }) => ({ id, name, taskCount: state.taskCount(id) }));
 }
 
-const copies = new Map<string, string>();
+/** The open account's uploads, by their copies' ids. One is `over` once this tab has seen the server take it. */
+let uploads = new Map<string, { originalId: string; over?: true }>();
 
-/** The id of the copy that this tab has queued of a local project. */
-export const uploadedAs = (localId: string): string | undefined => copies.get(localId);
+/** The id of a local project's copy in the open account. */
+export const uploadedAs = (localId: string): string | undefined =>
+  [...uploads].find(([copyId, { originalId }]) => originalId === localId && isLive(replica.state.project(copyId)))?.[0];
 
 /** Queues them all, asking for a plan where one is needed. */
 export async function uploadLocalProjects(): Promise<void> {
@@ -73,19 +75,15 @@ export async function uploadLocalProjects(): Promise<void> {
     await carryAttachments(id, args.projectId, files);
     await planStoreOf(account).write(new Map([[NOTES + args.projectId, id]]));
     if (useOpenAccount.getState() !== account) break;
-    awaited.set(args.projectId, id);
+    uploads.set(args.projectId, { originalId: id });
     const refusal = await mutateUnrecorded('importPlan', args);
     reportRefusal(refusal);
     if (refusal) {
       await discardAttachments(args.projectId, files);
       break;
     }
-    copies.set(id, args.projectId);
   }
 }
-
-/** The notes of the open account. */
-let awaited = new Map<string, string>();
 
 async function dropUploaded(account: string, copyId: string, originalId: string): Promise<void> {
   const source = await localReplica();
@@ -97,17 +95,18 @@ async function dropUploaded(account: string, copyId: string, originalId: string)
 
 function dropAllUploaded(): void {
   const account = useOpenAccount.getState();
-  for (const [copyId, originalId] of awaited) {
-    if (!account || !replica.streams[copyId]?.cursor) continue;
-    awaited.delete(copyId);
+  for (const [copyId, { originalId, over }] of uploads) {
+    if (over || !account || !replica.streams[copyId]?.cursor) continue;
+    uploads.set(copyId, { originalId, over: true });
     // If this fails, the note is still there at the next start.
     dropUploaded(account, copyId, originalId).catch(() => undefined);
   }
 }
 
 async function readNotes(account: string | null | undefined): Promise<void> {
-  const own = (awaited = new Map<string, string>());
-  for (const [copyId, originalId] of account ? await notesOf(account).catch(() => []) : []) own.set(copyId, originalId);
+  const own: typeof uploads = (uploads = new Map());
+  for (const [copyId, originalId] of account ? await notesOf(account).catch(() => []) : [])
+    own.set(copyId, { originalId });
   dropAllUploaded();
 }
 

@@ -1,5 +1,5 @@
 import { i18n } from '@lingui/core';
-import { utcMidnight, type Day } from '@team-gantt/core/model/day';
+import { localDay, utcMidnight, type Day } from '@team-gantt/core/model/day';
 
 const STYLES = {
   /** M */
@@ -24,16 +24,18 @@ const STYLES = {
   full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
   /** 06/03/2027 */
   numeric: { month: '2-digit', day: '2-digit', year: 'numeric' },
+  /** 9:41 AM */
+  time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DayStyle = keyof typeof STYLES;
+export type DayStyle = Exclude<keyof typeof STYLES, 'time'>;
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 /** The app's language in the device's region, so that English in Germany still puts the day first. */
 export const formatLocale = (): string => (i18n.locales as string[] | undefined)?.[0] ?? i18n.locale;
 
-export function dayFormatter(style: DayStyle): Intl.DateTimeFormat {
+function formatterOf(style: keyof typeof STYLES): Intl.DateTimeFormat {
   const locale = formatLocale();
   const key = `${locale} ${style}`;
   let formatter = formatters.get(key);
@@ -52,16 +54,23 @@ export function formatDay(day: Day, style: DayStyle): string {
   let text = texts.get(key);
   if (text === undefined) {
     if (texts.size > 5000) texts.clear();
-    texts.set(key, (text = dayFormatter(style).format(utcMidnight(day))));
+    texts.set(key, (text = formatterOf(style).format(utcMidnight(day))));
   }
   return text;
 }
 
-/** The time of day where the user is, such as 9:41 AM. */
-export function formatTime(instant: number): string {
-  const locale = formatLocale();
-  let formatter = formatters.get(locale);
-  if (!formatter)
-    formatters.set(locale, (formatter = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' })));
-  return formatter.format(instant);
+/** The day of an instant where the user is, such as Jun 3, 2027. */
+export const formatDate = (instant: number | string): string => formatDay(localDay(new Date(instant)), 'medium');
+
+/** Such as 9:41 AM. */
+export const formatClock = (hours: number, minutes: number): string =>
+  formatterOf('time').format(Date.UTC(1970, 0, 1, hours, minutes));
+
+/** The time of day where the user is. */
+export function formatTime(instant: number | string): string {
+  const time = new Date(instant);
+  // Not by a formatter of local time, which would keep the zone that it was made in when the user travels.
+  return formatClock(time.getHours(), time.getMinutes());
 }
+
+export const formatDateTime = (instant: number | string): string => `${formatDate(instant)} ${formatTime(instant)}`;

@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { unmarked } from '@team-gantt/core/rules/direction';
 import { formatLocale } from './dates';
 
@@ -30,3 +31,6 @@ export function localDigits(value: number | string): string {
   if (shift === 0) return String(value);
   return String(value).replace(/\d/g, (digit) => String.fromCharCode(digit.charCodeAt(0) + shift));
 }
+
+/** `percent` runs from 0 to 100. */
+export const formatPercent = (percent: number): string => i18n.number(percent / 100, { style: 'percent' });

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { Appearance, AppState } from 'react-native';
+import { Appearance } from 'react-native';
+import { onReturn } from './foreground';
 
 export interface Choices {
   theme: 'light' | 'dark' | null;
@@ -26,5 +27,4 @@ export function hideUntil(ready: Promise<unknown>): void {
 export const deviceLanguages = (): readonly string[] => getLocales().map((locale) => locale.languageTag);
 
 /** Android changes its language under a running app. */
-export const onDeviceLanguages = (listener: () => void): void =>
-  void AppState.addEventListener('change', (state) => state === 'active' && listener());
+export const onDeviceLanguages = (listener: () => void): void => void onReturn(listener);

@@ -9,8 +9,9 @@ import {
   requestCalendarPermissions,
   type ExpoCalendarEvent,
 } from 'expo-calendar';
-import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import type { CalendarSource } from './calendar.types';
+import { onReturn } from './foreground';
 
 /** Some sources return only the events that lie wholly within the dates asked for. */
 const PADDING_DAYS = 31;
@@ -74,9 +75,7 @@ export const calendarSource: CalendarSource = {
   },
 
   // Events, access and the time zone are all changed in other apps.
-  onChange(listener) {
-    AppState.addEventListener('change', (state) => state === 'active' && listener());
-  },
+  onChange: onReturn,
 
   files: null,
 };

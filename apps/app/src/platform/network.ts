@@ -1,11 +1,11 @@
 import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { onReturn } from './foreground';
 
 // On iOS it would otherwise keep asking a Google address whether the internet is there.
 configure({ reachabilityShouldRun: () => false });
 
 // iOS reports no change that happened in the background, so the app could stay offline on a working network.
-AppState.addEventListener('change', (state) => state === 'active' && void refresh().catch(() => undefined));
+onReturn(() => void refresh().catch(() => undefined));
 
 /** Calls back now, and whenever the device gains, loses or changes its network. Returns how to stop. */
 export function watchNetwork(listener: (connected: boolean) => void): () => void {

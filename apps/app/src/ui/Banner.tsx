@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Icon } from './icon';
 import { IconButton } from './IconButton';
 import { CONTROL, ICON } from './metrics';
@@ -51,6 +52,12 @@ export function Banner({ message, tone = 'info', icon: Glyph, action, onDismiss,
       {onDismiss && <IconButton icon={X} label={t`Dismiss`} onPress={onDismiss} />}
     </View>
   );
+}
+
+/** Above every screen. The screen leaves room for the status bar too, and the banner lies over that room. */
+export function AppBanner(props: Omit<BannerProps, 'inset' | 'style'>) {
+  const { top } = useSafeAreaInsets();
+  return <Banner {...props} style={{ paddingTop: top, marginBottom: -top, zIndex: 1 }} />;
 }
 
 const useStyles = makeStyles(() => ({

@@ -2,10 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import type { Attachment } from '@team-gantt/core/model/posts';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
-import { ActivityIndicator, Linking, ScrollView, View } from 'react-native';
+import { Linking, ScrollView, View } from 'react-native';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { CONTROL } from '@/ui/metrics';
+import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 import { makeStyles, useTheme } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
@@ -66,7 +67,6 @@ function Item({ draft, attachment, onView }: Props & { attachment: Attachment; o
 export function DraftAttachments({ draft }: Props) {
   const { t } = useLingui();
   const styles = useStyles();
-  const { color } = useTheme();
   const strip = useRef<ScrollView>(null);
   const [viewing, setViewing] = useState<string | null>(null);
   const { projectId, attachments, preparing } = draft;
@@ -87,7 +87,7 @@ export function DraftAttachments({ draft }: Props) {
             ))}
             {Array.from({ length: preparing }, (_, index) => (
               <View key={index} role="listitem" style={styles.thumbnail}>
-                <ActivityIndicator aria-label={t`Preparing a file`} color={color.muted} />
+                <Spinner label={t`Preparing a file`} />
               </View>
             ))}
           </View>

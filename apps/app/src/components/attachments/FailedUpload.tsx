@@ -22,7 +22,7 @@ export function FailedUpload({ projectId, attachment }: { projectId: string; att
   async function retry() {
     if (failure === 'plan' && !(await requirePlan('attachments'))) return;
     await sendAttachments(projectId, [attachment]).catch(() =>
-      notify({ text: t`This device’s storage is not working. Keep the app open and try again.`, tone: 'error' }),
+      notify({ text: t`This device’s storage is not working. Keep the app open and try again.` }),
     );
   }
 

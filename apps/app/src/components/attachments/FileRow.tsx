@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import type { View } from 'react-native';
 import { useUploadStatus } from '@/data/attachments/uploads';
+import { formatPercent } from '@/i18n/digits';
 import { makeStyles, useTheme } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 import { useTooltip } from '@/ui/tooltip';
@@ -14,7 +15,6 @@ import { FileLabel } from './FileLabel';
 import { ProgressRing } from './ProgressRing';
 import { UploadMark } from './UploadMark';
 import { DOWNLOADS, useSave } from './use-save';
-import { formatShare } from './wording';
 
 interface Props {
   projectId: string;
@@ -40,7 +40,7 @@ export function FileRow({ projectId, attachment, onLongPress }: Props) {
     const failed = typeof upload !== 'number' && upload !== 'queued';
     const badge = <UploadMark status={upload} color={failed ? color.late : color.accent} />;
     if (typeof upload !== 'number') return { badge, note: failed ? undefined : t`Waiting to upload` };
-    const share = formatShare(upload);
+    const share = formatPercent(upload * 100);
     return { badge, note: t`Uploading, ${share}` };
   }
 

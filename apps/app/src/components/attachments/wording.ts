@@ -13,8 +13,6 @@ export function formatBytes(bytes: number): string {
   return kilobytes < 1000 ? t`${size} KB` : t`${size} MB`;
 }
 
-export const formatShare = (share: number): string => i18n.number(share, { style: 'percent' });
-
 /** Such as PDF. Empty if the name does not say. */
 export const extensionOf = (name: string): string => /.\.([a-z\d]{1,5})$/i.exec(name)?.[1]?.toUpperCase() ?? '';
 

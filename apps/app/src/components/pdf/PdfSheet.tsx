@@ -19,6 +19,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { Switch } from '@/ui/Switch';
 import { Text } from '@/ui/Text';
+import { useAction } from '@/ui/use-action';
 import { DateField } from '../DateField';
 import { useTypedDay } from '../use-typed-day';
 import { PaperFields, usualPaper } from './PaperFields';
@@ -40,7 +41,7 @@ export default function PdfSheet({ project, onClose }: { project: Project; onClo
   const [from, to] = [useTypedDay(start), useTypedDay(end)];
   const [paper, setPaper] = useState(usualPaper);
   const [critical, setCritical] = useState(false);
-  const [progress, setProgress] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const { run, busy, error } = useAction(() => t`The PDF could not be made. Try again, or choose fewer dates.`);
   useEffect(() => () => printer.tidy(), []);
 
   const backwards = from.day !== null && to.day !== null && to.day < from.day;
@@ -50,25 +51,17 @@ export default function PdfSheet({ project, onClose }: { project: Project; onClo
 
   async function print() {
     if (!tree || !layout || !(await requirePlan('export'))) return;
-    setProgress('busy');
     await afterPaint();
-    const printed = printProject({ project, tree, layout, critical, weekStart });
-    setProgress(
-      await printed.then(
-        () => 'idle' as const,
-        () => 'failed' as const,
-      ),
-    );
+    await printProject({ project, tree, layout, critical, weekStart });
   }
 
   function describeTrouble(): string | undefined {
-    if (progress === 'failed') return t`The PDF could not be made. Try again, or choose fewer dates.`;
     if (pages === 0) return t`No task falls within these dates.`;
     if (pages === undefined || pages <= MAX_PAGES) return undefined;
     return t`A PDF can have at most ${MAX_PAGES} pages. Choose fewer dates, larger paper or a coarser time scale.`;
   }
 
-  const trouble = describeTrouble();
+  const trouble = error ?? describeTrouble();
   const footer = (
     <>
       {trouble && <Banner inset tone="error" message={trouble} style={styles.trouble} />}
@@ -78,9 +71,9 @@ export default function PdfSheet({ project, onClose }: { project: Project; onClo
       <Button
         variant="primary"
         label={Platform.OS === 'web' ? t`Print or save as PDF` : t`Share PDF`}
-        busy={!tree || progress === 'busy'}
+        busy={!tree || busy !== null}
         disabled={!pages || pages > MAX_PAGES}
-        onPress={print}
+        onPress={() => run('print', print)}
       />
     </>
   );

@@ -2,8 +2,8 @@ import { attachmentPath } from '@team-gantt/core/api/attachments';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import type { Bytes } from '@/platform/blobs.types';
 import { accountKey, expireSession, useSession } from '../session';
+import { unlessStalled } from '../stall';
 import { downloadFailureOf, type DownloadFailure } from './replies';
-import { unlessStalled } from './stall';
 
 export interface Transfer {
   signal: AbortSignal;

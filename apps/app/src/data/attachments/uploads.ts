@@ -6,11 +6,11 @@ import { useSyncExternalStore } from 'react';
 import { aloneAmongTabs } from '@/platform/blobs';
 import { replica, useOpenAccount } from '../replica';
 import { accountKey, expireSession, useSession } from '../session';
+import { unlessStalled } from '../stall';
 import { useSync } from '../sync';
 import { uploadFailureOf } from './replies';
 import { keyOf, partsOf, type Shelf, type UploadFailure } from './shelf';
 import { announce, shelfOf, watchShelves } from './shelves';
-import { unlessStalled } from './stall';
 import { Uploader } from './uploader';
 
 function uploaderFor(account: string, shelf: Shelf): Uploader {

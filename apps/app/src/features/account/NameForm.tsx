@@ -6,13 +6,13 @@ import { api } from '@/data/api';
 import { useServerData } from '@/data/server-data';
 import { renameAccount, useSession } from '@/data/session';
 import { Field } from '@/ui/Field';
+import { Explained, useAction } from '@/ui/use-action';
 import { Step } from './Step';
-import { useAction } from './use-action';
-import { Explained } from './wording';
+import { describeError } from './wording';
 
 export function NameForm({ saveLabel, onDone }: { saveLabel: string; onDone: () => void }) {
   const { t } = useLingui();
-  const { run, busy, error, clear } = useAction();
+  const { run, busy, error, clear } = useAction(describeError);
   const present = useSession((session) => session?.displayName ?? '');
   const me = useServerData<Account>('/me');
   const [typed, setTyped] = useState(present);

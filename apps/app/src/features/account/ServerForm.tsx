@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { ApiError } from '@/data/api';
 import { chooseServer, serverUrl } from '@/data/server';
 import { Field } from '@/ui/Field';
+import { Explained, useAction } from '@/ui/use-action';
 import { readServerAddress, shortAddress } from './server-address';
 import { Step } from './Step';
-import { useAction } from './use-action';
-import { Explained } from './wording';
+import { describeError } from './wording';
 
 export function ServerForm({ onDone }: { onDone: () => void }) {
   const { t } = useLingui();
-  const { run, busy, error, clear } = useAction();
+  const { run, busy, error, clear } = useAction(describeError);
   const [typed, setTyped] = useState(() => shortAddress(serverUrl() ?? ''));
 
   async function connect() {

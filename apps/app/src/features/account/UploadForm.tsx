@@ -2,13 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { carryOverUnlock } from '@/data/entitlements';
 import { uploadLocalProjects, type LocalProject } from '@/data/upload';
+import { useAction } from '@/ui/use-action';
 import { ProjectNames } from './ProjectNames';
 import { Step } from './Step';
-import { useAction } from './use-action';
+import { describeError } from './wording';
 
 export function UploadForm({ projects, onDone }: { projects: LocalProject[]; onDone: () => void }) {
   const { t } = useLingui();
-  const { run, busy, error } = useAction();
+  const { run, busy, error } = useAction(describeError);
   // The list stays as it was asked about while the projects leave it one by one.
   const [asked] = useState(projects);
 

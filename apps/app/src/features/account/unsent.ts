@@ -4,7 +4,7 @@ import { unsentMessages, useChat } from '@/data/chat';
 import { replica, useReplica } from '@/data/replica';
 import { requireSignIn } from '@/data/sign-in';
 import { syncNow } from '@/data/sync';
-import { Explained } from './wording';
+import { Explained } from '@/ui/use-action';
 
 const queuedCount = () => replica.unsent + unsentMessages() + unsentUploads();
 

@@ -3,9 +3,6 @@ import { StorageError } from '@team-gantt/core/sync/key-value';
 import { ApiError } from '@/data/api';
 import { PasskeyError } from '@/platform/passkeys.types';
 
-/** A failure that is already in the user's words. */
-export class Explained extends Error {}
-
 function describeRefusal({ status, code, message }: ApiError): string {
   if (status === 0) return t`The server cannot be reached. Check your connection and try again.`;
   if (status === 401) return t`Your session has ended. Sign in again first.`;
@@ -19,7 +16,6 @@ function describeRefusal({ status, code, message }: ApiError): string {
 
 /** Null when the user chose to stop, which needs no words. */
 export function describeError(error: unknown): string | null {
-  if (error instanceof Explained) return error.message;
   if (error instanceof ApiError) return describeRefusal(error);
   if (error instanceof StorageError) return t`That could not be saved on this device. Free some space and try again.`;
   if (!(error instanceof PasskeyError)) return t`That did not go through. Try again.`;

@@ -2,11 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { FeatureRow } from '@/components/job/FeatureRow';
-import { deferred } from '@/ui/deferred';
+import { deferredPart } from '@/ui/deferred';
 
 // One chunk for both, or the code that they share would join the first screen's.
-const BackupSheet = deferred(async () => ({ default: (await import('./sheets')).BackupSheet }));
-const RestoreSheet = deferred(async () => ({ default: (await import('./sheets')).RestoreSheet }));
+const load = () => import('./sheets');
+const BackupSheet = deferredPart(load, 'BackupSheet');
+const RestoreSheet = deferredPart(load, 'RestoreSheet');
 
 export function BackupRows() {
   const { t } = useLingui();

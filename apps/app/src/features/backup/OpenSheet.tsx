@@ -31,7 +31,7 @@ export function OpenSheet({ onOpened, onClose }: { onOpened: (review: Review) =>
   useEffect(() => watchFileDrops({ onHover: () => undefined, onDrop: take }));
   // Phones, and their browsers, gray out a file whose extension they do not know if a type is asked for.
   const choose = () =>
-    void pickFiles({ types: [] }).then(take, () => notify({ text: t`That file could not be read.`, tone: 'error' }));
+    void pickFiles({ types: [] }).then(take, () => notify({ text: t`That file could not be read.` }));
 
   if (!file) {
     return (

@@ -1,6 +1,5 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { localDay } from '@team-gantt/core/model/day';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -9,7 +8,7 @@ import { useJob } from '@/components/job/use-job';
 import { ProjectDot } from '@/components/ProjectDot';
 import { notify } from '@/data/notices';
 import { useOpenAccount } from '@/data/replica';
-import { formatDay, formatTime } from '@/i18n/dates';
+import { formatDate, formatTime } from '@/i18n/dates';
 import { Banner } from '@/ui/Banner';
 import { ListRow } from '@/ui/ListRow';
 import { ICON } from '@/ui/metrics';
@@ -42,7 +41,7 @@ export function ReviewSheet({ review, onClose }: { review: Review; onClose: () =
   const start = () => void job.run((running) => restore(backup, chosen, online, running), finish);
 
   const { createdAt, email } = backup.maker;
-  const [day, time] = [formatDay(localDay(new Date(createdAt)), 'medium'), formatTime(createdAt)];
+  const [day, time] = [formatDate(createdAt), formatTime(createdAt)];
   const lacksChats = !online && backup.plans.some(({ chats }) => chats.length > 0);
   const action =
     offered.length === 0

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 import { calendarSource } from '@/platform/calendar';
+import { goBack } from '@/ui/go-back';
 import { ICON } from '@/ui/metrics';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -11,14 +11,12 @@ import { RADIUS } from '@/ui/tokens';
 import { DeviceCalendars } from './DeviceCalendars';
 import { FileCalendars } from './FileCalendars';
 
-const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
-
 export function CalendarAccess() {
   const { t } = useLingui();
   const styles = useStyles();
   const { color } = useTheme();
   return (
-    <Screen title={t`Calendar access`} onBack={goBack}>
+    <Screen title={t`Calendar access`} onBack={() => goBack('/')}>
       {calendarSource.files ? <FileCalendars files={calendarSource.files} /> : <DeviceCalendars />}
       <View style={styles.privacy}>
         <Lock size={ICON} color={color.muted} />

@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { localDay } from '@team-gantt/core/model/day';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { setCalendarPrefs, useCalendarPrefs, type CalendarInfo } from '@/data/calendar';
-import { formatDay } from '@/i18n/dates';
+import { formatDate } from '@/i18n/dates';
 import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
 import { Switch } from '@/ui/Switch';
@@ -14,7 +13,7 @@ export function CalendarRow({ calendar, onRemove }: { calendar: CalendarInfo; on
   const hiddenIds = useCalendarPrefs((prefs) => prefs.hiddenIds);
   const { id, origin, color, addedAt } = calendar;
   const name = calendar.name || t`No title`;
-  const date = addedAt && formatDay(localDay(new Date(addedAt)), 'medium');
+  const date = addedAt && formatDate(addedAt);
   const show = (shown: boolean) =>
     void setCalendarPrefs({ hiddenIds: shown ? hiddenIds.filter((hidden) => hidden !== id) : [...hiddenIds, id] });
   return (

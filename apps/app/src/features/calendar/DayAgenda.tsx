@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { FIRST_DAY, LAST_DAY, type Day } from '@team-gantt/core/model/day';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { showPanel } from '@/data/panel';
 import { reveal } from '@/data/reveal';
 import { useToday } from '@/data/today';
@@ -12,6 +12,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
+import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 import { makeStyles, useTheme } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
@@ -103,7 +104,7 @@ export default function DayAgenda({ day: openedOn, onClose }: { day: Day; onClos
         <AgendaSection title={t`Tasks due`} items={due} renderItem={renderTask} />
         {events.length + due.length === 0 &&
           (days.loading ? (
-            <ActivityIndicator aria-label={t`Loading`} color={theme.color.muted} style={styles.loading} />
+            <Spinner style={styles.loading} />
           ) : (
             <EmptyState icon={CalendarCheck} title={t`A clear day`} message={t`No events, and no tasks due.`} />
           ))}

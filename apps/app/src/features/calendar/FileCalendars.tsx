@@ -19,7 +19,7 @@ export function FileCalendars({ files }: { files: CalendarFiles }) {
 
   async function remove({ id }: CalendarInfo) {
     setRemoving(null);
-    await files.remove(id).catch(() => notify({ text: t`“${name}” could not be removed. Try again.`, tone: 'error' }));
+    await files.remove(id).catch(() => notify({ text: t`“${name}” could not be removed. Try again.` }));
     await refreshCalendars();
   }
 

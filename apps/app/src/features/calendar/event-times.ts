@@ -1,10 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { localMidnight, type Day } from '@team-gantt/core/model/day';
 import type { CalendarEvent } from '@/data/calendar';
-import { formatDay, formatLocale } from '@/i18n/dates';
-
-const formatTime = (instant: number) =>
-  new Date(instant).toLocaleTimeString(formatLocale(), { hour: 'numeric', minute: '2-digit' });
+import { formatDay, formatTime } from '@/i18n/dates';
 
 /** When the event takes place, as seen from one of its days. */
 export function eventTimes({ allDay, start, end, firstDay, lastDay }: CalendarEvent, day: Day): string {

@@ -7,7 +7,7 @@ import type { Job } from '@/components/job/job';
 import { JobSheet } from '@/components/job/JobSheet';
 import { useJob } from '@/components/job/use-job';
 import { describeGaps } from '@/components/job/wording';
-import { ProjectDot } from '@/components/ProjectDot';
+import { projectOption } from '@/components/project-option';
 import { Archive, loadProjects, type Gaps } from '@/data/archive';
 import { replica, useReplica } from '@/data/replica';
 import { today } from '@/data/today';
@@ -77,11 +77,7 @@ export default function ExportSheet({ firstId, onClose }: { firstId?: string; on
     >
       <Select
         label={t`Project`}
-        options={projects.map(({ id, name, color }) => ({
-          value: id,
-          label: name,
-          mark: <ProjectDot color={color} />,
-        }))}
+        options={projects.map(projectOption)}
         value={project.id}
         onChange={setProjectId}
         disabled={busy}

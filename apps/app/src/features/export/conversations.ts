@@ -1,13 +1,12 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { transcriptEntries, type Transcript, type TranscriptWords } from '@team-gantt/core/formats/export/transcripts';
-import { localDay } from '@team-gantt/core/model/day';
 import type { Project } from '@team-gantt/core/model/records';
 import { flatten } from '@team-gantt/core/state/nodes';
 import { JobFailure } from '@/components/job/job';
 import { chatTitle } from '@/data/chat-title';
 import { nameIn } from '@/data/people';
-import { formatDay, formatTime } from '@/i18n/dates';
+import { formatDateTime } from '@/i18n/dates';
 import { saveZip } from '@/platform/zip';
 import { ZIP_LIMITS } from '@/platform/zip.types';
 import type { Exporting } from './format';
@@ -15,18 +14,20 @@ import type { Exporting } from './format';
 /** Roughly what a post or a file's entry adds to a zip. */
 const OVERHEAD_BYTES = 1000;
 
-const when = (instant: number) => `${formatDay(localDay(new Date(instant)), 'medium')} ${formatTime(instant)}`;
-
 function wordsFor(project: Project): TranscriptWords {
-  const [name, time, zone] = [project.name, when(Date.now()), new Intl.DateTimeFormat().resolvedOptions().timeZone];
+  const [name, time, zone] = [
+    project.name,
+    formatDateTime(Date.now()),
+    new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  ];
   return {
     transcript: t`Transcript`,
     files: t`Files`,
     about: t`From “${name}”, exported ${time}. Times are in ${zone}.`,
     byline({ authorId, createdAt, copiedFrom }) {
       const author = nameIn(project, authorId);
-      if (!copiedFrom) return `${author} · ${when(createdAt)}`;
-      const original = `${copiedFrom.name || t`Deleted user`} · ${when(copiedFrom.at)}`;
+      if (!copiedFrom) return `${author} · ${formatDateTime(createdAt)}`;
+      const original = `${copiedFrom.name || t`Deleted user`} · ${formatDateTime(copiedFrom.at)}`;
       return t`${original} (a copy, restored by ${author})`;
     },
     attached: (path) => t`Attached: ${path}`,

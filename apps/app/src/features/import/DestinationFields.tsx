@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { canEditAll } from '@team-gantt/core/rules/access';
 import { StyleSheet, View } from 'react-native';
-import { ProjectDot } from '@/components/ProjectDot';
+import { projectOption } from '@/components/project-option';
 import { describeProblem } from '@/data/refusals';
-import { useReplica, useUserId } from '@/data/replica';
+import { takesNewTasks, useReplica } from '@/data/replica';
 import { Field } from '@/ui/Field';
 import type { Option } from '@/ui/options';
 import { Select } from '@/ui/Select';
@@ -16,18 +15,8 @@ interface DestinationFieldsProps {
 
 export function DestinationFields({ value, onChange }: DestinationFieldsProps) {
   const { t } = useLingui();
-  const userId = useUserId();
-  const projects = useReplica((state) => state.projects()).filter(
-    (project) => canEditAll(project, userId) && !project.archived && !project.received,
-  );
-  const options: Option<string>[] = [
-    { value: '', label: t`A new project` },
-    ...projects.map(({ id, name, color }) => ({
-      value: id,
-      label: name,
-      mark: <ProjectDot color={color} />,
-    })),
-  ];
+  const projects = useReplica((state) => state.projects()).filter(takesNewTasks);
+  const options: Option<string>[] = [{ value: '', label: t`A new project` }, ...projects.map(projectOption)];
   const problem = nameProblem(value);
   return (
     <View style={styles.row}>

@@ -6,6 +6,7 @@ import type { Dates } from '@team-gantt/core/model/records';
 import { lengthOf } from '@team-gantt/core/rules/rollup';
 import { View, type DimensionValue } from 'react-native';
 import { formatDay } from '@/i18n/dates';
+import { formatPercent } from '@/i18n/digits';
 import { Text } from '@/ui/Text';
 import { makeStyles, useLayout } from '@/ui/theme';
 import type { PreviewRow } from './preview-rows';
@@ -50,7 +51,7 @@ function formatLink({ tasks }: Plan, { from, type, lag }: PlanLink): string {
 }
 
 function Row({ row, review, span }: { row: PreviewRow; review: Review; span: Dates }) {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const styles = useStyles();
   const { task, depth, isParent, summary } = row;
   const placed = !task.dates && !isParent;
@@ -63,7 +64,7 @@ function Row({ row, review, span }: { row: PreviewRow; review: Review; span: Dat
   const details = [
     placed ? t`No dates: placed on ${dates}` : dates,
     task.milestone && t`Milestone`,
-    summary.progress > 0 && i18n.number(summary.progress / 100, { style: 'percent' }),
+    summary.progress > 0 && formatPercent(summary.progress),
     assignee && (assignee.name || assignee.email),
     titles && t`after ${titles}`,
   ];

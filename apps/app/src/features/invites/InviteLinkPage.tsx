@@ -6,16 +6,17 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { Linking, Platform } from 'react-native';
 import { appLink } from '@/data/app-links';
 import { useHeldInvite } from '@/data/held-invite';
+import { describeInviteError } from '@/data/invite-errors';
 import { useOpenAccount } from '@/data/replica';
 import { chooseServer, serverUrl, watchServer } from '@/data/server';
 import { useSession } from '@/data/session';
 import { useSignInRequest } from '@/data/sign-in';
-import { useInviteCall } from '@/data/use-invite-call';
 import { IN_PHONE_BROWSER } from '@/platform/share';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { FieldError } from '@/ui/Labelled';
 import { Screen } from '@/ui/Screen';
+import { useAction } from '@/ui/use-action';
 import { ClaimLink } from './ClaimLink';
 import { SignInFirst } from '@/components/SignInFirst';
 import { Waiting } from './Waiting';
@@ -23,7 +24,7 @@ import { Waiting } from './Waiting';
 /** A link's secret goes to the server that made it and no other, and only the user moves the app to that server. */
 function OtherServer({ server, signedIn }: { server: string; signedIn: boolean }) {
   const { t } = useLingui();
-  const { busy, error, run } = useInviteCall();
+  const { busy, error, run } = useAction(describeInviteError);
   const message = signedIn
     ? t`It is on ${server}. Sign out in My Page, then open the link again.`
     : t`It is on ${server}. Go on only if that is your team’s server.`;

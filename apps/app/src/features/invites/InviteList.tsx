@@ -8,13 +8,14 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Unreachable } from '@/components/Unreachable';
 import { api } from '@/data/api';
+import { describeInviteError } from '@/data/invite-errors';
 import { notify } from '@/data/notices';
 import { useServerData } from '@/data/server-data';
 import { syncNow, useSync } from '@/data/sync';
-import { useInviteCall } from '@/data/use-invite-call';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { useAction } from '@/ui/use-action';
 import { InviteCard, type Answer } from './InviteCard';
 import { openProject } from './open-project';
 import { Waiting } from './Waiting';
@@ -30,7 +31,7 @@ export function InviteList({ email }: { email: string }) {
     isValidating,
     mutate: reload,
   } = useServerData<{ invites: PendingInvite[] }>('/me/invites');
-  const { busy, error, setError, run } = useInviteCall();
+  const { busy, error, clear, run } = useAction(describeInviteError);
   const focused = useIsFocused();
   useEffect(() => {
     if (focused) void reload();
@@ -65,7 +66,7 @@ export function InviteList({ email }: { email: string }) {
 
   return (
     <>
-      {error && <Banner inset tone="error" message={error} onDismiss={() => setError(undefined)} />}
+      {error && <Banner inset tone="error" message={error} onDismiss={clear} />}
       {invites.length > 0 && unreachable && !error && (
         <Banner
           inset

@@ -1,8 +1,8 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTheme } from '@/ui/theme';
+import { StyleSheet } from 'react-native';
+import { Spinner } from '@/ui/Spinner';
 
 export function Waiting({ label }: { label: string }) {
-  return <ActivityIndicator aria-label={label} color={useTheme().color.muted} style={styles.spinner} />;
+  return <Spinner label={label} style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({ spinner: { padding: 64 } });

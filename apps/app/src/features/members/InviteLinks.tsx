@@ -7,26 +7,24 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Radar from 'lucide-react-native/icons/radar';
 import { useEffect, useState } from 'react';
 import { api } from '@/data/api';
+import { describeInviteError } from '@/data/invite-errors';
 import { useServerData } from '@/data/server-data';
 import { share } from '@/data/sharing';
 import { useSync } from '@/data/sync';
-import { useInviteCall } from '@/data/use-invite-call';
-import { formatLocale } from '@/i18n/dates';
+import { formatDate, formatDateTime } from '@/i18n/dates';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { ListRow, ListSection } from '@/ui/ListRow';
+import { useAction } from '@/ui/use-action';
 import { invite } from './invite';
 import { NewLink } from './NewLink';
-
-const format = (time: string, options?: Intl.DateTimeFormatOptions) =>
-  new Date(time).toLocaleString(formatLocale(), { month: 'long', day: 'numeric', calendar: 'gregory', ...options });
 
 export function InviteLinks({ project: { id: projectId, name, members } }: { project: Project }) {
   const { t } = useLingui();
   const path = `/projects/${projectId}/invites`;
   const online = useSync((sync) => sync.online);
   const listed = useServerData<{ links: InviteLink[] }>(members.length > 0 ? path : null);
-  const { busy, error, run } = useInviteCall();
+  const { busy, error, run } = useAction(describeInviteError);
   const [made, setMade] = useState<NewInviteLink | null>(null);
 
   // Using a link adds a member, which is how this list learns of it.
@@ -77,8 +75,8 @@ export function InviteLinks({ project: { id: projectId, name, members } }: { pro
         trailing={<Button label={t`Send nearby`} busy={busy === 'offer'} onPress={() => run('offer', offer)} />}
       />
       {listed.data?.links.map(({ id, createdAt, expiresAt }) => {
-        const created = format(createdAt, { hour: 'numeric', minute: '2-digit' });
-        const lastDay = format(expiresAt);
+        const created = formatDateTime(createdAt);
+        const lastDay = formatDate(expiresAt);
         return (
           <ListRow
             key={id}
@@ -97,7 +95,7 @@ export function InviteLinks({ project: { id: projectId, name, members } }: { pro
           />
         );
       })}
-      {made && <NewLink url={made.url} lastDay={format(made.expiresAt)} onClose={() => setMade(null)} />}
+      {made && <NewLink url={made.url} lastDay={formatDate(made.expiresAt)} onClose={() => setMade(null)} />}
     </ListSection>
   );
 }

@@ -6,13 +6,14 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
+import { describeInviteError } from '@/data/invite-errors';
 import type { Session } from '@/data/session';
-import { useInviteCall } from '@/data/use-invite-call';
 import { Banner } from '@/ui/Banner';
 import { IconButton } from '@/ui/IconButton';
 import { ListSection } from '@/ui/ListRow';
 import { CONTROL } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
+import { useAction } from '@/ui/use-action';
 import { invite } from './invite';
 import { RemoveMemberDialog } from './RemoveMemberDialog';
 import { StatusChip } from './StatusChip';
@@ -32,7 +33,7 @@ function peopleOf({ members }: Project, { userId, displayName, email }: Session)
 export function MemberList({ project, session }: { project: Project; session: Session }) {
   const { t } = useLingui();
   const [removing, setRemoving] = useState<Member | null>(null);
-  const { error, run } = useInviteCall();
+  const { error, run } = useAction(describeInviteError);
   const manages = isOwner(project, session.userId);
 
   function renderAction(member: Member) {

@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Member } from '@team-gantt/core/model/records';
 import { api } from '@/data/api';
+import { describeInviteError } from '@/data/invite-errors';
 import { syncNow } from '@/data/sync';
-import { useInviteCall } from '@/data/use-invite-call';
 import { Dialog } from '@/ui/Dialog';
+import { useAction } from '@/ui/use-action';
 
 interface RemoveMemberDialogProps {
   projectId: string;
@@ -13,7 +14,7 @@ interface RemoveMemberDialogProps {
 
 export function RemoveMemberDialog({ projectId, member: { id, name, status }, onClose }: RemoveMemberDialogProps) {
   const { t } = useLingui();
-  const { busy, error, run } = useInviteCall();
+  const { busy, error, run } = useAction(describeInviteError);
 
   async function remove() {
     await api('DELETE', `/projects/${projectId}/members/${id}`);

@@ -8,7 +8,7 @@ import { setPrefs, usePrefs, type Prefs } from '@/data/prefs';
 import { REGION_WEEK_START } from '@/data/week-start';
 import { formatDay } from '@/i18n/dates';
 import { LANGUAGES } from '@/i18n/languages';
-import { ChoiceRow } from './ChoiceRow';
+import { ChoiceRow } from '@/ui/ChoiceRow';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 

@@ -3,7 +3,7 @@ import type { BillingReply, Store } from '@team-gantt/core/api/billing';
 import { OutsideLink } from '@/components/OutsideLink';
 import { useTier } from '@/data/plan';
 import { useServerData } from '@/data/server-data';
-import { formatLocale } from '@/i18n/dates';
+import { formatDate } from '@/i18n/dates';
 import { Text } from '@/ui/Text';
 
 const MANAGE_AT: Record<Store, string> = {
@@ -17,7 +17,7 @@ export function SubscriptionStatus() {
   const { data } = useServerData<BillingReply>(useTier() === 'pro' ? '/entitlements/billing' : null);
   if (!data?.subscription) return null;
   const { store, paidUntil, renews } = data.subscription;
-  const date = new Date(paidUntil).toLocaleDateString(formatLocale(), { dateStyle: 'long', calendar: 'gregory' });
+  const date = formatDate(paidUntil);
   return (
     <Text tone="muted">
       {renews ? t`Renews on ${date}.` : t`Ends on ${date}.`}{' '}

@@ -3,13 +3,14 @@ import { titleOf, type Offer } from '@team-gantt/core/nearby/offer';
 import { View } from 'react-native';
 import { originOf } from '@/data/app-links';
 import { formatDay } from '@/i18n/dates';
+import { formatPercent } from '@/i18n/digits';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 
 /** What an offer holds, as sender and receiver both see it. */
 export function OfferSummary({ offer, descriptionLines }: { offer: Offer; descriptionLines: number }) {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const styles = useStyles();
 
   function describe(): string {
@@ -20,7 +21,7 @@ export function OfferSummary({ offer, descriptionLines }: { offer: Offer; descri
     const { startDate, endDate, progress } = offer.task;
     const [start, end] = [formatDay(startDate, 'medium'), formatDay(endDate, 'medium')];
     const dates = startDate === endDate ? start : t`${start} to ${end}`;
-    return progress > 0 ? `${dates} · ${i18n.number(progress / 100, { style: 'percent' })}` : dates;
+    return progress > 0 ? `${dates} · ${formatPercent(progress)}` : dates;
   }
 
   return (

@@ -1,25 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Radar from 'lucide-react-native/icons/radar';
-import { Suspense } from 'react';
 import { useShared } from '@/data/sharing';
-import { deferred } from '@/ui/deferred';
+import { deferredPart } from '@/ui/deferred';
 import { ListRow } from '@/ui/ListRow';
 
-const NearbyScreen = deferred(async () => ({ default: (await import('./screens')).NearbyScreen }));
-const ShareSheet = deferred(async () => ({ default: (await import('./screens')).ShareSheet }));
+const load = () => import('./screens');
+const ShareSheet = deferredPart(load, 'ShareSheet');
 
-export function NearbyRoute() {
-  return (
-    <Suspense>
-      <NearbyScreen />
-    </Suspense>
-  );
-}
+export const NearbyRoute = deferredPart(load, 'NearbyScreen');
 
 export function ShareHost() {
   const shared = useShared();
-  return <Suspense>{shared && <ShareSheet shared={shared} />}</Suspense>;
+  return shared && <ShareSheet shared={shared} />;
 }
 
 export function NearbyRow() {

@@ -1,16 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useEffect, useRef, useState } from 'react';
-import { Platform, type View } from 'react-native';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { useSession } from '@/data/session';
-import { formatLocale } from '@/i18n/dates';
+import { formatClock } from '@/i18n/dates';
 import { notifications } from '@/platform/notifications';
 import type { Channel, NotificationAccess } from '@/platform/notifications.types';
 import { Button } from '@/ui/Button';
+import { ChoiceRow } from '@/ui/ChoiceRow';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow, ListSection } from '@/ui/ListRow';
-import { Picker } from '@/ui/Picker';
 import { Sheet } from '@/ui/Sheet';
 import { Switch } from '@/ui/Switch';
 import { Text } from '@/ui/Text';
@@ -30,26 +30,14 @@ function KindRow({ kind, subtitle }: { kind: Exclude<Channel, 'share'>; subtitle
 
 function HourRow() {
   const { t } = useLingui();
-  const anchor = useRef<View>(null);
-  const [open, setOpen] = useState(false);
-  const chosen = useChoices((choices) => choices.reminderHour);
-  const clock = new Intl.DateTimeFormat(formatLocale(), { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
-  const hours = Array.from({ length: 24 }, (_, hour) => ({ value: hour, label: clock.format(hour * 3600_000) }));
-  const title = t`Remind me at`;
+  const hours = Array.from({ length: 24 }, (_, hour) => ({ value: hour, label: formatClock(hour, 0) }));
   return (
-    <>
-      <ListRow ref={anchor} title={title} value={hours[chosen]?.label} onPress={() => setOpen(true)} />
-      {open && (
-        <Picker
-          label={title}
-          anchor={anchor}
-          options={hours}
-          value={chosen}
-          onPick={(reminderHour) => choose({ reminderHour })}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
+    <ChoiceRow
+      title={t`Remind me at`}
+      options={hours}
+      chosen={useChoices((choices) => choices.reminderHour)}
+      onPick={(reminderHour) => choose({ reminderHour })}
+    />
   );
 }
 

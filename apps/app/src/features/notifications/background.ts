@@ -1,9 +1,9 @@
 import { i18n } from '@lingui/core';
-import { AppState } from 'react-native';
 import { goTo } from '@/data/destinations';
 import { clearDue } from '@/data/due';
 import { useSession } from '@/data/session';
 import { useSync } from '@/data/sync';
+import { onReturn } from '@/platform/foreground';
 import { notifications } from '@/platform/notifications';
 import { checkAccess, useAccess, useChoices } from './choices';
 import { offerNotifications } from './offer';
@@ -18,10 +18,9 @@ export const erase = () =>
 export function start(): () => void {
   // The user may have been to the system's settings.
   const look = () => void checkAccess().then(keepRegistered, console.warn);
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && look());
   look();
   const stops = [
-    () => foreground.remove(),
+    onReturn(look),
     i18n.on('change', look),
     useSession.subscribe(keepRegistered),
     useAccess.subscribe(keepRegistered),

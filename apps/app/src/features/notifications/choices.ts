@@ -2,8 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { NoticeKind } from '@team-gantt/core/api/notifications';
 import { create } from 'zustand';
 import { appearanceLoaded } from '@/data/appearance';
-import { notify } from '@/data/notices';
-import { persisted } from '@/data/persisted';
+import { persisted, setterOf } from '@/data/persisted';
 import { notifications } from '@/platform/notifications';
 import type { Channel, NotificationAccess } from '@/platform/notifications.types';
 
@@ -28,9 +27,7 @@ const choices = persisted<Choices>('notifications', {
 
 export const useChoices = choices.use;
 
-export async function choose(values: Partial<Choices>): Promise<void> {
-  if (await choices.set(values)) notify({ text: t`This setting could not be saved on this device.`, tone: 'error' });
-}
+export const choose = setterOf(choices);
 
 export const channelNames = (): Record<Channel, string> => ({
   message: t`Chat messages`,

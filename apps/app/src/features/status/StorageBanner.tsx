@@ -1,9 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
 import type { StorageFailure } from '@team-gantt/core/sync/key-value';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { replica, useReplica } from '@/data/replica';
-import { Banner } from '@/ui/Banner';
+import { AppBanner } from '@/ui/Banner';
 
 function describe(failure: StorageFailure, unsaved: number): string {
   if (failure === 'newer')
@@ -27,16 +26,13 @@ async function retry() {
 export function StorageBanner() {
   const failure = useReplica(() => replica.failure);
   const unsaved = useReplica(() => (replica.failure ? replica.unsaved : 0));
-  const insets = useSafeAreaInsets();
   if (!failure) return null;
   return (
-    <Banner
+    <AppBanner
       tone="error"
       icon={TriangleAlert}
       message={describe(failure, unsaved)}
       action={{ label: t`Try again`, onPress: () => void retry() }}
-      // The screen below leaves room for the status bar too, and the banner lies over that room.
-      style={{ paddingTop: insets.top, marginBottom: -insets.top, zIndex: 1 }}
     />
   );
 }

@@ -53,7 +53,6 @@ function useRefusalNotices(indicator: RefObject<View | null>, onView: (open: tru
       notify({
         // It may come long after the edit, and on another screen.
         text: [describeOperation(item.operation), t`Not sent: ${reason}`].join('\n'),
-        tone: 'error',
         action: { label: t({ message: 'View', comment: 'Button' }), run: view },
       });
     });

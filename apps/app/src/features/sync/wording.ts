@@ -3,7 +3,7 @@ import type { ArgsOf } from '@team-gantt/core/mutations/run';
 import type { NotSent, Operation } from '@team-gantt/core/sync/commit';
 import { describeRefusal } from '@/data/refusals';
 import { formatDay } from '@/i18n/dates';
-import { i18n } from '@/i18n/setup';
+import { formatPercent } from '@/i18n/digits';
 
 export const describeReason = ({ refusal }: NotSent): string =>
   refusal.code === 'not_member' ? t`You are no longer a member of this project.` : describeRefusal(refusal);
@@ -36,7 +36,7 @@ export function contentOf(operation: Operation): string {
       title,
       startDate !== undefined && formatDay(startDate, 'medium'),
       endDate !== undefined && formatDay(endDate, 'medium'),
-      progress !== undefined && i18n.number(progress / 100, { style: 'percent' }),
+      progress !== undefined && formatPercent(progress),
       description,
     ]
       .filter(Boolean)

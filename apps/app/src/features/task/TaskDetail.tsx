@@ -1,15 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
-import { canEditAll } from '@team-gantt/core/rules/access';
 import Lock from 'lucide-react-native/icons/lock';
-import { Suspense, useEffect, useRef, type ComponentType } from 'react';
+import { useEffect, useRef, type ComponentType } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Panel } from '@/components/Panel';
+import { projectOption } from '@/components/project-option';
 import { ProjectDot } from '@/components/ProjectDot';
 import { mutate, reportRefusal } from '@/data/mutate';
 import { closePanel } from '@/data/panel';
 import { useProjectPlan } from '@/data/project-plan';
 import { describeRefusal } from '@/data/refusals';
-import { useReplica, useUserId } from '@/data/replica';
+import { takesNewTasks, useReplica } from '@/data/replica';
 import { useWorkingCalendar } from '@/data/schedule';
 import { Banner } from '@/ui/Banner';
 import { Select } from '@/ui/Select';
@@ -43,7 +43,6 @@ export function TaskDetail({ target, onProjectChange, Comments }: TaskDetailProp
   const form = useTaskForm(target);
   const projects = useReplica((state) => state.projects());
   const project = projects.find(({ id }) => id === projectId);
-  const userId = useUserId();
   const may = useTaskRights(project, target);
   const plan = useProjectPlan(project);
   const calendar = useWorkingCalendar(project);
@@ -72,14 +71,8 @@ export function TaskDetail({ target, onProjectChange, Comments }: TaskDetailProp
   }
 
   const exists = !saved.isNew && !gone;
-  const comments = exists && Comments && tab === 'comments' && (
-    <Suspense>
-      <Comments projectId={projectId} taskId={taskId} />
-    </Suspense>
-  );
-  const destinations = projects.filter(
-    (each) => each.id === projectId || (!each.archived && !each.received && canEditAll(each, userId)),
-  );
+  const comments = exists && Comments && tab === 'comments' && <Comments projectId={projectId} taskId={taskId} />;
+  const destinations = projects.filter((each) => each.id === projectId || takesNewTasks(each));
   const choosesProject = saved.isNew && destinations.some(({ id }) => id !== projectId);
   const heading = project && !choosesProject && (
     <View style={styles.project}>
@@ -115,11 +108,7 @@ export function TaskDetail({ target, onProjectChange, Comments }: TaskDetailProp
       {choosesProject && (
         <Select
           label={t`Project`}
-          options={destinations.map(({ id, name, color }) => ({
-            value: id,
-            label: name,
-            mark: <ProjectDot color={color} />,
-          }))}
+          options={destinations.map(projectOption)}
           value={projectId}
           onChange={(id) => {
             if (id === projectId) return;

@@ -5,7 +5,7 @@ import { compareDue, taskDestination } from '@team-gantt/core/rules/due';
 import { readMyTasks } from '@team-gantt/core/sync/my-tasks';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { ProjectDot } from '@/components/ProjectDot';
 import { goTo, useTodayList } from '@/data/destinations';
 import { breathe, openPlans, watchDue } from '@/data/due';
@@ -15,7 +15,7 @@ import { dueTodayLabel } from '@/i18n/due';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
-import { useTheme } from '@/ui/theme';
+import { Spinner } from '@/ui/Spinner';
 
 /** Null while no plans are open. */
 async function myTasksOn(day: Day): Promise<Task[] | null> {
@@ -60,7 +60,6 @@ function TaskRow({ task }: { task: Task }) {
 /** The tasks behind the lock screen's count and a day's reminder. */
 export function TodayList() {
   const { t } = useLingui();
-  const { color } = useTheme();
   const tasks = useMyTasksOn(useToday());
   return (
     <Sheet
@@ -77,7 +76,7 @@ export function TodayList() {
           tasks ? (
             <EmptyState icon={CalendarCheck} title={t`A clear day`} message={t`None of your tasks is due today.`} />
           ) : (
-            <ActivityIndicator aria-label={t`Loading`} color={color.muted} style={styles.loading} />
+            <Spinner style={styles.loading} />
           )
         }
       />

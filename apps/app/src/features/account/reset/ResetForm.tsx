@@ -8,17 +8,17 @@ import { requireSignIn } from '@/data/sign-in';
 import { uploadLocalProjects } from '@/data/upload';
 import { calendarSource } from '@/platform/calendar';
 import { Banner } from '@/ui/Banner';
+import { useAction } from '@/ui/use-action';
 import { ProjectNames } from '../ProjectNames';
 import { useLocalProjects } from '../settings/use-local-projects';
 import { Step } from '../Step';
 import { syncFirst, useUnsent } from '../unsent';
-import { useAction } from '../use-action';
-import { describeUnsent } from '../wording';
+import { describeError, describeUnsent } from '../wording';
 import { resetApp } from './reset-app';
 
 export function ResetForm({ onCancel }: { onCancel: () => void }) {
   const { t } = useLingui();
-  const { run, busy, failed, error } = useAction<'sync' | 'reset'>();
+  const { run, busy, failed, error } = useAction<'sync' | 'reset'>(describeError);
   const signedIn = useSession((session) => session !== null);
   const [local, reloadLocal] = useLocalProjects();
   const { unsent, canSync } = useUnsent();

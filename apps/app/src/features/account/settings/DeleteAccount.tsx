@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { BillingReply } from '@team-gantt/core/api/billing';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { api } from '@/data/api';
 import { notify } from '@/data/notices';
 import { replica } from '@/data/replica';
@@ -9,18 +8,20 @@ import { useServerData } from '@/data/server-data';
 import type { Session } from '@/data/session';
 import { syncNow } from '@/data/sync';
 import { Banner } from '@/ui/Banner';
+import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
+import { useAction } from '@/ui/use-action';
 import { leaveAccount } from '../enter-and-leave';
 import { ProjectNames } from '../ProjectNames';
 import { Step } from '../Step';
-import { useAction } from '../use-action';
+import { describeError } from '../wording';
 
 /** The server deletes every project of the account before it answers. */
 const DELETE_MS = 60_000;
 
 export function DeleteAccount({ session, onCancel }: { session: Session; onCancel: () => void }) {
   const { t } = useLingui();
-  const { run, busy, error } = useAction();
+  const { run, busy, error } = useAction(describeError);
   const { email, userId } = session;
   const subscription = useServerData<BillingReply>('/entitlements/billing').data?.subscription;
 
@@ -55,7 +56,7 @@ export function DeleteAccount({ session, onCancel }: { session: Session; onCance
         { label: t`Cancel`, onPress: onCancel },
       ]}
     >
-      {synced === null && <ActivityIndicator aria-label={t`Loading`} />}
+      {synced === null && <Spinner />}
       {synced === false && (
         <Banner
           inset

@@ -5,21 +5,22 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { api } from '@/data/api';
 import { useServerData } from '@/data/server-data';
+import { formatDate } from '@/i18n/dates';
 import { passkeys } from '@/platform/passkeys';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
+import { useAction } from '@/ui/use-action';
 import { addPasskey } from '../credentials';
 import { Step } from '../Step';
-import { useAction } from '../use-action';
-import { formatDate } from './format-date';
+import { describeError } from '../wording';
 import { ReadState } from './ReadState';
 
 export function Passkeys({ serverUrl }: { serverUrl: string }) {
   const { t } = useLingui();
   const read = useServerData<{ passkeys: PasskeyInfo[] }>('/passkeys');
-  const { run, busy, error } = useAction();
+  const { run, busy, error } = useAction(describeError);
   const [doomed, setDoomed] = useState<string | null>(null);
   const works = passkeys.worksWith(serverUrl);
 

@@ -1,18 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { SWRResponse } from 'swr';
 import type { ApiError } from '@/data/api';
 import { useSession } from '@/data/session';
 import { requireSignIn } from '@/data/sign-in';
 import { Banner } from '@/ui/Banner';
-import { useTheme } from '@/ui/theme';
+import { Spinner } from '@/ui/Spinner';
 import { describeError } from '../wording';
 
 /** Says why a list from the server is missing or may be out of date. */
 export function ReadState<T>({ read }: { read: SWRResponse<T, ApiError> }) {
   const { t } = useLingui();
-  const { color } = useTheme();
   const expired = useSession((session) => session?.expired);
   const { data, error } = read;
   if (expired) {
@@ -25,7 +24,7 @@ export function ReadState<T>({ read }: { read: SWRResponse<T, ApiError> }) {
     return <Banner inset tone="warning" icon={CloudOff} message={message} action={retry} />;
   }
   if (error) return <Banner inset tone="error" message={describeError(error) ?? ''} action={retry} />;
-  return data ? null : <ActivityIndicator aria-label={t`Loading`} color={color.muted} style={styles.loading} />;
+  return data ? null : <Spinner style={styles.loading} />;
 }
 
 const styles = StyleSheet.create({ loading: { height: 52 } });

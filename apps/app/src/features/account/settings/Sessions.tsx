@@ -4,18 +4,19 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { View } from 'react-native';
 import { api } from '@/data/api';
 import { useServerData } from '@/data/server-data';
+import { formatDate } from '@/i18n/dates';
 import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/ListRow';
 import { Tag } from '@/ui/Tag';
+import { useAction } from '@/ui/use-action';
 import { Step } from '../Step';
-import { useAction } from '../use-action';
-import { formatDate } from './format-date';
+import { describeError } from '../wording';
 import { ReadState } from './ReadState';
 
 export function Sessions() {
   const { t } = useLingui();
   const read = useServerData<{ sessions: SessionInfo[] }>('/sessions');
-  const { run, busy, error } = useAction();
+  const { run, busy, error } = useAction(describeError);
 
   function row({ id, device, createdAt, lastUsedAt, current }: SessionInfo) {
     const name = device || t`Unknown device`;

@@ -2,15 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import { notify } from '@/data/notices';
 import { useSession } from '@/data/session';
 import { Banner } from '@/ui/Banner';
+import { useAction } from '@/ui/use-action';
 import { leaveAccount, revoke } from '../enter-and-leave';
 import { Step } from '../Step';
 import { syncFirst, useUnsent } from '../unsent';
-import { useAction } from '../use-action';
-import { describeUnsent } from '../wording';
+import { describeError, describeUnsent } from '../wording';
 
 export function SignOut({ onCancel }: { onCancel: () => void }) {
   const { t } = useLingui();
-  const { run, busy, error } = useAction<'sync' | 'leave'>();
+  const { run, busy, error } = useAction<'sync' | 'leave'>(describeError);
   const { unsent, canSync } = useUnsent();
 
   async function leave() {

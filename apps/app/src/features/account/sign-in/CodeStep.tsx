@@ -5,10 +5,10 @@ import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useState } from 'react';
 import { Banner } from '@/ui/Banner';
 import { Field } from '@/ui/Field';
+import { Explained, useAction } from '@/ui/use-action';
 import { sendCode, verifyCode } from '../credentials';
 import { Step } from '../Step';
-import { useAction } from '../use-action';
-import { Explained } from '../wording';
+import { describeError } from '../wording';
 import { readCode } from './read-code';
 
 interface CodeStepProps {
@@ -22,7 +22,7 @@ interface CodeStepProps {
 
 export function CodeStep({ serverUrl, email, onConsole, onVerified, onBack }: CodeStepProps) {
   const { t } = useLingui();
-  const { run, busy, error, clear } = useAction<'verify' | 'resend'>();
+  const { run, busy, error, clear } = useAction<'verify' | 'resend'>(describeError);
   const [code, setCode] = useState('');
   const [resent, setResent] = useState(false);
 

@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { ApiError } from '@/data/api';
 import { passkeys } from '@/platform/passkeys';
 import { Field } from '@/ui/Field';
+import { Explained, useAction } from '@/ui/use-action';
 import { sendCode, verifyPasskey } from '../credentials';
 import { shortAddress } from '../server-address';
 import { Step } from '../Step';
-import { useAction } from '../use-action';
-import { Explained } from '../wording';
+import { describeError } from '../wording';
 
 interface EmailStepProps {
   serverUrl: string;
@@ -21,7 +21,7 @@ interface EmailStepProps {
 
 export function EmailStep({ serverUrl, email, onCodeSent, onPasskey, onChangeServer }: EmailStepProps) {
   const { t } = useLingui();
-  const { run, busy, failed, error, clear } = useAction<'code' | 'passkey'>();
+  const { run, busy, failed, error, clear } = useAction<'code' | 'passkey'>(describeError);
   const [typed, setTyped] = useState(email);
   const server = shortAddress(serverUrl);
 

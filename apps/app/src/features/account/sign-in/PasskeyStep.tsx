@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import { useAction } from '@/ui/use-action';
 import { addPasskey } from '../credentials';
 import { Step } from '../Step';
-import { useAction } from '../use-action';
+import { describeError } from '../wording';
 
 export function PasskeyStep({ onDone }: { onDone: () => void }) {
   const { t } = useLingui();
-  const { run, busy, error } = useAction();
+  const { run, busy, error } = useAction(describeError);
   return (
     <Step
       message={t`Next time, sign in with your fingerprint, face or screen lock. If you lose the passkey, an emailed code still gets you in.`}

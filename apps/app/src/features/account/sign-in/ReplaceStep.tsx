@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useSession } from '@/data/session';
 import { Banner } from '@/ui/Banner';
+import { useAction } from '@/ui/use-action';
 import { Step } from '../Step';
 import { unsentCount } from '../unsent';
-import { useAction } from '../use-action';
-import { describeUnsent } from '../wording';
+import { describeError, describeUnsent } from '../wording';
 
 interface ReplaceStepProps {
   email: string;
@@ -16,7 +16,7 @@ interface ReplaceStepProps {
 /** Warns before a second account takes the place of one that has unsent edits. */
 export function ReplaceStep({ email, onConfirm, onBack }: ReplaceStepProps) {
   const { t } = useLingui();
-  const { run, busy, error } = useAction();
+  const { run, busy, error } = useAction(describeError);
   const [{ first, unsent }] = useState(() => ({ first: useSession.getState()?.email ?? '', unsent: unsentCount() }));
   return (
     <Step

@@ -6,13 +6,12 @@ import { useState } from 'react';
 import { localNetwork } from '@/platform/nearby';
 import { Banner } from '@/ui/Banner';
 import { EmptyState } from '@/ui/EmptyState';
+import { goBack } from '@/ui/go-back';
 import { Screen } from '@/ui/Screen';
 import { describeEnvelopeProblem } from '../wording';
 import { CarriedOffer } from './CarriedOffer';
 import { OnNetwork } from './OnNetwork';
 import { OpenOffer } from './OpenOffer';
-
-const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
 function Ways({ fragment }: { fragment: string | undefined }) {
   const { t } = useLingui();
@@ -43,7 +42,7 @@ export function NearbyScreen() {
   const { t } = useLingui();
   const fragment = useLocalSearchParams<{ '#'?: string }>()['#'];
   return (
-    <Screen title={t`Nearby`} onBack={goBack}>
+    <Screen title={t`Nearby`} onBack={() => goBack('/')}>
       <Ways key={fragment} fragment={fragment} />
     </Screen>
   );

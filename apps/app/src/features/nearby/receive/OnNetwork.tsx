@@ -1,13 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LocalNetwork } from '@/platform/nearby.types';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme';
 import { Code } from '../Code';
 import { NetworkProblem } from '../NetworkProblem';
 import { describeInterruption, nameOfDevice } from '../wording';
@@ -17,7 +17,6 @@ import { useReceiver } from './use-receiver';
 /** `children` show while no sender is connected. */
 export function OnNetwork({ network, children }: { network: LocalNetwork; children: ReactNode }) {
   const { t } = useLingui();
-  const { color } = useTheme();
   const { device, state, status, retry } = useReceiver(network);
 
   if (state?.step === 'offered') {
@@ -48,9 +47,7 @@ export function OnNetwork({ network, children }: { network: LocalNetwork; childr
     <>
       <View style={styles.waiting}>
         {interruption && <Banner inset tone="warning" message={interruption} />}
-        {status === 'starting' && (
-          <ActivityIndicator aria-label={t`Connecting`} color={color.muted} style={styles.spinner} />
-        )}
+        {status === 'starting' && <Spinner label={t`Connecting`} style={styles.spinner} />}
         {status === 'on' && (
           <EmptyState
             icon={Radar}

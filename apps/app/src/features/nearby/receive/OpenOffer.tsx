@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { MAX_ENVELOPE_BYTES, openOfferFile, openOfferFragment, type Opened } from '@team-gantt/core/nearby/envelope';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { offerFragmentOf } from '@/data/app-links';
+import { notify } from '@/data/notices';
 import { pickFiles, watchFileDrops, type PickedFile } from '@/platform/files';
 import { Button } from '@/ui/Button';
-import { Input } from '@/ui/Input';
-import { Labelled } from '@/ui/Labelled';
+import { Field } from '@/ui/Field';
 import { ListRow, ListSection } from '@/ui/ListRow';
 
 // Android gives a .json file from a chat or a download any of these types.
@@ -35,45 +35,33 @@ export function OpenOffer({ onOpen }: { onOpen: (opened: Opened) => void }) {
   }
 
   async function pick() {
-    const [file] = await pickFiles({ types: TYPES });
-    if (file) onOpen(await read(file));
+    const files = await pickFiles({ types: TYPES }).catch(() => null);
+    if (!files) notify({ text: t`That file could not be read.` });
+    else if (files[0]) onOpen(await read(files[0]));
   }
 
-  const label = t`Link`;
   return (
     <ListSection title={t`From a link or a file`}>
-      <Labelled
-        label={label}
-        error={error}
+      <Field
+        label={t`Link`}
         hint={t`To open a QR code, point a phone’s camera at it.`}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="go"
+        value={text}
+        error={error}
+        onChangeText={(typed) => {
+          setText(typed);
+          setError(undefined);
+        }}
+        onSubmitEditing={openLink}
+        beside={<Button label={t`Open`} onPress={openLink} />}
         style={styles.link}
-      >
-        <View style={styles.row}>
-          <Input
-            label={label}
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="go"
-            invalid={Boolean(error)}
-            value={text}
-            onChangeText={(typed) => {
-              setText(typed);
-              setError(undefined);
-            }}
-            onSubmitEditing={openLink}
-            boxStyle={styles.box}
-          />
-          <Button label={t`Open`} onPress={openLink} />
-        </View>
-      </Labelled>
+      />
       <ListRow icon={FileUp} title={t`Open a file`} onPress={pick} />
     </ListSection>
   );
 }
 
-const styles = StyleSheet.create({
-  link: { marginVertical: 8 },
-  row: { flexDirection: 'row', gap: 8 },
-  box: { flex: 1 },
-});
+const styles = StyleSheet.create({ link: { marginVertical: 8 } });

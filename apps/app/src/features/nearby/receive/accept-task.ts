@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import { isLive, type Project } from '@team-gantt/core/model/records';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import type { SharedTask } from '@team-gantt/core/nearby/offer';
-import { canEditAll } from '@team-gantt/core/rules/access';
 import { keyBetween } from '@team-gantt/core/rules/order';
 import { projectKeyAt } from '@team-gantt/core/rules/placement';
 import { allows } from '@team-gantt/core/rules/plans';
@@ -11,7 +10,7 @@ import { blankProject } from '@/data/blank-project';
 import { mutate } from '@/data/mutate';
 import { notify } from '@/data/notices';
 import { persisted } from '@/data/persisted';
-import { followSession, newId, replica, tierOfProject } from '@/data/replica';
+import { followSession, newId, replica, takesNewTasks, tierOfProject } from '@/data/replica';
 
 export interface Landed {
   projectId: string;
@@ -29,8 +28,7 @@ export const receivedProject = (): Project | undefined =>
 export const hasRoom = (project: Project): boolean =>
   allows(tierOfProject(project), 'moreTasks') || freeRoom(replica.state, project) > 0;
 
-export const takesTasks = (project: Project): boolean =>
-  !project.received && !project.archived && canEditAll(project, replica.userId) && hasRoom(project);
+export const takesTasks = (project: Project): boolean => takesNewTasks(project) && hasRoom(project);
 
 async function isThere({ projectId, taskId }: Landed): Promise<boolean> {
   if (!isLive(replica.state.project(projectId)) || !(await replica.load([projectId]))) return false;

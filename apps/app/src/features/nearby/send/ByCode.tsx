@@ -9,6 +9,7 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QrCode } from '@/components/QrCode';
+import { isOnThisDevice } from '@/data/app-links';
 import { serverUrl } from '@/data/server';
 import { localDigits } from '@/i18n/digits';
 import { saveFile } from '@/platform/save-file';
@@ -24,10 +25,6 @@ import { describeExpiry } from '../wording';
 /** Beyond it, the modules get too small for a camera. */
 const MAX_QR_LENGTH = 900;
 
-/** Another device cannot reach a server on this one, so its code opens the phone app instead. */
-const isOnThisDevice = (origin: string | null) =>
-  /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/.test(origin ?? '');
-
 export function ByCode({ offer }: { offer: Offer }) {
   const { t } = useLingui();
   const [expiresAt, setExpiresAt] = useState(() => Date.now() + OFFER_LIFE_MS);
@@ -37,7 +34,8 @@ export function ByCode({ offer }: { offer: Offer }) {
   const [link, scanned] = useMemo(() => {
     const origin = serverUrl();
     const linkAt = (at: string | null) => offerLink({ offer, expiresAt }, at);
-    return [linkAt(origin), linkAt(isOnThisDevice(origin) ? null : origin)];
+    // Another device cannot reach a server on this one, so its code opens the phone app instead.
+    return [linkAt(origin), linkAt(origin && isOnThisDevice(origin) ? null : origin)];
   }, [offer, expiresAt]);
 
   if (seconds === 0) {

@@ -3,11 +3,11 @@ import type { Offer } from '@team-gantt/core/nearby/offer';
 import type { Peer } from '@team-gantt/core/nearby/peers';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useCallback, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LocalNetwork, OnStatus } from '@/platform/nearby.types';
 import { ListRow } from '@/ui/ListRow';
+import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme';
 import { NetworkProblem } from '../NetworkProblem';
 import { useOnNetwork } from '../use-on-network';
 import { nameOfDevice } from '../wording';
@@ -18,7 +18,6 @@ const MAX_LISTED = 50;
 
 function Devices({ network, onPick }: { network: LocalNetwork; onPick: (peer: Peer) => void }) {
   const { t } = useLingui();
-  const { color } = useTheme();
   const [peers, setPeers] = useState<Peer[]>([]);
   const { status, retry } = useOnNetwork(
     useCallback((onStatus: OnStatus) => network.find(setPeers, onStatus), [network]),
@@ -31,7 +30,7 @@ function Devices({ network, onPick }: { network: LocalNetwork; onPick: (peer: Pe
         <ListRow key={peer.id} icon={Smartphone} title={nameOfDevice(peer)} onPress={() => onPick(peer)} />
       ))}
       <View style={styles.looking}>
-        <ActivityIndicator aria-label={t`Looking for devices`} color={color.muted} />
+        <Spinner label={t`Looking for devices`} />
         <Text variant="caption" tone="muted" style={styles.hint}>
           {t`On the other device, join this Wi-Fi and open Nearby in My Page.`}
         </Text>

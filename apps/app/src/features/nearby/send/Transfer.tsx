@@ -5,13 +5,13 @@ import type { Sending } from '@team-gantt/core/nearby/send';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, ActivityIndicator } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { closeShare } from '@/data/sharing';
 import { tick } from '@/platform/haptics';
 import type { LocalNetwork } from '@/platform/nearby.types';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { useTheme } from '@/ui/theme';
+import { Spinner } from '@/ui/Spinner';
 import { Code } from '../Code';
 import { describeEnding, nameOfDevice } from '../wording';
 
@@ -25,7 +25,6 @@ interface TransferProps {
 /** One offer to one device. Leaving withdraws it. */
 export function Transfer({ network, peer, offer, onBack }: TransferProps) {
   const { t } = useLingui();
-  const { color } = useTheme();
   const [state, setState] = useState<Sending>({ step: 'connecting' });
   useEffect(() => network.send(peer, offer, setState), [network, peer, offer]);
   useEffect(() => {
@@ -39,7 +38,7 @@ export function Transfer({ network, peer, offer, onBack }: TransferProps) {
   switch (state.step) {
     case 'connecting':
       return (
-        <EmptyState picture={<ActivityIndicator color={color.muted} />} title={t`Connecting`} message={device}>
+        <EmptyState picture={<Spinner />} title={t`Connecting`} message={device}>
           {cancel}
         </EmptyState>
       );

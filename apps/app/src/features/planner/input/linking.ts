@@ -9,7 +9,7 @@ import { idOf, type Row, type TaskRow } from '../scene/scene';
 export function linkRows(from: Row | undefined, to: Row | null | undefined, type: LinkType = 'FS'): void {
   if (from?.kind !== 'task' || to?.kind !== 'task' || from.node === to.node) return;
   if (from.section.id === to.section.id) linkTasks(from, to, type);
-  else notify({ text: t`Only tasks of the same project can be linked.`, tone: 'error' });
+  else notify({ text: t`Only tasks of the same project can be linked.` });
 }
 
 export function stopLinking(chart: Chart): void {

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { directChatId } from '@team-gantt/core/chat/operations';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { ProjectDot } from '@/components/ProjectDot';
+import { projectOption } from '@/components/project-option';
 import { useChats } from '@/data/chat';
 import { newId, useReplica, useUserId } from '@/data/replica';
 import { Button } from '@/ui/Button';
@@ -71,11 +71,7 @@ export function NewChatSheet({ onStarted, onClose }: NewChatSheetProps) {
     >
       <Select
         label={t`Project`}
-        options={projects.map((each) => ({
-          value: each.id,
-          label: each.name,
-          mark: <ProjectDot color={each.color} />,
-        }))}
+        options={projects.map(projectOption)}
         value={project.id}
         error={kind === 'direct' ? (problem ?? undefined) : undefined}
         onChange={setProjectId}

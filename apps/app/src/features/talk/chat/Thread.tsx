@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useCallback } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { api } from '@/data/api';
 import { sendAttachments } from '@/data/attachments/send';
@@ -12,6 +12,7 @@ import { useSync } from '@/data/sync';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { KeyboardSpace } from '@/ui/layers/KeyboardSpace';
+import { Spinner } from '@/ui/Spinner';
 import type { Post } from '../posts/post';
 import { PostList } from '../posts/PostList';
 import { act } from './act';
@@ -43,7 +44,7 @@ export function Thread({ id, onBack, onLeft }: ThreadProps) {
   );
 
   if (!conversation) {
-    if (!posts || mayArrive) return <ActivityIndicator aria-label={t`Loading`} style={styles.fill} />;
+    if (!posts || mayArrive) return <Spinner style={styles.fill} />;
     return (
       <EmptyState
         icon={MessagesSquare}

@@ -1,11 +1,12 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenAccount } from '@/data/replica';
+import { goBack } from '@/ui/go-back';
 import { makeStyles } from '@/ui/theme';
 import { Thread } from './Thread';
 
-const back = () => (router.canGoBack() ? router.back() : router.replace('/chats'));
+const back = () => goBack('/chats');
 
 export function ThreadScreen() {
   const styles = useStyles();

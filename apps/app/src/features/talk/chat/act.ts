@@ -13,6 +13,6 @@ export async function tryAction(conversationId: string, action: ChatAction): Pro
 /** As `tryAction`, but it says what is wrong itself. Resolves to whether the action was queued. */
 export async function act(conversationId: string, action: ChatAction): Promise<boolean> {
   const problem = await tryAction(conversationId, action);
-  if (problem) notify({ text: problem, tone: 'error' });
+  if (problem) notify({ text: problem });
   return !problem;
 }

@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import { BLANK_POST, type PostFields } from '@team-gantt/core/model/posts';
@@ -11,6 +10,7 @@ import { DraftAttachments } from '@/components/attachments/DraftAttachments';
 import { useAttachmentDraft } from '@/components/attachments/use-attachment-draft';
 import { sendAttachments } from '@/data/attachments/send';
 import { requirePlan } from '@/data/plan';
+import { describeProblem } from '@/data/refusals';
 import { IconButton } from '@/ui/IconButton';
 import { Input } from '@/ui/Input';
 import { isImeKey, webProps, type KeyEvent } from '@/ui/keys';
@@ -69,9 +69,7 @@ export function Composer({ threadId, projectId, label, autoFocus, onSend, childr
   async function send() {
     const post = draftOf(threadId);
     if (isBlank(post) || files.preparing > 0) return;
-    const limit = LIMITS.post;
-    if (Array.from(post.body.trim()).length > LIMITS.post)
-      return setProblem(plural(limit, { one: 'Use at most # character.', other: 'Use at most # characters.' }));
+    if (Array.from(post.body.trim()).length > LIMITS.post) return setProblem(describeProblem('body', 'too_long'));
     // Emptied first, so that the next words can be typed at once, and a second press sends nothing.
     editDraft(threadId, BLANK_POST);
     const outcome = await deliver({ ...post, body: post.body.trim() });

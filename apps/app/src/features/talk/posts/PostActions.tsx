@@ -22,9 +22,7 @@ export function PostActions({ post, anchor, onDelete }: PostActionsProps) {
   const [step, setStep] = useState<'menu' | 'confirm' | null>('menu');
   const close = () => setStep(null);
   async function copy() {
-    notify(
-      (await copyText(post.body)) ? { text: t`Copied.` } : { text: t`The text could not be copied.`, tone: 'error' },
-    );
+    notify((await copyText(post.body)) ? { text: t`Copied.` } : { text: t`The text could not be copied.` });
   }
 
   if (step === 'confirm') {

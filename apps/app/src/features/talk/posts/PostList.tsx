@@ -11,6 +11,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { RADIUS, SHADOW } from '@/ui/tokens';
+import { useAction } from '@/ui/use-action';
 import { postRows, type Post, type PostRow } from './post';
 import { PostActions } from './PostActions';
 import { PostBubble } from './PostBubble';
@@ -34,19 +35,6 @@ interface PostListProps {
   onRetry?: (post: Post) => void;
 }
 
-function useOlder(showOlder: PostListProps['showOlder']) {
-  const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
-  function load() {
-    if (!showOlder || state === 'busy') return;
-    setState('busy');
-    showOlder().then(
-      () => setState('idle'),
-      () => setState('failed'),
-    );
-  }
-  return { state, load };
-}
-
 export function PostList(props: PostListProps) {
   const { label, projectId, posts, named, firstNewId, showOlder, mayDelete, onDelete, onRetry } = props;
   const { t } = useLingui();
@@ -54,7 +42,8 @@ export function PostList(props: PostListProps) {
   const [userId, today] = [useUserId(), useToday()];
   const project = useReplica((state) => state.project(projectId));
   const rows = useMemo(() => postRows(posts), [posts]);
-  const older = useOlder(showOlder);
+  const older = useAction(() => t`Earlier messages need a connection.`);
+  const loadOlder = () => showOlder && older.run('older', showOlder);
   const list = useRef<UpwardListHandle>(null);
   const [atEnd, setAtEnd] = useState(true);
   const [menu, setMenu] = useState<{ key: number; post: Post; anchor: RefObject<View | null> }>();
@@ -98,8 +87,12 @@ export function PostList(props: PostListProps) {
   );
   const header = showOlder ? (
     <View style={styles.older}>
-      {older.state === 'failed' && <Text variant="caption" tone="muted">{t`Earlier messages need a connection.`}</Text>}
-      <Button variant="plain" label={t`Show earlier`} busy={older.state === 'busy'} onPress={older.load} />
+      {older.error && (
+        <Text variant="caption" tone="muted">
+          {older.error}
+        </Text>
+      )}
+      <Button variant="plain" label={t`Show earlier`} busy={older.busy !== null} onPress={loadOlder} />
     </View>
   ) : null;
 
@@ -109,7 +102,7 @@ export function PostList(props: PostListProps) {
         ref={list}
         {...{ label, rows, draw, header }}
         keyOf={({ post }) => post.id}
-        onNearTop={() => older.state === 'idle' && older.load()}
+        onNearTop={() => !older.failed && loadOlder()}
         onAtEnd={setAtEnd}
       />
       {!atEnd && (

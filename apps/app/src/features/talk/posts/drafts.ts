@@ -1,10 +1,10 @@
 /** What has been typed but not sent, kept with the account's plans under `draft/1/THREAD`. The 1 is the format. */
 import { BLANK_POST, type PostFields } from '@team-gantt/core/model/posts';
 import type { KeyValueStore } from '@team-gantt/core/sync/key-value';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { planStoreOf } from '@/data/plan-stores';
 import { useOpenAccount } from '@/data/replica';
+import { watchAppState } from '@/platform/foreground';
 
 const PREFIX = 'draft/1/';
 const SAVE_AFTER_MS = 400;
@@ -52,7 +52,7 @@ function follow(account: string | null | undefined): void {
 
 useOpenAccount.subscribe(follow);
 follow(useOpenAccount.getState());
-AppState.addEventListener('change', save);
+watchAppState(save);
 
 export const draftOf = (threadId: string): PostFields => useDrafts.getState()[threadId] ?? BLANK_POST;
 

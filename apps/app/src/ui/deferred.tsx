@@ -1,4 +1,4 @@
-import { lazy, type ComponentType, type FunctionComponent } from 'react';
+import { lazy, Suspense, type ComponentType, type FunctionComponent } from 'react';
 import { Platform } from 'react-native';
 
 const AFTER_START_MS = 600;
@@ -32,4 +32,18 @@ export function deferred<Props extends object>(
     // oxlint-disable-next-line unicorn/no-thenable
     ({ then: (resolve: (value: Module) => void) => resolve(module) }) as Promise<Module>;
   return lazy(() => (loaded ? atOnce(loaded) : load()));
+}
+
+/** As `deferred`, for one of the components that share a chunk. It shows nothing until it has come. */
+export function deferredPart<Parts extends Record<Name, object>, Name extends keyof Parts>(
+  load: () => Promise<Parts>,
+  name: Name,
+): Parts[Name] {
+  const Part = deferred(async () => ({ default: (await load())[name] as FunctionComponent<object> }));
+  const Waiting: object = (props: object) => (
+    <Suspense>
+      <Part {...props} />
+    </Suspense>
+  );
+  return Waiting as Parts[Name];
 }

@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 import type { View } from 'react-native';
-import type { Icon } from '@/ui/icon';
-import { ListRow } from '@/ui/ListRow';
-import type { Option } from '@/ui/options';
-import { Picker } from '@/ui/Picker';
+import type { Icon } from './icon';
+import { ListRow } from './ListRow';
+import type { Option } from './options';
+import { Picker } from './Picker';
 
 interface ChoiceRowProps<T> {
-  icon: Icon;
+  icon?: Icon;
   title: string;
   options: Option<T>[];
   chosen: T;
