@@ -96,6 +96,7 @@ test('someone joins by link, edits only their own task, and loses the project wh
   await page.getByRole('combobox', { name: 'Assignee' }).click();
   await page.getByRole('option', { name: 'Gus Grey' }).click();
   await save(page);
+  await expect(guest.getByText(/^GG · /)).toBeVisible();
 
   await openTask(guest, 'Plaster');
   await expect(field(guest, 'Title')).not.toBeEditable();

@@ -23,7 +23,17 @@ test('a project collapses to one bar that spans its tasks, and stays collapsed',
   await expect(planner.bar('Handover')).toHaveCount(0);
   await page.reload();
   await expect(page.getByTestId(`project-${id}`)).toHaveAttribute('aria-expanded', 'false');
+  await expect(page.getByTestId(`project-${id}`)).toHaveAccessibleName('Kitchen renovation, Overdue');
   await expect(page.getByTestId(`bar-${id}`)).toHaveCSS('width', `${24 * planner.dayWidth}px`);
+});
+
+test('the narrowest phone cuts neither the month nor a badge at its edge @any-size', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPlanner(page, oneProject({ title: 'Handover', start: '2027-09-06' }), '2027-09-02T16:00:00Z');
+  for (const text of ['Sep 2027', 'Handover', '4 days left']) {
+    await expect(page.getByText(text)).toBeInViewport({ ratio: 1 });
+    expect(await page.getByText(text).evaluate((each) => each.scrollWidth - each.clientWidth)).toBe(0);
+  }
 });
 
 test('a tapped date, a day of the month calendar and Today each move the chart', async ({ page }) => {

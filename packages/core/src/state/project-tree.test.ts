@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { compareOrder } from '../rules/order';
 import { openReplica } from '../testing/projects';
+import { firstDueOf } from '../rules/rollup';
 import { editSteps, runStep } from '../testing/random-edits';
 import { flatten } from './nodes';
 
@@ -27,6 +28,8 @@ function canBeScheduled(tasks, links) {
   return rules.length === 0;
 }
 
+const withFirstDue = (summary) => ({ ...summary, firstDue: firstDueOf(summary) });
+
 function expectedSummary(nodes) {
   const leaves = flatten(nodes)
     .filter((node) => node.children.length === 0)
@@ -37,6 +40,7 @@ function expectedSummary(nodes) {
     startDate: Math.min(...leaves.map((task) => task.startDate)),
     endDate: Math.max(...leaves.map((task) => task.endDate)),
     progress: progress === 100 ? 100 : Math.min(99, Math.round(progress)),
+    firstDue: Math.min(...leaves.filter((task) => task.progress < 100).map((task) => task.endDate)),
   };
 }
 
@@ -69,11 +73,11 @@ it('stays ordered, rolled up and free of loops through any edits, and refuses on
           [...tree.edges()].map((edge) => edge.link),
         ),
       ).toBe(true);
-      if (nodes.length > 0) expect(tree.summary).toMatchObject(expectedSummary(tree.roots));
+      if (nodes.length > 0) expect(withFirstDue(tree.summary)).toMatchObject(expectedSummary(tree.roots));
       else expect(tree.summary).toBeNull();
       for (const node of nodes) {
         expect(node.parent?.task.id ?? null).toBe(node.task.parentId);
-        expect(node.summary).toMatchObject(expectedSummary([node]));
+        expect(withFirstDue(node.summary)).toMatchObject(expectedSummary([node]));
       }
       for (const siblings of [tree.roots, ...nodes.map((node) => node.children)]) {
         expect(siblings.every((node, i) => i === 0 || compareOrder(siblings[i - 1].task, node.task) < 0)).toBe(true);

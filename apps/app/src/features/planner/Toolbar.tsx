@@ -1,28 +1,23 @@
 import { useLingui } from '@lingui/react/macro';
-import { startOfMonth } from '@team-gantt/core/model/day';
 import type { Direction } from '@team-gantt/core/sync/history';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Calendar1 from 'lucide-react-native/icons/calendar-1';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Search from 'lucide-react-native/icons/search';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode, Ref } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useHasArchived } from '@/data/archived-projects';
 import { useHistory } from '@/data/mutate';
 import { showPanel } from '@/data/panel';
 import { useReplica } from '@/data/replica';
-import { formatDay } from '@/i18n/dates';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { MenuTrigger } from '@/ui/Menu';
-import { CONTROL } from '@/ui/metrics';
 import { mirrored } from '@/ui/Mirror';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
-import { makeStyles, useLayout, useTheme } from '@/ui/theme';
-import { RADIUS } from '@/ui/tokens';
-import { Touchable } from '@/ui/Touchable';
+import { makeStyles, useLayout } from '@/ui/theme';
 import { AddButton } from './AddButton';
 import { useChart, useViewport, type Chart } from './chart';
 import { hasCriteria } from './find/criteria';
@@ -30,6 +25,7 @@ import { FilterButton } from './find/FilterButton';
 import { COMMANDS, runCommand, type CommandName } from './input/commands';
 import { keyHint } from './input/keys';
 import { applies, commandItem, grouped } from './menu-items';
+import { MonthButton } from './MonthButton';
 import { onRequest } from './on-request';
 import { startPicking } from './select/picking';
 import { zoomOf } from './viewport/metrics';
@@ -41,8 +37,8 @@ const FindStatus = onRequest('FindStatus');
 
 const ZOOMS = ['days', 'weeks', 'months'] as const;
 
-/** The most characters that fit beside a phone's buttons. */
-const PHONE_TITLE_LENGTH = 10;
+/** On a narrower screen Today is an icon, to leave the month room. */
+const NARROW = 360;
 
 interface ToolbarProps {
   chart: Chart;
@@ -52,29 +48,6 @@ interface ToolbarProps {
   /** Without a project there is no timeline to steer. */
   empty: boolean;
   status: ReactNode;
-}
-
-function MonthButton({ chart, monthRef }: Pick<ToolbarProps, 'chart' | 'monthRef'>) {
-  const { t } = useLingui();
-  const styles = useStyles();
-  const { color } = useTheme();
-  useChart(chart, (state) => state.markedDay);
-  const day = useViewport(chart, () => startOfMonth(chart.focusDay));
-  const month = formatDay(day, 'monthYear');
-  const cramped = useLayout() === 'phone' && month.length > PHONE_TITLE_LENGTH;
-  return (
-    <Touchable
-      ref={monthRef}
-      aria-label={t`${month}, month calendar`}
-      onPress={() => runCommand(chart, 'month')}
-      style={styles.month}
-    >
-      <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.shrink}>
-        {cramped ? formatDay(day, 'shortMonthYear') : month}
-      </Text>
-      <ChevronDown size={16} color={color.text} />
-    </Touchable>
-  );
 }
 
 function HistoryButton({ chart, direction }: { chart: Chart; direction: Direction }) {
@@ -139,19 +112,21 @@ export function Toolbar({ chart, monthRef, filterRef, empty, status }: ToolbarPr
   const nameWidth = useViewport(chart, (state) => state.frame.metrics.nameWidth);
   const finding = useChart(chart, (state) => hasCriteria(state.criteria));
   const roomy = layout === 'desktop';
+  const narrow = useWindowDimensions().width < NARROW;
+  const today = { label: t`Today`, onPress: () => runCommand(chart, 'today') };
 
   return (
     <View style={[styles.bar, !phone && styles.ruled]}>
-      <View style={[styles.heading, roomy ? { width: nameWidth - 8 } : styles.grow]}>
+      <View style={roomy ? { width: nameWidth - 8 } : styles.grow}>
         {empty ? (
           <Text role="heading" aria-level={1} variant="title" style={styles.title}>
             {t`Planner`}
           </Text>
         ) : (
-          <MonthButton chart={chart} monthRef={monthRef} />
+          <MonthButton chart={chart} ref={monthRef} />
         )}
       </View>
-      {!empty && <Button label={t`Today`} onPress={() => runCommand(chart, 'today')} style={styles.spaced} />}
+      {!empty && (narrow ? <IconButton {...today} icon={Calendar1} /> : <Button {...today} style={styles.spaced} />)}
       {roomy && !empty && (
         <Segmented
           label={t`Zoom`}
@@ -178,18 +153,7 @@ export function Toolbar({ chart, monthRef, filterRef, empty, status }: ToolbarPr
 const useStyles = makeStyles(({ color }) => ({
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8 },
   ruled: { borderBottomWidth: 1, borderColor: color.line, paddingEnd: 16 },
-  heading: { flexDirection: 'row' },
   title: { paddingHorizontal: 8 },
-  month: {
-    minHeight: CONTROL,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    paddingHorizontal: 8,
-    borderRadius: RADIUS.control,
-  },
   grow: { flex: 1 },
-  shrink: { flexShrink: 1 },
   spaced: { marginEnd: 8 },
 }));

@@ -9,7 +9,7 @@ import { range, yOfRow, type Canvas } from '../canvas';
 import { Box, Lines } from '../primitives/Primitives';
 import { barBox, captionsOf } from './bar-layout';
 import { BESIDE_WIDTH, ProjectBar, TaskBar } from './Bars';
-import { isCritical, noteOf, scheduleOf } from './notes';
+import { assigneeOnBadge, isCritical, noteOf, scheduleOf } from './notes';
 import type { TileProps } from './Tiles';
 
 const SLOTS = range(0, TILE_ROWS);
@@ -100,6 +100,7 @@ export const BarTile = memo(function BarTile({ screen, selectedRow, picked, ...t
         badge={captions && dates === node.summary ? captions.badge : 'none'}
         shape={parent || (isMilestone(node) ? 'milestone' : 'task')}
         note={note}
+        assignee={assigneeOnBadge(canvas, row)}
         critical={isCritical(canvas, section, node)}
         comments={section.commentCount(node)}
         picked={isPicked(slot)}

@@ -9,10 +9,9 @@ import type { Canvas } from '../canvas';
 import { Box, DraggedBox, Label } from '../primitives/Primitives';
 import { badgeText, barLabel } from '../wording';
 import { Badge } from './Badge';
-import { summaryLine, type BarBox } from './bar-layout';
+import { BEFORE_WIDTH, summaryLine, type BarBox } from './bar-layout';
 
 export const BESIDE_WIDTH = 400;
-const BEFORE_WIDTH = 240;
 
 interface TaskBarProps extends BarBox, Pick<Captions, 'badge'> {
   canvas: Canvas;
@@ -25,6 +24,7 @@ interface TaskBarProps extends BarBox, Pick<Captions, 'badge'> {
   y: number;
   shape: 'task' | 'milestone' | 'parent' | 'collapsedParent';
   note: string;
+  assignee: string | undefined;
   critical: boolean;
   comments: number;
   selected: boolean;
@@ -58,7 +58,7 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
     width,
     offset,
   };
-  const theBadge = <Badge canvas={canvas} summary={summary} note={note} />;
+  const theBadge = <Badge canvas={canvas} summary={summary} note={note} assignee={props.assignee} />;
 
   if (shape === 'parent' || shape === 'collapsedParent') {
     const line = summaryLine(frame, shape === 'collapsedParent');
@@ -122,7 +122,8 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
       </Box>
       {(title === 'before' || badge === 'before') && (
         <Box style={styles.beside} tone={styles.atEnd} x={x - BAR_MARGIN - BEFORE_WIDTH} y={y} width={BEFORE_WIDTH}>
-          {title === 'before' ? caption : theBadge}
+          {title === 'before' && caption}
+          {badge === 'before' && theBadge}
         </Box>
       )}
     </>

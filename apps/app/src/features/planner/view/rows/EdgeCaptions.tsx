@@ -16,6 +16,7 @@ interface EdgeCaptionsProps extends Captions {
   task: Task;
   summary: Summary;
   note: string;
+  assignee: string | undefined;
   y: number;
   /** Where the screen's room for captions ends. */
   end: number;
@@ -29,6 +30,7 @@ export const EdgeCaptions = memo(function EdgeCaptions({
   task,
   summary,
   note,
+  assignee,
   y,
   end,
   room,
@@ -61,7 +63,7 @@ export const EdgeCaptions = memo(function EdgeCaptions({
             {nameWidth > 0 ? formatDay(earlier ? summary.endDate : summary.startDate, 'medium') : name}
           </Label>
         )}
-        {late && <Badge canvas={canvas} summary={summary} note="" />}
+        {late && <Badge canvas={canvas} summary={summary} note="" assignee={assignee} />}
         {!earlier && <Glyph look={look} name="forward" />}
       </Box>
     );
@@ -77,7 +79,7 @@ export const EdgeCaptions = memo(function EdgeCaptions({
       )}
       {badge === 'pinned' && (
         <Box style={styles.beside} tone={styles.atEnd} x={nameWidth} y={y} width={end - TITLE_INSET}>
-          <Badge canvas={canvas} summary={summary} note={note} />
+          <Badge canvas={canvas} summary={summary} note={note} assignee={assignee} />
         </Box>
       )}
     </>

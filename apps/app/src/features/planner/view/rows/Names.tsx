@@ -43,11 +43,12 @@ export const ProjectName = memo(function ProjectName(
     personId: string | undefined;
     taskCount: number;
     collapsed: boolean;
+    hidesOverdue: boolean;
     first: boolean;
     mayAdd: boolean;
   },
 ) {
-  const { canvas, project, personId, collapsed, selected } = props;
+  const { canvas, project, personId, collapsed, hidesOverdue, selected } = props;
   const { chart, frame, look } = canvas;
   const { styles } = look;
   const { buttonWidth, nameWidth } = frame.metrics;
@@ -61,7 +62,7 @@ export const ProjectName = memo(function ProjectName(
       {!props.first && nameWidth > 0 && <Box style={styles.rule} y={0} width={nameWidth} />}
       <Box
         testID={testIdOf({ projectId: project.id, personId })}
-        label={name}
+        label={hidesOverdue ? `${name}, ${t`Overdue`}` : name}
         expanded={!collapsed}
         current={selected}
         actions={actionsFor('project')}
@@ -77,6 +78,11 @@ export const ProjectName = memo(function ProjectName(
         <Box style={styles.swatch} tone={look.tone(project.color).solid} />
         <Label style={personId === undefined ? styles.projectName : styles.pointerText}>{name}</Label>
         <Label style={styles.count}>{i18n.number(props.taskCount)}</Label>
+        {hidesOverdue && (
+          <Label fits style={styles.badge} tone={styles.overdue}>
+            {nameWidth > 0 ? '!' : t`Overdue`}
+          </Label>
+        )}
       </Box>
       {nameWidth > 0 && buttons > nameWidth && <Box style={styles.tray} x={buttons} width={2 * buttonWidth} />}
       {props.mayAdd && (

@@ -1,3 +1,4 @@
+import { firstDueOf } from '@team-gantt/core/rules/rollup';
 import { Fragment, memo } from 'react';
 import { mayAdd } from '../../rights';
 import { estimateWidth, TITLE_INSET } from '../../scene/captions';
@@ -10,7 +11,7 @@ import { Box } from '../primitives/Primitives';
 import { badgeWidth, captionsOf, trailingRoom } from './bar-layout';
 import { EdgeCaptions } from './EdgeCaptions';
 import { FirstTaskPrompt, ProjectName, TaskName, TOGGLE_WIDTH } from './Names';
-import { noteOf } from './notes';
+import { assigneeOf, assigneeOnBadge, noteOf } from './notes';
 import { CommentCount, PickMark } from './RowMarks';
 import type { TileProps } from './Tiles';
 
@@ -49,9 +50,6 @@ export const PinnedTile = memo(function PinnedTile({
     const shared = { canvas, y, selected: selectedRow === firstRow + slot };
     if (node) {
       const collapsed = node.children.length > 0 ? section.isCollapsed(node) : undefined;
-      const { assigneeId } = node.task;
-      const assignee =
-        assigneeId === null ? undefined : section.project.members.find((member) => member.userId === assigneeId)?.name;
       const depth = section.rows?.depthOf(node) ?? 0;
       return (
         <TaskName
@@ -61,7 +59,7 @@ export const PinnedTile = memo(function PinnedTile({
           depth={depth}
           summary={node.summary}
           collapsed={collapsed}
-          assignee={assignee}
+          assignee={assigneeOf(row)}
           note={noteOf(canvas, section, node)}
           context={section.isContext(node)}
           trailing={section.commentCount(node) > 0 ? trailingWidth(metrics) : trailingRoom(canvas, row)}
@@ -83,11 +81,14 @@ export const PinnedTile = memo(function PinnedTile({
       );
     }
     const { project, taskCount, collapsed, top } = section;
+    // Under a person, the whole project's state would pass for that person's.
+    const hidden = collapsed && !section.person && section.tree?.summary;
     return (
       <ProjectName
         key={slot}
         {...shared}
         {...{ project, taskCount, collapsed }}
+        hidesOverdue={!!hidden && firstDueOf(hidden) < canvas.today}
         first={top === 0 || !!section.person}
         mayAdd={mayAdd(section)}
         personId={section.person?.id}
@@ -119,7 +120,7 @@ export const PinnedTile = memo(function PinnedTile({
     if (title !== 'pinned' && title !== 'offStart' && title !== 'offEnd' && badge !== 'pinned') return null;
     const end = frame.width - trailingRoom(canvas, row);
     const shown = Math.min(stretchOf(frame.dayWidth, dates).right - screen.left, end);
-    const free = shown - 2 * TITLE_INSET - (badge === 'after' ? 0 : badgeWidth(canvas, node.summary, note));
+    const free = shown - 2 * TITLE_INSET - (badge === 'after' ? 0 : badgeWidth(canvas, row, note));
     // Capped near the title's own width, so that it is drawn again only while it is being squeezed.
     const room = title === 'pinned' ? Math.min(free, estimateWidth(node.task.title, metrics.fontSize) * 1.5) : 0;
     return (
@@ -128,6 +129,7 @@ export const PinnedTile = memo(function PinnedTile({
         {...{ canvas, title, badge, note, end, room }}
         task={node.task}
         summary={node.summary}
+        assignee={assigneeOnBadge(canvas, row)}
         y={slot * metrics.rowHeight}
       />
     );

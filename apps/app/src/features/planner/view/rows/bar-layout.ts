@@ -1,7 +1,6 @@
 import type { DayRange } from '@team-gantt/core/model/day';
 import type { Dates } from '@team-gantt/core/model/records';
 import { isMilestone } from '@team-gantt/core/rules/milestone';
-import type { Summary } from '@team-gantt/core/rules/rollup';
 import {
   BAR_MARGIN,
   estimateWidth,
@@ -17,9 +16,14 @@ import { trailingWidth } from '../../viewport/metrics';
 import type { Frame } from '../../viewport/viewport';
 import type { Canvas } from '../canvas';
 import { badgeText } from '../wording';
+import { assigneeOnBadge } from './notes';
 
 /** A longer bar is cut to the drawn days. A shorter one is not, so that scrolling need not draw it again. */
 const LONG_BAR = 6000;
+/** The most that the captions before a bar take up. */
+export const BEFORE_WIDTH = 240;
+/** What two initials add to a badge, in ems. */
+const INITIALS = 2.2;
 
 export interface BarBox {
   x: number;
@@ -41,8 +45,11 @@ export function barBox(frame: Frame, days: DayRange, bar: Stretch, progress: num
   };
 }
 
-export const badgeWidth = ({ frame, today }: Canvas, summary: Summary, note: string): number =>
-  estimateWidth(badgeText(summary, today, note), frame.metrics.fontSize - 2) + 18;
+export function badgeWidth(canvas: Canvas, row: TaskRow, note: string): number {
+  const size = canvas.frame.metrics.fontSize - 2;
+  const initials = assigneeOnBadge(canvas, row) ? INITIALS * size : 0;
+  return initials + estimateWidth(badgeText(row.node.summary, canvas.today, note), size) + 18;
+}
 
 /** Without a name column, how much of the screen's edge is taken by the row's comments or its mark for picking. */
 export const trailingRoom = ({ chart, frame: { metrics } }: Canvas, { section, node }: TaskRow): number =>
@@ -53,7 +60,7 @@ export function captionsOf(canvas: Canvas, row: TaskRow, dates: Dates, screen: S
   const { node } = row;
   const titleWidth = node.children.length > 0 ? 0 : estimateWidth(node.task.title, metrics.fontSize);
   const bar = stretchOfBar(dayWidth, node, dates);
-  const badge = screen ? badgeWidth(canvas, node.summary, note) : 0;
+  const badge = screen ? badgeWidth(canvas, row, note) : 0;
   const trailing = trailingRoom(canvas, row);
   const free = screen && trailing > 0 ? { left: screen.left, right: screen.right - trailing } : screen;
   // However short, no title fits inside a diamond.
@@ -63,8 +70,8 @@ export function captionsOf(canvas: Canvas, row: TaskRow, dates: Dates, screen: S
   // On a phone, or with a note, a badge changes sides to stay on screen. It never runs under the row's own marks.
   const end = bar.right + BAR_MARGIN + (captions.title === 'after' ? titleWidth : 0) + badge;
   if (end <= free.right) return captions;
-  const fitsBefore = captions.title !== 'before' && bar.left - BAR_MARGIN - badge >= free.left;
-  if (fitsBefore) return { ...captions, badge: 'before' };
+  const before = Math.min(BEFORE_WIDTH, badge + (captions.title === 'before' ? titleWidth + TITLE_INSET : 0));
+  if (bar.left - BAR_MARGIN - before >= free.left) return { ...captions, badge: 'before' };
   const isEmptyBar = captions.title === 'after' && node.children.length === 0 && !isMilestone(node);
   if (isEmptyBar && Math.min(bar.right, free.right) - Math.max(bar.left, free.left) >= badge + TITLE_INSET)
     return { ...captions, badge: 'inside' };

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { TaskNode } from '@team-gantt/core/state/nodes';
 import { calendarOf, criticalPathOf } from '@/data/schedule';
 import type { Schedule } from '../../scene/arrows';
+import type { TaskRow } from '../../scene/scene';
 import type { Section } from '../../scene/section';
 import type { Canvas } from '../canvas';
 
@@ -19,3 +20,14 @@ export function noteOf(canvas: Canvas, section: Section, node: TaskNode): string
   if (!section.overlaps(node)) return critical;
   return critical ? `${critical} · ${t`Overlaps`}` : t`Overlaps`;
 }
+
+export function assigneeOf({ section, node }: TaskRow): string | undefined {
+  const { assigneeId } = node.task;
+  return assigneeId === null ? undefined : section.project.members.find(({ userId }) => userId === assigneeId)?.name;
+}
+
+/** Without a name column the badge says whose task it is, unless that goes without saying. */
+export const assigneeOnBadge = ({ frame }: Canvas, row: TaskRow): string | undefined =>
+  frame.metrics.nameWidth > 0 || row.section.person || row.section.project.members.length < 2
+    ? undefined
+    : assigneeOf(row);
