@@ -23,15 +23,21 @@ for (const [name, leg] of Object.entries({ ...alone, ...together }))
       if (WALK_PICTURES) await page.screenshot({ path: `${WALK_PICTURES}/${project.name}-${variant}/${sight}.png` });
     }
 
+    async function inTheDark(work: () => Promise<void>) {
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await work();
+      await page.emulateMedia({ colorScheme: 'light' });
+    }
+
     async function look(sight: string) {
       await show(sight, 'light');
-      if (WALK === 'pictures') return;
+      if (WALK === 'pictures') return inTheDark(() => show(sight, 'dark'));
       const faults = [...(await axeViolations(page)), ...(await motion(page)), ...(await outOfReach(page))];
       if (hasTouch) faults.push(...(await smallTargets(page)));
-      await page.emulateMedia({ colorScheme: 'dark' });
-      await show(sight, 'dark');
-      faults.push(...(await axeViolations(page, 'color')));
-      await page.emulateMedia({ colorScheme: 'light' });
+      await inTheDark(async () => {
+        await show(sight, 'dark');
+        faults.push(...(await axeViolations(page, 'color')));
+      });
 
       if (WALK === 'full' && !hasTouch) faults.push(...(await keyboardFaults(page)));
       if (WALK === 'full' && hasTouch) {

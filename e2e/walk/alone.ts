@@ -119,6 +119,8 @@ export async function myPage(walker: Walker) {
   await page.context().grantPermissions(['notifications']);
   await start(walker, '/my-page');
   await see('my page', button('Reset app'));
+  await button('Reset app').evaluate((row) => row.scrollIntoView());
+  await see('my page end', button('Reset app'));
   for (const row of ['Week starts on', 'Language', 'Theme', 'Notifications', 'Credits', 'Reset app'])
     await visit(row.toLowerCase(), button(row));
   await visit('export', button('Export'), async () => {
