@@ -65,6 +65,10 @@ test('three people chat, with a photo @any-size', async ({ team, context }) => {
   const fromCellar = messages(ada).getByRole('article').filter({ hasText: 'From the cellar' });
   await expect(messages(ben)).toContainText('From the cellar');
   await fromCellar.getByRole('button', { name: 'More actions' }).click();
+  await ada.page.getByRole('menuitem', { name: 'Copy' }).click();
+  const toast = await ada.page.getByText(/copied\.$/i).boundingBox();
+  expect(toast.y + toast.height).toBeLessThan((await fromCellar.boundingBox()).y);
+  await fromCellar.getByRole('button', { name: 'More actions' }).click();
   await ada.page.getByRole('menuitem', { name: 'Delete' }).click();
   await ada.button('Delete').click();
   await expect(messages(ben)).toContainText('Message deleted');

@@ -9,7 +9,7 @@ import { SessionBanner } from '@/features/account/SessionBanner';
 import { SignInHost } from '@/features/account/SignInHost';
 import { NotificationsHost } from '@/features/notifications/hosts';
 import { PaywallHost } from '@/features/paywall/PaywallHost';
-import { NoticeHost } from '@/features/status/NoticeHost';
+import { NoticeHost, NoticeOverLayer } from '@/features/status/NoticeHost';
 import { StorageBanner } from '@/features/status/StorageBanner';
 import { TourHost } from '@/features/tour/TourHost';
 import { UpdateBanner } from '@/features/update/UpdateBanner';
@@ -30,7 +30,7 @@ export default function RootLayout() {
     <I18nProvider i18n={i18n}>
       <AppRoot>
         <DirectionRoot>
-          <LayerHost>
+          <LayerHost overlay={<NoticeOverLayer />}>
             <StorageBanner />
             <UpdateBanner />
             <SessionBanner />

@@ -11,7 +11,7 @@ import type { Made } from '@team-gantt/core/sync/replica';
 import { create } from 'zustand';
 import { notify } from './notices';
 import { requirePlan } from './plan';
-import { describeRefusal } from './refusals';
+import { describeReceivedLimit, describeRefusal } from './refusals';
 import { replica, useOpenAccount } from './replica';
 
 const history = new History(replica);
@@ -38,7 +38,8 @@ useOpenAccount.subscribe(() => {
 /** Resolves to whether the edit is worth trying again. Only an owner can unlock a project's features. */
 async function unlock(feature: Feature, projectId: unknown): Promise<boolean> {
   const project = typeof projectId === 'string' ? replica.state.project(projectId) : undefined;
-  if (!project || !followsOwnersPlan(feature) || isOwner(project, replica.userId)) return requirePlan(feature);
+  const reason = project?.received && feature === 'moreTasks' ? describeReceivedLimit() : undefined;
+  if (!project || !followsOwnersPlan(feature) || isOwner(project, replica.userId)) return requirePlan(feature, reason);
   notify({ text: describeRefusal({ code: 'plan', feature }), tone: 'error' });
   return false;
 }

@@ -12,6 +12,8 @@ export const useTier = (): Tier => useSyncExternalStore(watchEntitlement, curren
 export interface PaywallRequest {
   /** What led here; null when the user just asked to see the plans. */
   feature: Feature | null;
+  /** Said in place of the feature's usual reason. */
+  reason?: string;
   /** Closes the Paywall. Whoever opened it goes on if the plan now allows the feature. */
   close(): void;
 }
@@ -19,19 +21,19 @@ export interface PaywallRequest {
 export const usePaywall = create<PaywallRequest | null>(() => null);
 
 /** Resolves when the Paywall closes. */
-export function showPaywall(feature: Feature | null): Promise<void> {
+export function showPaywall(feature: Feature | null, reason?: string): Promise<void> {
   usePaywall.getState()?.close();
   return new Promise((resolve) => {
     const close = () => {
       usePaywall.setState(null, true);
       resolve();
     };
-    usePaywall.setState({ feature, close }, true);
+    usePaywall.setState({ feature, reason, close }, true);
   });
 }
 
 /** Opens the Paywall if the plan lacks the feature. Resolves to whether the action may go on. */
-export async function requirePlan(feature: Feature): Promise<boolean> {
-  if (!allows(currentTier(), feature)) await showPaywall(feature);
+export async function requirePlan(feature: Feature, reason?: string): Promise<boolean> {
+  if (!allows(currentTier(), feature)) await showPaywall(feature, reason);
   return allows(currentTier(), feature);
 }

@@ -3,6 +3,7 @@ import { FIRST_YEAR, LAST_YEAR } from '@team-gantt/core/model/day';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import type { Problem } from '@team-gantt/core/model/schemas';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
+import { FREE_LIMITS } from '@team-gantt/core/rules/plans';
 import { i18n } from '@/i18n/setup';
 
 const LENGTHS: Record<string, number> = {
@@ -36,6 +37,12 @@ export function describeProblem(field: string, problem: Problem): string {
       return t`This contains something that cannot be saved.`;
   }
 }
+
+export const describeReceivedLimit = (): string =>
+  plural(FREE_LIMITS.receivedTasks, {
+    one: 'The free plan keeps # received task. Delete one or upgrade to accept this.',
+    other: 'The free plan keeps # received tasks. Delete one or upgrade to accept this.',
+  });
 
 export function describeRefusal(refusal: Refusal): string {
   switch (refusal.code) {

@@ -81,7 +81,7 @@ export default function Paywall({ request }: { request: PaywallRequest }) {
   return (
     <Sheet title={t({ message: 'Upgrade', context: 'title' })} onClose={() => request.close()} footer={footer}>
       <View style={styles.intro}>
-        <Text variant="title">{feature ? describeFeatures()[feature].reason : invitation}</Text>
+        <Text variant="title">{request.reason ?? (feature ? describeFeatures()[feature].reason : invitation)}</Text>
         <Text tone="muted">{paid ? paidTerms : freeTerms}</Text>
       </View>
       <PlanTable current={tier} suggested={suggested} wanted={feature} />

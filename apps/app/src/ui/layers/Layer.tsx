@@ -2,7 +2,7 @@ import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
-import type { LayerProps } from './contract';
+import type { LayerHostProps, LayerProps } from './contract';
 import { KeyboardSpace } from './KeyboardSpace';
 
 // iOS cannot present one Modal above a sibling, so layers are plain views that one host draws in order of opening.
@@ -25,7 +25,7 @@ export function Layer(props: LayerProps): ReactNode {
   return null;
 }
 
-function Layers() {
+function Layers({ overlay }: Pick<LayerHostProps, 'overlay'>) {
   const layers = [...useLayers()];
   const closeTop = layers.at(-1)?.[1].onClose;
   useEffect(() => {
@@ -48,19 +48,20 @@ function Layers() {
       style={StyleSheet.absoluteFill}
     >
       <KeyboardSpace>{children}</KeyboardSpace>
+      {overlay}
     </View>
   ));
 }
 
 /** Wraps the app once, at its root. */
-export function LayerHost({ children }: { children: ReactNode }): ReactNode {
+export function LayerHost({ overlay, children }: LayerHostProps): ReactNode {
   const covered = useLayers((layers) => layers.size > 0);
   return (
     <KeyboardProvider>
       <View aria-hidden={covered} collapsable={false} style={[styles.fill, covered && styles.covered]}>
         {children}
       </View>
-      <Layers />
+      <Layers overlay={overlay} />
     </KeyboardProvider>
   );
 }

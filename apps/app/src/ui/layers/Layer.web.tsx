@@ -1,7 +1,18 @@
-import { useLayoutEffect, useRef, useState, type CSSProperties, type KeyboardEvent, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type KeyboardEvent,
+  type ReactNode,
+} from 'react';
 import { createPortal } from 'react-dom';
 import { isImeKey } from '../keys';
-import type { LayerProps } from './contract';
+import type { LayerHostProps, LayerProps } from './contract';
+
+const Overlay = createContext<ReactNode>(null);
 
 const FRAME: CSSProperties = {
   position: 'fixed',
@@ -38,6 +49,7 @@ function followKeyboard(frame: HTMLElement): () => void {
 
 /** A modal `<dialog>`: the browser stacks it, keeps the focus inside it, and gives the focus back afterwards. */
 export function Layer({ label, role, onClose, children }: LayerProps): ReactNode {
+  const overlay = use(Overlay);
   const dialog = useRef<HTMLDialogElement>(null);
   // The children wait for the dialog to open, since nothing in a closed one can take the focus.
   const [open, setOpen] = useState(false);
@@ -79,11 +91,12 @@ export function Layer({ label, role, onClose, children }: LayerProps): ReactNode
       onClose={() => dialog.current?.open === false && dialog.current.showModal()}
     >
       {open && children}
+      {open && overlay}
     </dialog>,
     document.body,
   );
 }
 
-export function LayerHost({ children }: { children: ReactNode }): ReactNode {
-  return children;
+export function LayerHost({ overlay, children }: LayerHostProps): ReactNode {
+  return <Overlay value={overlay}>{children}</Overlay>;
 }

@@ -9,6 +9,12 @@ export interface LayerProps {
   children: ReactNode;
 }
 
+export interface LayerHostProps {
+  /** Drawn over each layer's own content, since nothing behind a layer can be pressed or heard. */
+  overlay?: ReactNode;
+  children: ReactNode;
+}
+
 export interface AppearProps {
   /** `fade` is for backdrops, `rise` for bottom sheets, `pop` for cards. */
   motion: 'fade' | 'rise' | 'pop';

@@ -1,12 +1,10 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { titleOf, type Offer } from '@team-gantt/core/nearby/offer';
-import { FREE_LIMITS } from '@team-gantt/core/rules/plans';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProjectDot } from '@/components/ProjectDot';
 import { shareHeadline } from '@/data/notifications/share';
-import { describeRefusal } from '@/data/refusals';
+import { describeReceivedLimit, describeRefusal } from '@/data/refusals';
 import { useReplica } from '@/data/replica';
 import { reveal } from '@/data/reveal';
 import { showTab } from '@/data/show-task';
@@ -57,10 +55,7 @@ export function OfferCard({ offer, onAccepted, onDecline, children }: OfferCardP
     },
     ...projects.map(({ id, name, color }) => ({ value: id, label: name, mark: <ProjectDot color={color} /> })),
   ];
-  const full = plural(FREE_LIMITS.receivedTasks, {
-    one: 'The free plan keeps # received task. Delete one or upgrade to accept this.',
-    other: 'The free plan keeps # received tasks. Delete one or upgrade to accept this.',
-  });
+  const full = 'task' in offer && !chosenId && received && !hasRoom(received);
   return (
     <View style={styles.card}>
       <Text role="heading" aria-level={2} variant="heading" numberOfLines={4}>
@@ -76,7 +71,7 @@ export function OfferCard({ offer, onAccepted, onDecline, children }: OfferCardP
           readOnly={projects.length === 0}
         />
       )}
-      {'task' in offer && !chosenId && received && !hasRoom(received) && <Banner inset tone="warning" message={full} />}
+      {full && <Banner inset tone="warning" message={describeReceivedLimit()} />}
       {error && <Banner inset tone="error" message={error} />}
       {children}
       <View style={styles.answers}>
