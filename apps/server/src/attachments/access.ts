@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { HttpError } from '../http/errors';
-import { requireMember } from '../projects/membership';
+import { projectDeleted, requireMember } from '../projects/membership';
 import { withParents } from './parents';
 import type { FileKey } from './storage';
 
@@ -9,7 +9,7 @@ export const noSuchFile = () => new HttpError(404, 'not_found', 'There is no suc
 
 export async function requireLiveProject(db: Db, projectId: string, userId: string): Promise<void> {
   const { deleted } = await requireMember(db, projectId, userId);
-  if (deleted) throw new HttpError(404, 'project_deleted', 'This project has been deleted.');
+  if (deleted) throw projectDeleted();
 }
 
 /** The file's row, for those who can read its post, or for its uploader while it has none. */

@@ -1,18 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
+import { syncFolder } from '../sync-folder';
 import type { FileKey, FileStorage } from './storage';
 
 function nullIfMissing(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;
   throw error;
-}
-
-async function syncFolder(path: string): Promise<void> {
-  // Windows cannot open a folder, and journals its entries anyway.
-  if (process.platform === 'win32') return;
-  const folder = await fs.open(path, 'r');
-  await folder.sync().finally(() => folder.close());
 }
 
 async function writeSynced(path: string, content: AsyncIterable<Uint8Array>): Promise<void> {

@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
 import { HEAD_BYTES, safeTypeOf } from '@team-gantt/core/formats/image-type';
 import { LIMITS } from '@team-gantt/core/model/limits';
-import { allows, FEATURE_TIERS, tierOf } from '@team-gantt/core/rules/plans';
-import { entitlementOf } from '../billing/entitlements';
+import { requireFeature } from '../billing/require-feature';
 import type { Db } from '../db/database';
 import { HttpError } from '../http/errors';
 import { notMember } from '../projects/membership';
@@ -42,7 +41,7 @@ function measured(content: AsyncIterable<Buffer>) {
 
 /** Refuses what can be told before any byte is read. A repeat needs neither a plan nor room. */
 async function admit(filing: Filing, { key, userId, declaredBytes }: Upload): Promise<string> {
-  const { db, now, settings } = filing;
+  const { db, settings } = filing;
   await requireLiveProject(db, key.projectId, userId);
   if (declaredBytes > LIMITS.attachmentBytes) throw tooLarge();
   const found = await db
@@ -54,10 +53,7 @@ async function admit(filing: Filing, { key, userId, declaredBytes }: Upload): Pr
   if ((found.uploader_id ?? userId) !== userId) throw idTaken();
   if (found.bytes !== null) return found.owner_id;
 
-  if (!allows(tierOf(await entitlementOf(db, userId), now()), 'attachments'))
-    throw new HttpError(402, 'plan', `Attaching a file needs "${FEATURE_TIERS.attachments}".`, {
-      feature: 'attachments',
-    });
+  await requireFeature(filing, userId, 'attachments');
   const fits = async () => (await usageOf(db, found.owner_id)) + declaredBytes <= settings.attachmentQuotaBytes;
   if (!(await fits())) {
     // Whoever has just deleted posts to make room should not have to wait for the next sweep.

@@ -4,8 +4,9 @@ import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { HttpError } from '../http/errors';
+import { itemParams } from '../http/schemas';
 import { logAs } from '../log';
-import { anyCaseId, projectParams } from '../projects/schemas';
+import { repeat } from '../repeat';
 import type { Services } from '../services';
 import { noSuchFile, requireReadable } from './access';
 import { openStorage } from './open-storage';
@@ -13,7 +14,6 @@ import { receive } from './receive';
 import { sweep, type Filing } from './sweep';
 
 const PATH = '/attachments/:projectId/:id';
-const params = projectParams.extend({ id: anyCaseId });
 
 const SILENCE_MS = 120_000;
 const FIRST_SWEEP_MS = 60_000;
@@ -26,7 +26,7 @@ function uploadRoute(app: Api, filing: Filing): void {
   const summary = "Upload a file's bytes as the request's body";
   app.put(
     PATH,
-    { schema: { summary, params, response: { 200: z.object({ bytes: z.int() }) } } },
+    { schema: { summary, params: itemParams, response: { 200: z.object({ bytes: z.int() }) } } },
     async (request, reply) => {
       const { raw, headers, user } = request;
       // A phone that has lost its network never closes the connection.
@@ -49,7 +49,7 @@ function uploadRoute(app: Api, filing: Filing): void {
 }
 
 function downloadRoute(app: Api, { db, storage }: Filing): void {
-  app.get(PATH, { schema: { summary: "A file's bytes", params } }, async ({ params: key, user }, reply) => {
+  app.get(PATH, { schema: { summary: "A file's bytes", params: itemParams } }, async ({ params: key, user }, reply) => {
     const { name, bytes, served_as: type } = await requireReadable(db, key, user.id);
     if (bytes === null) throw new HttpError(404, NOT_UPLOADED, 'The sender has not uploaded this file yet.');
     const disposition = contentDisposition(name ?? key.id, { type: isPlainImage(type) ? 'inline' : 'attachment' });
@@ -67,19 +67,10 @@ function downloadRoute(app: Api, { db, storage }: Filing): void {
   });
 }
 
-function sweepHourly(app: Api, filing: Filing): void {
-  let running = Promise.resolve();
-  const run = () => void (running = running.then(() => sweep(filing)).catch(logAs('The sweep of attachments failed.')));
-  const timers = [setTimeout(run, FIRST_SWEEP_MS).unref(), setInterval(run, SWEEP_MS).unref()];
-  app.addHook('onClose', async () => {
-    timers.forEach(clearTimeout);
-    await running;
-  });
-}
-
 export async function attachmentRoutes(app: Api, services: Services): Promise<void> {
   const filing = { ...services, storage: openStorage(services.settings) };
   await app.register(async (scope: Api) => uploadRoute(scope, filing));
   downloadRoute(app, filing);
-  sweepHourly(app, filing);
+  const sweepOnce = () => sweep(filing).catch(logAs('The sweep of attachments failed.'));
+  app.addHook('onClose', repeat(SWEEP_MS, sweepOnce, FIRST_SWEEP_MS));
 }

@@ -1,8 +1,9 @@
 import { displayName } from '@team-gantt/core/api/account';
 import { z } from 'zod';
 import type { Api } from '../http/api';
+import { noContent } from '../http/schemas';
 import type { Services } from '../services';
-import { account, noContent } from './schemas';
+import { account } from './schemas';
 import { deleteAccount, renameAccount } from './users';
 
 export function accountRoutes(app: Api, services: Services): void {

@@ -2,7 +2,7 @@
 import type { Account } from '@team-gantt/core/api/account';
 import { claimLink, hashOf } from '../invites/links';
 import type { Services } from '../services';
-import { deleteAccount } from './users';
+import { deleteAccount, userIdOf } from './users';
 
 /** `link` means that only the invite link lets this address in. */
 export type Admission = 'admitted' | 'link' | 'refused';
@@ -21,7 +21,7 @@ export async function admissionOf({ db, settings, now }: Services, email: string
     .select('users.email');
   // All three are read for every address, so that the time taken says little about it.
   const [account, byEmail, byLink] = await Promise.all([
-    db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst(),
+    userIdOf(db, email),
     owners
       .innerJoin('memberships', 'memberships.project_id', 'projects.id')
       .where('memberships.email', '=', email)

@@ -1,5 +1,6 @@
 import type { Api } from '../http/api';
 import { logAs } from '../log';
+import { repeat } from '../repeat';
 import type { Services } from '../services';
 import { CODE_WINDOW_MS } from './codes';
 import { IDLE_MS } from './sessions';
@@ -19,9 +20,6 @@ export async function dropExpired({ db, now }: Services): Promise<void> {
 }
 
 export function dropExpiredHourly(app: Api, services: Services): void {
-  const timer = setInterval(
-    () => void dropExpired(services).catch(logAs('Expired sign-ins could not be dropped.')),
-    3600_000,
-  ).unref();
-  app.addHook('onClose', async () => clearInterval(timer));
+  const drop = () => dropExpired(services).catch(logAs('Expired sign-ins could not be dropped.'));
+  app.addHook('onClose', repeat(3600_000, drop));
 }

@@ -2,8 +2,8 @@ import type { SessionInfo } from '@team-gantt/core/api/account';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { HttpError } from '../http/errors';
+import { byId, isoTime, noContent } from '../http/schemas';
 import type { Services } from '../services';
-import { byId, isoTime, noContent } from './schemas';
 import { endSession, IDLE_MS } from './sessions';
 
 const session = z.object({

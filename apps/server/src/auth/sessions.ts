@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Account, SignedIn } from '@team-gantt/core/api/account';
+import { MS_PER_DAY } from '@team-gantt/core/model/day';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Services } from '../services';
 
@@ -8,7 +9,7 @@ export interface User extends Account {
 }
 
 /** A session ends when it has not been used for this long. */
-export const IDLE_MS = 180 * 24 * 3600_000;
+export const IDLE_MS = 180 * MS_PER_DAY;
 /** Use is noted no more often than this, so that reading does not write. */
 const NOTE_USE_MS = 3600_000;
 
@@ -26,13 +27,18 @@ export async function startSession({ db, keys, now }: Services, user: Account, d
   return { token, user };
 }
 
-/** Whose token this is, or null if it is not ours or its session has ended. */
-export async function authenticate({ db, keys, now }: Services, token: string): Promise<User | null> {
-  const verified = await jwtVerify<{ sub: string; sid: string }>(token, keys.sessions, { algorithms: ['HS256'] }).catch(
+/** What a token that this server signed says, whether or not its session has ended. */
+export const claimsOf = (keys: Services['keys'], token: string) =>
+  jwtVerify<{ sub: string; sid: string; iat: number }>(token, keys.sessions, { algorithms: ['HS256'] }).then(
+    ({ payload }) => payload,
     () => null,
   );
-  if (!verified) return null;
-  const { sub, sid } = verified.payload;
+
+/** Whose token this is, or null if it is not ours or its session has ended. */
+export async function authenticate({ db, keys, now }: Services, token: string): Promise<User | null> {
+  const claims = await claimsOf(keys, token);
+  if (!claims) return null;
+  const { sub, sid } = claims;
   const found = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')

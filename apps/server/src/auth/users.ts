@@ -2,10 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { Account } from '@team-gantt/core/api/account';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import { settle } from '../billing/entitlements';
+import type { Db } from '../db/database';
 import { refreshProjectsOf, removeUserFromPlans } from '../projects/change-project';
 import type { Services } from '../services';
 
 export const ACCOUNT_COLUMNS = ['users.id', 'users.email', 'users.display_name as displayName'] as const;
+
+export const userIdOf = async (db: Db, email: string): Promise<string | undefined> =>
+  (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())?.id;
 
 /** The account of a proven address, made now if this is its first sign-in. */
 export async function accountFor(services: Services, email: string, id: string = randomUUID()): Promise<Account> {

@@ -1,12 +1,13 @@
 import type { Product } from '@team-gantt/core/rules/plans';
+import { userIdOf } from '../auth/users';
 import type { Services } from '../services';
 import { settle } from './entitlements';
 
 /** Resolves to whether the address has an account. If not, its first sign-in finds the grant. */
 async function settleAddress(services: Services, email: string): Promise<boolean> {
-  const user = await services.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
-  if (user) await settle(services, user.id);
-  return user !== undefined;
+  const userId = await userIdOf(services.db, email);
+  if (userId) await settle(services, userId);
+  return userId !== undefined;
 }
 
 /** Gives a product with no end, whatever BILLING is. Resolves to whether the address has an account yet. */

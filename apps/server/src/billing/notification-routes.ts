@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { noContent } from '../auth/schemas';
 import type { Api } from '../http/api';
 import { HttpError } from '../http/errors';
+import { noContent } from '../http/schemas';
 import { tokenInNotification } from './google';
 import { follow, storeUnavailable } from './purchases';
 import type { Billing } from './stores';

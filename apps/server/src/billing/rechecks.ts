@@ -2,6 +2,7 @@ import { STORES } from '@team-gantt/core/api/billing';
 import { MS_PER_DAY } from '@team-gantt/core/model/day';
 import { sql } from 'kysely';
 import type { Api } from '../http/api';
+import { repeat } from '../repeat';
 import { follow, RECOVERY_MS, reportStoreFailure, voidPurchases } from './purchases';
 import type { PurchaseKey } from './store';
 import type { Billing } from './stores';
@@ -49,20 +50,8 @@ export async function followPlayRefunds(billing: Billing): Promise<void> {
 }
 
 export function keepRechecking(app: Api, billing: Billing): void {
-  const stop = new AbortController();
-  function every(ms: number, job: () => Promise<void>) {
-    let running: Promise<unknown> | undefined;
-    const run = () =>
-      job()
-        .catch(reportStoreFailure)
-        .finally(() => (running = undefined));
-    const timer = setInterval(() => void (running ??= run()), ms).unref();
-    app.addHook('onClose', async () => {
-      stop.abort();
-      clearInterval(timer);
-      await running;
-    });
-  }
-  every(60_000, () => recheckDue(billing, stop.signal));
-  every(3600_000, () => followPlayRefunds(billing));
+  const askStores = (stop: AbortSignal) => recheckDue(billing, stop).catch(reportStoreFailure);
+  const askForRefunds = () => followPlayRefunds(billing).catch(reportStoreFailure);
+  app.addHook('onClose', repeat(60_000, askStores));
+  app.addHook('onClose', repeat(3600_000, askForRefunds));
 }

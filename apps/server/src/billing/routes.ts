@@ -4,6 +4,7 @@ import { PRODUCTS } from '@team-gantt/core/rules/plans';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { perNetwork } from '../http/rate-limit';
+import { isoTime } from '../http/schemas';
 import { refreshProjectsOf } from '../projects/change-project';
 import type { Services } from '../services';
 import { entitlementOf, followBillingMode, unlock } from './entitlements';
@@ -31,7 +32,7 @@ const billingReply = z.object({
 async function planOf({ db, now }: Services, userId: string): Promise<EntitlementReply> {
   const { starter, proActive, proExpiresAt: end } = await entitlementOf(db, userId);
   if (end === null) return { starter, proActive, proExpiresAt: null };
-  return { starter, proActive: proActive && end > now(), proExpiresAt: new Date(end).toISOString() };
+  return { starter, proActive: proActive && end > now(), proExpiresAt: isoTime(end) };
 }
 
 async function billingOf({ db, now, stores }: Billing, userId: string): Promise<BillingReply> {
@@ -46,7 +47,7 @@ async function billingOf({ db, now, stores }: Billing, userId: string): Promise<
   return {
     stores: STORES.filter((store) => stores[store]),
     subscription: running
-      ? { store: running.store, paidUntil: new Date(running.paid_until).toISOString(), renews: running.renews }
+      ? { store: running.store, paidUntil: isoTime(running.paid_until), renews: running.renews }
       : null,
   };
 }

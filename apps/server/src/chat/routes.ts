@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Api } from '../http/api';
-import { anyCaseId } from '../projects/schemas';
+import { byId } from '../http/schemas';
 import type { Services } from '../services';
 import { chatRequest, exchangeChats } from './exchange';
 import { readMessages } from './read';
@@ -17,7 +17,7 @@ export function chatRoutes(app: Api, services: Services): void {
     {
       schema: {
         summary: 'Up to 100 messages, oldest first: the newest, or those before the one numbered "before"',
-        params: z.object({ id: anyCaseId }),
+        params: byId,
         querystring: z.object({ before: z.coerce.number().int().min(1).optional() }),
       },
     },

@@ -9,6 +9,7 @@ import { existsSync, statSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
+import { repeat } from '../repeat';
 import { SetupError } from '../setup-error';
 
 const LOOK_EVERY_MS = 250;
@@ -81,12 +82,6 @@ export async function answerRelayed(dataDir: string, run: (words: string[]) => P
     }
   }
 
-  let busy: Promise<unknown> | undefined;
-  const look = () => void (busy ??= succeeds(answerAll()).then(() => (busy = undefined)));
-  const timer = setInterval(look, LOOK_EVERY_MS).unref();
-  return async () => {
-    clearInterval(timer);
-    await busy;
-    await remove();
-  };
+  const stop = repeat(LOOK_EVERY_MS, () => succeeds(answerAll()));
+  return () => stop().then(remove);
 }

@@ -2,11 +2,9 @@ import { isLive, type Comment } from '@team-gantt/core/model/records';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { HttpError } from '../http/errors';
-import { anyCaseId, projectParams } from '../projects/schemas';
+import { anyCaseId, isoTime, itemParams } from '../http/schemas';
 import { applyOrThrow, liveProject } from '../sync/rest-edits';
 import { openProject, type OpenProject, type Planning } from '../sync/open-project';
-
-const commentParams = projectParams.extend({ id: anyCaseId });
 
 const attachment = z.object({ id: anyCaseId, name: z.string(), mime: z.string(), bytes: z.int() });
 
@@ -19,7 +17,7 @@ const commentReply = z.object({
   createdAt: z.iso.datetime(),
 });
 
-const commentJson = (comment: Comment) => ({ ...comment, createdAt: new Date(comment.createdAt).toISOString() });
+const commentJson = (comment: Comment) => ({ ...comment, createdAt: isoTime(comment.createdAt) });
 
 const notFound = (what: string) => new HttpError(404, 'not_found', `The project has no such ${what}.`);
 
@@ -35,7 +33,7 @@ export function commentRoutes(app: Api, planning: Planning): void {
     {
       schema: {
         summary: "A task's comments, oldest first",
-        params: commentParams,
+        params: itemParams,
         response: { 200: z.object({ comments: z.array(commentReply) }) },
       },
     },
@@ -51,7 +49,7 @@ export function commentRoutes(app: Api, planning: Planning): void {
     {
       schema: {
         summary: 'Write a comment. Repeating the request changes nothing',
-        params: commentParams,
+        params: itemParams,
         body: z.object({ taskId: anyCaseId, body: z.string(), attachments: z.array(attachment).default([]) }),
         response: { 200: commentReply },
       },
@@ -78,7 +76,7 @@ export function commentRoutes(app: Api, planning: Planning): void {
     {
       schema: {
         summary: "Delete one's own comment, or as the owner anyone's",
-        params: commentParams,
+        params: itemParams,
         response: { 200: z.object({}) },
       },
     },

@@ -18,7 +18,8 @@ interface HostFiles {
   tryFSOperation(operation: () => void): void;
 }
 
-export function syncFolder(path: string): void {
+/** Postgres calls for it in the middle of a query, which cannot wait for a promise. */
+function syncFolderNow(path: string): void {
   // Windows cannot open a folder, and journals its entries anyway.
   if (process.platform === 'win32') return;
   const descriptor = fs.openSync(path, 'r');
@@ -32,7 +33,7 @@ export function syncFolder(path: string): void {
 function supplyFsync(module: unknown): void {
   const files = (module as { NODEFS: HostFiles }).NODEFS;
   files.stream_ops.fsync = ({ nfd, node }) => {
-    files.tryFSOperation(() => (nfd === undefined ? syncFolder(files.realPath(node)) : fs.fsyncSync(nfd)));
+    files.tryFSOperation(() => (nfd === undefined ? syncFolderNow(files.realPath(node)) : fs.fsyncSync(nfd)));
     return 0;
   };
 }

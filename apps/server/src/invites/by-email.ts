@@ -1,4 +1,5 @@
 import { INVITE_LIMITS } from '@team-gantt/core/api/invites';
+import { MS_PER_DAY } from '@team-gantt/core/model/day';
 import { sql } from 'kysely';
 import type { User } from '../auth/sessions';
 import type { Db } from '../db/database';
@@ -12,15 +13,13 @@ import type { Services } from '../services';
 import { membershipOf, putInvite } from './memberships';
 import { refusal } from './refusals';
 
-const DAY_MS = 86_400_000;
-
 async function countSending(trx: Db, senderId: string, email: string, now: number): Promise<void> {
   // The project's lock does not cover the sender's other projects.
   await sql`select pg_advisory_xact_lock(hashtext(${`invites ${senderId}`}))`.execute(trx);
   await trx
     .deleteFrom('sent_invites')
     .where('sender_id', '=', senderId)
-    .where('sent_at', '<=', now - DAY_MS)
+    .where('sent_at', '<=', now - MS_PER_DAY)
     .execute();
   const sent = await trx.selectFrom('sent_invites').select('email').where('sender_id', '=', senderId).execute();
   const toAddress = sent.filter((each) => each.email === email).length;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { User } from '../auth/sessions';
 import type { Api } from '../http/api';
 import { perNetwork } from '../http/rate-limit';
-import { projectParams } from '../projects/schemas';
+import { projectParams } from '../http/schemas';
 import type { Services } from '../services';
 import { answerInvite, pendingInvites } from './inbox';
 import { claimLink } from './links';

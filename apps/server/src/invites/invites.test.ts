@@ -103,7 +103,7 @@ describe.each(DRIVERS)('on %s', (driver) => {
       expect(await inbox(guest)).toEqual([]);
       expect(await must(guest, 'POST', '/sync', exchange())).toMatchObject({ pendingInvites: 0 });
       expect([await act(guest, 'accept'), await claim(guest, link)]).toEqual(['403 no_invite', '404 link_invalid']);
-      expect(await act(owner, 'invites')).toBe('404 missing');
+      expect(await act(owner, 'invites')).toBe('404 project_deleted');
     });
 
     test('needs the Starter Pack and a proper address', async () => {

@@ -8,22 +8,24 @@ import {
   type InviteLink,
   type NewInviteLink,
 } from '@team-gantt/core/api/invites';
+import { MS_PER_DAY } from '@team-gantt/core/model/day';
 import type { Db } from '../db/database';
 import { HttpError } from '../http/errors';
+import { isoTime } from '../http/schemas';
 import { changeProject } from '../projects/change-project';
 import type { Services } from '../services';
 import { membershipOf, putInvite } from './memberships';
 import { refusal } from './refusals';
 
-const LIFE_MS = INVITE_LINK_DAYS * 86_400_000;
+const LIFE_MS = INVITE_LINK_DAYS * MS_PER_DAY;
 
 /** The secret has 192 random bits, so a plain hash is enough. */
 export const hashOf = (secret: string) => createHash('sha256').update(secret).digest('base64url');
 
 const describe = (row: { id: string; created_at: number; expires_at: number }): InviteLink => ({
   id: row.id,
-  createdAt: new Date(row.created_at).toISOString(),
-  expiresAt: new Date(row.expires_at).toISOString(),
+  createdAt: isoTime(row.created_at),
+  expiresAt: isoTime(row.expires_at),
 });
 
 /** The newest first. */

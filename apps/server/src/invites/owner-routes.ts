@@ -1,13 +1,14 @@
 import { emailAddress } from '@team-gantt/core/api/account';
 import { z } from 'zod';
+import { requireFeature } from '../billing/require-feature';
 import type { Api } from '../http/api';
 import { perNetwork } from '../http/rate-limit';
-import { anyCaseId, projectParams } from '../projects/schemas';
+import { anyCaseId, projectParams } from '../http/schemas';
 import type { Services } from '../services';
 import { inviteByEmail } from './by-email';
 import { createLink, revokeLink, unusedLinks } from './links';
 import { removeMember } from './memberships';
-import { requireInvitingPlan, requireOwner } from './owner';
+import { requireOwner } from './owner';
 
 const link = z.object({ id: z.uuid(), createdAt: z.iso.datetime(), expiresAt: z.iso.datetime() });
 
@@ -31,7 +32,7 @@ export function ownerInviteRoutes(app: Api, services: Services): void {
     },
     async ({ user, params: { projectId }, body: { email }, protocol, host, headers }) => {
       await requireOwner(db, projectId, user.id);
-      await requireInvitingPlan(services, user.id);
+      await requireFeature(services, user.id, 'invites');
       // Without PUBLIC_URL, only a local Host gets this far.
       const origin = settings.publicUrl ?? `${protocol}://${host}`;
       if (email === undefined) return createLink(services, projectId, origin);

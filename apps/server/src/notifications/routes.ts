@@ -1,8 +1,9 @@
 import { destination, NOTICE_KINDS } from '@team-gantt/core/api/notifications';
 import { z } from 'zod';
 import type { Api } from '../http/api';
+import { anyCaseId } from '../http/schemas';
 import { logAs } from '../log';
-import { anyCaseId } from '../projects/schemas';
+import { repeat } from '../repeat';
 import type { Services } from '../services';
 import { registerDevice } from './devices';
 import { dropStaleNotices, FRESH_MS, takeNotices } from './take';
@@ -50,14 +51,8 @@ export async function notificationRoutes(app: Api, services: Services): Promise<
     async ({ user, body }) => ({ notices: await takeNotices(services, user, body.inView) }),
   );
 
-  const upkeep = setInterval(
-    () => void dropStaleNotices(services).catch(logAs('Old notifications could not be dropped.')),
-    FRESH_MS,
-  ).unref();
+  const drop = () => dropStaleNotices(services).catch(logAs('Old notifications could not be dropped.'));
+  app.addHook('onClose', repeat(FRESH_MS, drop));
   // The SDK is not even loaded on a server that does not push.
-  const stopSender = canPush ? (await import('./push/sender')).startSender(services) : undefined;
-  app.addHook('onClose', async () => {
-    clearInterval(upkeep);
-    await stopSender?.();
-  });
+  if (canPush) app.addHook('onClose', (await import('./push/sender')).startSender(services));
 }

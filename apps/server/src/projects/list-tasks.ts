@@ -4,6 +4,7 @@ import { compareOrder, firstIndexWhere, type Ordered } from '@team-gantt/core/ru
 import type { TaskNode } from '@team-gantt/core/state/nodes';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
 import { z } from 'zod';
+import { isoTime } from '../http/schemas';
 import type { ProjectCopy } from '../sync/project-copy';
 import { FULL_PAGE } from '../sync/read-page';
 import { pageToken } from './page-token';
@@ -25,7 +26,7 @@ export function taskJson({ stamps }: ProjectCopy, node: TaskNode): z.infer<typeo
     endDate: toIso(summary.endDate),
     progress: summary.progress,
     milestone: isMilestone(node),
-    updatedAt: new Date(updatedAt).toISOString(),
+    updatedAt: isoTime(updatedAt),
   };
 }
 

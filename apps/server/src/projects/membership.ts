@@ -3,6 +3,7 @@ import type { Db } from '../db/database';
 import { HttpError } from '../http/errors';
 
 export const notMember = () => new HttpError(403, 'not_member', 'You are not a member of this project.');
+export const projectDeleted = () => new HttpError(404, 'project_deleted', 'This project has been deleted.');
 
 /** Refuses anyone who has not accepted, or has left. An unknown project gets the same answer. */
 export async function requireMember(

@@ -4,21 +4,13 @@ import { type Project } from '@team-gantt/core/model/records';
 import { keyBetween } from '@team-gantt/core/rules/order';
 import { z } from 'zod';
 import type { Api } from '../http/api';
+import { isoTime, projectParams } from '../http/schemas';
 import { openProject, type Planning } from '../sync/open-project';
 import { projectJson } from '../sync/read-page';
 import { applyOrThrow, liveProject } from '../sync/rest-edits';
 import { linkEdits, linkJson, listLinks } from './links';
 import { listTasks, taskJson } from './list-tasks';
-import {
-  linkBody,
-  linkReply,
-  pageQuery,
-  projectBody,
-  projectParams,
-  projectReply,
-  taskBody,
-  taskReply,
-} from './schemas';
+import { linkBody, linkReply, pageQuery, projectBody, projectReply, taskBody, taskReply } from './schemas';
 import { taskEdits } from './task-edits';
 
 /** The reply's schema leaves out the rest. */
@@ -26,8 +18,8 @@ const replyOf = (project: Project) => ({
   workDays: DEFAULTS.workDays,
   archived: DEFAULTS.archived,
   ...project,
-  createdAt: new Date(project.createdAt).toISOString(),
-  updatedAt: new Date(project.updatedAt).toISOString(),
+  createdAt: isoTime(project.createdAt),
+  updatedAt: isoTime(project.updatedAt),
 });
 
 export function projectRoutes(app: Api, planning: Planning): void {

@@ -3,11 +3,7 @@ import { PROJECT_COLORS } from '@team-gantt/core/model/colors';
 import { FIRST_YEAR, fromIso, LAST_YEAR } from '@team-gantt/core/model/day';
 import { LINK_TYPES } from '@team-gantt/core/model/schemas';
 import { z } from 'zod';
-
-/** A UUID in either letter case. */
-export const anyCaseId = z.guid('Expected a UUID').toLowerCase();
-
-export const projectParams = z.object({ projectId: anyCaseId });
+import { anyCaseId } from '../http/schemas';
 
 const DAY_RULE = `Expected a date such as 2027-06-03, from ${FIRST_YEAR} to ${LAST_YEAR}`;
 const day = z.iso.date(DAY_RULE).transform(fromIso).pipe(z.number(DAY_RULE));

@@ -8,11 +8,9 @@ import type { Db } from '../db/database';
 import type { Services } from '../services';
 import { anyEpoch } from '../sync/schemas';
 import { firstSeqAt, lastRestore } from './epoch';
-import { Sealer, type Unsealed } from './seals';
+import { sealed, Sealer, type Unsealed } from './seals';
 
 type Shared = ReturnType<typeof sharedPartOf>;
-
-const sealed = z.object({ row: z.unknown(), seal: z.string() });
 
 export const chatOffer = z.object({ epoch: anyEpoch, conversation: sealed, messages: z.array(sealed) });
 

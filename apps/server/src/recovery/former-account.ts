@@ -1,4 +1,4 @@
-import { jwtVerify } from 'jose';
+import { claimsOf } from '../auth/sessions';
 import type { Services } from '../services';
 import { lastRestore } from './epoch';
 
@@ -9,10 +9,8 @@ import { lastRestore } from './epoch';
 export async function formerAccountId({ db, keys }: Services, token: string | undefined): Promise<string | undefined> {
   const restoredAt = token ? await lastRestore(db) : null;
   if (!token || restoredAt === null) return undefined;
-  const verified = await jwtVerify<{ sub: string; iat: number }>(token, keys.sessions, { algorithms: ['HS256'] }).catch(
-    () => null,
-  );
-  if (!verified || verified.payload.iat * 1000 > restoredAt) return undefined;
-  const id = verified.payload.sub;
+  const claims = await claimsOf(keys, token);
+  if (!claims || claims.iat * 1000 > restoredAt) return undefined;
+  const id = claims.sub;
   return (await db.selectFrom('users').select('id').where('id', '=', id).executeTakeFirst()) ? undefined : id;
 }

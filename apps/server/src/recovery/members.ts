@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Member, Project } from '@team-gantt/core/model/records';
+import { userIdOf } from '../auth/users';
 import type { Db } from '../db/database';
 import { changeProject } from '../projects/change-project';
 import type { Services } from '../services';
@@ -15,7 +16,7 @@ async function accountOf(db: Db, { userId, email, name }: Member, now: number): 
     .values(user)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())?.id ?? null;
+  return (await userIdOf(db, email)) ?? null;
 }
 
 /** Makes the row of a project that the backup lacked. Its fields come with the merge. */

@@ -10,14 +10,12 @@ import { anyEpoch } from '../sync/schemas';
 import { lastRestore } from './epoch';
 import { recoverMembers, recreateProject } from './members';
 import { mergeOffered, type Offered } from './merge';
-import { Sealer } from './seals';
-
-const sealed = { row: z.unknown(), seal: z.string() };
+import { sealed, Sealer } from './seals';
 
 export const projectOffer = z.object({
   epoch: anyEpoch,
-  project: z.object(sealed),
-  rows: z.array(z.object({ ...sealed, table: z.enum(PROJECT_TABLES) })),
+  project: sealed,
+  rows: z.array(sealed.extend({ table: z.enum(PROJECT_TABLES) })),
 });
 
 const headOf = (db: Db, projectId: string) =>

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Api } from '../http/api';
-import { anyCaseId, projectParams } from '../projects/schemas';
+import { byId, projectParams } from '../http/schemas';
 import type { Services } from '../services';
 import type { Planning } from '../sync/open-project';
 import { chatOffer, recoverChat } from './chat';
@@ -26,7 +26,7 @@ export function recoveryRoutes(app: Api, services: Services & Planning): void {
     {
       schema: {
         summary: 'After a restore, hand back the sealed messages that a device holds',
-        params: z.object({ id: anyCaseId }),
+        params: byId,
         body: chatOffer,
         response,
       },

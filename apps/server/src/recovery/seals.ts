@@ -3,9 +3,13 @@
  * device can therefore hand back everybody's work, and can make none up.
  */
 import { hash, timingSafeEqual } from 'node:crypto';
+import { z } from 'zod';
 import type { Stamps } from '../sync/stamps';
 
 const MAC_LENGTH = 22;
+
+/** A row as a device hands it back. */
+export const sealed = z.object({ row: z.unknown(), seal: z.string() });
 
 export interface Unsealed<Row> {
   row: Row;

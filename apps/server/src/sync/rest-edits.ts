@@ -1,14 +1,13 @@
 /** How the REST routes use a project's copy: whatever stands in their way becomes an HTTP error. */
 import { isLive, type Project } from '@team-gantt/core/model/records';
 import type { MutationName } from '@team-gantt/core/mutations/run';
-import { HttpError } from '../http/errors';
-import { notMember } from '../projects/membership';
+import { notMember, projectDeleted } from '../projects/membership';
 import { refusalError } from '../projects/refusal-error';
 import type { Edit, ProjectCopy } from './project-copy';
 
 export function liveProject({ project }: ProjectCopy): Project {
   if (!project) throw notMember();
-  if (!isLive(project)) throw new HttpError(404, 'project_deleted', 'This project has been deleted.');
+  if (!isLive(project)) throw projectDeleted();
   return project;
 }
 

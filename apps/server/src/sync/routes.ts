@@ -2,11 +2,12 @@ import { BATCH_TEXT } from '@team-gantt/core/sync/protocol';
 import { z } from 'zod';
 import { commentRoutes } from '../comments/routes';
 import type { Api } from '../http/api';
+import { itemParams, projectParams } from '../http/schemas';
 import { logAs } from '../log';
 import { requireMember } from '../projects/membership';
 import { projectRoutes } from '../projects/routes';
-import { anyCaseId, projectParams } from '../projects/schemas';
 import { recoveryRoutes } from '../recovery/routes';
+import { repeat } from '../repeat';
 import type { Services } from '../services';
 import { exchangeAccount } from './account-exchange';
 import { isDone, listParts, putPart, type Upload } from './parts';
@@ -16,11 +17,9 @@ import { exchangeRequest, MAX_PARTS } from './schemas';
 import { socketRoute } from './socket';
 import { dropOldResults, dropStale, UPKEEP_MS } from './upkeep';
 
-const uploadParams = projectParams.extend({ id: anyCaseId });
-
 function partRoutes(app: Api, { db, now }: Services): void {
   /** A first upload is for a project that does not exist yet. */
-  async function uploadOf(userId: string, { projectId, id }: z.infer<typeof uploadParams>): Promise<Upload> {
+  async function uploadOf(userId: string, { projectId, id }: z.infer<typeof itemParams>): Promise<Upload> {
     const project = await db.selectFrom('projects').select('id').where('id', '=', projectId).executeTakeFirst();
     if (project) await requireMember(db, projectId, userId);
     return { userId, projectId, operationId: id };
@@ -31,7 +30,7 @@ function partRoutes(app: Api, { db, now }: Services): void {
     {
       schema: {
         summary: "Upload a part of a large operation's arguments",
-        params: uploadParams.extend({ n: z.coerce.number().int().min(0).lt(MAX_PARTS) }),
+        params: itemParams.extend({ n: z.coerce.number().int().min(0).lt(MAX_PARTS) }),
         body: z.object({ text: z.string().max(BATCH_TEXT) }),
         response: { 200: z.object({}) },
       },
@@ -47,7 +46,7 @@ function partRoutes(app: Api, { db, now }: Services): void {
     {
       schema: {
         summary: 'Which parts have arrived, and whether the operation has a result already',
-        params: uploadParams,
+        params: itemParams,
         response: { 200: z.object({ parts: z.array(z.int()), done: z.boolean() }) },
       },
     },
@@ -78,12 +77,9 @@ export async function planRoutes(app: Api, services: Services): Promise<void> {
   await socketRoute(app, services);
 
   await dropStale(services);
-  const upkeep = setInterval(
-    () =>
-      void dropStale(services)
-        .then(() => dropOldResults(services))
-        .catch(logAs('Old operations could not be dropped.')),
-    UPKEEP_MS,
-  ).unref();
-  app.addHook('onClose', async () => clearInterval(upkeep));
+  const drop = () =>
+    dropStale(services)
+      .then(() => dropOldResults(services))
+      .catch(logAs('Old operations could not be dropped.'));
+  app.addHook('onClose', repeat(UPKEEP_MS, drop));
 }

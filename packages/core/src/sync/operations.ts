@@ -1,4 +1,5 @@
 import type { Change } from '../model/records';
+import type { ArgsOf } from '../mutations/run';
 import { DEFAULT_VIEW } from '../mutations/views';
 import type { PlanReader } from '../state/reader';
 import { ACCOUNT_STREAM, type Operation } from './commit';
@@ -14,6 +15,17 @@ export interface Pending {
 
 export const changesIn = (stream: string, changes: readonly Change[]): Change[] =>
   changes.filter(({ table }) => (table === 'views') === (stream === ACCOUNT_STREAM));
+
+/** The operation that sets fields of one of the user's views. */
+export const arranging = (id: string, args: ArgsOf<'arrange'>, stamp: number, seen: number): Operation => ({
+  id,
+  stream: ACCOUNT_STREAM,
+  name: 'arrange',
+  args,
+  stamp,
+  seen,
+  about: { project: '', task: null, taskCount: 0 },
+});
 
 type Made = Pick<Operation, 'id' | 'name' | 'args' | 'stamp'>;
 
@@ -51,15 +63,7 @@ export function splitEdit(
       ...(collapsed !== before.collapsed && { collapsed }),
       ...(sortIndex !== before.sortIndex && { sortIndex }),
     };
-    const operation: Operation = {
-      id: newId(),
-      stream: ACCOUNT_STREAM,
-      name: 'arrange',
-      args: { id, fields },
-      stamp: made.stamp,
-      seen: seenIn(ACCOUNT_STREAM),
-      about: { project: '', task: null, taskCount: 0 },
-    };
+    const operation = arranging(newId(), { id, fields }, made.stamp, seenIn(ACCOUNT_STREAM));
     pending.push({ operation, changes: [change], stored: false });
   }
   return pending;

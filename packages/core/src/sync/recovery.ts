@@ -6,7 +6,8 @@ import type { Attachment } from '../model/posts';
 import { isLive, type Task, type View } from '../model/records';
 import type { PlanState } from '../state/plan-state';
 import { noRows, type Rows } from '../state/rows';
-import { ACCOUNT_STREAM, type Operation, type Seal } from './commit';
+import type { Operation, Seal } from './commit';
+import { arranging } from './operations';
 import { BATCH_TEXT, type ProjectOffer } from './protocol';
 
 /** Hears of the comments or messages that a restored server has been offered. It may lack their files. */
@@ -89,13 +90,7 @@ export function lostViews(state: PlanState, served: readonly View[], newId: () =
   return state
     .views()
     .filter(({ id, updatedAt }) => updatedAt > (times.get(id) ?? 0))
-    .map(({ id, collapsed, sortIndex, updatedAt }) => ({
-      id: newId(),
-      stream: ACCOUNT_STREAM,
-      name: 'arrange',
-      args: { id, fields: { collapsed, sortIndex } },
-      stamp: updatedAt,
-      seen: 0,
-      about: { project: '', task: null, taskCount: 0 },
-    }));
+    .map(({ id, collapsed, sortIndex, updatedAt }) =>
+      arranging(newId(), { id, fields: { collapsed, sortIndex } }, updatedAt, 0),
+    );
 }

@@ -1,4 +1,5 @@
 import { MS_PER_DAY, type Day } from '../../model/day';
+import { firstIndexWhere } from '../../rules/order';
 import type { Transitions, WallTime, ZoneRef } from './calendar';
 
 /** Gives the offset from UTC at an instant, in milliseconds. */
@@ -37,13 +38,8 @@ export function ianaZone(timeZone: string): Zone {
 const definedZone =
   (transitions: Transitions): Zone =>
   (instant) => {
-    let low = 0;
-    for (let high = transitions.length; high - low > 1;) {
-      const middle = (low + high) >> 1;
-      if ((transitions[middle]?.[0] ?? Infinity) <= instant) low = middle;
-      else high = middle;
-    }
-    return transitions[low]?.[1] ?? 0;
+    const next = firstIndexWhere(transitions, ([from]) => from > instant);
+    return transitions[Math.max(0, next - 1)]?.[1] ?? 0;
   };
 
 export const zoneOf = (ref: NonNullable<ZoneRef>, defined: readonly Transitions[]): Zone =>
