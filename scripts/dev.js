@@ -1,24 +1,11 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { createProxy } from './lib/dev-proxy.js';
 import { install } from './lib/install.js';
 import { CACHE } from './lib/paths.js';
+import { freePorts, LOOPBACK } from './lib/ports.js';
 import { Failure, main, runExpo } from './lib/run.js';
 import { scratchEnvironment } from './lib/scratch-server.js';
-
-const HOST = '127.0.0.1';
-
-/** @param {import('node:net').Server} server */
-const portOf = (server) => /** @type {import('node:net').AddressInfo} */ (server.address()).port;
-
-async function freePort() {
-  const probe = createServer().listen(0, HOST);
-  await once(probe, 'listening');
-  const port = portOf(probe);
-  await once(probe.close(), 'close');
-  return port;
-}
 
 await main(async () => {
   await install();
@@ -33,12 +20,13 @@ await main(async () => {
   const api = await start(scratchEnvironment(join(CACHE, 'dev-data'), 0)).catch((error) => {
     throw error instanceof SetupError ? new Failure(error.message) : error;
   });
-  const toApi = { host: HOST, port: Number(new URL(api.url).port) };
-  const toMetro = { host: 'localhost', port: await freePort() };
+  const toApi = { host: LOOPBACK, port: Number(new URL(api.url).port) };
+  const [metroPort = 0] = await freePorts(1);
+  const toMetro = { host: 'localhost', port: metroPort };
   const proxy = createProxy((path) => (API_PATH.test(path) ? toApi : toMetro));
 
   try {
-    await once(proxy.listen(Number(port), HOST), 'listening').catch((error) => {
+    await once(proxy.listen(Number(port), LOOPBACK), 'listening').catch((error) => {
       throw new Failure(`Port ${port} cannot be used (${error.code}). Set PORT to another.`);
     });
     console.log(`Open ${url}. The address that Expo prints below has no API.`);
@@ -48,7 +36,7 @@ await main(async () => {
       EXPO_PACKAGER_PROXY_URL: url,
       EXPO_PUBLIC_SERVER_URL: process.env.EXPO_PUBLIC_SERVER_URL || url,
     };
-    await runExpo(['start', '--localhost', '--port', String(toMetro.port), ...process.argv.slice(2)], { env });
+    await runExpo(['start', '--localhost', '--port', String(metroPort), ...process.argv.slice(2)], { env });
   } finally {
     proxy.close().closeAllConnections();
     await api.stop();

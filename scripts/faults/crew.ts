@@ -4,8 +4,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { flatten } from '@team-gantt/core/state/nodes';
 import type { Replica } from '@team-gantt/core/sync/replica';
 import { liveDevice } from '../../apps/server/src/testing/live-device';
-import type { Person } from './person';
-import { PATIENCE_MS, until } from './waiting';
+import type { Person } from '../testing/person';
+import { until } from '../testing/waiting';
 
 type Device = Awaited<ReturnType<typeof liveDevice>>;
 
@@ -39,7 +39,7 @@ export class Crew {
 
   async gather(): Promise<this> {
     const [[owner, ...members], path] = [this.people, `/projects/${this.projectId}`];
-    await owner.transport.request('PUT', path, { name: 'Plan', membersCanEdit: true }, PATIENCE_MS);
+    await owner.put(path, { name: 'Plan', membersCanEdit: true });
     for (const member of members) {
       await owner.post(`${path}/invites`, { email: member.email });
       await member.post(`${path}/accept`);

@@ -1,6 +1,7 @@
 /** npm run test:faults [-- --quick] [CASE...]: breaks real servers under steady writes. See docs/reliability.md. */
 import { parseArgs } from 'node:util';
 import { Failure, main } from '../lib/run.js';
+import { secondsOf } from '../testing/timing';
 import { killBrowser } from './cases/browser';
 import { fullDisk } from './cases/full-disk';
 import { herd } from './cases/herd';
@@ -12,7 +13,6 @@ import { restore } from './cases/restore';
 import { slowReader } from './cases/slow-reader';
 import { soak } from './cases/soak';
 import { Scene, Skipped, type Case } from './scene';
-import { secondsOf } from './waiting';
 
 const CASES: Record<string, Case> = {
   'kill-embedded': killEmbedded,

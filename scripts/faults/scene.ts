@@ -1,10 +1,7 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { findPostgres, startCluster } from '../lib/postgres.js';
+import { Person, type ReadCode } from '../testing/person';
+import { ServerNode } from '../testing/server-node';
 import { Crew } from './crew';
-import { Person, type ReadCode } from './person';
-import { ServerNode } from './server-node';
 
 /** The machine lacks something that the case needs. */
 export class Skipped extends Error {}
@@ -30,15 +27,9 @@ export class Scene {
     for (const ending of this.endings.toReversed()) await ending();
   }
 
-  folder(): string {
-    const path = mkdtempSync(join(tmpdir(), 'team-gantt-faults-'));
-    this.atEnd(() => rmSync(path, { recursive: true, force: true }));
-    return path;
-  }
-
   /** Not yet started. */
   node(env: Record<string, string> = {}): ServerNode {
-    const node = new ServerNode({ DATA_DIR: this.folder(), ...env });
+    const node = new ServerNode(env);
     this.nodes.push(node);
     this.atEnd(() => node.stop());
     return node;

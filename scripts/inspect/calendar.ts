@@ -3,7 +3,8 @@ import { readCalendar, type CalendarRefusal } from '@team-gantt/core/formats/ics
 import type { EventProblem } from '@team-gantt/core/formats/ics/read-event';
 import { FIRST_YEAR, fromIso, LAST_YEAR, toIso, type Day } from '@team-gantt/core/model/day';
 import { compareEvents } from '@team-gantt/core/model/events';
-import { readInput, Refusal, type Command } from './command';
+import { Failure } from '../lib/run.js';
+import { readInput, type Command } from './command';
 
 const REFUSALS: Record<CalendarRefusal, string> = {
   too_large: 'is over the size limit',
@@ -24,7 +25,7 @@ const PROBLEMS: Record<EventProblem, string> = {
 function dayArgument(name: string, text: string): Day {
   const day = fromIso(text);
   if (day === null)
-    throw new Refusal(`${name} must be a date from ${FIRST_YEAR} to ${LAST_YEAR} such as 2027-06-03, not "${text}".`);
+    throw new Failure(`${name} must be a date from ${FIRST_YEAR} to ${LAST_YEAR} such as 2027-06-03, not "${text}".`);
   return day;
 }
 
@@ -33,13 +34,13 @@ export const calendar: Command = {
   summary: 'The events of an .ics file on those days, in the zone TZ',
   async run(file, from, to) {
     const range = { firstDay: dayArgument('FROM', from), lastDay: dayArgument('TO', to) };
-    if (range.lastDay < range.firstDay) throw new Refusal(`TO (${to}) is before FROM (${from}).`);
+    if (range.lastDay < range.firstDay) throw new Failure(`TO (${to}) is before FROM (${from}).`);
     const zone: string | undefined = new Intl.DateTimeFormat().resolvedOptions().timeZone;
-    if (!zone || zone === 'Etc/Unknown') throw new Refusal('TZ must name a time zone, such as Europe/Berlin.');
+    if (!zone || zone === 'Etc/Unknown') throw new Failure('TZ must name a time zone, such as Europe/Berlin.');
 
     const text = await readInput(file);
     const reading = await readCalendar({ size: text.length, text: async () => text });
-    if (typeof reading === 'string') throw new Refusal(`${file} ${REFUSALS[reading]}.`);
+    if (typeof reading === 'string') throw new Failure(`${file} ${REFUSALS[reading]}.`);
     for (const { problem, title, position } of reading.warnings)
       console.error(`Warning: event ${position}, "${title}", ${PROBLEMS[problem]}.`);
 

@@ -1,17 +1,15 @@
 import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { LIMITS } from '@team-gantt/core/model/limits';
+import { Failure } from '../lib/run.js';
 
 export interface Command {
   /** The names of its arguments, as the usage shows them. Those in brackets may be left out. */
   args: readonly string[];
   summary: string;
-  /** Returns what to print as JSON, or throws a `Refusal`. */
+  /** Returns what to print as JSON, or throws a `Failure`. */
   run(...args: string[]): unknown;
 }
-
-/** Bad input, not a bug: its message is printed with no stack. */
-export class Refusal extends Error {}
 
 const MEGABYTE = 1024 * 1024;
 
@@ -26,11 +24,11 @@ export async function readBytes(file: string): Promise<Uint8Array> {
   // npm runs scripts in the package's root, and keeps the user's own folder in INIT_CWD.
   const path = resolve(process.env.INIT_CWD ?? '.', file);
   const refuse = (error: NodeJS.ErrnoException): never => {
-    throw new Refusal(`Cannot read ${file}: ${FILE_ERRORS[error.code ?? ''] ?? error.message}.`);
+    throw new Failure(`Cannot read ${file}: ${FILE_ERRORS[error.code ?? ''] ?? error.message}.`);
   };
   const { size } = await stat(path).catch(refuse);
   if (size > LIMITS.importBytes) {
-    throw new Refusal(`${file} is ${Math.ceil(size / MEGABYTE)} MB. The limit is ${LIMITS.importBytes / MEGABYTE} MB.`);
+    throw new Failure(`${file} is ${Math.ceil(size / MEGABYTE)} MB. The limit is ${LIMITS.importBytes / MEGABYTE} MB.`);
   }
   return readFile(path).catch(refuse);
 }

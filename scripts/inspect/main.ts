@@ -1,5 +1,6 @@
+import { Failure, main } from '../lib/run.js';
 import { calendar } from './calendar';
-import { Refusal, type Command } from './command';
+import type { Command } from './command';
 import { holidays } from './holidays';
 import { plan } from './plan';
 
@@ -16,20 +17,14 @@ const USAGE = [
 
 async function inspect([name, ...args]: string[]): Promise<string> {
   if (name === '--help' || name === '-h') return USAGE;
-  if (name === undefined) throw new Refusal(USAGE);
+  if (name === undefined) throw new Failure(USAGE);
   const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
-  if (!command) throw new Refusal(`There is no command "${name}".\n\n${USAGE}`);
+  if (!command) throw new Failure(`There is no command "${name}".\n\n${USAGE}`);
   const required = command.args.filter((arg) => !arg.startsWith('['));
   if (args.length < required.length || args.length > command.args.length) {
-    throw new Refusal(`Usage: npm run -s inspect -- ${synopsis(name, command)}`);
+    throw new Failure(`Usage: npm run -s inspect -- ${synopsis(name, command)}`);
   }
   return JSON.stringify(await command.run(...args), null, 2);
 }
 
-try {
-  console.log(await inspect(process.argv.slice(2)));
-} catch (error) {
-  if (!(error instanceof Refusal)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
-}
+await main(async () => console.log(await inspect(process.argv.slice(2))));

@@ -14,7 +14,8 @@ import { criticalPath } from '@team-gantt/core/rules/critical-path';
 import { WorkingCalendar } from '@team-gantt/core/rules/working-days';
 import { ProjectTree } from '@team-gantt/core/state/project-tree';
 import { describeExtras, describeRefusal, describeWarning } from '../../apps/app/src/features/import/wording/describe';
-import { readBytes, Refusal, type Command } from './command';
+import { Failure } from '../lib/run.js';
+import { readBytes, type Command } from './command';
 
 const english = setupI18n({ locale: 'en', messages: { en: {} } }).setMessagesCompiler(compileMessage);
 
@@ -22,9 +23,9 @@ function accepted<T>(steps: Steps<Reading<T>>): T {
   const { value, refusal } = finish(steps);
   if (!refusal) return value;
   const message = describeRefusal(english, refusal);
-  if (refusal.code !== 'ambiguous_dates') throw new Refusal(message);
+  if (refusal.code !== 'ambiguous_dates') throw new Failure(message);
   const answers = refusal.readings.map(({ order, day }) => `${order} for ${toIso(day)}`);
-  throw new Refusal(`${message} Give the order after the file's name: ${answers.join(', or ')}.`);
+  throw new Failure(`${message} Give the order after the file's name: ${answers.join(', or ')}.`);
 }
 
 async function read(file: string, choices: string[]): Promise<Plan> {
@@ -36,7 +37,7 @@ async function read(file: string, choices: string[]): Promise<Plan> {
   const unknown = others.find((each) => each !== sheet);
   if (unknown !== undefined) {
     const known = [...DATE_ORDERS, ...(sheet === undefined ? ENCODINGS : sheets)].join(', ');
-    throw new Refusal(`"${unknown}" is no date order, text encoding or sheet. Use ${known}.`);
+    throw new Failure(`"${unknown}" is no date order, text encoding or sheet. Use ${known}.`);
   }
   return table ? accepted(readPlan(table, guessMapping(table), { dateOrder })) : plan;
 }

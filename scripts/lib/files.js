@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { delimiter, join, relative } from 'node:path';
 import { ROOT } from './paths.js';
 
 /**
@@ -32,3 +33,20 @@ export function fingerprint(files) {
  * @param {string} inputs
  */
 export const isCurrent = (stamp, inputs) => existsSync(stamp) && readFileSync(stamp, 'utf8') === inputs;
+
+/** Where a program would be, in each folder of the `PATH`. @param {string} name */
+export const onPath = (name) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name));
+
+/** @type {string[]} */
+const scratchFolders = [];
+
+/** An empty folder, which is removed when this process ends. */
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'team-gantt-'));
+  if (scratchFolders.push(folder) === 1) {
+    process.once('exit', () => {
+      for (const each of scratchFolders) rmSync(each, { recursive: true, force: true, maxRetries: 5 });
+    });
+  }
+  return folder;
+}

@@ -2,8 +2,9 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { delimiter, dirname, join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { canInstallFromDebian, installFromDebian } from './debian.js';
+import { onPath } from './files.js';
 import { Failure } from './run.js';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
@@ -16,10 +17,7 @@ export function findPostgres() {
   const versions = existsSync(DEBIAN_VERSIONS)
     ? readdirSync(DEBIAN_VERSIONS).sort((a, b) => Number(b) - Number(a))
     : [];
-  const folders = [
-    ...(process.env.PATH ?? '').split(delimiter),
-    ...versions.map((each) => join(DEBIAN_VERSIONS, each, 'bin')),
-  ];
+  const folders = [...onPath('postgres').map(dirname), ...versions.map((each) => join(DEBIAN_VERSIONS, each, 'bin'))];
   return folders.find((folder) => ['initdb', 'postgres'].every((program) => existsSync(join(folder, program))));
 }
 

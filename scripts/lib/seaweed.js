@@ -1,32 +1,19 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
+import { onPath } from './files.js';
+import { freePorts, LOOPBACK } from './ports.js';
 
-const HOST = '127.0.0.1';
 const KEYS = { accessKeyId: 'tests', secretAccessKey: 'tests-secret' };
 const PARTS = ['master', 'volume', 'filer', 's3'];
 
 export const SEAWEED_ADVICE = 'Put SeaweedFS\'s "weed" on the PATH: conda-forge has it as seaweedfs.';
 
 /** The path of SeaweedFS's program, if it is installed. */
-export const findSeaweed = () =>
-  (process.env.PATH ?? '')
-    .split(delimiter)
-    .map((folder) => join(folder, 'weed'))
-    .find(existsSync);
-
-/** @param {number} count */
-async function freePorts(count) {
-  const probes = Array.from({ length: count }, () => createServer().listen(0, HOST));
-  await Promise.all(probes.map((probe) => once(probe, 'listening')));
-  const ports = probes.map((probe) => /** @type {import('node:net').AddressInfo} */ (probe.address()).port);
-  await Promise.all(probes.map((probe) => once(probe.close(), 'close')));
-  return ports;
-}
+export const findSeaweed = () => onPath('weed').find(existsSync);
 
 /** @param {string} bucket */
 async function takesFiles(bucket) {
@@ -54,21 +41,21 @@ export async function startSeaweed(program) {
   const ports = await freePorts(PARTS.length * 2);
   const flags = [
     '-dir=.',
-    `-ip=${HOST}`,
-    `-ip.bind=${HOST}`,
+    `-ip=${LOOPBACK}`,
+    `-ip.bind=${LOOPBACK}`,
     '-master.telemetry=false',
     '-master.volumeSizeLimitMB=256',
     '-volume.max=64',
     '-s3',
     '-s3.config=s3.json',
-    `-s3.ip.bind=${HOST}`,
+    `-s3.ip.bind=${LOOPBACK}`,
     '-s3.port.iceberg=0',
     '-filer.localSocket=filer.sock',
     '-s3.localSocket=s3.sock',
     '-master.electionTimeout=500ms',
     ...PARTS.flatMap((part, at) => [`-${part}.port=${ports[at]}`, `-${part}.port.grpc=${ports[at + PARTS.length]}`]),
   ];
-  const bucket = `http://${HOST}:${ports[PARTS.indexOf('s3')]}/plans`;
+  const bucket = `http://${LOOPBACK}:${ports[PARTS.indexOf('s3')]}/plans`;
 
   /** @type {import('node:child_process').ChildProcess | undefined} */
   let server;

@@ -1,12 +1,11 @@
 // npm run test:package -- [--from file|git] [NODE...]: installs the package outside the checkout, and uses it.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { join, relative, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
-import { listFiles } from '../lib/files.js';
+import { listFiles, scratchFolder } from '../lib/files.js';
 import { install } from '../lib/install.js';
 import { ROOT } from '../lib/paths.js';
 import { Failure, main, run } from '../lib/run.js';
@@ -30,8 +29,7 @@ await main(async () => {
   if (sources.length === 0) throw new Failure('--from must be file or git.');
   await install();
   const { tryInstalled } = await import('./try-installed.js');
-  const scratch = mkdtempSync(join(tmpdir(), 'team-gantt-package-'));
-  process.once('exit', () => rmSync(scratch, { recursive: true, force: true, maxRetries: 5 }));
+  const scratch = scratchFolder();
 
   for (const [name, source] of sources) {
     const folder = join(scratch, name);

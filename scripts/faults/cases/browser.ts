@@ -5,11 +5,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import { flatten } from '@team-gantt/core/state/nodes';
 import { CHROMIUM_FLAGS, findChromium } from '../../lib/chromium.js';
+import { scratchFolder } from '../../lib/files.js';
 import { WEB_BUILD } from '../../lib/paths.js';
 import { buildWeb } from '../../lib/web-build.js';
-import type { Person } from '../person';
+import type { Person } from '../../testing/person';
+import { PATIENCE_MS, until } from '../../testing/waiting';
 import { Skipped, type Case, type Scene } from '../scene';
-import { PATIENCE_MS, until } from '../waiting';
 
 const KILLS = 6;
 
@@ -61,7 +62,7 @@ async function signIn(page: Page, person: Person): Promise<void> {
   await button(page, 'Send code').click();
   await field(page, 'Code').fill((await person.printedCode()) ?? '');
   await page.getByRole('dialog', { name: 'What should your team call you?' }).waitFor();
-  await page.goto(person.origin ?? '');
+  await page.goto(person.origin);
 }
 
 async function beginSaving(page: Page, title: string): Promise<void> {
@@ -79,8 +80,8 @@ export const killBrowser: Case = async (scene) => {
   const node = await scene.node({ WEB_ROOT: WEB_BUILD }).start();
   const crew = await scene.crew([node]);
   crew.write({ everyMs: 200, mostRows: 0 });
-  const profile = scene.folder();
-  const open = () => launch(scene, program, profile, node.origin ?? '');
+  const profile = scratchFolder();
+  const open = () => launch(scene, program, profile, node.origin);
 
   for (let round = 0; round < KILLS; round++) {
     const { page, kill } = await open();

@@ -4,8 +4,9 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { rmSync, statfsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { scratchFolder } from '../../lib/files.js';
+import { until } from '../../testing/waiting';
 import { Skipped, type Case } from '../scene';
-import { until } from '../waiting';
 
 /** Postgres's code, as it is logged. */
 const DISK_FULL = '"53100"';
@@ -14,7 +15,7 @@ const succeeds = (program: string, ...args: string[]) => spawnSync(program, args
 
 /** The embedded server on a small file system of its own. */
 export const fullDisk: Case = async (scene) => {
-  const disk = scene.folder();
+  const disk = scratchFolder();
   if (!succeeds('mount', '-t', 'tmpfs', '-o', 'size=128m', 'tmpfs', disk))
     throw new Skipped('It mounts a tmpfs, which needs Linux and root.');
   scene.atEnd(() => succeeds('umount', disk));

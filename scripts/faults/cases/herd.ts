@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
+import { Person } from '../../testing/person';
+import { secondsOf } from '../../testing/timing';
 import type { Crew } from '../crew';
-import { Person } from '../person';
 import { PUBLIC, type Case } from '../scene';
-import { secondsOf } from '../waiting';
 
 const [TEAMS, PEOPLE, DEVICES_EACH] = [40, 5, 5];
 

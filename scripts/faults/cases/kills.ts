@@ -1,8 +1,8 @@
 import { utimesSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { secondsOf } from '../../testing/timing';
 import type { Case } from '../scene';
-import { secondsOf } from '../waiting';
 
 /** Lets the kill fall anywhere in a write. */
 const anyMoment = () => sleep(Math.random() * 300);

@@ -5,9 +5,10 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { findSeaweed, SEAWEED_ADVICE, startSeaweed } from '../../lib/seaweed.js';
-import { Person } from '../person';
+import { Person } from '../../testing/person';
+import { secondsOf } from '../../testing/timing';
+import { until } from '../../testing/waiting';
 import { PUBLIC, Skipped, type Case } from '../scene';
-import { secondsOf, until } from '../waiting';
 
 export const s3Down: Case = async (scene) => {
   const program = findSeaweed();

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { Readable } from 'node:stream';
+import { secondsOf } from '../../testing/timing';
 import type { Case } from '../scene';
-import { secondsOf } from '../waiting';
 
 const AT_ONCE = 10;
 const HEAP_MB = 256;

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { openPostgres } from '../../../apps/server/src/db/postgres';
+import { secondsOf } from '../../testing/timing';
+import { until } from '../../testing/waiting';
 import type { Case } from '../scene';
-import { secondsOf, until } from '../waiting';
 
 export const postgresRestart: Case = async (scene) => {
   const { cluster, nodes } = await scene.twoNodes();

@@ -1,10 +1,11 @@
 import { join } from 'node:path';
+import { scratchFolder } from '../../lib/files.js';
+import { secondsOf } from '../../testing/timing';
 import type { Case } from '../scene';
-import { secondsOf } from '../waiting';
 
 /** The embedded server is lost with its disk, and its older backup is restored into Postgres. */
 export const restore: Case = async (scene) => {
-  const [lost, file] = [await scene.node().start(), join(scene.folder(), 'older.backup')];
+  const [lost, file] = [await scene.node().start(), join(scratchFolder(), 'older.backup')];
   const crew = await scene.crew([lost]);
   await lost.run('backup', file);
   const backedUp = crew.edits;

@@ -1,9 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { openSocket } from '../../../apps/server/src/testing/live-device';
 import type { Case } from '../scene';
-import { PATIENCE_MS } from '../waiting';
 
 const MB = 2 ** 20;
 const MOST_SENT = 200 * MB;
@@ -22,11 +19,8 @@ export const slowReader: Case = async (scene) => {
   }));
   for (const { id, title } of tasks) crew.expect(id, title);
 
-  const socket = openSocket(node.origin ?? '').on('error', () => {});
-  await once(socket, 'open');
-  socket.send(JSON.stringify({ token: owner.token }));
-  await once(socket, 'message');
-  socket.pause();
+  const socket = await owner.openSocket();
+  socket.on('error', () => {}).pause();
 
   const held = async () => node.memory().then(({ heapUsed, external }) => heapUsed + external);
   let [sent, most] = [0, 0];
@@ -37,7 +31,7 @@ export const slowReader: Case = async (scene) => {
       ...task,
       description: randomBytes(DESCRIPTION_LENGTH / 2).toString('hex'),
     }));
-    await owner.transport.request('PUT', `/projects/${crew.projectId}/tasks`, { tasks: changed }, PATIENCE_MS);
+    await owner.put(`/projects/${crew.projectId}/tasks`, { tasks: changed });
     sent += tasks.length * DESCRIPTION_LENGTH;
     // This is also how it learns that it has been dropped.
     socket.pong();

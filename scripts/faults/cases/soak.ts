@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Person } from '../person';
+import { Person } from '../../testing/person';
 import type { Case } from '../scene';
 
 const MINUTES = 10;

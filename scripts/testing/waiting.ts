@@ -11,9 +11,3 @@ export async function until<T>(what: string, ask: () => T | Promise<T>): Promise
   }
   throw new Error(`Waited in vain until ${what}.`);
 }
-
-export async function secondsOf(job: () => Promise<unknown>): Promise<string> {
-  const start = performance.now();
-  await job();
-  return `${((performance.now() - start) / 1000).toFixed(1)} s`;
-}

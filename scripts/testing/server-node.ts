@@ -2,25 +2,32 @@ import assert from 'node:assert/strict';
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { scratchFolder } from '../lib/files.js';
 import { ROOT } from '../lib/paths.js';
 
 const COMMAND = ['--expose-gc', '--import', 'tsx', fileURLToPath(new URL('command.ts', import.meta.url))];
 const KEPT_OUTPUT = 200_000;
 
-/** A real server process. It has no setting but those given, and takes a free port at each start. */
+/**
+ * A real server process. It has no setting but those given, and by default a new data folder and a free port at each
+ * start. With `WEB_ROOT` it serves that web build too.
+ */
 export class ServerNode {
-  /** Null while it is down. */
-  origin: string | null = null;
+  readonly env: Record<string, string> & { DATA_DIR: string };
+  /** Empty while it is down. */
+  origin = '';
   /** The end of what it has printed. */
   output = '';
   private child: ChildProcess | undefined;
   private exited: Promise<unknown> = Promise.resolve();
 
-  constructor(readonly env: Record<string, string> & { DATA_DIR: string }) {}
+  constructor(env: Record<string, string> = {}) {
+    this.env = { PORT: '0', ...env, DATA_DIR: env.DATA_DIR ?? scratchFolder() };
+  }
 
   async start(): Promise<this> {
     const child = (this.child = this.spawn(['serve']));
-    this.exited = once(child, 'close').then(() => (this.origin = null));
+    this.exited = once(child, 'close').then(() => (this.origin = ''));
     const port = new Promise<number>((resolve) => child.once('message', resolve));
     const started = await Promise.race([port, this.exited]);
     assert(started, `The server did not start:\n${this.output.slice(-2000)}`);
@@ -57,7 +64,7 @@ export class ServerNode {
   private spawn(words: string[]): ChildProcess {
     const child = spawn(process.execPath, [...COMMAND, ...words], {
       cwd: ROOT,
-      env: { PORT: '0', ...this.env },
+      env: this.env,
       stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     });
     for (const stream of [child.stdout, child.stderr])

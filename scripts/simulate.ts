@@ -3,10 +3,10 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
-import { simulate, type Tally } from '../../apps/server/src/testing/simulation/simulate';
-import { startTestServer } from '../../apps/server/src/testing/test-server';
-import { findPostgres, startCluster } from '../lib/postgres.js';
-import { Failure, main } from '../lib/run.js';
+import { simulate, type Tally } from '../apps/server/src/testing/simulation/simulate';
+import { startTestServer } from '../apps/server/src/testing/test-server';
+import { findPostgres, startCluster } from './lib/postgres.js';
+import { Failure, main } from './lib/run.js';
 
 const REPORT_EVERY = 250;
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import type { SignedIn } from '@team-gantt/core/api/account';
 import type { RequestFailure, Transport } from '@team-gantt/core/sync/transport';
-import { httpTransport } from '../../apps/server/src/testing/live-device';
+import { httpTransport, openSocket } from '../../apps/server/src/testing/live-device';
 import type { ServerNode } from './server-node';
 import { PATIENCE_MS, until } from './waiting';
 
@@ -19,9 +20,9 @@ export class Person {
 
   constructor(public nodes: ServerNode[]) {}
 
-  get origin(): string | null {
+  get origin(): string {
     const up = this.nodes.filter((node) => node.origin);
-    return up[Math.floor(Math.random() * up.length)]?.origin ?? null;
+    return up[Math.floor(Math.random() * up.length)]?.origin ?? '';
   }
 
   readonly transport: Transport = {
@@ -43,6 +44,10 @@ export class Person {
 
   post<Reply>(path: string, body: object = {}): Promise<Reply> {
     return this.transport.request<Reply>('POST', path, body, PATIENCE_MS);
+  }
+
+  put<Reply>(path: string, body: object): Promise<Reply> {
+    return this.transport.request<Reply>('PUT', path, body, PATIENCE_MS);
   }
 
   /** With Pro. `readCode` finds the code that was sent, by default in the servers' output. */
@@ -67,6 +72,15 @@ export class Person {
       body,
       signal: AbortSignal.timeout(PATIENCE_MS),
     });
+  }
+
+  /** Resolves once the server has accepted it. */
+  async openSocket(origin = this.origin) {
+    const socket = openSocket(origin);
+    await once(socket, 'open');
+    socket.send(JSON.stringify({ token: this.token }));
+    await once(socket, 'message');
+    return socket;
   }
 
   printedCode(): Promise<string | undefined> {
