@@ -5,12 +5,18 @@ import type { Rows } from './row-index';
 const NEAR = 24;
 /** The other links are sorted into bands of this many rows, as each band comes into view. */
 const BAND = 64;
+/** A band also holds the links this many rows around it, so that it outlasts edits that shift rows. */
+const SLACK = 32;
+
+/** By their links' ids. */
+type Edges = Map<string, Edge>;
 
 /** Finds the links whose arrows touch a window of rows, also when both their ends are outside it. */
 export class LinkIndex {
   /** Holds every link that is longer than `NEAR` or has a hidden end, and perhaps some that once were. */
-  private readonly far = new Set<Edge>();
-  private readonly bands = new Map<number, Edge[]>();
+  private readonly far: Edges = new Map();
+  private readonly bands = new Map<number, Edges>();
+  private turnoverOfBands = 0;
 
   constructor(private readonly rows: Rows) {
     for (const edge of rows.edges()) this.classify(edge);
@@ -27,10 +33,13 @@ export class LinkIndex {
       for (let above = Math.max(0, position - NEAR); above < position; above++) classifyAt(rows.nodeAt(above));
     }
     for (const id of linkIds) {
+      this.forget(id);
       const edge = rows.tree.edge(id);
       if (edge) this.classify(edge);
     }
-    if (nodes.length > 0 || linkIds.length > 0) this.bands.clear();
+    if (rows.turnover - this.turnoverOfBands <= SLACK) return;
+    this.bands.clear();
+    this.turnoverOfBands = rows.turnover;
   }
 
   /** Visits each link that touches the positions from `top` up to `bottom`, with the nodes that show its two ends. */
@@ -40,15 +49,15 @@ export class LinkIndex {
       const node = rows.nodeAt(position) as TaskNode;
       for (const edge of node.edges) {
         const other = rows.positionOf(edge.from === node ? edge.to : edge.from);
-        if (other > position && other >= top && !this.far.has(edge)) visit(edge, edge.from, edge.to);
+        if (other > position && other >= top && !this.far.has(edge.link.id)) visit(edge, edge.from, edge.to);
       }
     }
     const firstBand = Math.floor(Math.max(0, top) / BAND);
     for (let band = firstBand; band * BAND < bottom; band++) {
-      for (const edge of this.band(band)) {
+      for (const edge of this.band(band).values()) {
         const [upper, lower] = this.spanOf(edge);
-        const seenInEarlierBand = band > firstBand && upper < band * BAND;
-        if (lower >= top && upper < bottom && !seenInEarlierBand)
+        const firstSeenIn = Math.max(firstBand, Math.floor(upper / BAND));
+        if (upper < lower && lower >= top && upper < bottom && firstSeenIn === band)
           visit(edge, rows.shownFor(edge.from), rows.shownFor(edge.to));
       }
     }
@@ -64,19 +73,22 @@ export class LinkIndex {
     if (!this.rows.has(edge.from) || !this.rows.has(edge.to)) return;
     const from = this.rows.positionOf(edge.from);
     const to = this.rows.positionOf(edge.to);
-    if (from < 0 || to < 0 || Math.abs(from - to) > NEAR) this.far.add(edge);
-    else this.far.delete(edge);
+    if (from >= 0 && to >= 0 && Math.abs(from - to) <= NEAR) return this.forget(edge.link.id);
+    this.far.set(edge.link.id, edge);
+    for (const edges of this.bands.values()) edges.set(edge.link.id, edge);
   }
 
-  private band(band: number): Edge[] {
+  private forget(linkId: string): void {
+    if (this.far.delete(linkId)) for (const edges of this.bands.values()) edges.delete(linkId);
+  }
+
+  private band(band: number): Edges {
     let edges = this.bands.get(band);
     if (edges) return edges;
-    edges = [];
-    for (const edge of this.far) {
+    edges = new Map();
+    for (const [id, edge] of this.far) {
       const [upper, lower] = this.spanOf(edge);
-      if (upper === lower || lower < band * BAND || upper >= (band + 1) * BAND) continue;
-      if (this.rows.tree.edge(edge.link.id) === edge) edges.push(edge);
-      else this.far.delete(edge);
+      if (upper < lower && lower >= band * BAND - SLACK && upper < (band + 1) * BAND + SLACK) edges.set(id, edge);
     }
     // Only the bands in view are worth keeping.
     if (this.bands.size > 8) this.bands.clear();

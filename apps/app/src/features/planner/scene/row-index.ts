@@ -3,11 +3,15 @@ import type { Edge, TaskNode } from '@team-gantt/core/state/nodes';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
 
 const HIDDEN = -1;
+/** How far rows may shift before all are numbered again. */
+const MOST_DRIFT = 256;
 
 /** The tasks of one project that are on show, top to bottom. */
 export interface Rows {
   readonly tree: ProjectTree;
   readonly count: number;
+  /** How many rows have come or gone in all. No other row has shifted further than this has grown. */
+  readonly turnover: number;
   /** Whether the task belongs here, on show or under a collapsed parent. A filter leaves some out. */
   has(node: TaskNode): boolean;
   /** The links that may join two of its tasks. */
@@ -25,10 +29,13 @@ export interface Rows {
 /** Rows that nest as the tasks do. */
 export class RowIndex implements Rows {
   count = 0;
+  turnover = 0;
   /** Node indexes by position. */
   private order = new Int32Array(0);
-  /** Positions by node index. */
+  /** Positions by node index. Each is put right when it is asked for, so that an edit need not visit the rows below. */
   private positions = new Int32Array(0);
+  /** The most that any of them is out by. */
+  private drift = 0;
   /** By node index, as of when the node was last shown. */
   private depths = new Uint8Array(0);
 
@@ -49,8 +56,10 @@ export class RowIndex implements Rows {
     return position >= 0 && position < this.count ? this.tree.nodes[this.order[position] as number] : undefined;
   }
 
-  positionOf(node: TaskNode): number {
-    return this.positions[node.index] ?? HIDDEN;
+  positionOf({ index }: TaskNode): number {
+    const noted = this.positions[index] ?? HIDDEN;
+    if (noted === HIDDEN || (noted < this.count && this.order[noted] === index)) return noted;
+    return (this.positions[index] = this.order.indexOf(index, Math.max(0, noted - this.drift)));
   }
 
   shownFor(node: TaskNode): TaskNode {
@@ -97,20 +106,28 @@ export class RowIndex implements Rows {
     this.order.copyWithin(at + indexes.length, at, this.count);
     this.order.set(indexes, at);
     this.count += indexes.length;
-    this.renumberFrom(at);
+    if (indexes.length <= MOST_DRIFT) this.number(at, at + indexes.length);
+    this.shifted(indexes.length);
   }
 
   private remove(from: number, to: number): void {
     for (const index of this.order.subarray(from, to)) this.positions[index] = HIDDEN;
     this.order.copyWithin(from, to, this.count);
     this.count -= to - from;
-    this.renumberFrom(from);
+    this.shifted(to - from);
   }
 
-  // The one pass over the rows below an edit. It only copies integers, at about a nanosecond a row.
-  private renumberFrom(from: number): void {
-    const { order, positions, count } = this;
-    for (let position = from; position < count; position++) positions[order[position] as number] = position;
+  private shifted(by: number): void {
+    this.turnover += by;
+    this.drift += by;
+    if (this.drift <= MOST_DRIFT) return;
+    this.number(0, this.count);
+    this.drift = 0;
+  }
+
+  private number(from: number, to: number): void {
+    const { order, positions } = this;
+    for (let position = from; position < to; position++) positions[order[position] as number] = position;
   }
 
   private reserve(): void {

@@ -1,6 +1,7 @@
+import { fieldsAt } from '@team-gantt/core/rules/placement';
 import { WorkingCalendar } from '@team-gantt/core/rules/working-days';
 import { History } from '@team-gantt/core/sync/history';
-import { addProject, day, openReplica } from '@team-gantt/core/testing/projects';
+import { addProject, day, nextId, openReplica } from '@team-gantt/core/testing/projects';
 import { editSteps, runStep } from '@team-gantt/core/testing/random-edits';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -24,6 +25,17 @@ function linksTouching(section, top, bottom) {
   return found;
 }
 
+function expectLinksAt(state, section, top) {
+  const shown = unfold(state, section.tree.roots);
+  const positionOf = (node) => (shown.includes(node) ? shown.indexOf(node) : positionOf(node.parent));
+  const crossing = [...section.tree.edges()].filter(({ from, to }) => {
+    const ends = [positionOf(from), positionOf(to)];
+    return ends[0] !== ends[1] && Math.max(...ends) >= top && Math.min(...ends) < top + 6;
+  });
+  const found = linksTouching(section, top, top + 6).map(({ edge }) => edge.link.id);
+  expect(found.sort()).toEqual(crossing.map(({ link }) => link.id).sort());
+}
+
 it('shows the same rows and links after any edits as a walk over everything does', async () => {
   const property = fc.asyncProperty(editSteps(70), async (steps) => {
     const replica = await openReplica();
@@ -45,20 +57,7 @@ it('shows the same rows and links after any edits as a walk over everything does
       const rows = Array.from({ length: scene.rowCount }, (_, index) => scene.rowAt(index));
       expect(rows.map((row) => row.node?.task.id ?? row.kind).join()).toBe(expected.join());
 
-      for (const section of scene.sections) {
-        const shown = unfold(state, section.tree.roots);
-        const positionOf = (node) => (shown.includes(node) ? shown.indexOf(node) : positionOf(node.parent));
-        const top = step[2] % (shown.length + 1);
-        const crossing = [...section.tree.edges()].filter(({ from, to }) => {
-          const ends = [positionOf(from), positionOf(to)];
-          return ends[0] !== ends[1] && Math.max(...ends) >= top && Math.min(...ends) < top + 6;
-        });
-        expect(
-          linksTouching(section, top, top + 6)
-            .map(({ edge }) => edge.link.id)
-            .sort(),
-        ).toEqual(crossing.map(({ link }) => link.id).sort());
-      }
+      for (const section of scene.sections) expectLinksAt(state, section, step[2] % (section.rows.count + 1));
     }
   });
   await fc.assert(property, { seed: 4, numRuns: 120 });
@@ -78,6 +77,33 @@ async function setUp(tasks) {
     );
   return { replica, ids, scene, section: scene.sections[0], arrowsAt };
 }
+
+it('keeps its place in a long plan with long links, through edits that shift the rows', async () => {
+  const size = 400;
+  const tasks = Array.from({ length: size }, (_, i) => ({
+    title: `T${i}`,
+    parent: i % 8 > 0 && i % 8 < 4 ? `T${i - (i % 8)}` : undefined,
+    after: i % 3 === 0 && i > 60 ? [`T${i - 10 - ((i * 7) % 50)}`] : [],
+  }));
+  const { replica, ids, section } = await setUp(tasks);
+  const { tree } = section;
+  const below = fc.nat(size - 1);
+  for (const [kind, at, other] of fc.sample(fc.tuple(fc.nat(4), below, below), { seed: 2, numRuns: 500 })) {
+    const [node, target] = [at, other].map((index) => tree.node(ids[`T${index}`]));
+    const edit = (edits) => replica.mutate('editTasks', { projectId: ids.Plan, ...edits });
+    if (!node || !target) continue;
+    const { id, parentId, startDate, endDate } = node.task;
+    const place = fieldsAt(tree, { parent: target.parent, after: target });
+    if (kind === 0) replica.mutate('arrange', { id: parentId ?? id, fields: { collapsed: other % 2 === 0 } });
+    else if (kind === 1) edit({ update: [{ id, fields: place }] });
+    else if (kind === 2) edit({ add: [{ id: nextId(), title: 'New', startDate, endDate, ...place }] });
+    else if (kind === 3) edit({ remove: [id] });
+    else edit({ addLinks: [{ id: nextId(), fromTaskId: id, toTaskId: target.task.id }] });
+    expectLinksAt(replica.state, section, 56 + (at % 3) * 64 + (other % 16));
+  }
+  const shown = unfold(replica.state, tree.roots);
+  expect(shown.map((node) => section.rows.positionOf(node))).toEqual([...shown.keys()]);
+});
 
 describe('arrows', () => {
   it('lead from a collapsed parent in place of its hidden tasks', async () => {
