@@ -3,6 +3,7 @@ import { ShareHost } from '@/features/nearby/entries';
 import { PlannerHeadStart } from '@/features/planner/Planner';
 import { Shell } from '@/features/shell/Shell';
 // The router would load these only when they are opened, too late to fetch their parts before a connection goes.
+import './index';
 import './invites';
 import './my-page';
 

@@ -145,7 +145,8 @@ function LoadedPlanner(props: PlannerProps) {
 
 /** Makes the timeline's styles and fetches its holidays while the stores are being read, whichever tab is first. */
 export function PlannerHeadStart() {
-  useLook(useMetrics());
+  const look = useLook(useMetrics());
+  for (const { color } of useReplica((state) => state.projects())) look.tone(color);
   useHolidays(useShownRegions());
   return null;
 }

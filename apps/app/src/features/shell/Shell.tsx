@@ -36,7 +36,8 @@ export function Shell() {
   };
   return (
     <Tabs
-      tabBar={(props) => <TabBar {...props} />}
+      // The navigator draws three times for each change of tab, with new insets each time.
+      tabBar={({ insets: _, ...props }) => <TabBar {...props} />}
       detachInactiveScreens
       screenOptions={{ headerShown: false, tabBarPosition, sceneStyle: { backgroundColor: color.surface } }}
     >

@@ -1,5 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { localDigits } from '@/i18n/digits';
 import { sidesOf } from '@/ui/direction';
 import { webProps } from '@/ui/keys';
@@ -9,7 +11,8 @@ import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 /** Tabs along the bottom on phones, and a rail down the side on wider screens. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+export const TabBar = memo(function TabBar({ state, descriptors, navigation }: Omit<BottomTabBarProps, 'insets'>) {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const { color } = useTheme();
   const rail = useLayout() !== 'phone';
@@ -50,7 +53,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       })}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ color }) => ({
   rail: { gap: 4, paddingEnd: 4, borderEndWidth: 1, borderColor: color.line, backgroundColor: color.sunken },

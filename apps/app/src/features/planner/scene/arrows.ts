@@ -22,7 +22,10 @@ export interface ArrowWindow {
 /** Of two arrows that look the same inside a window, the later kind is drawn. */
 const KINDS = ['kept', 'critical', 'violated'] as const;
 
-/** An SVG path for each kind, in a box that is as tall as the window and no wider than they need. */
+/** A drawing's box moves and grows by this much, so that a drag seldom has it laid out again. */
+const BOX_STEP = 128;
+
+/** An SVG path for each kind, in a box that is as tall as the window and little wider than they need. */
 export type ArrowDrawing = { x: number; width: number } & Record<(typeof KINDS)[number], string>;
 
 /** What a project's links are judged by. `path` is there while the critical path is shown. */
@@ -78,7 +81,9 @@ export function drawArrows(
   }
   if (arrows.size === 0) return null;
 
-  const drawing = { x: minX - 2, width: maxX - minX + 4, kept: '', critical: '', violated: '' };
+  const boxLeft = Math.floor((minX - 2) / BOX_STEP) * BOX_STEP;
+  const width = Math.ceil((maxX + 2 - boxLeft) / BOX_STEP) * BOX_STEP;
+  const drawing = { x: boxLeft, width, kept: '', critical: '', violated: '' };
   for (const { points, kind } of arrows.values()) {
     // Half a pixel puts a line on whole pixels.
     drawing[KINDS[kind]] += pathOf(points.map(([x, y]) => [x - drawing.x - 0.5, y - 0.5]));

@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import type { DayRange } from '@team-gantt/core/model/day';
 import { touches } from '@team-gantt/core/model/events';
 import type { Dates } from '@team-gantt/core/model/records';
-import { useEffect, useMemo } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useEvents, type CalendarEvent } from '@/data/calendar';
 import { loadedHolidays, type RegionHolidays } from '@/data/holidays';
@@ -33,13 +33,17 @@ function clashText(events: readonly CalendarEvent[], holidays: RegionHolidays | 
   return names && t`Falls on ${names}`;
 }
 
-function Clashes({ canvas, row, dates, line }: DayHintProps) {
+interface ClashesProps extends Dates, Pick<DayHintProps, 'canvas' | 'line'> {
+  row: number;
+  region: string;
+}
+
+const Clashes = memo(function Clashes({ canvas, row, region, startDate, endDate, line }: ClashesProps) {
   // The drawn days alone are read: their events are in memory, however long the task is.
   const { days } = canvas.chart.viewport.store.getState();
-  const { startDate, endDate } = snapped(dates);
   const [firstDay, lastDay] = [Math.max(days.firstDay, startDate), Math.min(days.lastDay, endDate)];
   const events = useEvents(days);
-  const holidays = loadedHolidays(row.section.project.holidayRegion ?? '');
+  const holidays = loadedHolidays(region);
   const text = useMemo(() => clashText(events, holidays, { firstDay, lastDay }), [events, holidays, firstDay, lastDay]);
 
   useEffect(() => {
@@ -48,15 +52,14 @@ function Clashes({ canvas, row, dates, line }: DayHintProps) {
   }, [text]);
   return (
     <View aria-live="polite" style={canvas.look.styles.free}>
-      {text !== '' && (
-        <Tip {...{ canvas, line, text }} row={indexOf(row)} day={dates.startDate} tone={canvas.look.styles.hint} />
-      )}
+      {text !== '' && <Tip {...{ canvas, row, line, text }} day={startDate} tone={canvas.look.styles.hint} />}
     </View>
   );
-}
+});
 
 /** Names the all-day events and holidays that the user's own task is being moved onto. It is only drawn, never stored. */
-export function DayHint(props: DayHintProps) {
-  const { section, node } = props.row;
-  return node && personIn(section.project)(node.task) === replica.userId && <Clashes {...props} />;
+export function DayHint({ row, dates, ...rest }: DayHintProps) {
+  const { project } = row.section;
+  if (!row.node || personIn(project)(row.node.task) !== replica.userId) return null;
+  return <Clashes {...rest} {...snapped(dates)} row={indexOf(row)} region={project.holidayRegion ?? ''} />;
 }

@@ -5,7 +5,6 @@ import { Lines } from './primitives/Primitives';
 const PATHS = {
   down: 'M4 6l4 4l4 -4',
   forward: 'M6 4l4 4l-4 4',
-  back: 'M10 4l-4 4l4 4',
   plus: 'M8 3v10M3 8h10',
   more: 'M3 8h.5M7.75 8h.5M12.5 8h.5',
   comment: 'M4.5 3h7a2 2 0 0 1 2 2v4a2 2 0 0 1 -2 2h-4l-3 2.5v-2.5a2 2 0 0 1 -2 -2v-4a2 2 0 0 1 2 -2',

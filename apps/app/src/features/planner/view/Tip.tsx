@@ -21,7 +21,8 @@ export function Tip({ canvas: { chart, frame, look }, row, day, line = 0, tone, 
   const { x, y } = chart.viewport;
   const linesAbove = Math.max(0, Math.floor((yOfRow(frame, row) - y.offset + 1) / LINE));
   const distance = 0.75 * frame.metrics.rowHeight + (line < linesAbove ? line : line - linesAbove) * LINE;
-  const width = Math.min(x.screen - 8, estimateWidth(text, 12) + 20);
+  const wanted = estimateWidth(text, 12) + 20;
+  const width = Math.min(x.screen - 8, wanted);
   const start = clamp(xOfDay(frame, day), x.offset + 4, x.offset + x.screen - width - 4);
   return (
     <Box
@@ -30,7 +31,7 @@ export function Tip({ canvas: { chart, frame, look }, row, day, line = 0, tone, 
       y={yOfRow(frame, row) + (line < linesAbove ? -distance : distance)}
       width={x.offset + x.screen - start}
     >
-      <Label style={look.styles.dates} tone={tone}>
+      <Label style={look.styles.dates} tone={tone} fits={wanted === width}>
         {text}
       </Label>
     </Box>

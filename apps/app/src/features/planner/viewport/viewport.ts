@@ -1,9 +1,9 @@
 import { LAST_DAY, type Day } from '@team-gantt/core/model/day';
 import type { Dates } from '@team-gantt/core/model/records';
 import { createStore } from 'zustand';
-import { shallow } from 'zustand/shallow';
 import type { Stretch } from '../scene/captions';
 import { clamp } from '../scene/clamp';
+import { sameFields } from '../scene/same-fields';
 import { daysToDraw, mostTiles, tilesToDraw, type DrawnDays } from './drawn';
 import { DAY_WIDTHS, TILE_ROWS, type Metrics } from './metrics';
 import { ScrollAxis } from './scroll-axis';
@@ -142,7 +142,7 @@ export class Viewport {
     const before = [this.x.offset, this.y.offset];
     this.x.moveTo(x, Math.round((LAST_DAY + 1) * this.dayWidth));
     this.y.moveTo(y, Math.max(this.y.screen, this.rowCount * this.metrics.rowHeight + ROOM_BELOW));
-    this.publish(!shallow(before, [this.x.offset, this.y.offset]));
+    this.publish(!sameFields(before, [this.x.offset, this.y.offset]));
     if (!this.isMoving) this.onRest?.();
     if (!this.hasMargins) this.drawMarginsLater();
   }
@@ -199,12 +199,12 @@ export class Viewport {
   private publish(jumped: boolean): void {
     const previous = this.store.getState();
     const next = this.derive(previous, jumped);
-    if (!shallow(previous, next)) this.store.setState(next);
+    if (!sameFields(previous, next)) this.store.setState(next);
   }
 
   private derive(previous: ViewportState | null, jumped: boolean): ViewportState {
     const { x, y, metrics, dayWidth } = this;
-    const keep = <T>(old: T | undefined, next: T) => (shallow(old, next) ? (old as T) : next);
+    const keep = <T extends object | null>(old: T | undefined, next: T) => (sameFields(old, next) ? (old as T) : next);
     // Beside a name column the titles can be read anyway, so the captions wait until sliding stops.
     const left = this.sliding ? Math.round(x.position / 8) * 8 : x.position;
     const screen = this.sliding && metrics.nameWidth > 0 ? null : { left, right: left + x.screen };

@@ -5,14 +5,12 @@ import { drawArrows } from '../../scene/arrows';
 import { drawnDates } from '../../scene/preview';
 import { stretchOf, stretchOfBar } from '../../scene/stretch';
 import { TILE_ROWS } from '../../viewport/metrics';
-import { range, yOfRow, type Canvas } from '../canvas';
+import { yOfRow, type Canvas } from '../canvas';
 import { Box, Lines } from '../primitives/Primitives';
 import { barBox, captionsOf } from './bar-layout';
 import { BESIDE_WIDTH, ProjectBar, TaskBar } from './Bars';
 import { assigneeOnBadge, isCritical, noteOf, scheduleOf } from './notes';
-import type { TileProps } from './Tiles';
-
-const SLOTS = range(0, TILE_ROWS);
+import { looksTheSame, SLOTS, type TileProps } from './tile';
 
 const drawnStretch = ({ frame }: Canvas, days: DayRange) =>
   stretchOf(frame.dayWidth, { startDate: days.firstDay, endDate: days.lastDay });
@@ -50,6 +48,10 @@ const Arrows = memo(function Arrows({
     />
   );
 });
+
+const sameBars = looksTheSame((canvas, row, preview, screen) =>
+  captionsOf(canvas, row, drawnDates(row.node, preview), screen, noteOf(canvas, row.section, row.node)),
+);
 
 /** The part of a few rows that scrolls with the days. */
 export const BarTile = memo(function BarTile({ screen, selectedRow, picked, ...tile }: TileProps) {
@@ -120,4 +122,4 @@ export const BarTile = memo(function BarTile({ screen, selectedRow, picked, ...t
       {SLOTS.map(barIn)}
     </Box>
   );
-});
+}, sameBars);

@@ -4,10 +4,10 @@ import type { Summary } from '@team-gantt/core/rules/rollup';
 import { statusOf } from '@team-gantt/core/rules/status';
 import { memo } from 'react';
 import { formatDay } from '@/i18n/dates';
+import { isRtl } from '@/ui/direction';
 import { activateById } from '../../input/taps';
 import { POINTER_WIDTH, TITLE_INSET, type Captions } from '../../scene/captions';
 import type { Canvas } from '../canvas';
-import { Glyph } from '../Glyph';
 import { Box, Label } from '../primitives/Primitives';
 import { Badge } from './Badge';
 
@@ -47,6 +47,12 @@ export const EdgeCaptions = memo(function EdgeCaptions({
     const name = task.title;
     // Late work is the first to slip off the screen, and must not look settled there.
     const late = statusOf(summary, canvas.today) === 'overdue';
+    // Text, since a screen can hold dozens and drawings cost more. The mark has it mirrored from right to left.
+    const chevron = (
+      <Label fits style={styles.chevron}>
+        {(isRtl() ? '\u200f' : '') + (earlier ? '‹' : '›')}
+      </Label>
+    );
     return (
       <Box
         label={t`Scroll to ${name}`}
@@ -57,14 +63,14 @@ export const EdgeCaptions = memo(function EdgeCaptions({
         y={y}
         width={width}
       >
-        {earlier && <Glyph look={look} name="back" />}
+        {earlier && chevron}
         {!(late && nameWidth > 0) && (
           <Label style={styles.pointerText} fits={nameWidth > 0}>
             {nameWidth > 0 ? formatDay(earlier ? summary.endDate : summary.startDate, 'medium') : name}
           </Label>
         )}
         {late && <Badge canvas={canvas} summary={summary} note="" assignee={assignee} />}
-        {!earlier && <Glyph look={look} name="forward" />}
+        {!earlier && chevron}
       </Box>
     );
   }

@@ -1,21 +1,18 @@
 import { firstDueOf } from '@team-gantt/core/rules/rollup';
 import { Fragment, memo } from 'react';
 import { mayAdd } from '../../rights';
-import { estimateWidth, TITLE_INSET } from '../../scene/captions';
 import { drawnDates, type Preview } from '../../scene/preview';
 import type { Row } from '../../scene/scene';
 import { stretchOf } from '../../scene/stretch';
 import { indentOf, TILE_ROWS, trailingWidth } from '../../viewport/metrics';
-import { range, yOfRow, type Canvas } from '../canvas';
+import { yOfRow, type Canvas } from '../canvas';
 import { Box } from '../primitives/Primitives';
-import { badgeWidth, captionsOf, trailingRoom } from './bar-layout';
+import { edgeCaptionsOf, trailingRoom } from './bar-layout';
 import { EdgeCaptions } from './EdgeCaptions';
 import { FirstTaskPrompt, ProjectName, TaskName, TOGGLE_WIDTH } from './Names';
 import { assigneeOf, assigneeOnBadge, noteOf } from './notes';
 import { CommentCount, PickMark } from './RowMarks';
-import type { TileProps } from './Tiles';
-
-const SLOTS = range(0, TILE_ROWS);
+import { looksTheSame, SLOTS, type TileProps } from './tile';
 
 /** No caption of a bar that keeps this far inside the screen is pinned. */
 const CLEAR_OF_EDGE = 64;
@@ -112,21 +109,14 @@ export const PinnedTile = memo(function PinnedTile({
   }
 
   function captionsIn(row: Row | undefined, slot: number) {
-    if (!screen || !row?.node || row.node.children.length > 0) return null;
+    const edge = row?.node && edgeCaptionsOf(canvas, row, preview, screen);
+    if (!edge) return null;
     const { node } = row;
-    const dates = drawnDates(node, preview);
-    const note = noteOf(canvas, row.section, node);
-    const { title, badge } = captionsOf(canvas, row, dates, screen, note);
-    if (title !== 'pinned' && title !== 'offStart' && title !== 'offEnd' && badge !== 'pinned') return null;
-    const end = frame.width - trailingRoom(canvas, row);
-    const shown = Math.min(stretchOf(frame.dayWidth, dates).right - screen.left, end);
-    const free = shown - 2 * TITLE_INSET - (badge === 'after' ? 0 : badgeWidth(canvas, row, note));
-    // Capped near the title's own width, so that it is drawn again only while it is being squeezed.
-    const room = title === 'pinned' ? Math.min(free, estimateWidth(node.task.title, metrics.fontSize) * 1.5) : 0;
     return (
       <EdgeCaptions
         key={slot}
-        {...{ canvas, title, badge, note, end, room }}
+        {...edge}
+        canvas={canvas}
         task={node.task}
         summary={node.summary}
         assignee={assigneeOnBadge(canvas, row)}
@@ -148,4 +138,4 @@ export const PinnedTile = memo(function PinnedTile({
       {rows.map(marksOf)}
     </Box>
   );
-});
+}, looksTheSame(edgeCaptionsOf));

@@ -1,28 +1,11 @@
-import type { DayRange } from '@team-gantt/core/model/day';
 import type { ComponentType } from 'react';
 import { useChart, useViewport } from '../../chart';
-import type { TaskIds } from '../../chart-state';
-import type { Stretch } from '../../scene/captions';
 import type { Preview } from '../../scene/preview';
 import { indexOf } from '../../scene/scene';
 import { TILE_ROWS } from '../../viewport/metrics';
 import { tilePool } from '../../viewport/viewport';
 import { recycled, type Canvas } from '../canvas';
-
-export interface TileProps {
-  canvas: Canvas;
-  firstRow: number;
-  /** Only there to draw the tile again when the scene has changed. */
-  revision: number;
-  /** As is this, since a link's lag counts working days. */
-  holidays?: unknown;
-  days: DayRange;
-  screen: Stretch | null;
-  /** Null unless it concerns this tile, and so is the next. */
-  preview: Preview | null;
-  selectedRow: number | null;
-  picked: TaskIds | undefined;
-}
+import type { TileProps } from './tile';
 
 interface TilesProps extends Pick<TileProps, 'canvas' | 'holidays'> {
   Tile: ComponentType<TileProps>;

@@ -10,13 +10,14 @@ import {
   type Stretch,
 } from '../../scene/captions';
 import { clamp } from '../../scene/clamp';
+import { drawnDates, type Preview } from '../../scene/preview';
 import type { TaskRow } from '../../scene/scene';
 import { DIAMOND, stretchOf, stretchOfBar } from '../../scene/stretch';
 import { trailingWidth } from '../../viewport/metrics';
 import type { Frame } from '../../viewport/viewport';
 import type { Canvas } from '../canvas';
 import { badgeText } from '../wording';
-import { assigneeOnBadge } from './notes';
+import { assigneeOnBadge, noteOf } from './notes';
 
 /** A longer bar is cut to the drawn days. A shorter one is not, so that scrolling need not draw it again. */
 const LONG_BAR = 6000;
@@ -45,7 +46,7 @@ export function barBox(frame: Frame, days: DayRange, bar: Stretch, progress: num
   };
 }
 
-export function badgeWidth(canvas: Canvas, row: TaskRow, note: string): number {
+function badgeWidth(canvas: Canvas, row: TaskRow, note: string): number {
   const size = canvas.frame.metrics.fontSize - 2;
   const initials = assigneeOnBadge(canvas, row) ? INITIALS * size : 0;
   return initials + estimateWidth(badgeText(row.node.summary, canvas.today, note), size) + 18;
@@ -76,6 +77,23 @@ export function captionsOf(canvas: Canvas, row: TaskRow, dates: Dates, screen: S
   if (isEmptyBar && Math.min(bar.right, free.right) - Math.max(bar.left, free.left) >= badge + TITLE_INSET)
     return { ...captions, badge: 'inside' };
   return trailing > 0 ? { ...captions, badge: 'none' } : captions;
+}
+
+/** What of the row's captions stays at the screen's edges, if any does. */
+export function edgeCaptionsOf(canvas: Canvas, row: TaskRow, preview: Preview | null, screen: Stretch | null) {
+  const { frame } = canvas;
+  const { node } = row;
+  if (!screen || node.children.length > 0) return null;
+  const dates = drawnDates(node, preview);
+  const note = noteOf(canvas, row.section, node);
+  const { title, badge } = captionsOf(canvas, row, dates, screen, note);
+  if (title !== 'pinned' && title !== 'offStart' && title !== 'offEnd' && badge !== 'pinned') return null;
+  const end = frame.width - trailingRoom(canvas, row);
+  const shown = Math.min(stretchOf(frame.dayWidth, dates).right - screen.left, end);
+  const free = shown - 2 * TITLE_INSET - (badge === 'after' ? 0 : badgeWidth(canvas, row, note));
+  // Capped near the title's own width, so that it is drawn again only while it is being squeezed.
+  const room = title === 'pinned' ? Math.min(free, estimateWidth(node.task.title, frame.metrics.fontSize) * 1.5) : 0;
+  return { title, badge, note, end, room };
 }
 
 /** A parent's or a project's bar is a thin line. Without a name column it lies under the name. */

@@ -50,6 +50,7 @@ export function listenToPointers(chart: Chart, element: HTMLElement, grip: HTMLE
 
   intercept('mousedown');
   intercept('mousemove');
+  intercept('scrollend');
   intercept('scroll', () => {
     viewport.scrolled(Math.abs(element.scrollLeft), element.scrollTop);
     pointer.refresh();
