@@ -37,8 +37,8 @@ function splitScript(folder, path) {
       .slice(0, index)
       .join('')
       .replace(/[^\n]+/g, '');
-    writeFileSync(join(folder, `${path}.${index}.js`), `${COMPILE_EAGERLY}\n${padding}${part}`);
-    return `<script src="${path}.${index}.js" defer></script>`;
+    writeFileSync(join(folder, `${path}_${index}.js`), `${COMPILE_EAGERLY}\n${padding}${part}`);
+    return `<script src="${path}_${index}.js" defer></script>`;
   });
   return tags.join('');
 }
