@@ -8,7 +8,13 @@ function project(platform) {
   const [, { caller }] = preset.transform['\\.[jt]sx?$'];
   const babel = [
     'babel-jest',
-    { caller, configFile: require.resolve('./babel.config.js'), plugins: ['@babel/plugin-transform-dynamic-import'] },
+    {
+      caller,
+      configFile: require.resolve('./babel.config.js'),
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+      // As in Metro, a package's module runs when it is first used. Most are then never compiled, nor run at each launch.
+      overrides: [{ include: /node_modules/, presets: [['babel-preset-expo', { lazyImports: () => true }]] }],
+    },
   ];
   return {
     displayName: platform,

@@ -1,35 +1,12 @@
 import { Platform } from 'react-native';
 import { device } from './support/device';
-import { launchApp } from './support/launch';
 import { SERVER_URL, withRealServer } from './support/server';
 import { eraseDisk } from './support/sqlite';
 
 const server = withRealServer();
 const isIos = Platform.OS === 'ios';
 
-async function openMyPage() {
-  const app = await launchApp({
-    url: '/my-page',
-    async prepare() {
-      server.plugIn();
-      require('@/data/tour').finishTour();
-    },
-  });
-  const { screen, act, fireEvent } = app;
-  const until = (check) => server.until(app, check);
-  async function fire(find, event, ...args) {
-    const element = await until(find);
-    await act(async () => void fireEvent(element, event, ...args));
-  }
-  return {
-    screen,
-    until,
-    see: (text) => until(() => screen.getByText(text)),
-    // A sheet comes after the page that it covers.
-    press: (name) => fire(() => screen.getAllByRole('button', { name }).at(-1), 'press'),
-    type: (label, text) => fire(() => screen.getByLabelText(label), 'changeText', text),
-  };
-}
+const openMyPage = () => server.launchApp({ url: '/my-page' });
 
 async function enterCode({ type, press, see }, email) {
   await type('Email', email);

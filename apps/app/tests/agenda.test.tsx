@@ -1,5 +1,6 @@
 import { dayOf, localMidnight } from '@team-gantt/core/model/day';
 import { deviceCalendar } from './support/calendar';
+import { driverOf } from './support/driver';
 import { launchApp } from './support/launch';
 
 const MEMORIAL_DAY = dayOf(2027, 5, 31);
@@ -19,32 +20,24 @@ async function show(name, props) {
     { id: 'a', title: 'Night train', startDate: at(MEMORIAL_DAY, 22), endDate: at(MEMORIAL_DAY, 31) },
   ];
   const app = await launch();
-  const { newId } = require('@/data/replica');
-  const [projectId, taskId] = [newId(), newId()];
-  const dates = { startDate: MEMORIAL_DAY - 3, endDate: MEMORIAL_DAY };
-  await app.act(async () =>
-    require('@/data/mutate').mutate('importPlan', {
-      projectId,
-      newProject: { name: 'Kitchen', color: 'blue', holidayRegion: 'US', sortIndex: 'a0' },
-      tasks: [
-        { id: taskId, title: 'Plaster', progress: 25, sortIndex: 'a0', ...dates },
-        { id: newId(), title: 'Strip out', progress: 100, sortIndex: 'a1', ...dates },
-      ],
-      links: [],
-    }),
-  );
+  const dates = { start: '2027-05-28', end: '2027-05-31' };
+  const tasks = [
+    { title: 'Plaster', progress: 25, ...dates },
+    { title: 'Strip out', progress: 100, ...dates },
+  ];
+  const { replica } = require('@/data/replica');
+  const { Kitchen: projectId, Plaster: taskId } = require('@team-gantt/core/testing/projects').addProject(replica, {
+    name: 'Kitchen',
+    holidayRegion: 'US',
+    tasks,
+  });
 
   const { createElement } = require('react');
   const sheet = createElement(require(`../src/features/calendar/${name}`).default, { day: MEMORIAL_DAY, ...props });
   const host = createElement(require('@/ui/layers/Layer').LayerHost, null, sheet);
   const screen = app.render(createElement(require('@lingui/react').I18nProvider, require('@/i18n/setup'), host));
-  await app.act(async () => jest.advanceTimersByTimeAsync(500));
-  return {
-    screen,
-    press: (label) => app.act(async () => app.fireEvent.press(screen.getByRole('button', { name: label }))),
-    projectId,
-    taskId,
-  };
+  await app.wait(500);
+  return { screen, ...driverOf({ ...app, screen }), projectId, taskId };
 }
 
 test("the agenda lists a day's holiday, events and unfinished tasks, and opens a task", async () => {
@@ -76,14 +69,14 @@ test('the month calendar says what its marks mean, and gives the day that is pic
 });
 
 test('holidays that fail to load show none, and arrive on a later try', async () => {
-  const { renderHook, act } = await launch();
+  const { renderHook, wait } = await launch();
   jest.spyOn(require('@/platform/holiday-files').holidayFiles, 'country').mockRejectedValueOnce(new Error('Offline'));
   const { useHolidays } = require('@/data/holidays');
   const { result, rerender } = renderHook(() => useHolidays(['GB-SCT', 'XX']));
-  await act(async () => {});
+  await wait(0);
   expect(result.current.size).toBe(0);
 
-  await act(async () => jest.advanceTimersByTimeAsync(20_000));
+  await wait(20_000);
   const loaded = result.current;
   expect([...loaded.keys()]).toEqual(['GB-SCT']);
   expect(loaded.get('GB-SCT').get(dayOf(2027, 11, 30))).toBe('St Andrew’s Day');

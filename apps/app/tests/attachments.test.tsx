@@ -1,8 +1,5 @@
-import { launchApp } from './support/launch';
-import { SERVER_URL, withRealServer } from './support/server';
-
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+import { filesIn } from './support/device';
+import { withRealServer } from './support/server';
 
 const server = withRealServer();
 const [projectId, taskId] = ['0b6f0c1e-7a52-4f0e-9d55-3c1b6a1f2e10', '0b6f0c1e-7a52-4f0e-9d55-3c1b6a1f2e11'];
@@ -10,7 +7,6 @@ const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xe1);
 
 const nativeModule = (name) => require(`../../../node_modules/${name}`).default;
 const files = () => require('expo-file-system');
-const filesIn = (folder) => folder.list().flatMap((entry) => (entry.list ? filesIn(entry) : entry));
 
 function inCache(name, content) {
   const file = new (files().File)(files().Paths.cache, name);
@@ -42,40 +38,28 @@ function fakeNativeModules(answers) {
 }
 
 async function signInWithProject() {
-  const email = 'ada@example.com';
-  const { request } = require('@/data/api');
-  await request({ serverUrl: SERVER_URL }, 'POST', '/auth/code', { email });
-  const code = await server.codeFor(email);
-  const { token, user } = await request({ serverUrl: SERVER_URL }, 'POST', '/auth/verify', { email, code });
-  const session = { serverUrl: SERVER_URL, token, userId: user.id, email, displayName: 'Ada' };
-  await request(session, 'POST', '/entitlements/purchase', { product: 'pro' });
-  await request(session, 'PUT', `/projects/${projectId}`, { name: 'House' });
+  const { send, session } = await server.signIn('ada@example.com', 'pro');
+  await send('PUT', `/projects/${projectId}`, { name: 'House' });
   const task = { id: taskId, title: 'Roof', startDate: '2027-06-01', endDate: '2027-06-03' };
-  await request(session, 'PUT', `/projects/${projectId}/tasks`, { tasks: [task] });
+  await send('PUT', `/projects/${projectId}/tasks`, { tasks: [task] });
   await require('@/data/session').startSession(session);
-  require('@/data/tour').finishTour();
 }
 
 async function openComments(answers, prepare) {
-  const app = await launchApp({
+  const app = await server.launchApp({
     async prepare() {
-      server.plugIn();
       fakeNativeModules(answers);
       await prepare();
     },
   });
-  const until = (check) => server.until(app, check);
+  const { until } = app;
   const find = (name) => until(() => app.screen.getAllByLabelText(name).at(-1));
-  async function press(name) {
-    const control = await find(name);
-    await app.act(async () => void app.fireEvent.press(control));
-  }
   await until(() => expect(require('@/data/replica').replica.state.project(projectId)).toBeDefined());
   await app.act(async () => {
     await require('@/data/replica').replica.load([projectId]);
     require('@/data/panel').showPanel({ kind: 'task', projectId, taskId, tab: 'comments' });
   });
-  return { ...app, until, find, press };
+  return { ...app, find };
 }
 
 test('a photo and a file picked offline go up after a restart, and leave the phone with the account', async () => {
@@ -84,7 +68,7 @@ test('a photo and a file picked offline go up after a restart, and leave the pho
   server.reachable = false;
   async function attach(source) {
     await app.press('Attach a photo or file');
-    await app.press(source);
+    await app.press(source, 'menuitem');
   }
   const picker = nativeModule('expo-image-picker/src/ExponentImagePicker');
   picker.requestCameraPermissionsAsync = async () => ({ granted: false });
@@ -123,7 +107,7 @@ test('a photo and a file picked offline go up after a restart, and leave the pho
       file.write(text);
     }
   });
-  await app.until(() => app.screen.getByText('The project’s owner is out of room for files.'));
+  await app.see('The project’s owner is out of room for files.');
   delete answers['%PDF'];
   await app.press('Retry uploading Quote.pdf');
   await app.until(() => expect(require('@/data/attachments/uploads').unsentUploads()).toBe(0));

@@ -1,7 +1,5 @@
+import { filesIn } from './support/device';
 import { launchApp } from './support/launch';
-
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const PASSPHRASE = 'correct horse';
 const FILE = { id: '00000000-0000-7000-8000-00000000f11e', name: 'plan [2].txt', mime: 'text/plain', bytes: 300_000 };
@@ -11,7 +9,6 @@ const BYTES = Uint8Array.from({ length: FILE.bytes }, (_, n) => n % 251);
 function fakeZip() {
   const { Directory, File } = require('expo-file-system');
   const uriOf = (path) => `file://${encodeURI(path)}`;
-  const filesIn = (folder) => folder.list().flatMap((each) => (each instanceof Directory ? filesIn(each) : each));
   require('react-native').NativeModules.RNZipArchive = {
     addListener() {},
     removeListeners() {},
@@ -24,11 +21,10 @@ function fakeZip() {
 }
 
 test('exports and a backup reach the share sheet, and the backup brings a deleted comment back with its file', async () => {
-  const { screen, act, fireEvent } = await launchApp({
+  const { screen, act, type, ...app } = await launchApp({
     url: '/my-page',
     async prepare() {
       fakeZip();
-      await require('@/data/prefs').setPrefs({ tourSeenVersion: Number.MAX_SAFE_INTEGER });
       await require('@/data/plan').entitlements.purchase('pro');
     },
   });
@@ -36,10 +32,10 @@ test('exports and a backup reach the share sheet, and the backup brings a delete
   const { shareAsync } = require('expo-sharing');
   const { replica, newId } = require('@/data/replica');
   const { storeAttachment, discardAttachments } = require('@/data/attachments/send');
-  async function press(name, role = 'button') {
-    fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-    do await act(() => jest.advanceTimersByTimeAsync(200));
-    while (screen.queryByRole('button', { name: 'Cancel' }));
+  /** Also waits for the job that the press starts. */
+  async function press(name, role) {
+    await app.press(name, role);
+    while (screen.queryByRole('button', { name: 'Cancel' })) await app.wait(200);
   }
   const shared = () => new File(shareAsync.mock.lastCall[0]);
 
@@ -76,11 +72,10 @@ test('exports and a backup reach the share sheet, and the backup brings a delete
   expect(shared().parentDirectory.list()).toHaveLength(1);
 
   await press(/^Back up/);
-  fireEvent.changeText(screen.getByLabelText('Passphrase'), 'short');
+  await type('Passphrase', 'short');
   await press('Make backup');
   expect(screen.getByRole('alert')).toHaveTextContent('Use at least 8 characters.');
-  for (const label of ['Passphrase', 'Repeat the passphrase'])
-    fireEvent.changeText(screen.getByLabelText(label), PASSPHRASE);
+  for (const label of ['Passphrase', 'Repeat the passphrase']) await type(label, PASSPHRASE);
   await press('Make backup');
   const { name, uri } = shared();
 
@@ -91,7 +86,7 @@ test('exports and a backup reach the share sheet, and the backup brings a delete
   require('expo-document-picker').getDocumentAsync.mockResolvedValueOnce({ assets: [{ name, uri }] });
   await press(/^Restore a backup/);
   await press('Choose a file');
-  fireEvent.changeText(screen.getByLabelText('Passphrase'), PASSPHRASE);
+  await type('Passphrase', PASSPHRASE);
   await press('Open');
   expect(screen.getByText('Missing: 1 comment, 1 file')).toBeOnTheScreen();
   await press('Restore');

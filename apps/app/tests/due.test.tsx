@@ -55,11 +55,10 @@ test('widgets and reminders follow the plan, turn at midnight without the app, o
   ]);
 
   // A tap on the widget starts the app.
-  const { screen, act, fireEvent, getPathname } = await launchApp({
+  const { screen, act, fireEvent, wait, getPathname } = await launchApp({
     url: before.links[1].replace('teamgantt:/', ''),
     now: june(2, 13),
   });
-  const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
   await screen.findByDisplayValue('Tile');
   expect(getPathname()).toBe('/');
   const { projectId, taskId } = require('@/data/panel').usePanel.getState();

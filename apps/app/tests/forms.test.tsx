@@ -11,34 +11,22 @@ async function openTask() {
       });
     },
   });
-  const { screen, fireEvent, act } = app;
-  const { dayOf } = require('@team-gantt/core/model/day');
   const { mutate } = require('@/data/mutate');
-  const { newId, replica } = require('@/data/replica');
-  const press = async (name, role = 'button') => {
-    const control = await screen.findByRole(role, { name });
-    await act(async () => void fireEvent.press(control));
-  };
-  await press('Skip');
+  const { replica } = require('@/data/replica');
+  const { addProject, day } = require('@team-gantt/core/testing/projects');
+  const tasks = ['Plaster', 'Paint'].map((title) => ({ title, start: '2027-06-03', end: '2027-06-05' }));
+  const {
+    Hall: projectId,
+    Plaster: plasterId,
+    Paint: taskId,
+  } = await app.act(async () => addProject(replica, { name: 'Hall', tasks }));
+  const { act } = app;
+  await act(() => require('@/data/panel').showPanel({ kind: 'task', projectId, taskId }));
 
-  const [projectId, plasterId, taskId] = [newId(), newId(), newId()];
-  const dates = { startDate: dayOf(2027, 6, 3), endDate: dayOf(2027, 6, 5) };
-  await act(async () => {
-    await mutate('createProject', { id: projectId, name: 'Hall', color: 'blue', holidayRegion: null, sortIndex: 'a0' });
-    const add = [
-      { id: plasterId, title: 'Plaster', sortIndex: 'a0', ...dates },
-      { id: taskId, title: 'Paint', sortIndex: 'a1', ...dates },
-    ];
-    await mutate('editTasks', { projectId, add });
-    await require('@/data/panel').showPanel({ kind: 'task', projectId, taskId });
-  });
-  await screen.findByLabelText('Title');
   return {
     ...app,
-    press,
-    dayOf,
+    day,
     plasterId,
-    type: (label, text) => fireEvent.changeText(screen.getByLabelText(label), text),
     pressBack: () => act(async () => void backHandlers.at(-1)()),
     task: () => replica.state.task(projectId, taskId),
     links: () => replica.state.linksOf(projectId, taskId),
@@ -47,25 +35,25 @@ async function openTask() {
 }
 
 test('Save writes the title, a picked day, progress and a link as one edit', async () => {
-  const { screen, fireEvent, act, press, type, task, links, dayOf, plasterId } = await openTask();
-  type('Title', 'Paint twice');
+  const { screen, fireEvent, act, press, type, task, links, day, plasterId } = await openTask();
+  await type('Title', 'Paint twice');
   await press('Choose the last day');
   await press('Wednesday, June 9, 2027');
   fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   await press('Add a dependency');
   await press(/Plaster/, 'option');
   await press('Save');
-  expect(task()).toMatchObject({ title: 'Paint twice', endDate: dayOf(2027, 6, 9), progress: 5 });
+  expect(task()).toMatchObject({ title: 'Paint twice', endDate: day('2027-06-09'), progress: 5 });
   expect(links()).toMatchObject([{ fromTaskId: plasterId }]);
 
   await act(async () => require('@/data/mutate').stepHistory('undo'));
-  expect(task()).toMatchObject({ title: 'Paint', endDate: dayOf(2027, 6, 5), progress: 0 });
+  expect(task()).toMatchObject({ title: 'Paint', endDate: day('2027-06-05'), progress: 0 });
   expect(links()).toEqual([]);
 });
 
 test('the Paywall opens above the sheet, Back closes one layer at a time, and typed text stays', async () => {
   const { screen, press, type, pressBack, task } = await openTask();
-  type('Title', 'Paint twice');
+  await type('Title', 'Paint twice');
   await press('Add a description');
   await screen.findByText('Task descriptions come with Pro.');
   expect(screen.queryByLabelText('Title')).toBeNull();
@@ -78,7 +66,7 @@ test('the Paywall opens above the sheet, Back closes one layer at a time, and ty
   await press('Add a description');
   await press('Unlock Pro monthly');
   await screen.findByLabelText('Description');
-  type('Description', 'Two coats');
+  await type('Description', 'Two coats');
   await press('Save');
   expect(task()).toMatchObject({ title: 'Paint twice', description: 'Two coats' });
 });
@@ -100,14 +88,14 @@ test('after Pro lapses, a description can be read but not edited', async () => {
   const description = await next.screen.findByLabelText('Description');
   expect(description).toHaveDisplayValue('Two coats');
   expect(description).toHaveProp('readOnly', true);
-  next.fireEvent.changeText(next.screen.getByLabelText('Title'), 'Paint twice');
-  await next.act(async () => void next.fireEvent.press(next.screen.getByRole('button', { name: 'Save' })));
+  await next.type('Title', 'Paint twice');
+  await next.press('Save');
   expect(require('@/data/replica').replica.state.task(projectId, taskId).title).toBe('Paint twice');
 });
 
 test('a task deleted elsewhere keeps what was typed, and says why it cannot be saved', async () => {
   const { screen, type, editElsewhere } = await openTask();
-  type('Title', 'Paint twice');
+  await type('Title', 'Paint twice');
   await editElsewhere((id) => ({ remove: [id] }));
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Paint twice');
   expect(screen.getByText('That task or project no longer exists.')).toBeOnTheScreen();

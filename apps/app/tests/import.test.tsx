@@ -1,8 +1,6 @@
 import { device } from './support/device';
 import { launchApp } from './support/launch';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-
 // Where it sees Node's Buffer, which phones lack, this library takes Expo's TextDecoder for a complete one.
 jest.mock('../../../node_modules/@exodus/bytes/fallback/platform.native.js', () => {
   const nodeBuffer = globalThis.Buffer;
@@ -21,27 +19,20 @@ const PLAN = [
 
 /** Opens the sheet over the Planner. `choose` plays the system's picker, which hands over a copy in the cache. */
 async function launch() {
-  const app = await launchApp({
-    prepare: () => require('@/data/prefs').setPrefs({ tourSeenVersion: Number.MAX_SAFE_INTEGER }),
-  });
+  const app = await launchApp();
   const picker = require('expo-document-picker');
   const { File, Paths } = require('expo-file-system');
-  const settle = () => app.act(() => jest.advanceTimersByTimeAsync(500));
-  const press = async (name) => {
-    // The last is the topmost: the toast and the toolbar both have Undo.
-    app.fireEvent.press(app.screen.getAllByRole('button', { name }).at(-1));
-    await settle();
-  };
+
   async function choose(name, content, details = {}) {
     const copy = new File(Paths.cache, name);
     copy.write(content);
     picker.getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ name, uri: copy.uri, ...details }] });
-    await press('Choose a file');
-    await settle();
+    await app.press('Choose a file');
+    await app.wait(500);
   }
-  await settle();
-  await press('Import a plan');
-  return { ...app, picker, press, choose, state: () => require('@/data/replica').replica.state };
+
+  await app.press('Import a plan');
+  return { ...app, picker, choose, state: () => require('@/data/replica').replica.state };
 }
 
 test('a picked file is previewed, unlocked, imported whole and undone in one step', async () => {

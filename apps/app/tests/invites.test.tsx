@@ -1,6 +1,5 @@
 import { Platform } from 'react-native';
 import { device } from './support/device';
-import { launchApp } from './support/launch';
 import { SERVER_URL, withRealServer } from './support/server';
 
 const server = withRealServer();
@@ -8,41 +7,21 @@ const PROJECT = '/projects/0b6f0c1e-7a52-4f0e-9d55-3c1b6a1f2e10';
 
 /** Olive, at another device, makes a project and a link to it. Resolves to the link's secret. */
 async function linkFromOlive() {
-  const email = 'olive@example.com';
-  const headers = { 'content-type': 'application/json' };
-  async function send(method, path, body) {
-    const reply = await fetch(SERVER_URL + path, { method, headers, body: JSON.stringify(body) });
-    expect(reply.ok).toBe(true);
-    return JSON.parse(await reply.text());
-  }
-  await send('POST', '/auth/code', { email });
-  const { token } = await send('POST', '/auth/verify', { email, code: await server.codeFor(email) });
-  headers.authorization = `Bearer ${token}`;
-  await send('POST', '/entitlements/purchase', { product: 'starter' });
+  const { send } = await server.signIn('olive@example.com', 'starter');
   await send('PUT', PROJECT, { name: 'Kitchen' });
   return (await send('POST', `${PROJECT}/invites`, {})).url.split('#')[1];
 }
 
 test("a link in the app's scheme leads through its server and sign-in to the inbox, and on to the project", async () => {
   let openUrl;
-  const app = await launchApp({
-    async prepare() {
-      server.plugIn();
-      require('@/data/tour').finishTour();
+  const { act, until, see, press, type, getPathname } = await server.launchApp({
+    prepare() {
       jest.spyOn(require('expo-linking'), 'addEventListener').mockImplementation((_, listener) => {
         openUrl = listener;
         return { remove() {} };
       });
     },
   });
-  const { screen, act, fireEvent, getPathname } = app;
-  const see = (text) => server.until(app, () => screen.getByText(text));
-  async function fire(find, ...event) {
-    const element = await server.until(app, find);
-    await act(async () => void fireEvent(element, ...event));
-  }
-  const press = (name) => fire(() => screen.getAllByRole('button', { name }).at(-1), 'press');
-  const type = (label, text) => fire(() => screen.getByLabelText(label), 'changeText', text);
 
   // Only the link lets Gus in.
   await server.restart({ SIGNUP: '@example.com' });
@@ -61,7 +40,7 @@ test("a link in the app's scheme leads through its server and sign-in to the inb
   await see('From olive · olive@example.com');
   expect(getPathname()).toBe('/invites');
   await press('Accept the invite to Kitchen');
-  await server.until(app, () => expect(getPathname()).toBe('/'));
+  await until(() => expect(getPathname()).toBe('/'));
   const { replica } = require('@/data/replica');
   expect(replica.state.projects().map(({ name }) => name)).toEqual(['Kitchen']);
 

@@ -3,27 +3,16 @@ import { launchApp } from './support/launch';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn(async () => {}) }));
 
 test('language and theme change at once, and a reset leaves no store and lets nothing write', async () => {
-  const { screen, act, fireEvent, waitFor } = await launchApp({
-    url: '/my-page',
-    async prepare() {
-      require('@/data/tour').finishTour();
-      const { LANGUAGES, SOURCE } = require('@/i18n/languages');
-      const translate = ([id, message]) => [id, String(message) === 'Theme' ? ['Thema'] : message];
-      const messages = Object.fromEntries(Object.entries(SOURCE.messages).map(translate));
-      LANGUAGES.de = { name: 'Deutsch', load: async () => ({ messages }) };
-    },
-  });
-  async function press(role, name) {
-    const element = await screen.findByRole(role, { name });
-    await act(async () => void fireEvent.press(element));
-  }
+  const { screen, act, press, waitFor } = await launchApp({ url: '/my-page' });
   const setColorScheme = jest.spyOn(require('react-native').Appearance, 'setColorScheme');
 
-  await press('button', /Language/);
-  await press('option', 'Deutsch');
+  await press(/Language/);
+  await press('Deutsch', 'option');
   await screen.findByText('Sonntag');
-  await press('button', /Thema/);
-  await press('option', 'Dark');
+  await press(/Sprache/);
+  await press('English', 'option');
+  await press(/Theme/);
+  await press('Dark', 'option');
   expect(setColorScheme).toHaveBeenLastCalledWith('dark');
 
   // The stand-in SQLite keeps no files, so these are put where it would, with an earlier account's and a stranger's.
@@ -35,11 +24,11 @@ test('language and theme change at once, and a reset leaves no store and lets no
   const job = jest.fn().mockRejectedValueOnce(new Error('Stuck'));
   require('@/data/device-data').onReset(job);
 
-  await press('button', 'Reset app');
-  await press('button', 'Erase and reset');
+  await press('Reset app');
+  await press('Erase and reset');
   await screen.findByText(/could not be removed/);
   expect(folder.list()).toHaveLength(4);
-  await press('button', 'Erase the rest');
+  await press('Erase the rest');
   await waitFor(() => expect(require('expo').reloadAppAsync).toHaveBeenCalled());
   expect(folder.list().map((file) => file.name)).toEqual(['other.db']);
 

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import net from 'node:net';
-import { setTimeout as pause } from 'node:timers/promises';
 import { receiverRecord } from '@team-gantt/core/nearby/peers';
 import { receiveOffers } from '@team-gantt/core/nearby/receive';
 import { sendOffer } from '@team-gantt/core/nearby/send';
@@ -9,32 +8,11 @@ import { expo } from '../app.json';
 import { device } from './support/device';
 import { launchApp } from './support/launch';
 import { plugInLocalNetwork } from './support/local-network';
-import { openPlanner } from './support/planner';
+import { JUNE_2, openPlanner } from './support/planner';
 
 const OTHER_PHONE = { net, randomBytes, after: () => () => {} };
-const JUNE_2 = new Date(2027, 5, 2, 12).getTime();
 const TASK = { title: 'Roof', description: '', startDate: 20_972, endDate: 20_974, progress: 0 };
 const OFFER = { id: '01900000-0000-7000-8000-000000000001', senderName: null, task: TASK };
-
-/** Sockets take real time, while the app's clock stands still. */
-function driving({ act, screen, fireEvent }) {
-  async function until(check) {
-    const deadline = jest.getRealSystemTime() + 20_000;
-    for (;;) {
-      await act(() => pause(10).then(() => jest.advanceTimersByTimeAsync(0)));
-      try {
-        return check();
-      } catch (error) {
-        if (jest.getRealSystemTime() > deadline) throw error;
-      }
-    }
-  }
-  async function press(name) {
-    const button = await until(() => screen.getAllByRole('button', { name }).at(-1));
-    await act(async () => void fireEvent.press(button));
-  }
-  return { until, press, see: (text) => until(() => screen.getByText(text)) };
-}
 
 const shown = (code) => `${code.slice(0, 3)} ${code.slice(3)}`;
 
@@ -44,20 +22,14 @@ test('without an account or a plan, Nearby asks for access, is visible only in f
     url: '/my-page',
     async prepare() {
       network = Object.assign(plugInLocalNetwork(), { allowed: false });
-      require('@/data/tour').finishTour();
     },
   });
-  const { until, press, see } = driving(app);
-  const { AppState, Linking } = require('react-native');
-  const moveTo = (state) =>
-    app.act(async () => {
-      AppState.currentState = state;
-      for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
-    });
+  const { until, press, see, moveTo } = app;
+  const { Linking } = require('react-native');
 
   await press(/^Nearby/);
   await until(() => expect(network.attempts).toBe(1));
-  await app.act(() => jest.advanceTimersByTimeAsync(10_000));
+  await app.wait(10_000);
   await see(Platform.OS === 'ios' ? 'Allow access to the local network' : 'The local network cannot be used');
   if (Platform.OS === 'ios') await press('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
@@ -95,7 +67,7 @@ test('without an account or a plan, Nearby asks for access, is visible only in f
 test('a task goes from Task Detail to a nearby device, and as a link that starts the app', async () => {
   const app = await openPlanner({ tasks: [{ title: 'Roof', start: '2027-06-03', end: '2027-06-05' }], tier: 'free' });
   const network = plugInLocalNetwork();
-  const { until, press, see } = driving(app);
+  const { until, press, see } = app;
   let receiving;
   let receiver;
   const port = await new Promise((onPort) => {
@@ -132,6 +104,6 @@ test('a task goes from Task Detail to a nearby device, and as a link that starts
       require('react-native').Linking.getInitialURL.mockResolvedValue(device.clipboard);
     },
   });
-  await driving(cold).see(/wants to share .Roof.$/);
+  await cold.see(/wants to share .Roof.$/);
   expect(untouched.published.size).toBe(0);
 });

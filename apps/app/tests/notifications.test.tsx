@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
-import { launchApp } from './support/launch';
 import { receivePush, system, tapNotification } from './support/notifications';
-import { SERVER_URL, withRealServer } from './support/server';
+import { withRealServer } from './support/server';
 
 const server = withRealServer();
 const PUSH_TOKEN = 'ExponentPushToken[phone]';
@@ -9,7 +8,6 @@ const CHAT = { to: 'chat', conversationId: '0b6f0c1e-7a52-4f0e-9d55-3c1b6a1f2e10
 
 /** Signs the phone in, as a build with an Expo project that can reach a stand-in for Expo's token service. */
 async function prepare() {
-  server.plugIn();
   const reachServer = globalThis.fetch;
   globalThis.fetch = async (url, options) =>
     url.endsWith('/push/getExpoPushToken')
@@ -17,26 +15,19 @@ async function prepare() {
       : reachServer(url, options);
   jest.replaceProperty(require('expo-constants'), 'default', { easConfig: { projectId: 'project' } });
   require('react-native').AppState.currentState = 'active';
-  require('@/data/tour').finishTour();
 
-  const { request } = require('@/data/api');
-  const [serverUrl, email] = [SERVER_URL, 'ann@example.com'];
-  await request({ serverUrl }, 'POST', '/auth/code', { email });
-  const { token, user } = await request({ serverUrl }, 'POST', '/auth/verify', {
-    email,
-    code: await server.codeFor(email),
-  });
+  const { session } = await server.signIn('ann@example.com');
   const { sessionLoaded, startSession } = require('@/data/session');
   await sessionLoaded;
-  await startSession({ serverUrl, token, email, userId: user.id, displayName: user.displayName });
+  await startSession(session);
 }
 
 test('a tap starts the app on its screen, pushes spare the thread in view, and they end with the session', async () => {
   await server.restart({ PUSH: 'expo' });
   system.permission = 'granted';
   tapNotification({ to: 'invites' }, false);
-  const app = await launchApp({ prepare });
-  const until = (check) => server.until(app, check);
+  const app = await server.launchApp({ prepare });
+  const { until } = app;
   const settings = () => server.requests.filter(({ url }) => url.endsWith('/me/notifications'));
 
   await until(() => expect(app.getPathname()).toBe('/invites'));

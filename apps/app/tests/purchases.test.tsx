@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { Platform } from 'react-native';
-import { launchApp } from './support/launch';
 import { SERVER_URL, withRealServer } from './support/server';
 
 // Only the native half is faked. Its purchases are those of the stand-in stores that the real server asks.
@@ -83,39 +82,14 @@ globalThis.nativeIap = {
   acknowledgePurchaseAndroid: async (token) => finish(token),
 };
 
-async function call(path, body) {
-  const headers = { 'content-type': 'application/json' };
-  return JSON.parse(
-    await (await fetch(SERVER_URL + path, { method: 'POST', headers, body: JSON.stringify(body) })).text(),
-  );
+async function signIn({ act }, email) {
+  const signedIn = await server.signIn(email);
+  await act(() => require('@/features/account/enter-and-leave').enterAccount(SERVER_URL, signedIn));
 }
 
-async function signIn(email) {
-  await call('/auth/code', { email });
-  const signedIn = await call('/auth/verify', { email, code: await server.codeFor(email) });
-  await require('@/features/account/enter-and-leave').enterAccount(SERVER_URL, signedIn);
-}
-
-async function openMyPage() {
+function openMyPage() {
   phone.listeners.clear();
-  const app = await launchApp({
-    url: '/my-page',
-    async prepare() {
-      server.plugIn();
-      require('@/data/tour').finishTour();
-    },
-  });
-  const until = (check) => server.until(app, check);
-  return {
-    until,
-    screen: app.screen,
-    signIn: (email) => app.act(() => signIn(email)),
-    see: (text) => until(() => app.screen.getByText(text)),
-    async press(name) {
-      const button = await until(() => app.screen.getAllByRole('button', { name }).at(-1));
-      await app.act(async () => void app.fireEvent.press(button));
-    },
-  };
+  return server.launchApp({ url: '/my-page' });
 }
 
 const tier = () => require('@/data/plan').currentTier();
@@ -126,7 +100,7 @@ test('a store build sells at the store’s prices, unlocks only what the server 
   await app.press('Upgrade');
   await app.see('Buy Starter Pack for 4,99 €');
   await app.see(/Pro renews every month at 2,99 €/);
-  await app.signIn('ada@example.com');
+  await signIn(app, 'ada@example.com');
 
   for (const [code, words] of [
     ['user-cancelled', /You cancelled/],
@@ -163,7 +137,7 @@ test('a store build sells at the store’s prices, unlocks only what the server 
   expect(await require('@/data/plan').entitlements.getEntitlements()).toMatchObject({ proActive: true });
   server.reachable = true;
 
-  await app.signIn('bob@example.com');
+  await signIn(app, 'bob@example.com');
   await app.press('Upgrade');
   await app.press('Restore purchases');
   await app.see(/belongs to another Team Gantt account/);

@@ -1,6 +1,5 @@
 import { launchApp } from './support/launch';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('../../../node_modules/expo-print/build/ExponentPrint', () => ({
   __esModule: true,
   default: {
@@ -14,18 +13,11 @@ jest.mock('../../../node_modules/expo-print/build/ExponentPrint', () => ({
 }));
 
 test('a lag shifts a task over a holiday in one undo step, and the chart reaches the share sheet as a PDF', async () => {
-  const { screen, act, fireEvent } = await launchApp({
-    async prepare() {
-      await require('@/data/prefs').setPrefs({ tourSeenVersion: Number.MAX_SAFE_INTEGER });
-      await require('@/data/plan').entitlements.purchase('pro');
-    },
+  const { screen, act, press, type, turn } = await launchApp({
+    prepare: () => require('@/data/plan').entitlements.purchase('pro'),
   });
   const { addProject, day } = require('@team-gantt/core/testing/projects');
   const { replica } = require('@/data/replica');
-  async function press(name, role = 'button') {
-    fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-    await act(() => jest.advanceTimersByTimeAsync(200));
-  }
 
   const ids = await act(async () => {
     const tasks = [
@@ -39,9 +31,9 @@ test('a lag shifts a task over a holiday in one undo step, and the chart reaches
   const paint = () => replica.state.task(ids.House, ids.Paint);
   await screen.findByText('Critical');
   await press('Link from 屋根');
-  fireEvent.changeText(screen.getByLabelText('Lag in working days'), '2');
+  await type('Lag in working days', '2');
   await press('Done');
-  fireEvent(screen.getByLabelText('Milestone'), 'valueChange', true);
+  await turn('Milestone', true);
   await press('Save');
   await press('Shift following');
   // Friday the 18th is Juneteenth.

@@ -1,11 +1,7 @@
 import { deviceCalendar } from './support/calendar';
 import { launchApp } from './support/launch';
 
-async function start(options) {
-  const app = await launchApp(options);
-  const press = (name) => app.act(async () => app.fireEvent.press(app.screen.getByRole('button', { name })));
-  return { ...app, press };
-}
+const start = (options) => launchApp({ ...options, tour: true });
 
 test('the tour asks for the calendar at its calendar step, once', async () => {
   const { screen, act, press } = await start();

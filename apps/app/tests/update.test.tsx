@@ -6,46 +6,31 @@ const mockUpdates = { watch: jest.fn(), apply: jest.fn() };
 const mockRequestLastingStorage = jest.fn();
 jest.mock('@/platform/updates', () => ({ updates: mockUpdates }));
 jest.mock('@/platform/lasting-storage', () => ({ requestLastingStorage: mockRequestLastingStorage }));
-beforeEach(() => jest.clearAllMocks());
-
-const skipTour = async () => require('@/data/tour').finishTour();
 
 async function addPlan(act) {
-  const { replica, newId } = require('@/data/replica');
-  const projectId = newId();
+  const { replica } = require('@/data/replica');
   await act(async () => {
-    replica.mutate('createProject', {
-      id: projectId,
-      name: 'Roof',
-      color: 'blue',
-      holidayRegion: 'US',
-      sortIndex: 'a0',
-    });
+    require('@team-gantt/core/testing/projects').addProject(replica, { name: 'Roof' });
     await replica.saved();
   });
   return replica;
 }
 
-test('lasting storage is asked for once there is a plan to keep', async () => {
-  const { act } = await launchApp({ prepare: skipTour });
+test('lasting storage is asked for once there is a plan to keep, and Reload waits until it is saved', async () => {
+  const { act, press, see, until } = await launchApp();
   expect(mockRequestLastingStorage).not.toHaveBeenCalled();
-  await addPlan(act);
-  expect(mockRequestLastingStorage).toHaveBeenCalledTimes(1);
-});
-
-test('Reload waits until every edit is saved', async () => {
-  const { screen, fireEvent, act, waitFor } = await launchApp({ prepare: skipTour });
   breakDisk();
   const replica = await addPlan(act);
+  expect(mockRequestLastingStorage).toHaveBeenCalledTimes(1);
   const [onReady] = mockUpdates.watch.mock.lastCall;
   act(onReady);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Reload' }));
-  await screen.findByText(/so the app did not reload/);
+  await press('Reload');
+  await see(/so the app did not reload/);
   expect(mockUpdates.apply).not.toHaveBeenCalled();
 
   freeDisk();
-  fireEvent.press(screen.getByRole('button', { name: 'Reload' }));
-  await waitFor(() => expect(mockUpdates.apply).toHaveBeenCalledTimes(1));
+  await press('Reload');
+  await until(() => expect(mockUpdates.apply).toHaveBeenCalledTimes(1));
   expect(replica.unsaved).toBe(0);
 });

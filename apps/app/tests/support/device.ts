@@ -63,3 +63,6 @@ export const passkeys = {
   create: (options) => device.passkeys.create(options),
   get: (options) => device.passkeys.get(options),
 };
+
+/** Every file below one of expo-file-system's folders. */
+export const filesIn = (folder) => folder.list().flatMap((entry) => (entry.list ? filesIn(entry) : entry));

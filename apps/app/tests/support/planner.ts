@@ -4,11 +4,10 @@ export const DAY_WIDTH = 40;
 export const ROW_HEIGHT = 44;
 const SCREEN = { width: 390, height: 700 };
 const HEADER_HEIGHT = 98;
-const JUNE_2 = new Date(2027, 5, 2, 12).getTime();
+export const JUNE_2 = new Date(2027, 5, 2, 12).getTime();
 
-/** Gives a device a project, as a returning user's, with the tour seen. */
+/** Gives a device a project, as a returning user's. */
 async function setUpDevice({ tasks, tier }) {
-  await require('@/data/prefs').setPrefs({ tourSeenVersion: require('@/data/tour').TOUR_VERSION });
   if (tier !== 'free') await require('@/data/plan').entitlements.purchase(tier);
   const { followSession, replica } = require('@/data/replica');
   await followSession();
@@ -27,8 +26,7 @@ export async function openPlanner({ tasks = undefined, tier = 'pro', direction =
       if (tasks) await setUpDevice({ tasks, tier });
     },
   });
-  const { screen, act, fireEvent } = app;
-  const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+  const { screen, act, fireEvent, wait } = app;
   fireEvent(await screen.findByTestId('timeline'), 'layout', { nativeEvent: { layout: SCREEN } });
   await wait(500);
 
@@ -86,15 +84,11 @@ export async function openPlanner({ tasks = undefined, tier = 'pro', direction =
 
   return {
     ...app,
-    wait,
     bar,
     titles,
     styleOf,
     finger,
-    async press(name, role = 'button') {
-      fireEvent.press(await screen.findByRole(role, { name }));
-      await wait(100);
-    },
+
     writes: async () =>
       JSON.parse((await require('@/platform/storage').openStore('plans-local').read(['head'])).get('head')).version,
   };

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { setTimeout as pause } from 'node:timers/promises';
+import { launchApp } from './launch';
 
 export const SERVER_URL = 'https://plan.example.com';
 
@@ -19,12 +19,39 @@ export function withRealServer() {
       child.send({ id: calls, ...message });
     });
 
+  const inject = (method, url, headers, body) =>
+    call({ inject: { method, url, headers: { ...headers, host: new URL(SERVER_URL).host }, body } });
+
+  /** Signs someone in beside the app. `send` calls the server as them, and `session` is for `startSession`. */
+  async function signIn(email, product = null) {
+    const headers = { 'content-type': 'application/json' };
+    async function send(method, path, body) {
+      const reply = await inject(method, path, headers, JSON.stringify(body));
+      expect(reply.status).toBeLessThan(300);
+      return JSON.parse(reply.body);
+    }
+    await send('POST', '/auth/code', { email });
+    const { token, user } = await send('POST', '/auth/verify', { email, code: await server.codeFor(email) });
+    headers.authorization = `Bearer ${token}`;
+    if (product) await send('POST', '/entitlements/purchase', { product });
+    const session = { serverUrl: SERVER_URL, token, userId: user.id, email, displayName: user.displayName };
+    return { send, token, user, session };
+  }
+
   const server = {
     /** Every request of the app: `{ url, method, headers, body }`. */
     requests: [],
     reachable: true,
-    /** Call it in `launchApp`'s `prepare`, since each launch puts Expo's own `fetch` back. */
-    plugIn,
+    /** As `launchApp`, with this server on the network. Each launch would put Expo's own `fetch` back. */
+    launchApp: ({ prepare = () => {}, ...options } = {}) =>
+      launchApp({
+        ...options,
+        prepare: async () => {
+          plugIn();
+          await prepare();
+        },
+      }),
+    signIn,
     codeFor: (email) => call({ codeFor: email }),
     /** Answers for `device.passkeys`, from one passkey in software. */
     passkey: {
@@ -32,18 +59,6 @@ export function withRealServer() {
       get: ({ challenge }) => call({ passkey: 'get', challenge }),
     },
     restart: (settings = {}) => call({ restart: settings }),
-    /** Lets real time pass, with the app's clock standing still, until `check` stops throwing. */
-    async until({ act }, check) {
-      const deadline = jest.getRealSystemTime() + 20_000;
-      for (;;) {
-        await act(() => pause(25).then(() => jest.advanceTimersByTimeAsync(0)));
-        try {
-          return await check();
-        } catch (error) {
-          if (jest.getRealSystemTime() > deadline) throw error;
-        }
-      }
-    },
   };
 
   beforeAll(async () => {
@@ -69,10 +84,7 @@ export function withRealServer() {
     globalThis.fetch = async (url, { method = 'GET', headers = {}, body } = {}) => {
       server.requests.push({ url, method, headers, body });
       if (!server.reachable || !url.startsWith(`${SERVER_URL}/`)) throw new TypeError('Network request failed');
-      const host = new URL(SERVER_URL).host;
-      const reply = await call({
-        inject: { method, url: url.slice(SERVER_URL.length), headers: { ...headers, host }, body },
-      });
+      const reply = await inject(method, url.slice(SERVER_URL.length), headers, body);
       return { status: reply.status, ok: reply.status < 300, text: async () => reply.body };
     };
   }

@@ -17,6 +17,8 @@ jest.mock('expo-crypto', () => {
   const { webcrypto, randomUUID } = require('node:crypto');
   return { getRandomValues: (array) => webcrypto.getRandomValues(array), randomUUID };
 });
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-secure-store', () => require('./device').secureStore);
 jest.mock('expo-clipboard', () => require('./device').clipboard);
 jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
