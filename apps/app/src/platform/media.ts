@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { ImageManipulator } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -8,8 +8,10 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { readPart } from './files';
-import { renderWithin, saveOptions } from './media-fit';
+import { JPEG_QUALITY, sizeWithin } from './media-fit';
 import type { Media, Picked } from './media.types';
+
+const SAVING = { png: { format: SaveFormat.PNG }, jpeg: { format: SaveFormat.JPEG, compress: JPEG_QUALITY } };
 
 function discard(file: File): void {
   if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
@@ -31,9 +33,11 @@ function toPicked(uri: string, name: string | null | undefined, mime = ''): Pick
         // Only the loaded image has the upright size: a picker may report the sensor's, or none.
         const upright = await context.renderAsync();
         held.push(upright);
-        const image = await renderWithin(context, upright, edge);
+        const smaller = sizeWithin(upright, edge);
+        if (smaller) context.resize(smaller);
+        const image = await context.renderAsync();
         held.push(image);
-        const { uri: savedUri, width, height } = await image.saveAsync(saveOptions(format));
+        const { uri: savedUri, width, height } = await image.saveAsync(SAVING[format]);
         const saved = new File(savedUri);
         return { bytes: await saved.bytes().finally(() => discard(saved)), width, height };
       } finally {

@@ -1,32 +1,21 @@
-import { ImageManipulator } from 'expo-image-manipulator';
 import { chooseFiles, toPickedFile, watchDropsOn } from './files.web';
-import { renderWithin, saveOptions } from './media-fit';
-import type { Fitted, Media, Picked, Size } from './media.types';
+import { JPEG_QUALITY, sizeWithin } from './media-fit';
+import type { Fitted, Media, Picked } from './media.types';
 
-/** The upright size, read without decoding the image. */
-const measure = (src: string) =>
-  new Promise<Size>((resolve, reject) => {
-    const image = Object.assign(new Image(), { src });
-    image.addEventListener('load', () => resolve({ width: image.naturalWidth, height: image.naturalHeight }));
-    image.addEventListener('error', () => reject(new Error('The browser cannot read this image.')));
-  });
-
+/** The browser decodes and encodes in the background, so the page waits only for the scaling. */
 async function redraw(file: File, format: 'jpeg' | 'png', edge: number): Promise<Fitted> {
-  const source = URL.createObjectURL(file);
-  // The library makes an address at each step, and never gives one up.
-  const addresses = [source];
+  const upright = await createImageBitmap(file);
+  const { width, height } = sizeWithin(upright, edge) ?? upright;
+  const canvas = new OffscreenCanvas(width, height);
   try {
-    const size = await measure(source);
-    const image = await renderWithin(ImageManipulator.manipulate(source), size, edge);
-    addresses.push((image as typeof image & { uri: string }).uri);
-    // As text, because the page's security policy forbids fetching such an address.
-    const { uri, width, height, base64 = '' } = await image.saveAsync({ ...saveOptions(format), base64: true });
-    addresses.push(uri);
-    const text = atob(base64);
-    return { bytes: new Uint8Array(text.length).map((_, index) => text.charCodeAt(index)), width, height };
+    const pen = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
+    pen.imageSmoothingQuality = 'high';
+    pen.drawImage(upright, 0, 0, width, height);
   } finally {
-    for (const address of addresses) URL.revokeObjectURL(address);
+    upright.close();
   }
+  const encoded = await canvas.convertToBlob({ type: `image/${format}`, quality: JPEG_QUALITY });
+  return { bytes: new Uint8Array(await encoded.arrayBuffer()), width, height };
 }
 
 const toPicked = (file: File): Picked => ({
