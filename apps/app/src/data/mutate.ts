@@ -23,11 +23,11 @@ const publishHistory = () => useHistory.setState({ undo: !!history.peek('undo'),
 
 /** Shows why an edit was refused. A closed Paywall has said so already. */
 export function reportRefusal(refusal: Refusal | null): void {
-  if (refusal && refusal.code !== 'plan') notify({ text: describeRefusal(refusal), tone: 'error' });
+  if (refusal && refusal.code !== 'plan') notify({ text: describeRefusal(refusal) });
 }
 
 replica.subscribe((event) => {
-  if (event.type === 'refused') notify({ text: describeRefusal(event.refusal), tone: 'error' });
+  if (event.type === 'refused') notify({ text: describeRefusal(event.refusal) });
 });
 
 useOpenAccount.subscribe(() => {
@@ -40,7 +40,7 @@ async function unlock(feature: Feature, projectId: unknown): Promise<boolean> {
   const project = typeof projectId === 'string' ? replica.state.project(projectId) : undefined;
   const reason = project?.received && feature === 'moreTasks' ? describeReceivedLimit() : undefined;
   if (!project || !followsOwnersPlan(feature) || isOwner(project, replica.userId)) return requirePlan(feature, reason);
-  notify({ text: describeRefusal({ code: 'plan', feature }), tone: 'error' });
+  notify({ text: describeRefusal({ code: 'plan', feature }) });
   return false;
 }
 

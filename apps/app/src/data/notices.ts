@@ -7,7 +7,6 @@ interface NoticeAction {
 
 export interface Notice {
   text: string;
-  tone?: 'error';
   action?: NoticeAction;
   /** A next step, shown before the action. */
   offer?: NoticeAction;

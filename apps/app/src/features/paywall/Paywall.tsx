@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { FEATURE_TIERS, includes, PRODUCTS, type Product } from '@team-gantt/core/rules/plans';
 import { useEffect, useSyncExternalStore } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTier, type PaywallRequest } from '@/data/plan';
 import { billing, checkServer, watchServer } from '@/data/server';
 import { useSession } from '@/data/session';
@@ -9,6 +9,7 @@ import { phoneStore } from '@/platform/purchases';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
+import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 import { PlanTable } from './PlanTable';
 import { StoreTerms } from './StoreTerms';
@@ -40,7 +41,7 @@ export default function Paywall({ request }: { request: PaywallRequest }) {
   const footer = (
     <View style={styles.actions}>
       {note && <Banner inset {...note} />}
-      {loading && <ActivityIndicator aria-label={t`Loading`} />}
+      {loading && <Spinner />}
       {store && !loading && offers.length < lacking.length && (
         <Banner
           inset

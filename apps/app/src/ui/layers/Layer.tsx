@@ -1,7 +1,8 @@
 import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
+import { takeBackButton } from '../back-button';
 import type { LayerHostProps, LayerProps } from './contract';
 import { KeyboardSpace } from './KeyboardSpace';
 
@@ -28,14 +29,7 @@ export function Layer(props: LayerProps): ReactNode {
 function Layers({ overlay }: Pick<LayerHostProps, 'overlay'>) {
   const layers = [...useLayers()];
   const closeTop = layers.at(-1)?.[1].onClose;
-  useEffect(() => {
-    if (!closeTop) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeTop();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [closeTop]);
+  useEffect(() => closeTop && takeBackButton(closeTop), [closeTop]);
 
   return layers.map(([id, { label, role = 'dialog', onClose, children }], index) => (
     <View

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { titleOf, type Offer } from '@team-gantt/core/nearby/offer';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { projectOption } from '@/components/project-option';
 import { ProjectDot } from '@/components/ProjectDot';
 import { shareHeadline } from '@/data/notifications/share';
 import { describeReceivedLimit, describeRefusal } from '@/data/refusals';
@@ -53,7 +54,7 @@ export function OfferCard({ offer, onAccepted, onDecline, children }: OfferCardP
       label: received?.name ?? t({ message: 'Received', comment: 'The name of the project that holds received tasks' }),
       mark: received && <ProjectDot color={received.color} />,
     },
-    ...projects.map(({ id, name, color }) => ({ value: id, label: name, mark: <ProjectDot color={color} /> })),
+    ...projects.map(projectOption),
   ];
   const full = 'task' in offer && !chosenId && received && !hasRoom(received);
   return (
