@@ -9,15 +9,15 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [
-      {
-        extends: true,
-        test: { name: 'logic', include: ['{packages/*,apps/app}/src/**/*.test.ts', 'scripts/**/*.test.ts'] },
-      },
+      { extends: true, test: { name: 'logic', include: ['{apps/app/src,scripts}/**/*.test.ts'] } },
+      // These two share modules between files, so a worker loads and warms up the libraries and PGlite only once.
+      { extends: true, test: { name: 'core', include: ['packages/core/src/**/*.test.ts'], isolate: false } },
       {
         extends: true,
         test: {
           name: 'server',
           include: ['apps/server/src/**/*.test.ts'],
+          isolate: false,
           globalSetup: 'scripts/checks/postgres-setup.js',
         },
       },

@@ -9,9 +9,8 @@ import { directChatId } from '@team-gantt/core/chat/operations';
 import { MS_PER_DAY } from '@team-gantt/core/model/day';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
-import { unlock } from '../billing/entitlements';
 import { onEachDriver, outcomeOf } from '../testing/each-driver';
-import { exchange, freshAddress, must, newTeam } from '../testing/teams';
+import { exchange, must, newTeam, newUser } from '../testing/teams';
 import { diskStorage } from './disk-storage';
 import { usageOf } from './quota';
 import { sweep } from './sweep';
@@ -25,17 +24,12 @@ const staged = () => fs.readdirSync(join(DATA_DIR, 'attachments', '.staging'));
 
 onEachDriver({ env: { DATA_DIR, ATTACHMENT_QUOTA_GB: String(24 / 1024) } }, (server) => {
   let ann, ben;
-  async function newUser(name, plan = 'pro') {
-    const user = await server.signIn(freshAddress(name));
-    await unlock(server.db, user.id, plan);
-    return user;
-  }
-  beforeAll(async () => ([ann, ben] = [await newUser('ann'), await newUser('ben')]));
+  beforeAll(async () => ([ann, ben] = [await newUser(server, 'ann'), await newUser(server, 'ben')]));
   afterEach(() => void (server.clock.offset = 0));
 
   /** A project of a new owner, with Ann and Ben in it. */
   async function newScene() {
-    const owner = await newUser('owner');
+    const owner = await newUser(server, 'owner');
     const team = await newTeam(owner);
     await server.db.deleteFrom('sent_invites').execute();
     for (const user of [ann, ben]) await team.admit(user);
@@ -125,7 +119,7 @@ onEachDriver({ env: { DATA_DIR, ATTACHMENT_QUOTA_GB: String(24 / 1024) } }, (ser
 
   test("it needs the uploader's Pro, and 20 MB at most however the length is given", async () => {
     const { team, url, put, get, upload, onDisk } = await newScene();
-    const starter = await newUser('starter', 'starter');
+    const starter = await newUser(server, 'starter', 'starter');
     await team.admit(starter);
     expect(outcomeOf(await put(starter, randomUUID(), PNG))).toBe('402 plan');
     expect(outcomeOf(await put(ann, '..%2Fkeys', PNG))).toBe('400 invalid');
@@ -279,7 +273,7 @@ onEachDriver({ env: { DATA_DIR, ATTACHMENT_QUOTA_GB: String(24 / 1024) } }, (ser
 
   test("a deleted account takes its projects' files along, and leaves those in others'", async () => {
     const { owner, team, get, upload, comment, onDisk } = await newScene();
-    const guest = await newUser('guest');
+    const guest = await newUser(server, 'guest');
     await team.admit(guest);
     const id = await upload(guest);
     await comment(guest, id);

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { secretOf } from '@team-gantt/core/api/invites';
+import { MS_PER_DAY } from '@team-gantt/core/model/day';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { sql } from 'kysely';
 import { afterEach, expect, test } from 'vitest';
 import { onEachDriver, outcomeOf } from '../testing/each-driver';
 
-const DAY = 86_400_000;
 const me = async (user) => outcomeOf(await user.request('GET', '/me'));
 
 onEachDriver({}, (server) => {
@@ -60,9 +60,9 @@ onEachDriver({}, (server) => {
 
   test('a session lasts while it is used, and ends after 180 idle days', async () => {
     const [used, idle] = [await server.signIn('ed@example.com'), await server.signIn('ed@example.com')];
-    server.clock.offset += 179 * DAY;
+    server.clock.offset += 179 * MS_PER_DAY;
     await me(used);
-    server.clock.offset += 2 * DAY;
+    server.clock.offset += 2 * MS_PER_DAY;
     expect([await me(used), await me(idle)]).toEqual(['200', '401 unauthorized']);
     expect((await used.request('GET', '/sessions')).json().sessions).toHaveLength(1);
   });

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { STORES } from '@team-gantt/core/api/billing';
 import { MS_PER_DAY as DAY } from '@team-gantt/core/model/day';
 import { readEntitlement } from '@team-gantt/core/api/account';
 import { tierOf } from '@team-gantt/core/rules/plans';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { onEachDriver, outcomeOf } from '../testing/each-driver';
+import { newUser } from '../testing/teams';
 import { grant } from './grants';
 import { followPlayRefunds, recheckDue } from './rechecks';
 import { withStores } from './stores';
@@ -19,7 +19,7 @@ afterAll(() => stores.close());
 
 onEachDriver({ env: stores.env, now }, (server) => {
   const node = withStores(server.services);
-  const newUser = () => server.signIn(`${randomUUID()}@example.com`);
+  const newBuyer = () => newUser(server, 'buyer', null);
   const redeem = async (user, body) => outcomeOf(await user.request('POST', '/entitlements/purchase', body));
   const tier = async (user) => tierOf(readEntitlement((await user.request('GET', '/entitlements')).json()), time);
   async function pass(ms) {
@@ -27,7 +27,7 @@ onEachDriver({ env: stores.env, now }, (server) => {
     await recheckDue(await node);
   }
   async function buy(store, product, details) {
-    const user = await newUser();
+    const user = await newBuyer();
     const sold = await stores.sell(store, product, { buyer: user.id, ...details });
     return { user, ...sold, outcome: await redeem(user, sold.body) };
   }
@@ -40,7 +40,7 @@ onEachDriver({ env: stores.env, now }, (server) => {
 
   describe.each(STORES)('%s', (store) => {
     test.each(['starter', 'pro'])('%s unlocks for its buyer alone, and a refund takes it back', async (product) => {
-      const [buyer, other] = [await newUser(), await newUser()];
+      const [buyer, other] = [await newBuyer(), await newBuyer()];
       const { sale, body } = await stores.sell(store, product, { buyer: buyer.id });
       expect(await redeem(other, body)).toBe('409 purchase_taken');
       expect([await redeem(buyer, body), await redeem(buyer, body)]).toEqual(['200', '200']);
@@ -59,7 +59,7 @@ onEachDriver({ env: stores.env, now }, (server) => {
     });
 
     test('of those who claim a purchase that names nobody, one gets it, until that account is deleted', async () => {
-      const users = [await newUser(), await newUser(), await newUser()];
+      const users = [await newBuyer(), await newBuyer(), await newBuyer()];
       const { body } = await stores.sell(store, 'starter');
       const outcomes = await Promise.all(users.map((user) => redeem(user, body)));
       expect(outcomes.toSorted()).toEqual(['200', '409 purchase_taken', '409 purchase_taken']);
@@ -132,7 +132,7 @@ onEachDriver({ env: stores.env, now }, (server) => {
   });
 
   test('only what Apple signed for this app counts', async () => {
-    const user = await newUser();
+    const user = await newBuyer();
     const { sale, body } = await stores.sell('apple', 'pro');
     const stranger = await certificateChain();
     const transaction = transactionOf(sale);
@@ -147,7 +147,7 @@ onEachDriver({ env: stores.env, now }, (server) => {
   });
 
   test("Apple's word alone unlocks for the buyer, and a subscription bought anew moves to the new one", async () => {
-    const [first, second] = [await newUser(), await newUser()];
+    const [first, second] = [await newBuyer(), await newBuyer()];
     const { sale } = await stores.sell('apple', 'pro', { buyer: first.id });
     await announce('apple', sale);
     expect(await tier(first)).toBe('pro');
@@ -157,7 +157,7 @@ onEachDriver({ env: stores.env, now }, (server) => {
   });
 
   test('a new subscription is not taken for ended while Apple still reports the old one', async () => {
-    const user = await newUser();
+    const user = await newBuyer();
     const { sale, body } = await stores.sell('apple', 'pro');
     sale.expiresAt -= 200 * DAY;
     const log = vi.spyOn(console, 'error').mockImplementation(() => {});
@@ -198,7 +198,7 @@ onEachDriver({ env: stores.env, now }, (server) => {
   });
 
   test('a free unlock stops counting when the server takes payments; a grant and a purchase do not', async () => {
-    const [free, granted, paid] = [await newUser(), await newUser(), await buy('google', 'starter')];
+    const [free, granted, paid] = [await newBuyer(), await newBuyer(), await buy('google', 'starter')];
     await grant(server.services, granted.email, 'pro');
     const tiers = () => Promise.all([free, granted, paid.user].map(tier));
     await server.restart({ BILLING: 'free' });

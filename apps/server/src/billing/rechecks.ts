@@ -52,6 +52,6 @@ export async function followPlayRefunds(billing: Billing): Promise<void> {
 export function keepRechecking(app: Api, billing: Billing): void {
   const askStores = (stop: AbortSignal) => recheckDue(billing, stop).catch(reportStoreFailure);
   const askForRefunds = () => followPlayRefunds(billing).catch(reportStoreFailure);
-  app.addHook('onClose', repeat(60_000, askStores));
   app.addHook('onClose', repeat(3600_000, askForRefunds));
+  app.addHook('onClose', repeat(60_000, askStores));
 }

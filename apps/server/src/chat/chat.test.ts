@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { directChatId } from '@team-gantt/core/chat/operations';
 import { expect, test, vi } from 'vitest';
-import { unlock } from '../billing/entitlements';
 import { chat, say, startChat } from '../testing/chats';
 import { onEachDriver, outcomeOf } from '../testing/each-driver';
 import { openSocket } from '../testing/live-device';
-import { exchange, freshAddress, must, newTeam } from '../testing/teams';
+import { exchange, freshAddress, must, newTeam, newUser } from '../testing/teams';
 
 const codes = ({ results }) => results.map(({ refusal }) => refusal?.code ?? 'ok');
 const cursorsOf = ({ updates }) =>
@@ -14,10 +13,7 @@ const cursorsOf = ({ updates }) =>
 
 onEachDriver({}, (server) => {
   async function newPeople() {
-    const [owner, ann, bob] = await Promise.all(
-      ['owner', 'ann', 'bob'].map((name) => server.signIn(freshAddress(name))),
-    );
-    for (const { id } of [owner, ann, bob]) await unlock(server.db, id, 'pro');
+    const [owner, ann, bob] = await Promise.all(['owner', 'ann', 'bob'].map((name) => newUser(server, name)));
     const team = await newTeam(owner);
     await team.admit(ann);
     await team.admit(bob);
@@ -69,8 +65,7 @@ onEachDriver({}, (server) => {
       'invalid',
     ]);
 
-    const outsider = await server.signIn(freshAddress('outsider'));
-    await unlock(server.db, outsider.id, 'pro');
+    const outsider = await newUser(server, 'outsider');
     expect(codes(await chat(outsider, randomUUID(), [group([ann.id])]))).toEqual(['missing']);
     const reply = await chat(ann, randomUUID(), [group([outsider.id]), ['addMembers', { memberIds: [outsider.id] }]]);
     expect([codes(reply), reply.updates[0].conversation.memberIds]).toEqual([['ok', 'not_assignable'], [ann.id]]);

@@ -2,12 +2,11 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { SOCKET_UNAUTHORIZED } from '@team-gantt/core/sync/protocol';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { WebSocket } from 'ws';
+import { beforeAll, expect, test, vi } from 'vitest';
 import { newNeighbour, newPeople, newScene, ROLES, rowsOf, SECRET_TITLE } from '../testing/access-scene';
-import { DRIVERS } from '../testing/databases';
+import { onEachDriver } from '../testing/each-driver';
+import { openSocket } from '../testing/live-device';
 import { exchange, must } from '../testing/teams';
-import { startTestServer } from '../testing/test-server';
 
 const PUBLIC = [
   'GET /health',
@@ -91,14 +90,12 @@ function call(send, route, { ids = {}, body }, scene, projectId = scene.team.id)
   return send(method, url, body?.(scene));
 }
 
-describe.each(DRIVERS)('on %s', (driver) => {
-  let server, people, neighbour;
+onEachDriver({}, (server) => {
+  let people, neighbour;
   beforeAll(async () => {
-    server = await startTestServer({ driver });
     people = await newPeople(server);
     neighbour = await newNeighbour(server);
   });
-  afterAll(() => server.close());
 
   /** Runs `job`, and fails if the project is any different afterwards. */
   async function untouched({ team }, job) {
@@ -239,9 +236,9 @@ describe.each(DRIVERS)('on %s', (driver) => {
   });
 
   test('the socket carries a project to its members alone, and to a removed one no longer', async () => {
-    const address = (await server.listen()).replace('http', 'ws');
+    const origin = await server.listen();
     async function connect(token) {
-      const socket = new WebSocket(`${address}/sync/socket`);
+      const socket = openSocket(origin);
       const heard = { socket, text: '' };
       socket.on('message', (frame) => (heard.text += frame));
       await once(socket, 'open');

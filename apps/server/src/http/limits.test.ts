@@ -3,12 +3,11 @@ import { once } from 'node:events';
 import { PassThrough } from 'node:stream';
 import { LIMITS } from '@team-gantt/core/model/limits';
 import { afterAll, expect, test } from 'vitest';
-import { unlock } from '../billing/entitlements';
 import { chat, say, startChat } from '../testing/chats';
 import { DRIVERS } from '../testing/databases';
 import { outcomeOf, PUBLIC } from '../testing/each-driver';
 import { openSocket } from '../testing/live-device';
-import { newOwner, newTeam } from '../testing/teams';
+import { newTeam, newUser } from '../testing/teams';
 import { startTestServer } from '../testing/test-server';
 import { ACCOUNT_LIMITS, SOCKETS_PER_ACCOUNT } from './account-limits';
 
@@ -16,8 +15,7 @@ const started = Date.now();
 const server = await startTestServer({ driver: DRIVERS.at(-1), env: PUBLIC, now: () => started });
 afterAll(() => server.close());
 
-const [owner, member] = [await newOwner(server), await newOwner(server)];
-await unlock(server.db, owner.id, 'pro');
+const [owner, member] = [await newUser(server, 'owner'), await newUser(server, 'member')];
 const team = await newTeam(owner);
 await team.admit(member);
 

@@ -25,10 +25,7 @@ afterAll(async () => {
   rmSync(root, { recursive: true });
 });
 
-async function get(url, headers = {}, env = {}) {
-  await server.restart(env);
-  return server.app.inject({ url, headers });
-}
+const get = (url, headers = {}) => server.app.inject({ url, headers });
 
 test('/health answers', async () => {
   expect((await get('/health')).json()).toEqual({ status: 'ok' });
@@ -118,17 +115,23 @@ describe('who is answered', () => {
     expect((await get('/health', { host, origin: `http://${host}` })).statusCode).toBe(200);
   });
 
-  test.each([
+  const OUTSIDERS = [
     { host: 'plan.example.com' },
     { host: 'localhost.example.com' },
     { origin: 'https://example.com' },
     { origin: 'null' },
     { 'x-forwarded-for': '192.0.2.1' },
     { forwarded: 'for=192.0.2.1' },
-  ])('%o needs PUBLIC_URL', async (headers) => {
+  ];
+
+  test.each(OUTSIDERS)('%o needs PUBLIC_URL', async (headers) => {
     const refused = await get('/', headers);
     expect(refused.statusCode).toBe(403);
     expect(refused.json()).toEqual({ code: 'not_local', message: expect.stringContaining('PUBLIC_URL') });
-    expect((await get('/', headers, PUBLIC)).statusCode).toBe(200);
+  });
+
+  test('with PUBLIC_URL, everyone', async () => {
+    await server.restart(PUBLIC);
+    for (const headers of OUTSIDERS) expect((await get('/', headers)).statusCode).toBe(200);
   });
 });

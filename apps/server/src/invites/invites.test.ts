@@ -1,28 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { INVITE_LIMITS } from '@team-gantt/core/api/invites';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { DRIVERS } from '../testing/databases';
+import { MS_PER_DAY } from '@team-gantt/core/model/day';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { onEachDriver, outcomeOf } from '../testing/each-driver';
 import { exchange, freshAddress, must, newOwner, newTeam } from '../testing/teams';
-import { startTestServer } from '../testing/test-server';
 
-const DAY = 86_400_000;
-
-describe.each(DRIVERS)('on %s', (driver) => {
-  let server, owner, team, guest;
-  beforeAll(async () => {
-    server = await startTestServer({ driver });
-  });
-  afterAll(() => server.close());
+onEachDriver({}, (server) => {
+  let owner, team, guest;
   beforeEach(async () => {
     owner = await newOwner(server);
     team = await newTeam(owner);
     guest = await server.signIn(freshAddress('guest'));
   });
 
-  const outcome = async (sent) => {
-    const reply = await sent;
-    return reply.statusCode < 300 ? 'ok' : `${reply.statusCode} ${reply.json().code}`;
-  };
+  const outcome = (sent) => sent.then(outcomeOf);
   const act = (user, action, body = {}) => outcome(user.request('POST', `${team.path}/${action}`, body));
   const claim = (user, { secret }) => outcome(user.request('POST', '/me/invites', { secret }));
   const inbox = async (user) => (await must(user, 'GET', '/me/invites')).invites;
@@ -39,7 +30,7 @@ describe.each(DRIVERS)('on %s', (driver) => {
       ]);
       expect(await must(later, 'POST', '/sync', exchange())).toMatchObject({ pendingInvites: 1, projects: [] });
 
-      expect([await act(later, 'accept'), await act(later, 'accept')]).toEqual(['ok', 'ok']);
+      expect([await act(later, 'accept'), await act(later, 'accept')]).toEqual(['200', '200']);
       expect(await inbox(later)).toEqual([]);
       expect(await memberAt(email)).toMatchObject({ userId: later.id, name: 'later', status: 'accepted' });
       expect(await act(owner, 'invites', { email })).toBe('409 already_member');
@@ -85,7 +76,7 @@ describe.each(DRIVERS)('on %s', (driver) => {
         [invite, 'invited'],
       ]) {
         heard.length = 0;
-        expect(await step()).toBe('ok');
+        expect(await step()).toBe('200');
         expect(heard).toEqual(expect.arrayContaining([team.id, guest.id]));
         expect(await memberAt(guest.email)).toMatchObject({ status });
       }
@@ -122,7 +113,7 @@ describe.each(DRIVERS)('on %s', (driver) => {
       const sent = await Promise.all(
         teams.map(({ path }) => outcome(owner.request('POST', `${path}/invites`, { email }))),
       );
-      expect(sent.filter((each) => each !== 'ok')).toEqual(['429 too_many_invites', '429 too_many_invites']);
+      expect(sent.filter((each) => each !== '200')).toEqual(['429 too_many_invites', '429 too_many_invites']);
 
       const now = server.services.now();
       const addresses = (length) => Array.from({ length }, (_, n) => `n${n}@example.com`);
@@ -134,7 +125,7 @@ describe.each(DRIVERS)('on %s', (driver) => {
       await team.invite('last@example.com');
       expect(await act(owner, 'invites', { email: 'one-more@example.com' })).toBe('429 too_many_invites');
 
-      server.clock.offset += DAY;
+      server.clock.offset += MS_PER_DAY;
       const open = { project_id: team.id, role: 'member', status: 'invited', updated_at: now };
       await server.db
         .insertInto('memberships')
@@ -155,7 +146,7 @@ describe.each(DRIVERS)('on %s', (driver) => {
       expect(await must(owner, 'POST', '/me/invites', link)).toEqual({ projectId: team.id, status: 'accepted' });
       expect(await links()).toEqual([link.id]);
 
-      expect([await claim(guest, link), await claim(guest, link)]).toEqual(['ok', 'ok']);
+      expect([await claim(guest, link), await claim(guest, link)]).toEqual(['200', '200']);
       expect(await inbox(guest)).toMatchObject([{ projectId: team.id }]);
       expect(await links()).toEqual([]);
     });
@@ -164,7 +155,7 @@ describe.each(DRIVERS)('on %s', (driver) => {
       const link = await team.link();
       const rivals = await Promise.all([1, 2, 3, 4].map(() => server.signIn(freshAddress('rival'))));
       const outcomes = await Promise.all(rivals.map((rival) => claim(rival, link)));
-      expect(outcomes.sort()).toEqual([...Array(3).fill('404 link_invalid'), 'ok']);
+      expect(outcomes.sort()).toEqual(['200', ...Array(3).fill('404 link_invalid')]);
       expect((await team.pull()).project.members).toHaveLength(2);
     });
 
@@ -180,7 +171,7 @@ describe.each(DRIVERS)('on %s', (driver) => {
       const [revoked, old] = [await team.link(), await team.link()];
       await must(owner, 'DELETE', `${team.path}/invites/${revoked.id}`);
       expect(await claim(guest, revoked)).toBe('404 link_invalid');
-      server.clock.offset += 14 * DAY - 60_000;
+      server.clock.offset += 14 * MS_PER_DAY - 60_000;
       expect(await links()).toEqual([old.id]);
       server.clock.offset += 60_000;
       expect([await links(), await claim(guest, old)]).toEqual([[], '404 link_invalid']);

@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { NOTICE_KINDS } from '@team-gantt/core/api/notifications';
 import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { authenticate, startSession } from '../auth/sessions';
-import { unlock } from '../billing/entitlements';
 import { chat, say, startChat } from '../testing/chats';
 import { onEachDriver, outcomeOf } from '../testing/each-driver';
 import { startExpoPush } from '../testing/expo-push';
-import { exchange, freshAddress, must, newTeam } from '../testing/teams';
+import { exchange, must, newTeam, newUser } from '../testing/teams';
 import { registerDevice } from './devices';
 import { PUSH_DELAY_MS } from './queue';
 import { dropStaleNotices, FRESH_MS } from './take';
@@ -34,9 +33,8 @@ onEachDriver({}, (server) => {
 
   /** Olive owns the Kitchen, where Ann and Bob are members. All three have a browser that listens. */
   async function newPeople() {
-    const people = await Promise.all(['olive', 'ann', 'bob'].map((name) => server.signIn(freshAddress(name))));
+    const people = await Promise.all(['olive', 'ann', 'bob'].map((name) => newUser(server, name)));
     const [olive, ann, bob] = people;
-    for (const { id } of people) await unlock(server.db, id, 'pro');
     const team = await newTeam(olive);
     await team.admit(ann);
     await team.admit(bob);

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { DRIVERS } from '../testing/databases';
+import { expect, test } from 'vitest';
+import { onEachDriver, outcomeOf } from '../testing/each-driver';
 import { syncClient } from '../testing/sync-client';
-import { startTestServer } from '../testing/test-server';
 
 const task = (fields = {}) => ({
   id: randomUUID(),
@@ -12,13 +11,8 @@ const task = (fields = {}) => ({
   ...fields,
 });
 
-describe.each(DRIVERS)('the REST routes on %s', (driver) => {
-  let server, client;
-  beforeAll(async () => {
-    server = await startTestServer({ driver });
-    client = syncClient(server);
-  });
-  afterAll(() => server.close());
+onEachDriver({}, (server) => {
+  const client = syncClient(server);
 
   async function project(product = 'pro') {
     const [owner, id] = [await client.signUp(product), randomUUID()];
@@ -132,8 +126,8 @@ describe.each(DRIVERS)('the REST routes on %s', (driver) => {
       await outsider.request('GET', path),
       await outsider.request('GET', `/projects/${randomUUID()}/tasks`),
     ];
-    expect(replies.map((reply) => `${reply.statusCode} ${reply.json().code}`)).toEqual([
-      '200 undefined',
+    expect(replies.map(outcomeOf)).toEqual([
+      '200',
       ...Array(2).fill('403 forbidden'),
       ...Array(3).fill('403 not_member'),
     ]);

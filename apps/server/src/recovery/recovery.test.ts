@@ -8,12 +8,11 @@ import { memoryDevice } from '@team-gantt/core/testing/memory-store';
 import { visible, visibleComments } from '@team-gantt/core/testing/random-edits';
 import { sql } from 'kysely';
 import { afterEach, expect, test } from 'vitest';
-import { unlock } from '../billing/entitlements';
 import { chat, say, startChat } from '../testing/chats';
 import { onEachDriver, outcomeOf } from '../testing/each-driver';
 import { editAtRandom } from '../testing/simulation/edits';
 import { Random } from '../testing/simulation/random';
-import { exchange, freshAddress, must, newTeam } from '../testing/teams';
+import { exchange, must, newTeam, newUser } from '../testing/teams';
 import { beginEpoch } from './epoch';
 
 onEachDriver({}, (server) => {
@@ -36,12 +35,6 @@ onEachDriver({}, (server) => {
         await run(trx, 'set local session_replication_role = origin');
         await beginEpoch(trx, server.services.now());
       });
-  }
-
-  async function person(name) {
-    const user = await server.signIn(freshAddress(name));
-    await unlock(server.db, user.id, 'pro');
-    return user;
   }
 
   /** A real device, which talks to the server only within `sync`. */
@@ -95,7 +88,7 @@ onEachDriver({}, (server) => {
   }
 
   async function newCrew() {
-    const [ann, bob] = [await person('ann'), await person('bob')];
+    const [ann, bob] = [await newUser(server, 'ann'), await newUser(server, 'bob')];
     const team = await newTeam(ann);
     await must(ann, 'PUT', team.path, { name: 'House', membersCanEdit: true });
     const bobsSeat = await team.admit(bob);
@@ -168,7 +161,7 @@ onEachDriver({}, (server) => {
     const { ann, bob, team, bobsSeat } = await newCrew();
     const restore = await backUp();
     await must(ann, 'DELETE', `${team.path}/members/${bobsSeat}`);
-    const cy = await person('cy');
+    const cy = await newUser(server, 'cy');
     const shed = await newTeam(cy, 'Shed');
     await shed.admit(ann);
     await shed.addTask('Door', ann.id);
@@ -227,7 +220,7 @@ onEachDriver({}, (server) => {
 
   test('nothing comes back that was changed, is of this epoch or is offered by an outsider', async () => {
     const { ann, bob, team } = await newCrew();
-    const outsider = await person('outsider');
+    const outsider = await newUser(server, 'outsider');
     const restore = await backUp();
     await team.addTask('Roof');
     const { replica } = await deviceOf(bob);

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { unlock } from '../billing/entitlements';
-import { exchange, freshAddress, must, newOwner, newTeam } from './teams';
+import { exchange, must, newTeam, newUser } from './teams';
 import type { TestServer, TestUser } from './test-server';
 
 export const ROLES = ['outsider', 'invited', 'declined', 'left', 'member', 'owner'] as const;
@@ -13,10 +12,7 @@ export const SECRET_TITLE = 'Confidential';
 /** All have Pro, so that no refusal is only a matter of plans. */
 export async function newPeople(server: TestServer): Promise<People> {
   const people: Partial<People> = {};
-  for (const role of ROLES) {
-    const user = (people[role] = await server.signIn(freshAddress(role)));
-    await unlock(server.db, user.id, 'pro');
-  }
+  for (const role of ROLES) people[role] = await newUser(server, role);
   return people as People;
 }
 
@@ -60,8 +56,7 @@ export async function newScene(server: TestServer, { owner, invited, declined, l
 
 /** Someone with a project of their own, from which to try another project's ids. */
 export async function newNeighbour(server: TestServer) {
-  const user = await newOwner(server);
-  await unlock(server.db, user.id, 'pro');
+  const user = await newUser(server, 'owner');
   const team = await newTeam(user, 'Next door');
   return { user, team, task: await team.addTask('Own') };
 }

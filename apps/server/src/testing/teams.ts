@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { secretOf, type NewInviteLink } from '@team-gantt/core/api/invites';
 import type { Project, Task } from '@team-gantt/core/model/records';
+import type { Product } from '@team-gantt/core/rules/plans';
 import type { ProjectExchange } from '@team-gantt/core/sync/protocol';
 import { unlock } from '../billing/entitlements';
 import type { TestServer, TestUser } from './test-server';
@@ -14,12 +15,14 @@ export async function must<T>(user: TestUser, ...request: Parameters<TestUser['r
 
 export const freshAddress = (name: string) => `${name}@${randomUUID().slice(0, 8)}.example.com`;
 
-/** A new account with the Starter Pack. */
-export async function newOwner(server: TestServer): Promise<TestUser> {
-  const owner = await server.signIn(freshAddress('owner'));
-  await unlock(server.db, owner.id, 'starter');
-  return owner;
+/** A new account with that plan, or with null on the free one. */
+export async function newUser(server: TestServer, name: string, product: Product | null = 'pro'): Promise<TestUser> {
+  const user = await server.signIn(freshAddress(name));
+  if (product) await unlock(server.db, user.id, product);
+  return user;
 }
+
+export const newOwner = (server: TestServer) => newUser(server, 'owner', 'starter');
 
 /** A new project, with short ways to work its members. */
 export async function newTeam(owner: TestUser, name = 'Kitchen') {

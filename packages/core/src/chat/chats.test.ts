@@ -3,10 +3,9 @@ import { expect, it } from 'vitest';
 import { StorageError } from '../sync/key-value';
 import formatOne from '../testing/chat-format-1.json';
 import { memoryDevice } from '../testing/memory-store';
-import { nextId } from '../testing/projects';
 import { Chats } from './chats';
 
-const [ME, , , SITE] = [nextId(), nextId(), nextId(), nextId()];
+const [ME, SITE] = ['00000000-0000-7000-8000-000000000001', '00000000-0000-7000-8000-000000000004'];
 const newId = () => crypto.randomUUID();
 
 async function openTab(device) {

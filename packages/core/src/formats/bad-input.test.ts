@@ -88,11 +88,17 @@ const ICS = vcalendar(
   'BEGIN:VTIMEZONE\r\nTZID:Own\r\nBEGIN:STANDARD\r\nDTSTART:19701025T030000\r\nTZOFFSETFROM:+0200\r\nTZOFFSETTO:+0100',
   'RRULE:FREQ=YEARLY;BYMONTH=10;BYDAY=-1SU\r\nEND:STANDARD\r\nEND:VTIMEZONE',
   vevent('UID:a', 'DTSTART;TZID=Own:20270603T090000', 'DURATION:PT2H', 'RRULE:FREQ=WEEKLY;INTERVAL=2;COUNT=9'),
-  vevent('UID:a', 'RECURRENCE-ID;TZID=Own:20270617T090000', 'DTSTART:20270618T090000Z', 'DTEND:20270618T100000Z'),
+  vevent(
+    'UID:a',
+    'RECURRENCE-ID;RANGE=THISANDFUTURE;TZID=Own:20270617T090000',
+    'DTSTART:20270618T090000Z',
+    'DTEND:20270618T100000Z',
+  ),
   vevent('DTSTART;VALUE=DATE:20270101', 'RRULE:FREQ=MONTHLY;BYMONTHDAY=3;BYSETPOS=1;UNTIL=20280101', 'EXDATE:20270703'),
+  vevent('DTSTART:20270601', 'DTEND:20270603', 'RDATE;VALUE=PERIOD:20270701T080000Z/PT1H'),
 );
 
-fuzz('ics', 50, ICS, spoilText, async (text) => {
+fuzz('ics', 100, ICS, spoilText, async (text) => {
   if (typeof (await read(text)) === 'string') return false;
   for (const { firstDay, lastDay } of await eventsIn(text, '2027-06-01', '2027-07-31', 'Europe/Berlin'))
     expect(Number.isInteger(firstDay) && firstDay <= lastDay).toBe(true);

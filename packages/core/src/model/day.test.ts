@@ -41,7 +41,7 @@ it('knows the week', () => {
   ]);
 });
 
-it('calls a task overdue only after its last day, and allows a same-day handover', () => {
+it('calls a task overdue only after its last day', () => {
   const task = { startDate: 5, endDate: 10, progress: 50 };
   expect([9, 10, 11].map((today) => statusOf(task, today))).toEqual(['upcoming', 'dueToday', 'overdue']);
   expect(statusOf({ ...task, progress: 100 }, 11)).toBe('done');
