@@ -2,6 +2,16 @@ import { defineConfig } from '@playwright/test';
 import { SERVER_PORT } from './e2e/support/server-files.js';
 import { CHROMIUM_FLAGS, findChromium } from './scripts/lib/chromium.js';
 
+const DISABLED_FEATURES = [
+  // Chromium would load the address bar's two popups for every test, which costs about a second of CPU time.
+  'WebUIOmniboxPopup WebUIOmniboxAimPopup',
+  // The rest is Playwright's own list, which this flag replaces.
+  'AimEnabled AvoidCorsURLLoaderRestartOnRedirect AvoidUnnecessaryBeforeUnloadCheckSync DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable HttpsUpgrades LensOverlay MediaRouter NetworkTimeServiceQuerying OptimizationHints',
+  'PaintHolding PreconnectToSearch SuppressFullscreenFromUnfocusedView TcpPortRandomizationWin',
+  'ThirdPartyStoragePartitioning msEdgeUpdateLaunchServicesPreferredVersion msForceBrowserSignIn',
+].flatMap((line) => line.split(' '));
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -19,17 +29,18 @@ export default defineConfig({
     // Every test is a first visit, and would otherwise fill the offline cache. pwa.spec.ts allows them.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_FLAGS },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [...CHROMIUM_FLAGS, `--disable-features=${DISABLED_FEATURES.join()}`],
+    },
   },
   projects: [
-    // The service worker's tests are slow, and the same at any size.
     {
       name: 'phone',
-      grepInvert: /@any-size/,
-      testIgnore: 'pwa.spec.ts',
+      grepInvert: /@desktop/,
       use: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true },
     },
-    { name: 'desktop', use: { viewport: { width: 1440, height: 900 } } },
+    { name: 'desktop', grepInvert: /@phone/, use: { viewport: { width: 1440, height: 900 } } },
   ],
   webServer: {
     command: 'node e2e/support/serve.js',

@@ -1,4 +1,6 @@
 import { existsSync } from 'node:fs';
+import { addCalendars } from './support/calendars';
+import { chooseFiles } from './support/forms';
 import { centreOf, oneProject, openPlanner, plannerOn } from './support/planner';
 import { expect, test } from './support/test';
 
@@ -64,22 +66,17 @@ test('a real plan, a real calendar and holidays share one axis, and a drag outla
   );
   test.skip(!existsSync(plan), 'The sample files are not here.');
   const planner = plannerOn(page);
-  async function pick(button: string, file: string) {
-    const chooser = page.waitForEvent('filechooser');
-    await planner.button(button).click();
-    await (await chooser).setFiles(file);
-  }
   await page.goto('/');
   await planner.button('Skip').click();
   await planner.button('Import a plan').click();
-  await pick('Choose a file', plan);
+  await chooseFiles(planner.button('Choose a file'), plan);
   await page.getByRole('button', { name: /import$|^Import \d+ tasks/ }).click();
   await planner.button('Unlock Pro monthly').click();
   const bar = planner.bar('1차 디자인 시안');
   await expect(bar).toBeInViewport();
 
   await planner.button('Add calendar').click();
-  await pick('Add .ics file', calendar);
+  await addCalendars(page, calendar);
   await expect(page.getByRole('switch')).toBeVisible();
   await planner.button('Back').click();
   await expect(page.getByTestId('event').and(page.getByLabel(/Apr 10, 2020$/))).toBeInViewport();

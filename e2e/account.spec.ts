@@ -1,13 +1,9 @@
 import { codeFor, newAddress, signInByApi } from './support/accounts';
-import { button, createFirstProject, createTask, field } from './support/forms';
+import { button, createFirstProject, createTask, field, goTo, row, sheet } from './support/forms';
 import { oneProject, plannerOn } from './support/planner';
 import { seed } from './support/seed';
 import { enterCode, signIn } from './support/signed-in';
 import { expect, test } from './support/test';
-
-const sheet = (page, name: string) => page.getByRole('dialog', { name, exact: true });
-const row = (page, name: string) => page.getByRole('main').getByRole('button', { name: new RegExp(`^${name}`) });
-const goTo = (page, name: string) => page.getByRole('navigation').getByRole('button', { name }).click();
 
 /** Everything in the browser's databases, as text. */
 const storedText = (page) =>
@@ -32,7 +28,7 @@ async function withProject(page, email: string) {
   return signedIn;
 }
 
-test('a first sign-in by code takes the unlock and the local project to another device @any-size', async ({
+test('a first sign-in by code takes the unlock and the local project to another device @desktop', async ({
   page,
   newBrowser,
 }) => {
@@ -70,7 +66,7 @@ test('a first sign-in by code takes the unlock and the local project to another 
   await expect(other.locator('[data-testid^="bar-"][aria-label]')).toHaveCount(3);
 });
 
-test('a passkey made after a code signs in again, until it is removed @any-size', async ({ page }) => {
+test('a passkey made after a code signs in again, until it is removed @desktop', async ({ page }) => {
   const cdp = await page.context().newCDPSession(page);
   await cdp.send('WebAuthn.enable');
   await cdp.send('WebAuthn.addVirtualAuthenticator', {
@@ -112,7 +108,7 @@ test('a passkey made after a code signs in again, until it is removed @any-size'
   await expect(page.getByRole('main', { includeHidden: true })).toContainText(email);
 });
 
-test('signing out warns of unsent edits, and leaves nothing to the next account in any tab @any-size', async ({
+test('signing out warns of unsent edits, and leaves nothing to the next account in any tab @desktop', async ({
   page,
 }) => {
   const email = newAddress('ann');
@@ -152,7 +148,7 @@ test('signing out warns of unsent edits, and leaves nothing to the next account 
   await expect(tab.getByRole('main')).toContainText(next);
 });
 
-test('a revoked session asks for sign-in and keeps its queue, from another account too @any-size', async ({
+test('a revoked session asks for sign-in and keeps its queue, from another account too @desktop', async ({
   page,
   newBrowser,
 }) => {
@@ -180,7 +176,7 @@ test('a revoked session asks for sign-in and keeps its queue, from another accou
   await expect(plannerOn(other).bar('Queued')).toBeVisible();
 });
 
-test('deleting the account names its projects first @any-size', async ({ page }) => {
+test('deleting the account names its projects first @desktop', async ({ page }) => {
   const email = newAddress('ann');
   const { user } = await withProject(page, email);
   await goTo(page, 'My Page');
@@ -192,7 +188,7 @@ test('deleting the account names its projects first @any-size', async ({ page })
   expect((await signInByApi(page.request, email)).user.id).not.toBe(user.id);
 });
 
-test('with the server unreachable, sign-in says so and planning goes on @any-size', async ({ page }) => {
+test('with the server unreachable, sign-in says so and planning goes on @desktop', async ({ page }) => {
   await seed(page, oneProject({ title: 'Design' }));
   // At first even the sheet's own script is out of reach.
   await page.route(/\/(screens-.*|server)$/, (route) => route.abort());

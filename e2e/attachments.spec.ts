@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { button } from './support/forms';
+import { button, chooseFiles } from './support/forms';
 import { cameraPhoto, clearPng, lookAt } from './support/photos';
 import { plannerOn } from './support/planner';
 import { SERVER_FOLDER } from './support/server-files.js';
@@ -28,13 +28,7 @@ async function openComments(page) {
   return page.getByRole('textbox', { name: 'Write a comment' });
 }
 
-async function pick(page, files) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Attach a photo or file').click(),
-  ]);
-  await chooser.setFiles(files);
-}
+const pick = (page, files) => chooseFiles(button(page, 'Attach a photo or file'), files);
 
 /** A `DataTransfer` in the page that holds one file of that many letters. */
 const holding = (page, name, length) =>
@@ -47,7 +41,7 @@ const holding = (page, name, length) =>
     [name, length],
   );
 
-test('files attached offline survive restarts, and arrive upright, scaled and without their place @any-size', async ({
+test('files attached offline survive restarts, and arrive upright, scaled and without their place @desktop', async ({
   page,
   context,
   team,
@@ -92,7 +86,7 @@ test('files attached offline survive restarts, and arrive upright, scaled and wi
   expect([attachments[2].name, String(svg)]).toEqual([MARKUP, SVG]);
 });
 
-test('a failed upload offers Retry and is stored once, while a reader waits for it @any-size', async ({
+test('a failed upload offers Retry and is stored once, while a reader waits for it @desktop', async ({
   page,
   team,
 }) => {

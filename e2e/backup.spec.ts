@@ -2,15 +2,14 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 import { directChatId } from '../packages/core/src/chat/operations';
-import { button, field } from './support/forms';
+import { button, chooseFiles, field, row } from './support/forms';
 import { seed } from './support/seed';
 import { test } from './support/team';
 import { expect } from './support/test';
 
 const PASSPHRASE = 'correct horse';
 
-const row = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
-const sheetButton = (page, name) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+const sheetButton = (page, name) => button(page.getByRole('dialog'), name);
 
 async function download(page, label) {
   const [file] = await Promise.all([page.waitForEvent('download'), sheetButton(page, label).click()]);
@@ -27,8 +26,7 @@ async function backUp(page) {
 
 async function open(page, file, passphrase = PASSPHRASE) {
   await row(page, 'Restore a backup').click();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a file').click()]);
-  await chooser.setFiles({ ...file, mimeType: 'application/octet-stream' });
+  await chooseFiles(button(page, 'Choose a file'), { ...file, mimeType: 'application/octet-stream' });
   await field(page, 'Passphrase').fill(passphrase);
   await button(page, 'Open').click();
 }
@@ -62,7 +60,7 @@ test('10: three tasks are exported as a header and three rows', async ({ page })
   ]);
 });
 
-test('a plan is backed up, and restored after a reset @any-size', async ({ page }) => {
+test('a plan is backed up, and restored after a reset @desktop', async ({ page }) => {
   const csv = await exportLaunch(page);
   const backup = await backUp(page);
 
@@ -85,7 +83,7 @@ test('a plan is backed up, and restored after a reset @any-size', async ({ page 
   expect((await download(page, 'Export')).buffer).toEqual(csv.buffer);
 });
 
-test('comments, chats and files are exported, and return as copies that others cannot see @any-size', async ({
+test('comments, chats and files are exported, and return as copies that others cannot see @desktop', async ({
   team,
   request,
 }) => {

@@ -1,12 +1,8 @@
 import { truncate, writeFile } from 'node:fs/promises';
+import { addCalendars, calendar, event, icsFile } from './support/calendars';
 import { SAMPLE_PLAN } from './support/sample-plan';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
-
-const event = (uid, title, ...lines) => ['BEGIN:VEVENT', `UID:${uid}`, `SUMMARY:${title}`, ...lines, 'END:VEVENT'];
-const calendar = (...events) =>
-  ['BEGIN:VCALENDAR', 'X-WR-CALNAME:Home', ...events.flat(), 'END:VCALENDAR'].join('\r\n');
-const file = (name, text) => ({ name, mimeType: 'text/calendar', buffer: Buffer.from(text) });
 
 // Three in the morning in Berlin is the evening before in New York, where the tests run.
 const CHOIR = event(
@@ -16,23 +12,22 @@ const CHOIR = event(
   'DURATION:PT1H',
   'RRULE:FREQ=WEEKLY',
 );
-const HOME = file('home.ics', calendar(CHOIR));
-
-async function add(page, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add .ics file' }).click();
-  await (await chooser).setFiles(files);
-}
+const HOME = icsFile('home.ics', calendar(CHOIR));
 
 const homeSwitch = (page) => page.getByRole('switch', { name: 'Show Home' });
 
 test.beforeEach(async ({ page }) => {
   await page.clock.setFixedTime('2027-06-02T16:00:00Z');
   await seed(page, { projects: SAMPLE_PLAN });
-  await page.goto('/calendar-access');
 });
 
-test('the banner leads to adding a file, whose events show, outlast a reload and are never sent @any-size', async ({
+async function addHome(page) {
+  await page.goto('/calendar-access');
+  await addCalendars(page, HOME);
+  await expect(homeSwitch(page)).toBeVisible();
+}
+
+test('the banner leads to adding a file, whose events show, outlast a reload and are never sent @desktop', async ({
   page,
   context,
 }) => {
@@ -40,7 +35,7 @@ test('the banner leads to adding a file, whose events show, outlast a reload and
   context.on('request', (request) => requests.push(request));
   await page.goto('/');
   await page.getByRole('button', { name: 'Add calendar' }).click();
-  await add(page, HOME);
+  await addCalendars(page, HOME);
   await expect(homeSwitch(page)).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 
@@ -61,9 +56,8 @@ test('the banner leads to adding a file, whose events show, outlast a reload and
   await expect(chip).toBeHidden();
 });
 
-test('the month calendar marks days and jumps; the agenda lists a day and opens its task', async ({ page }) => {
-  await add(page, HOME);
-  await expect(homeSwitch(page)).toBeVisible();
+test('the month calendar marks days and jumps; the agenda lists a day and opens its task @phone', async ({ page }) => {
+  await addHome(page);
   await page.goto('/');
   await page.getByLabel('Zyxwv choir, Jun 2, 2027').click();
   const agenda = page.getByRole('dialog', { name: 'Wednesday, June 2, 2027' });
@@ -81,7 +75,7 @@ test('the month calendar marks days and jumps; the agenda lists a day and opens 
   await expect(page.getByLabel('Zyxwv choir, Jun 30, 2027')).toBeInViewport();
 });
 
-test('the banner stays dismissed @any-size', async ({ page }) => {
+test('the banner stays dismissed @desktop', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('status').filter({ hasText: 'No calendar is connected' }).getByLabel('Dismiss').click();
   await page.reload();
@@ -89,8 +83,8 @@ test('the banner stays dismissed @any-size', async ({ page }) => {
   await expect(page.getByText('No calendar is connected')).toBeHidden();
 });
 
-test('a calendar and its switch outlast a reload, and follow in another tab @any-size', async ({ page, context }) => {
-  await add(page, HOME);
+test('a calendar and its switch outlast a reload, and follow in another tab @desktop', async ({ page, context }) => {
+  await addHome(page);
   await expect(page.getByText('Added “Home”.')).toBeVisible();
 
   const other = await context.newPage();
@@ -106,29 +100,27 @@ test('a calendar and its switch outlast a reload, and follow in another tab @any
   await expect(homeSwitch(other)).toBeHidden();
 });
 
-test('a newer export replaces its calendar and names its bad events; a namesake is added beside it @any-size', async ({
+test('a newer export replaces its calendar and names its bad events; a namesake is added beside it @desktop', async ({
   page,
 }) => {
-  await add(page, HOME);
-  await expect(homeSwitch(page)).toBeVisible();
-  await add(page, file('home (1).ics', calendar(CHOIR, event('b', 'Picnic', 'DTSTART:20270231'))));
+  await addHome(page);
+  await addCalendars(page, icsFile('home (1).ics', calendar(CHOIR, event('b', 'Picnic', 'DTSTART:20270231'))));
   await expect(page.getByText(/Updated “Home”\. 1 event is left out.*Picnic/)).toBeVisible();
   await expect(homeSwitch(page)).toHaveCount(1);
 
-  await add(page, file('home.ics', calendar(event('c', 'Gym', 'DTSTART:20270603'))));
+  await addCalendars(page, icsFile('home.ics', calendar(event('c', 'Gym', 'DTSTART:20270603'))));
   await expect(homeSwitch(page)).toHaveCount(2);
 });
 
-test('broken and oversized files are refused with their cause, and change nothing @any-size', async ({
+test('broken and oversized files are refused with their cause, and change nothing @desktop', async ({
   page,
 }, testInfo) => {
-  await add(page, HOME);
-  await expect(homeSwitch(page)).toBeVisible();
+  await addHome(page);
 
-  await add(page, [
-    file('empty.ics', ''),
-    file('plan.ics', 'title,start'),
-    file('cut.ics', calendar(CHOIR).slice(0, -20)),
+  await addCalendars(page, [
+    icsFile('empty.ics', ''),
+    icsFile('plan.ics', 'title,start'),
+    icsFile('cut.ics', calendar(CHOIR).slice(0, -20)),
   ]);
   await expect(page.getByRole('main').getByRole('alert')).toHaveText([
     /empty\.ics is empty/,
@@ -139,7 +131,7 @@ test('broken and oversized files are refused with their cause, and change nothin
   const huge = testInfo.outputPath('huge.ics');
   await writeFile(huge, calendar(CHOIR));
   await truncate(huge, 100 * 1024 * 1024 + 1);
-  await add(page, huge);
+  await addCalendars(page, huge);
   await expect(page.getByText('huge.ics is over the limit of 100 MB')).toBeVisible();
 
   await page.reload();
@@ -147,13 +139,14 @@ test('broken and oversized files are refused with their cause, and change nothin
   await expect(page.getByText(/^home\.ics, added/)).toBeVisible();
 });
 
-test('a full store is reported, and the calendar is not shown as added @any-size', async ({ page }) => {
+test('a full store is reported, and the calendar is not shown as added @desktop', async ({ page }) => {
+  await page.goto('/calendar-access');
   await page.evaluate(() => {
     IDBObjectStore.prototype.put = () => {
       throw new DOMException('No room', 'QuotaExceededError');
     };
   });
-  await add(page, HOME);
+  await addCalendars(page, HOME);
   await expect(page.getByText(/home\.ics was not added, because this browser’s storage is full/)).toBeVisible();
   await expect(homeSwitch(page)).toBeHidden();
 });

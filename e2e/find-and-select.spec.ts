@@ -83,7 +83,7 @@ test('tasks of two projects are selected, moved and deleted, each undone in one 
   await expect.poll(planner.titles).toEqual(ALL);
 });
 
-test('a drag names a holiday, links join either end, and the critical path is marked @any-size', async ({ page }) => {
+test('a drag names a holiday, links join either end, and the critical path is marked @desktop', async ({ page }) => {
   const planner = await openPlanner(page, { projects });
   const hand = await planner.hand();
   await hand.press(await centreOf(planner.bar('Soup')));

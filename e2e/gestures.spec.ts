@@ -5,8 +5,8 @@ const task = (title, more = {}) => ({ title, start: '2027-06-01', end: '2027-06-
 const many = (count) => Array.from({ length: count }, (_, i) => task(`T${i}`));
 
 for (const device of ['mouse', 'touch', 'pen'] as const) {
-  test(`a ${device} drags a bar two columns, and cancelling writes nothing`, async ({ page }) => {
-    test.skip((device === 'touch') !== onPhone());
+  const tag = device === 'touch' ? '@phone' : '@desktop';
+  test(`a ${device} drags a bar two columns, and cancelling writes nothing`, { tag }, async ({ page }) => {
     const planner = await openPlanner(page, oneProject(task('A')));
     const hand = await planner.hand(device);
     await hand.drag(await centreOf(planner.bar('A')), 2 * planner.dayWidth);
@@ -36,7 +36,7 @@ test('an edge resizes its bar, down to one day', async ({ page }) => {
   await planner.expectDates('A', 'Jun 4', 'Jun 4');
 });
 
-test('a parent takes its tasks along, and one undo brings them back @any-size', async ({ page }) => {
+test('a parent takes its tasks along, and one undo brings them back @desktop', async ({ page }) => {
   const planner = await openPlanner(
     page,
     oneProject(task('P'), task('A', { parent: 'P' }), task('B', { parent: 'P', end: '2027-06-05' })),
@@ -113,7 +113,7 @@ test('dragging from the dot links two tasks, but never into a loop', async ({ pa
 test.describe('in Sydney', () => {
   test.use({ timezoneId: 'Australia/Sydney' });
 
-  test('pressing and releasing a bar never nudges it @any-size', async ({ page }) => {
+  test('pressing and releasing a bar never nudges it @desktop', async ({ page }) => {
     const planner = await openPlanner(
       page,
       oneProject(task('A', { start: '2026-11-09', end: '2026-11-11' })),
@@ -128,9 +128,7 @@ test.describe('in Sydney', () => {
   });
 });
 
-test.describe('by touch', () => {
-  test.skip(({ hasTouch }) => !hasTouch);
-
+test.describe('by touch @phone', () => {
   test('a swipe up from a bar scrolls, however it drifts', async ({ page }) => {
     const planner = await openPlanner(page, oneProject(...many(60)));
     await (await planner.hand()).drag(await centreOf(planner.bar('T8')), 50, -200);
@@ -181,9 +179,7 @@ test.describe('by touch', () => {
   });
 });
 
-test.describe('by mouse', () => {
-  test.skip(({ hasTouch }) => hasTouch);
-
+test.describe('by mouse @desktop', () => {
   test('dragging on an empty row draws a new task', async ({ page }) => {
     const planner = await openPlanner(page, oneProject(task('A')));
     const { x, y } = await centreOf(planner.bar('A'));

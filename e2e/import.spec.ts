@@ -1,5 +1,7 @@
 import { existsSync, truncateSync, writeFileSync } from 'node:fs';
 import { workbook } from '../packages/core/src/testing/workbooks';
+import { button, chooseFiles } from './support/forms';
+import { plannerOn } from './support/planner';
 import { expect, test } from './support/test';
 
 const SAMPLE = '../shared/samples/plans/ganttproject-ko.gan';
@@ -12,20 +14,10 @@ const KITCHEN = [
 ];
 
 const csv = (name, lines) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const sheetOf = (page) => page.getByRole('dialog', { name: /^Import/ });
-const barOf = (page, title) => page.getByTestId(/^bar-/).and(page.getByLabel(new RegExp(`^${title}`)));
+const barOf = (page, title) => plannerOn(page).bar(title);
 
-async function choose(page, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^(Choose a|Change) file$/ }).click();
-  await (await chooser).setFiles(file);
-}
-
-async function expectNothingImported(page) {
-  await button(sheetOf(page), 'Close').click();
-  await expect(button(page, 'Create your first project')).toBeVisible();
-}
+const choose = (page, file) => chooseFiles(page.getByRole('button', { name: /^(Choose a|Change) file$/ }), file);
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -33,7 +25,7 @@ test.beforeEach(async ({ page }) => {
   await button(page, 'Import a plan').click();
 });
 
-test('a plan that needs an unlock says so first, comes in whole, and goes with one undo', async ({ page }) => {
+test('a plan that needs an unlock says so first, comes in whole, and goes with one undo @phone', async ({ page }) => {
   const sheet = sheetOf(page);
   await choose(page, csv('Our kitchen.csv', KITCHEN));
   await expect(sheet.getByLabel('Project name')).toHaveValue('Our kitchen');
@@ -59,7 +51,7 @@ test('a plan that needs an unlock says so first, comes in whole, and goes with o
   await expect(button(page, 'Create your first project')).toBeVisible();
 });
 
-test('a column is reassigned and an ambiguous date is asked about @any-size', async ({ page }) => {
+test('a column is reassigned and an ambiguous date is asked about @desktop', async ({ page }) => {
   const sheet = sheetOf(page);
   await choose(page, csv('roof.csv', ['Task;Start;End;Revised', 'Roof;03/04/2027;05/04/2027;09/04/2027']));
   await expect(sheet.getByRole('radiogroup', { name: 'Which day is 03/04/2027?' })).toBeVisible();
@@ -77,7 +69,7 @@ test('a column is reassigned and an ambiguous date is asked about @any-size', as
   await expect(barOf(page, 'Roof')).toHaveAccessibleName(/Apr(il)? 3.*Apr(il)? 9/);
 });
 
-test('a file dropped on the Planner goes after the tasks of an existing project @any-size', async ({ page }) => {
+test('a file dropped on the Planner goes after the tasks of an existing project @desktop', async ({ page }) => {
   const sheet = sheetOf(page);
   await choose(page, csv('House.csv', ['title,start,end', 'Walls,2027-06-01,2027-06-04']));
   await button(sheet, 'Import 1 task').click();
@@ -102,7 +94,7 @@ test('a file dropped on the Planner goes after the tasks of an existing project 
   await expect(page.getByTestId(/^project-/)).toHaveCount(1);
 });
 
-test('a workbook’s sheet and a file’s encoding can be changed, and rows can be pasted @any-size', async ({ page }) => {
+test('a workbook’s sheet and a file’s encoding can be changed, and rows can be pasted @desktop', async ({ page }) => {
   const sheet = sheetOf(page);
   const pick = async (name, option) => {
     await sheet.getByRole('combobox', { name, exact: true }).click();
@@ -132,7 +124,7 @@ test('a workbook’s sheet and a file’s encoding can be changed, and rows can 
   await expect(page.getByTestId(/^project-/)).toContainText('Pasted plan');
 });
 
-test('a broken or oversized file gets its cause and changes nothing @any-size', async ({ page }, testInfo) => {
+test('a broken or oversized file gets its cause and changes nothing @desktop', async ({ page }, testInfo) => {
   const alert = sheetOf(page).getByRole('alert');
   const huge = testInfo.outputPath('huge.csv');
   writeFileSync(huge, '');
@@ -149,10 +141,11 @@ test('a broken or oversized file gets its cause and changes nothing @any-size', 
   await choose(page, csv('typo.csv', ['title,end', 'Roof,20226-06-03']));
   await expect(alert).toContainText('Row 2: “20226-06-03” falls outside the years 1970 to 2199.');
   await expect(button(sheetOf(page), 'Import')).toBeDisabled();
-  await expectNothingImported(page);
+  await button(sheetOf(page), 'Close').click();
+  await expect(button(page, 'Create your first project')).toBeVisible();
 });
 
-test('a real GanttProject file comes in whole @any-size', async ({ page }) => {
+test('a real GanttProject file comes in whole @desktop', async ({ page }) => {
   test.skip(!existsSync(SAMPLE), 'The sample files are not here.');
   await choose(page, SAMPLE);
   await expect(sheetOf(page)).toContainText('27 tasks · 22 nested · 18 links · 6 milestones');

@@ -7,7 +7,7 @@ async function press(page, ...keys) {
   for (const key of keys) await page.keyboard.press(key);
 }
 
-test('a plan is typed like a list, nested with Tab, and undone task by task', async ({ page }) => {
+test('a plan is typed like a list, nested with Tab, and undone task by task @phone', async ({ page }) => {
   const planner = await openPlanner(page, oneProject());
   await planner.press(planner.button('Type the first task'));
   await page.keyboard.type('Design\n');
@@ -24,7 +24,7 @@ test('a plan is typed like a list, nested with Tab, and undone task by task', as
   await expect.poll(planner.titles).toEqual(['Design']);
 });
 
-test('a title typed past the free limit waits behind the Paywall, and is added after unlocking @any-size', async ({
+test('a title typed past the free limit waits behind the Paywall, and is added after unlocking @desktop', async ({
   page,
 }) => {
   const planner = await openPlanner(page, { ...oneProject(task('A'), task('B')), tier: 'free' });
@@ -40,7 +40,7 @@ test('a title typed past the free limit waits behind the Paywall, and is added a
   await expect(page.getByRole('textbox')).toBeFocused();
 });
 
-test('leaving the field keeps what was typed, and the Enter that confirms an IME word adds nothing @any-size', async ({
+test('leaving the field keeps what was typed, and the Enter that confirms an IME word adds nothing @desktop', async ({
   page,
 }) => {
   const planner = await openPlanner(page, oneProject(task('A')));
@@ -52,7 +52,7 @@ test('leaving the field keeps what was typed, and the Enter that confirms an IME
   await expect.poll(planner.titles).toEqual(['A', '設計']);
 });
 
-test('a screen reader’s press on a bar opens a menu that moves, resizes and reorders it', async ({ page }) => {
+test('a screen reader’s press on a bar opens a menu that moves, resizes and reorders it @phone', async ({ page }) => {
   const planner = await openPlanner(page, oneProject({ title: 'A' }, { title: 'B', start: '2027-06-03' }));
   for (const [action, heard] of [
     ['Move a day later', 'Moved 1 day later.'],
@@ -74,9 +74,7 @@ test('a screen reader’s press on a bar opens a menu that moves, resizes and re
   await planner.expectDates('B', 'Jun 3', 'Jun 5');
 });
 
-test.describe('with a keyboard', () => {
-  test.skip(({ hasTouch }) => hasTouch);
-
+test.describe('with a keyboard @desktop', () => {
   test('bars move, resize, reorder, link and go', async ({ page }) => {
     const planner = await openPlanner(page, oneProject(task('A'), task('B')));
     await press(page, 'ArrowDown', 'ArrowDown', 'ArrowRight', 'ArrowRight', 'Shift+ArrowRight', 'Alt+ArrowLeft');

@@ -36,7 +36,7 @@ test.describe('in Arabic', () => {
     await planner.expectDays('Roof', '٥', '٧');
   });
 
-  test('edges, arrow keys, zoom and the slider run from the right @any-size', async ({ page }) => {
+  test('edges, arrow keys, zoom and the slider run from the right @desktop', async ({ page }) => {
     const planner = await open(page, ROOF, WALLS);
     const { x, y, width, height } = await planner.bar('Roof').boundingBox();
     expect((await centreOf(planner.bar('Walls!'))).x).toBeLessThan(x);

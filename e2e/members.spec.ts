@@ -64,7 +64,7 @@ test('8: a declined invite shows to the owner; invited again, the guest joins an
   await expect(person(page, email)).toContainText('Left');
 });
 
-test('someone joins by link, edits only their own task, and loses the project when removed @any-size', async ({
+test('someone joins by link, edits only their own task, and loses the project when removed @desktop', async ({
   page,
   guest,
 }) => {
@@ -130,7 +130,7 @@ test('someone joins by link, edits only their own task, and loses the project wh
   await expect(guest.getByRole('heading', { name: 'This link no longer works' })).toBeVisible();
 });
 
-test('sharing a local project leads through sign-in, the upload and the Paywall @any-size', async ({
+test('sharing a local project leads through sign-in, the upload and the Paywall @desktop', async ({
   page,
   context,
 }) => {

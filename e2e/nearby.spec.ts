@@ -1,5 +1,5 @@
 import { newAddress } from './support/accounts';
-import { button, field } from './support/forms';
+import { button, chooseFiles, field } from './support/forms';
 import { oneProject, openPlanner, plannerOn } from './support/planner';
 import { signIn } from './support/signed-in';
 import { addProject, test } from './support/team';
@@ -13,10 +13,7 @@ async function copyLink(page) {
   return page.evaluate(() => navigator.clipboard.readText());
 }
 
-test('a task goes to another browser by link and by file, once, until it expires @any-size', async ({
-  page,
-  guest,
-}) => {
+test('a task goes to another browser by link and by file, once, until it expires @desktop', async ({ page, guest }) => {
   const roof = { title: 'Roof 屋根', start: '2027-06-03', end: '2027-06-05', progress: 40 };
   const planner = await openPlanner(page, { ...oneProject(roof), tier: 'starter' });
   await planner.press(planner.bar(roof.title));
@@ -38,8 +35,7 @@ test('a task goes to another browser by link and by file, once, until it expires
   await field(guest, 'Link').fill(link.slice(0, -20));
   await button(guest, 'Open').click();
   await expect(guest.getByRole('alert')).toContainText('Part of this offer is missing');
-  const [chooser] = await Promise.all([guest.waitForEvent('filechooser'), button(guest, 'Open a file').click()]);
-  await chooser.setFiles(await download.path());
+  await chooseFiles(button(guest, 'Open a file'), await download.path());
   await button(guest, 'Accept').click();
   await expect(guest.getByText('You have accepted this task already.')).toBeVisible();
   await expect.poll(() => theirs.titles()).toEqual(['A', 'B', roof.title]);
@@ -49,7 +45,7 @@ test('a task goes to another browser by link and by file, once, until it expires
   await expect(guest.getByRole('heading', { name: 'The offer has expired' })).toBeVisible();
 });
 
-test('a free account takes a task on the server too, and an invite from Members @any-size', async ({ page, guest }) => {
+test('a free account takes a task on the server too, and an invite from Members @desktop', async ({ page, guest }) => {
   const [owner, receiver] = await Promise.all([
     signIn(page, newAddress('Olive'), { tier: 'starter' }),
     signIn(guest, newAddress('Gus'), { tier: 'free' }),

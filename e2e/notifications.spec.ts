@@ -29,7 +29,7 @@ const pressLast = (page) => page.evaluate(() => window.shown.at(-1).dispatchEven
 const registered = (page) =>
   page.waitForResponse((reply) => reply.url().endsWith('/me/notifications') && reply.request().postDataJSON().kinds[0]);
 
-test('team news shows once across tabs, opens its task, and spares the thread in view @any-size', async ({
+test('team news shows once across tabs, opens its task, and spares the thread in view @desktop', async ({
   team,
   page,
   context,
@@ -63,7 +63,7 @@ test('team news shows once across tabs, opens its task, and spares the thread in
   await expect.poll(async () => (await shownIn(page, second)).slice(1)).toEqual(['Roof | ben: Decided']);
 });
 
-test('the icon counts what is due, and a reminder comes at its hour @any-size', async ({ page, context }) => {
+test('the icon counts what is due, and a reminder comes at its hour @desktop', async ({ page, context }) => {
   await standInForSystem(context);
   await page.clock.install({ time: new Date('2027-06-02T08:00:00-04:00') });
   const tasks = ['Tile', 'Wire'].map((title) => ({ title, start: '2027-06-02' }));

@@ -7,7 +7,7 @@ test.beforeEach(async ({ page }) => {
   await button(page, 'Upgrade').click();
 });
 
-test('the Paywall compares the plans, charges nothing, and an unlock lasts @any-size', async ({ page }) => {
+test('the Paywall compares the plans, charges nothing, and an unlock lasts @desktop', async ({ page }) => {
   const paywall = page.getByRole('dialog', { name: 'Upgrade' });
   await expect(paywall).toContainText('There is no charge');
   await expect(paywall.getByRole('row', { name: 'Tasks 2 Unlimited Unlimited' })).toBeVisible();
@@ -27,7 +27,7 @@ test('the Paywall compares the plans, charges nothing, and an unlock lasts @any-
   await expect(button(page, 'Upgrade')).toHaveCount(0);
 });
 
-test('a purchase that cannot be stored says so and unlocks nothing @any-size', async ({ page }) => {
+test('a purchase that cannot be stored says so and unlocks nothing @desktop', async ({ page }) => {
   await page.evaluate(() => {
     IDBObjectStore.prototype.put = () => {
       throw new DOMException('The disk is full.', 'QuotaExceededError');

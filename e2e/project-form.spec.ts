@@ -1,16 +1,19 @@
-import { arrive, button, createFirstProject, createTask, field, save, startNew } from './support/forms';
+import { button, field, save, startNew } from './support/forms';
+import { openPlanner } from './support/planner';
+import { seed } from './support/seed';
 import { expect, test } from './support/test';
 
 const region = (page) => page.getByRole('combobox', { name: 'Holiday region' });
+
+const openKitchen = (page, ...tasks) => openPlanner(page, { projects: [{ name: 'Kitchen', tasks }], tier: 'free' });
 
 const openProject = (page) => button(page, 'Edit project Kitchen').click();
 
 test.use({ locale: 'en-GB' });
 
-test.beforeEach(({ page }) => arrive(page));
-
-test('a project needs a name of 1 to 80 characters, and keeps its color and region @any-size', async ({ page }) => {
-  await expect(button(page, 'Create your first project')).toBeVisible();
+test('a project needs a name of 1 to 80 characters, and keeps its color and region @desktop', async ({ page }) => {
+  await seed(page, { tier: 'free' });
+  await page.goto('/');
   await button(page, 'Create your first project').click();
   await expect(region(page)).toHaveText('United Kingdom');
   await field(page, 'Name').press('Enter');
@@ -38,10 +41,8 @@ test('a project needs a name of 1 to 80 characters, and keeps its color and regi
   await expect(region(page)).toHaveText('None');
 });
 
-test('deleting a project asks first, and names its tasks @any-size', async ({ page }) => {
-  await createFirstProject(page, 'Kitchen');
-  await createTask(page, 'Plaster');
-  await createTask(page, 'Paint');
+test('deleting a project asks first, and names its tasks @desktop', async ({ page }) => {
+  await openKitchen(page, { title: 'Plaster' }, { title: 'Paint' });
   await openProject(page);
   await button(page, 'Delete').click();
   const question = page.getByRole('alertdialog', { name: 'Delete “Kitchen”?' });
@@ -54,10 +55,10 @@ test('deleting a project asks first, and names its tasks @any-size', async ({ pa
   await expect(button(page, 'Create your first project')).toBeVisible();
 });
 
-test('a second project goes on after the unlock, and a new task can then choose its project @any-size', async ({
+test('a second project goes on after the unlock, and a new task can then choose its project @desktop', async ({
   page,
 }) => {
-  await createFirstProject(page, 'Kitchen');
+  await openKitchen(page);
   await startNew(page, 'New project');
   await expect(page.getByText('The Free plan has room for 1 project.')).toBeVisible();
   await button(page, 'Unlock Starter Pack').click();

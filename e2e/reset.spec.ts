@@ -1,17 +1,17 @@
 import { newAddress } from './support/accounts';
-import { button, createFirstProject, createTask } from './support/forms';
+import { addCalendars, calendar, event, icsFile } from './support/calendars';
+import { button, createFirstProject, createTask, goTo } from './support/forms';
 import { oneProject, openPlanner } from './support/planner';
 import { seed } from './support/seed';
 import { signIn } from './support/signed-in';
 import { expect, test } from './support/test';
 
-const myPage = (page) => page.getByRole('navigation').getByRole('button', { name: 'My Page' }).click();
 const theme = (page) => page.evaluate(() => getComputedStyle(document.documentElement).backgroundColor);
 const DARK = 'rgb(20, 22, 27)';
 
 test('11: a reset erases plans, calendars, the plan and settings, and shows the tour', async ({ page }) => {
   await openPlanner(page, oneProject({ title: 'A', start: '2027-06-01', end: '2027-06-03' }));
-  await myPage(page);
+  await goTo(page, 'My Page');
   await page.getByRole('button', { name: 'Theme' }).click();
   await page.getByRole('option', { name: 'Dark' }).click();
   await expect.poll(() => theme(page)).toBe(DARK);
@@ -24,11 +24,7 @@ test('11: a reset erases plans, calendars, the plan and settings, and shows the 
   await bare.close();
 
   await page.getByRole('button', { name: 'Calendar access' }).click();
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Add/ }).click();
-  const ics =
-    'BEGIN:VCALENDAR\nBEGIN:VEVENT\nUID:1\nDTSTART;VALUE=DATE:20270602\nSUMMARY:Dentist\nEND:VEVENT\nEND:VCALENDAR';
-  await (await chooser).setFiles({ name: 'Home.ics', mimeType: 'text/calendar', buffer: Buffer.from(ics) });
+  await addCalendars(page, icsFile('home.ics', calendar(event('1', 'Dentist', 'DTSTART;VALUE=DATE:20270602'))));
   await expect(page.getByText('Home', { exact: true })).toBeVisible();
   await button(page, 'Back').click();
 
@@ -41,14 +37,14 @@ test('11: a reset erases plans, calendars, the plan and settings, and shows the 
   await button(page, 'Skip').click();
   await expect(button(page, 'Create your first project')).toBeVisible();
   expect(await theme(page)).not.toBe(DARK);
-  await myPage(page);
+  await goTo(page, 'My Page');
   await expect(page.getByText('1 project and 2 tasks')).toBeVisible();
   await page.getByRole('button', { name: 'Calendar access' }).click();
   await expect(page.getByRole('button', { name: /^Add/ })).toBeVisible();
   await expect(page.getByText('Home', { exact: true })).toHaveCount(0);
 });
 
-test('a reset right after the start still takes the last run’s badge off @any-size', async ({ page }) => {
+test('a reset right after the start still takes the last run’s badge off @desktop', async ({ page }) => {
   let badge = 3;
   await page.exposeFunction('showBadge', (count) => (badge = count));
   await page.addInitScript(() => (navigator.setAppBadge = (count) => window.showBadge(count)));
@@ -66,7 +62,7 @@ test('a reset right after the start still takes the last run’s badge off @any-
   expect(await restarted).toBe(0);
 });
 
-test('a reset reaches every tab, and a reply that comes after it writes nothing @any-size', async ({
+test('a reset reaches every tab, and a reply that comes after it writes nothing @desktop', async ({
   page,
   context,
 }) => {
@@ -89,7 +85,7 @@ test('a reset reaches every tab, and a reply that comes after it writes nothing 
   // A tab behind another draws once a second, and each click waits for two frames.
   await page.bringToFront();
   await createTask(page, 'Unsent');
-  await myPage(page);
+  await goTo(page, 'My Page');
   await button(page, 'Reset app').click();
   await expect(page.getByRole('dialog')).toContainText('1 edit has not reached the server.');
   reachable = true;

@@ -9,7 +9,7 @@ const CHAIN = oneProject(
   { title: 'Tell', start: '2027-06-03', after: ['Draw'], progress: 100 },
 );
 
-test('a later end offers to shift what follows, by each link’s type and lag @any-size', async ({ page }) => {
+test('a later end offers to shift what follows, by each link’s type and lag @desktop', async ({ page }) => {
   const planner = await openPlanner(page, CHAIN);
   await planner.press(planner.bar('Build'));
   await expect(page.getByRole('dialog').getByText('Critical', { exact: true })).toBeVisible();
@@ -38,7 +38,7 @@ test('a later end offers to shift what follows, by each link’s type and lag @a
   await planner.expectDates('Draw', 'Jun 1', 'Jun 7');
 });
 
-test('a project gets a working week, is archived, brought back and copied from a new start @any-size', async ({
+test('a project gets a working week, is archived, brought back and copied from a new start @desktop', async ({
   page,
 }) => {
   const planner = await openPlanner(page, CHAIN);
@@ -62,7 +62,7 @@ test('a project gets a working week, is archived, brought back and copied from a
   await expect(planner.bar('Draw').and(page.getByLabel('Jun 10, 2027 to Jun 14'))).toBeAttached();
 });
 
-test('the chart prints as the pages promised, in place of the app @any-size', async ({ page }) => {
+test('the chart prints as the pages promised, in place of the app @desktop', async ({ page }) => {
   const rows = Array.from({ length: 30 }, (_, i) => ({
     title: `設計 <b>${i}</b>`,
     start: '2027-06-03',

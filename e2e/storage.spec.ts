@@ -3,7 +3,7 @@ import { expect, test } from './support/test';
 
 const PLAN = oneProject({ title: 'A', start: '2027-06-01', end: '2027-06-03' });
 
-test('two tabs see each other’s edits @any-size', async ({ page, context }) => {
+test('two tabs see each other’s edits @desktop', async ({ page, context }) => {
   const first = await openPlanner(page, PLAN);
   const other = await context.newPage();
   await other.goto('/');
@@ -17,7 +17,7 @@ test('two tabs see each other’s edits @any-size', async ({ page, context }) =>
   await second.expectDates('A', 'Jun 2', 'Jun 4');
 });
 
-test('a full store is reported until the edit has been saved @any-size', async ({ page }) => {
+test('a full store is reported until the edit has been saved @desktop', async ({ page }) => {
   const planner = await openPlanner(page, PLAN);
   await page.evaluate(() => {
     const { put } = Object.getOwnPropertyDescriptors(IDBObjectStore.prototype);
@@ -37,7 +37,7 @@ test('a full store is reported until the edit has been saved @any-size', async (
   await planner.expectDates('A', 'Jun 2', 'Jun 4');
 });
 
-test('a store that cannot be opened is reported, not shown as empty @any-size', async ({ page }) => {
+test('a store that cannot be opened is reported, not shown as empty @desktop', async ({ page }) => {
   await openPlanner(page, PLAN);
   await page.addInitScript(() => {
     indexedDB.open = () => {
@@ -50,7 +50,7 @@ test('a store that cannot be opened is reported, not shown as empty @any-size', 
   await expect(page.getByText('Step 1 of 6')).toHaveCount(0);
 });
 
-test('a part of the app that cannot be fetched says so, and loses nothing @any-size', async ({ page }) => {
+test('a part of the app that cannot be fetched says so, and loses nothing @desktop', async ({ page }) => {
   await page.route('**/TaskPanel-*', (route) => route.abort());
   const planner = await openPlanner(page, PLAN);
   await planner.press(planner.bar('A'));

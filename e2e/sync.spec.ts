@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addCalendars, calendar, event, icsFile } from './support/calendars';
 import { field } from './support/forms';
 import { centreOf } from './support/planner';
 import { test } from './support/team';
@@ -36,7 +37,7 @@ test('9: a title edited offline reaches the other member once back online', asyn
   await expect(ada.button('Synced')).toBeVisible();
 });
 
-test.describe('by mouse', { tag: '@any-size' }, () => {
+test.describe('by mouse @desktop', () => {
   test('another member’s edits disturb neither a drag nor a half-typed form', async ({ team }) => {
     const { ada, ben, roof, putTasks, serverTasks } = await atHouse(team);
     const hand = await ben.hand();
@@ -99,21 +100,9 @@ test.describe('by mouse', { tag: '@any-size' }, () => {
       sent.push(`${request.url()} ${JSON.stringify(request.headers())} ${request.postData()}`),
     );
     ada.page.on('websocket', (socket) => socket.on('framesent', ({ payload }) => sent.push(`frame ${payload}`)));
-    const lines = [
-      'BEGIN:VCALENDAR',
-      'BEGIN:VEVENT',
-      'UID:zyxwv',
-      'SUMMARY:Zyxwv clinic',
-      'DTSTART;VALUE=DATE:20270603',
-      'END:VEVENT',
-      'END:VCALENDAR',
-    ];
     await ada.page.goto('/calendar-access');
-    const chooser = ada.page.waitForEvent('filechooser');
-    await ada.button('Add .ics file').click();
-    await (
-      await chooser
-    ).setFiles({ name: 'zyxwv.ics', mimeType: 'text/calendar', buffer: Buffer.from(lines.join('\r\n')) });
+    const clinic = event('zyxwv', 'Zyxwv clinic', 'DTSTART;VALUE=DATE:20270603');
+    await addCalendars(ada.page, icsFile('zyxwv.ics', calendar(clinic)));
     await expect(ada.page.getByRole('switch')).toBeVisible();
     await ada.page.goto('/');
     await expect(ada.page.getByLabel(/^Zyxwv clinic/)).toBeVisible();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { field } from './support/forms';
+import { chooseFiles, field, row } from './support/forms';
 import { test } from './support/team';
 import { expect } from './support/test';
 
@@ -29,7 +29,7 @@ test('7: with the Starter Pack a comment posts, and attaching opens the Paywall'
   await expect(page.getByRole('button', { name: 'Restore purchases' })).toBeVisible();
 });
 
-test('three people chat, with a photo @any-size', async ({ team, context }) => {
+test('three people chat, with a photo @desktop', async ({ team, context }) => {
   const [ada, ben, cy] = (await team({ Ada: 'pro', Ben: 'pro', Cy: 'free' })).people;
   await Promise.all([ada, ben, cy].map(({ page }) => page.goto('/chats')));
   await ada.button('New chat').click();
@@ -45,9 +45,7 @@ test('three people chat, with a photo @any-size', async ({ team, context }) => {
   await expect(cy.page.getByText('Writing in chats needs Pro.')).toBeVisible();
   await expect(box(cy)).toHaveCount(0);
 
-  const chooser = ben.page.waitForEvent('filechooser');
-  await ben.page.getByRole('button', { name: /^Attach/ }).click();
-  await (await chooser).setFiles(PHOTO);
+  await chooseFiles(row(ben.page, 'Attach'), PHOTO);
   await say(ben, 'The wall');
   for (const person of [ada, cy])
     await expect
@@ -78,7 +76,7 @@ test('three people chat, with a photo @any-size', async ({ team, context }) => {
   await expect(ada.page.getByText('House · 2 members')).toBeVisible();
 });
 
-test('a long thread pages back, keeps its draft, and leaves an input method its Enter @any-size', async ({
+test('a long thread pages back, keeps its draft, and leaves an input method its Enter @desktop', async ({
   team,
   page,
 }) => {

@@ -1,20 +1,12 @@
-import { arrive, button, createFirstProject, createTask, field, save } from './support/forms';
+import { button, field, save } from './support/forms';
+import { centreOf, oneProject, openPlanner, plannerOn } from './support/planner';
 import { expect, test } from './support/test';
 
-const bar = (page, title) => page.getByTestId(/^bar-/).and(page.getByLabel(title));
+const bar = (page, title) => plannerOn(page).bar(title);
 
 const day = (page, name) => page.getByRole('dialog').getByRole('button', { name });
 
-async function centreOf(locator) {
-  await expect(locator).toBeVisible();
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2, width };
-}
-
-async function open(page, title) {
-  const { x, y } = await centreOf(bar(page, title));
-  await page.mouse.click(x, y);
-}
+const open = (page, title) => plannerOn(page).press(bar(page, title));
 
 async function expectDates(page, start, end) {
   await expect(field(page, 'Start')).toHaveValue(start);
@@ -27,14 +19,12 @@ async function dependOn(page, title) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await arrive(page);
-  await createFirstProject(page, 'Kitchen');
-  await createTask(page, 'Plaster');
-  await createTask(page, 'Paint');
+  const tasks = ['Plaster', 'Paint'].map((title) => ({ title, start: '2027-06-02', end: '2027-06-04' }));
+  await openPlanner(page, { ...oneProject(...tasks), tier: 'free' });
   await open(page, 'Paint');
 });
 
-test('a year typed key by key is one edit, and a bad date is refused beside its field @any-size', async ({ page }) => {
+test('a year typed key by key is one edit, and a bad date is refused beside its field @desktop', async ({ page }) => {
   await field(page, 'End').fill('6/5/20226');
   await button(page, 'Save').click();
   await expect(field(page, 'End')).toHaveAccessibleDescription('Dates must be between 1970 and 2199.');
@@ -63,7 +53,7 @@ for (const timezoneId of ['Asia/Shanghai', 'America/Los_Angeles']) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
-    test('a picked day is saved as that day @any-size', async ({ page }) => {
+    test('a picked day is saved as that day @desktop', async ({ page }) => {
       await button(page, 'Choose the first day').click();
       await day(page, 'Tuesday, June 1, 2027').click();
       await save(page);
@@ -73,7 +63,7 @@ for (const timezoneId of ['Asia/Shanghai', 'America/Los_Angeles']) {
   });
 }
 
-test('the calendar and the slider work by keyboard, and a start past the end takes it along @any-size', async ({
+test('the calendar and the slider work by keyboard, and a start past the end takes it along @desktop', async ({
   page,
 }) => {
   await button(page, 'Choose the first day').click();
@@ -95,7 +85,7 @@ test('the calendar and the slider work by keyboard, and a start past the end tak
   await expect(field(page, 'Percent done')).toHaveValue('55');
 });
 
-test('a dependency that makes a loop is refused as it is picked @any-size', async ({ page }) => {
+test('a dependency that makes a loop is refused as it is picked @desktop', async ({ page }) => {
   await dependOn(page, 'Plaster');
   await save(page);
   await open(page, 'Plaster');
@@ -112,7 +102,7 @@ test('a dependency that makes a loop is refused as it is picked @any-size', asyn
   await expect(button(page, 'Remove Paint')).toBeVisible();
 });
 
-test('asking for a parent opens the Paywall above the form, and then goes on @any-size', async ({ page }) => {
+test('asking for a parent opens the Paywall above the form, and then goes on @desktop', async ({ page }) => {
   await field(page, 'Percent done').fill('60');
   await page.getByRole('combobox', { name: 'Parent task' }).click();
   await expect(page.getByText('Parent tasks and subtasks come with Pro.')).toBeVisible();
@@ -138,7 +128,7 @@ test('typed text is not lost without a question', async ({ page }) => {
   await expect(field(page, 'Title')).toHaveValue('Paint');
 });
 
-test("the Enter that confirms an input method's word saves nothing, and the next one saves @any-size", async ({
+test("the Enter that confirms an input method's word saves nothing, and the next one saves @desktop", async ({
   page,
 }) => {
   const title = field(page, 'Title');
@@ -152,7 +142,7 @@ test("the Enter that confirms an input method's word saves nothing, and the next
   await expect(bar(page, '設計')).toHaveCount(1);
 });
 
-test('untouched fields follow another tab, and Save does not write over them @any-size', async ({ page }) => {
+test('untouched fields follow another tab, and Save does not write over them @desktop', async ({ page }) => {
   await field(page, 'Title').fill('Paint twice');
   const other = await page.context().newPage();
   await other.goto('/');
@@ -166,14 +156,10 @@ test('untouched fields follow another tab, and Save does not write over them @an
   await expect(field(page, 'Percent done')).toHaveValue('80');
 });
 
-test('beside the panel the chart stays live', async ({ page, isMobile }) => {
-  test.skip(isMobile);
+test('beside the panel the chart stays live @desktop', async ({ page }) => {
   await field(page, 'Title').fill('Paint twice');
-  const { x, y, width } = await centreOf(bar(page, 'Paint'));
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x + (width * 2) / 3, y, { steps: 4 });
-  await page.mouse.up();
+  const planner = plannerOn(page);
+  await (await planner.hand()).drag(await centreOf(bar(page, 'Paint')), 2 * planner.dayWidth);
   await expectDates(page, '06/04/2027', '06/06/2027');
   await expect(field(page, 'Title')).toHaveValue('Paint twice');
 
@@ -182,22 +168,21 @@ test('beside the panel the chart stays live', async ({ page, isMobile }) => {
   await expect(field(page, 'Title')).toHaveValue('Plaster');
 });
 
-test('Delete asks nothing, and can be undone @any-size', async ({ page }) => {
+test('Delete asks nothing, and can be undone @desktop', async ({ page }) => {
   await button(page, 'Delete').click();
   await expect(bar(page, 'Paint')).toHaveCount(0);
   await button(page, 'Undo').first().click();
   await expect(bar(page, 'Paint')).toBeVisible();
 });
 
-test('a tap outside the sheet closes it without pressing what lies behind', async ({ page, hasTouch }) => {
-  test.skip(!hasTouch);
+test('a tap outside the sheet closes it without pressing what lies behind @phone', async ({ page }) => {
   await expect(field(page, 'Title')).toBeVisible();
-  const behind = await centreOf(button(page, 'More'));
-  await page.touchscreen.tap(behind.x, behind.y);
+  // The sheet leaves only the top of the toolbar in view.
+  const { x, y, width } = await button(page, 'More').boundingBox();
+  await page.touchscreen.tap(x + width / 2, y + 4);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
-  const { x, y } = await centreOf(bar(page, 'Plaster'));
-  await page.touchscreen.tap(x, y);
+  await open(page, 'Plaster');
   await field(page, 'Percent done').fill('10');
   await expect(field(page, 'Title')).toHaveValue('Plaster');
 });

@@ -2,7 +2,7 @@ import { centreOf, oneProject, onPhone, openPlanner } from './support/planner';
 import { SAMPLE_PLAN } from './support/sample-plan';
 import { expect, test } from './support/test';
 
-test('the Planner shows each kind of badge @any-size', async ({ page }) => {
+test('the Planner shows each kind of badge @desktop', async ({ page }) => {
   const planner = await openPlanner(page, { projects: SAMPLE_PLAN });
   for (const [title, badge] of [
     ['Strip out old units', 'Done'],
@@ -27,7 +27,7 @@ test('a project collapses to one bar that spans its tasks, and stays collapsed',
   await expect(page.getByTestId(`bar-${id}`)).toHaveCSS('width', `${24 * planner.dayWidth}px`);
 });
 
-test('the narrowest phone cuts neither the month nor a badge at its edge @any-size', async ({ page }) => {
+test('the narrowest phone cuts neither the month nor a badge at its edge @desktop', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openPlanner(page, oneProject({ title: 'Handover', start: '2027-09-06' }), '2027-09-02T16:00:00Z');
   for (const text of ['Sep 2027', 'Handover', '4 days left']) {
@@ -81,7 +81,7 @@ test('a row whose bar is out of view points to it', async ({ page }) => {
   }
 });
 
-test('each project is shaded for its own region @any-size', async ({ page }) => {
+test('each project is shaded for its own region @desktop', async ({ page }) => {
   const projects = [
     { name: 'London', holidayRegion: 'GB-ENG', tasks: [{ title: 'A' }] },
     { name: 'Tokyo', holidayRegion: 'JP', tasks: [{ title: 'B' }] },
@@ -98,7 +98,7 @@ test('each project is shaded for its own region @any-size', async ({ page }) => 
   await expect.poll(async () => [await shaded('A'), await shaded('B')]).toEqual([true, false]);
 });
 
-test('a task of a century draws no more than a task of a week @any-size', async ({ page }) => {
+test('a task of a century draws no more than a task of a week @desktop', async ({ page }) => {
   const count = async (task) => {
     const planner = await openPlanner(page, oneProject({ title: 'A', ...task }));
     expect((await planner.bar('A').boundingBox()).width).toBeLessThan(5000);
@@ -129,7 +129,7 @@ test('the last of many rows can be reached, with few of them drawn', async ({ pa
   expect((await planner.titles()).length).toBeLessThan(50);
 });
 
-test('a task turns overdue at midnight, with no input @any-size', async ({ page }) => {
+test('a task turns overdue at midnight, with no input @desktop', async ({ page }) => {
   await page.clock.install();
   const planner = await openPlanner(
     page,
@@ -149,7 +149,7 @@ for (const [timezoneId, start, end, now, firstCell] of [
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
-    test('a clock change leaves five days five columns, each once @any-size', async ({ page }) => {
+    test('a clock change leaves five days five columns, each once @desktop', async ({ page }) => {
       const planner = await openPlanner(page, oneProject({ title: 'A', start, end }), now);
       const { x, width } = await planner.bar('A').boundingBox();
       expect(width).toBe(5 * planner.dayWidth);
@@ -165,7 +165,7 @@ for (const [timezoneId, start, end, now, firstCell] of [
 test.describe('in Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 
-  test('a drag of one column is one day @any-size', async ({ page }) => {
+  test('a drag of one column is one day @desktop', async ({ page }) => {
     const planner = await openPlanner(page, oneProject({ title: 'A', start: '2026-07-16' }), '2026-07-17T05:00:00Z');
     await expect(page.getByText('Due today')).toBeVisible();
     await (await planner.hand()).drag(await centreOf(planner.bar('A')), planner.dayWidth);
@@ -183,7 +183,7 @@ for (const [locale, week] of [
   test.describe(locale, () => {
     test.use({ locale });
 
-    test('weeks start on the region’s day @any-size', async ({ page }) => {
+    test('weeks start on the region’s day @desktop', async ({ page }) => {
       const planner = await openPlanner(page, oneProject({ title: 'A' }));
       await page.keyboard.press('2');
       await expect(planner.timeline.getByLabel(/\b1 June 2027|June 1, 2027/)).toHaveCount(0);

@@ -1,14 +1,19 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const button = (scope: Page | Locator, name: string) => scope.getByRole('button', { name, exact: true });
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
-/** A first visit on June 2, 2027, past the tour. */
-export async function arrive(page: Page) {
-  await page.clock.setFixedTime(new Date('2027-06-02T16:00Z'));
-  await page.goto('/');
-  await button(page, 'Skip').click();
+export const sheet = (page: Page, name: string) => page.getByRole('dialog', { name, exact: true });
+
+/** A button whose name may go on with a value or a note. */
+export const row = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) });
+
+export const goTo = (page: Page, name: string) => page.getByRole('navigation').getByRole('button', { name }).click();
+
+export async function chooseFiles(opener: Locator, files) {
+  const [chooser] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
+  await chooser.setFiles(files);
 }
 
 export async function save(page: Page) {

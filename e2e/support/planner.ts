@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { button } from './forms';
 import { seed } from './seed';
 import { expect, test } from './test';
 
@@ -67,7 +68,7 @@ export function plannerOn(page: Page) {
     dayWidth: onPhone() ? 40 : 34,
     rowHeight: onPhone() ? 44 : 36,
     hand: (device: Device = onPhone() ? 'touch' : 'mouse') => handOf(page, device),
-    button: (name: string) => page.getByRole('button', { name, exact: true }),
+    button: (name: string) => button(page, name),
 
     /** Clicks or taps the middle of it, even where something else is drawn on top. */
     async press(locator: Locator) {
@@ -75,7 +76,7 @@ export function plannerOn(page: Page) {
       await (onPhone() ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
     },
     async choose(menu: string, item: string) {
-      await page.getByRole('button', { name: menu, exact: true }).click();
+      await button(page, menu).click();
       await page.locator('[role^=menuitem]').filter({ hasText: item }).click();
     },
     expectDates: (title: string, start: string, end: string) =>

@@ -1,11 +1,11 @@
 /** What can be seen without an account. */
 import { readFileSync } from 'node:fs';
+import { calendar, event } from '../support/calendars';
 import { SAMPLE_PLAN } from '../support/sample-plan';
 import { seed } from '../support/seed';
 import type { Walker } from './walker';
 
-const CALENDAR =
-  'BEGIN:VCALENDAR\nBEGIN:VEVENT\nUID:1\nDTSTART;VALUE=DATE:20270602\nSUMMARY:Dentist\nEND:VEVENT\nEND:VCALENDAR';
+const CALENDAR = calendar(event('1', 'Dentist', 'DTSTART;VALUE=DATE:20270602'));
 const PLAN = 'Task;Start;End;Revised\nRoof;03/04/2027;05/04/2027;09/04/2027\nWalls;04/04/2027;06/04/2027;';
 
 async function start({ page }: Walker, path: string, tier: 'free' | 'pro' = 'pro') {
