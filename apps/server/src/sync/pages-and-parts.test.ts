@@ -1,24 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { MS_PER_DAY } from '@team-gantt/core/model/day';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { DRIVERS } from '../testing/databases';
+import { describe, expect, test } from 'vitest';
+import { onEachDriver } from '../testing/each-driver';
 import { newTask, syncClient } from '../testing/sync-client';
-import { startTestServer } from '../testing/test-server';
 import { PARTS_TEXT } from './parts';
 import { pull } from './pull';
 import { dropStale } from './upkeep';
 
 const HOUR = 3600_000;
 
-describe.each(DRIVERS)('sync on %s', (driver) => {
-  let server, client;
-  let time = Date.UTC(2027, 0, 1);
-  beforeAll(async () => {
-    server = await startTestServer({ driver, now: () => time });
-    client = syncClient(server);
-  });
-  afterAll(() => server.close());
+let time = Date.UTC(2027, 0, 1);
+
+onEachDriver({ now: () => time }, (server) => {
+  const client = syncClient(server);
 
   describe('pulling', () => {
     test('pages add up to the project as of the last one, whatever is written meanwhile', async () => {

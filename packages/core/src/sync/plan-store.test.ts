@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { memoryDevice } from '../testing/memory-store';
-import { day, nextId } from '../testing/projects';
+import { addProject, day, nextId, openReplica } from '../testing/projects';
 import { visible } from '../testing/random-edits';
 import formatOne from '../testing/store-format-1.json';
 import { Replica } from './replica';
@@ -20,4 +20,18 @@ it('opens a store of format 1 whole, with its unsent edits', async () => {
   expect(replica.notSent.map(({ operation }) => operation.about.task)).toEqual(['Refused']);
   // That release ignored comments, so they are pulled from the start.
   expect(replica.streams[house.id].cursor).toMatchObject({ epoch: 'first', seq: 0 });
+});
+
+it('keeps the log short while commits stream in with no idle moment', async () => {
+  const device = memoryDevice();
+  const replica = await openReplica(device.open());
+  const tasks = Array.from({ length: 1900 }, (_, i) => ({ title: `T${i}` }));
+  for (let count = 0; count < 7; count++) {
+    addProject(replica, { name: `P${count}`, tasks });
+    await replica.saved();
+    expect((await device.open().keys('log/')).length).toBeLessThan(6);
+  }
+  const restarted = await openReplica(device.open());
+  await restarted.loadAll();
+  expect(restarted.state.projects().map(({ id }) => restarted.state.tree(id).taskCount)).toEqual(Array(7).fill(1900));
 });

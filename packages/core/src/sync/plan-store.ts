@@ -30,6 +30,8 @@ const NOT_SENT = `${ACCOUNT}not-sent/`;
 const STREAM = `${ACCOUNT}stream/`;
 /** A commit with more rows or text than this goes straight into the chunks, so that the log stays quick to read. */
 const LARGE = { rows: 2000, text: 1_000_000 };
+/** So does one that brings the log past this many rows, as a first sync does without an idle moment. */
+const FULL_LOG = 10_000;
 
 export interface Head {
   format: number;
@@ -110,6 +112,9 @@ function foldBookkeeping({ version, commit }: Logged, entries: Map<string, strin
 }
 
 export class PlanStore {
+  /** By this tab, since it last folded the log. */
+  private loggedRows = 0;
+
   constructor(
     private readonly store: KeyValueStore,
     private readonly newId: () => string,
@@ -168,7 +173,9 @@ export class PlanStore {
       generation: head.generation || this.newId(),
       version: head.version + 1,
     };
-    const json = commit.erased || countRows(commit.rows) > LARGE.rows ? null : JSON.stringify(commit);
+    const rows = countRows(commit.rows);
+    this.loggedRows += rows;
+    const json = commit.erased || rows > LARGE.rows || this.loggedRows > FULL_LOG ? null : JSON.stringify(commit);
     if (json === null || json.length > LARGE.text) return this.foldInto(head, next, commit);
     return this.swap(head, next, new Map([[logKey(next.version), json]]));
   }
@@ -179,6 +186,7 @@ export class PlanStore {
   }
 
   private async foldInto(head: Head, next: Head, newest: Commit | null): Promise<Head | null> {
+    this.loggedRows = 0;
     const stored = await this.store.read([LOG, COUNTS]);
     const counts = countsIn(stored);
     const log = logIn(stored);

@@ -1,12 +1,11 @@
-import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
+import { formatPercent } from '@/i18n/digits';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 import type { Progress } from './job';
 
 export function ProgressBar({ label, percent }: Progress) {
-  const { i18n } = useLingui();
   const styles = useStyles();
   return (
     <View style={styles.status}>
@@ -16,7 +15,7 @@ export function ProgressBar({ label, percent }: Progress) {
         </Text>
         {percent !== null && (
           <Text variant="label" tone="muted">
-            {i18n.number(percent / 100, { style: 'percent' })}
+            {formatPercent(percent)}
           </Text>
         )}
       </View>

@@ -4,7 +4,7 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { showPanel } from '@/data/panel';
-import { useReplica } from '@/data/replica';
+import { takesNewTasks, useReplica } from '@/data/replica';
 import { Button } from '@/ui/Button';
 import { MenuTrigger } from '@/ui/Menu';
 import { makeStyles, useTheme } from '@/ui/theme';
@@ -13,14 +13,13 @@ import { Touchable } from '@/ui/Touchable';
 import type { Chart } from './chart';
 import { keyHint } from './input/keys';
 import { newProject, newTask } from './new-items';
-import { takesTasks } from './rights';
 
 /** In the toolbar, or `floating` over the chart on phones. */
 export function AddButton({ chart, floating }: { chart: Chart; floating?: boolean }) {
   const { t } = useLingui();
   const styles = useStyles();
   const { color } = useTheme();
-  const nowhere = useReplica((state) => !state.projects().some(takesTasks));
+  const nowhere = useReplica((state) => !state.projects().some(takesNewTasks));
   const items = [
     {
       label: t`New task`,

@@ -3,9 +3,8 @@ import { FREE_LIMITS } from '@team-gantt/core/rules/plans';
 import { countedProjects, freeRoom } from '@team-gantt/core/rules/room';
 import { showPanel } from '@/data/panel';
 import { requirePlan } from '@/data/plan';
-import { replica } from '@/data/replica';
+import { replica, takesNewTasks } from '@/data/replica';
 import type { Chart } from './chart';
-import { takesTasks } from './rights';
 
 // Both ask for the plan before the form is filled in. The mutation checks it again on saving.
 
@@ -22,7 +21,7 @@ export async function newProject(): Promise<void> {
 export async function newTask({ scene, selectedRow, viewport }: Chart): Promise<void> {
   const rows = [selectedRow, scene.rowAt(Math.floor(viewport.position.row))];
   const inView = rows.flatMap((row) => row?.section.project ?? []);
-  const project = [...inView, ...replica.state.projects()].find(takesTasks);
+  const project = [...inView, ...replica.state.projects()].find(takesNewTasks);
   if (!project) return newProject();
   const atLimit = isOwner(project, replica.userId) && freeRoom(replica.state, project) <= 0;
   if (!atLimit || (await requirePlan('moreTasks'))) await showPanel({ kind: 'newTask', projectId: project.id });

@@ -1,17 +1,13 @@
-import type { Project } from '@team-gantt/core/model/records';
 import { canEditAll, canEditTask } from '@team-gantt/core/rules/access';
 import { flatten } from '@team-gantt/core/state/nodes';
-import { replica } from '@/data/replica';
+import { replica, takesNewTasks } from '@/data/replica';
 import type { Row } from './scene/scene';
 import type { Section } from './scene/section';
 
 /** Whether the user may link, assign, reorder and delete the project's tasks. */
 export const mayArrange = ({ project }: Section): boolean => canEditAll(project, replica.userId);
 
-export const takesTasks = (project: Project): boolean =>
-  canEditAll(project, replica.userId) && !project.received && !project.archived;
-
-export const mayAdd = (section: Section): boolean => section.heading === 'project' && takesTasks(section.project);
+export const mayAdd = (section: Section): boolean => section.heading === 'project' && takesNewTasks(section.project);
 
 /** Grouped by person, the rows show neither the tasks' nesting nor their neighbours. */
 export const mayReorder = (section: Section): boolean => mayArrange(section) && !section.person;

@@ -1,17 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { takeBackButton } from '@/ui/back-button';
 
 /** While the Planner is in front, Android's back button does this instead of leaving it. */
 export function useBackButton(leave: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        leave();
-        return true;
-      });
-      return () => listener.remove();
-    }, [leave]),
-  );
+  useFocusEffect(useCallback(() => takeBackButton(leave), [leave]));
 }

@@ -5,6 +5,7 @@ import { assign } from './assignees';
 
 const MEMBERS = [
   { userId: 'mia', name: 'Mia Müller', email: 'mia@example.com' },
+  { userId: 'ivan', name: 'Иван Петров', email: 'ivan@example.com' },
   { userId: 'taro', name: '山田 太郎', email: 'taro@example.com' },
   { userId: 'jo1', name: 'Jo', email: 'jo1@example.com' },
   { userId: 'jo2', name: 'Jo', email: 'jo2@example.com' },
@@ -23,6 +24,7 @@ it.each([
   ['Mia@Example.com', 'mia'],
   ['M. <mia@example.com>', 'mia'],
   ['山田太郎', 'taro'],
+  ['Петров, Иван', 'ivan'],
   ['Jo|jo2@example.com', 'jo2'],
   ['|jo1@example.com', 'jo1'],
   ['-', null],

@@ -13,12 +13,15 @@ export interface Assignment {
   warnings: PlanWarning[];
 }
 
+/** Han, kana and Hangul, in which a name is often written without its space. */
+const UNSPACED = /^[\u3040-\u9fff\uac00-\ud7a3]/;
+
 /** "Doe, Jane" is Jane Doe, and 山田 太郎 is 山田太郎. */
 function keyOf(text: string): string {
   const folded = fold(text);
   if (folded.includes('@')) return folded;
   const words = folded.split(/[\s,]+/);
-  return (/[a-z]/.test(folded) ? words.sort() : words).join('');
+  return (UNSPACED.test(folded) ? words : words.sort()).join('');
 }
 
 /** A name that two members share is nobody's. */
