@@ -30,7 +30,11 @@ export function Screen({ title, onBack, children }: ScreenProps) {
           {title}
         </Text>
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={styles.fill}
+      >
         <View style={[styles.column, styles.body, { paddingBottom: insets.bottom + 32 }]}>{children}</View>
       </ScrollView>
     </View>
@@ -43,5 +47,7 @@ const useStyles = makeStyles(({ color }) => ({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 4 },
   back: { marginStart: -10 },
   title: { flex: 1 },
-  body: { paddingTop: 12, gap: 28 },
+  // So that an empty state stands in the middle.
+  fill: { flexGrow: 1 },
+  body: { flexGrow: 1, paddingTop: 12, gap: 28 },
 }));

@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { titleOf, type Offer } from '@team-gantt/core/nearby/offer';
 import { View } from 'react-native';
 import { originOf } from '@/data/app-links';
-import { formatDay } from '@/i18n/dates';
 import { formatPercent } from '@/i18n/digits';
+import { spanLabel } from '@/i18n/span';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
@@ -18,9 +18,8 @@ export function OfferSummary({ offer, descriptionLines }: { offer: Offer; descri
       const server = originOf(offer.invite.url) ?? '';
       return t`An invite to a project on ${server}`;
     }
-    const { startDate, endDate, progress } = offer.task;
-    const [start, end] = [formatDay(startDate, 'medium'), formatDay(endDate, 'medium')];
-    const dates = startDate === endDate ? start : t`${start} to ${end}`;
+    const { progress } = offer.task;
+    const dates = spanLabel(offer.task);
     return progress > 0 ? `${dates} · ${formatPercent(progress)}` : dates;
   }
 

@@ -2,8 +2,8 @@ import { plural, t } from '@lingui/core/macro';
 import type { ArgsOf } from '@team-gantt/core/mutations/run';
 import type { NotSent, Operation } from '@team-gantt/core/sync/commit';
 import { describeRefusal } from '@/data/refusals';
-import { formatDay } from '@/i18n/dates';
 import { formatPercent } from '@/i18n/digits';
+import { spanLabel } from '@/i18n/span';
 
 export const describeReason = ({ refusal }: NotSent): string =>
   refusal.code === 'not_member' ? t`You are no longer a member of this project.` : describeRefusal(refusal);
@@ -34,8 +34,7 @@ export function contentOf(operation: Operation): string {
   const lines = written.map(({ title, startDate, endDate, progress, description }) =>
     [
       title,
-      startDate !== undefined && formatDay(startDate, 'medium'),
-      endDate !== undefined && formatDay(endDate, 'medium'),
+      startDate !== undefined && endDate !== undefined && spanLabel({ startDate, endDate }),
       progress !== undefined && formatPercent(progress),
       description,
     ]

@@ -5,6 +5,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import { useState } from 'react';
 import { localNetwork } from '@/platform/nearby';
 import { Banner } from '@/ui/Banner';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/ui/EmptyState';
 import { goBack } from '@/ui/go-back';
 import { Screen } from '@/ui/Screen';
@@ -43,7 +44,11 @@ export function NearbyScreen() {
   const fragment = useLocalSearchParams<{ '#'?: string }>()['#'];
   return (
     <Screen title={t`Nearby`} onBack={() => goBack('/')}>
-      <Ways key={fragment} fragment={fragment} />
+      <View style={styles.ways}>
+        <Ways key={fragment} fragment={fragment} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ ways: { gap: 28 } });

@@ -33,6 +33,9 @@ export function GroupSheet({
   const [picked, setPicked] = useState<string[]>([]);
   const [problem, setProblem] = useState<string | null>(null);
   const [leaving, setLeaving] = useState(false);
+  const members = memberIds
+    .map((userId) => ({ userId, title: nameIn(project, userId) }))
+    .sort((a, b) => a.title.localeCompare(b.title));
   const others = peopleIn(project, memberIds);
 
   async function save() {
@@ -67,12 +70,8 @@ export function GroupSheet({
           onSubmitEditing={save}
         />
         <ListSection title={t`Members`}>
-          {memberIds.map((userId) => (
-            <ListRow
-              key={userId}
-              title={nameIn(project, userId)}
-              leading={<Avatar name={nameIn(project, userId)} size={32} />}
-            />
+          {members.map(({ userId, title }) => (
+            <ListRow key={userId} title={title} leading={<Avatar name={title} size={32} />} />
           ))}
         </ListSection>
         {others.length > 0 && (
