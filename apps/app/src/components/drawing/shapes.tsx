@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import type { Icon } from '@/ui/icon';
 import { Mirror } from '@/ui/Mirror';
 import { Text, type Tone } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
@@ -76,6 +77,20 @@ export function Pill({ at, fill, ...words }: WordsProps & { at: At; fill: string
   );
 }
 
+/** A floating note that ends at `x`, and is as wide as its words are in any language. */
+export function Note({ x, y, icon: Glyph, children }: { x: number; y: number; icon: Icon; children: string }) {
+  const { color } = useTheme();
+  const place = { end: STAGE.width - x, top: y };
+  return (
+    <View
+      style={[styles.box, styles.card, styles.note, place, { backgroundColor: color.raised, borderColor: color.line }]}
+    >
+      <Glyph size={13} color={color.accent} />
+      <Words bold>{children}</Words>
+    </View>
+  );
+}
+
 /** A task's bar. `hue` is a six-digit hex colour, and `done` a share from 0 to 1. */
 export function Bar(props: { at: At; hue: string; done?: number; title?: string; style?: ViewStyle }) {
   const { at, hue, done = 0, title, style } = props;
@@ -123,6 +138,7 @@ const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none', userSelect: 'none' },
   box: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   card: { borderWidth: 1, overflow: 'hidden', boxShadow: SHADOW.floating },
+  note: { height: 30, flexDirection: 'row', gap: 6, paddingHorizontal: 14, borderRadius: 15 },
   fromStart: { alignItems: 'flex-start' },
   padded: { paddingHorizontal: 4 },
   bar: { borderWidth: 1, overflow: 'hidden' },

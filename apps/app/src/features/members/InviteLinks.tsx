@@ -72,7 +72,14 @@ export function InviteLinks({ project: { id: projectId, name, members } }: { pro
         icon={Radar}
         title={t`Someone nearby`}
         subtitle={t`Hands a new link to their device.`}
-        trailing={<Button label={t`Send nearby`} busy={busy === 'offer'} onPress={() => run('offer', offer)} />}
+        trailing={
+          <Button
+            label={t`Send`}
+            aria-label={t`Send nearby`}
+            busy={busy === 'offer'}
+            onPress={() => run('offer', offer)}
+          />
+        }
       />
       {listed.data?.links.map(({ id, createdAt, expiresAt }) => {
         const created = formatDateTime(createdAt);

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { Bar, Box, Caption, Card, Stroke, Words } from '@/components/drawing/shapes';
+import { Bar, Box, Caption, Card, Note, Stroke } from '@/components/drawing/shapes';
 import { useTheme } from '@/ui/theme';
 import { SHADOW } from '@/ui/tokens';
 
@@ -39,10 +39,7 @@ export function SharingPicture() {
       <Member x={20} y={14} hue={project.green} joined />
       <Member x={256} y={24} hue={project.purple} joined />
       <Member x={52} y={164} hue={project.amber} />
-      <Card at={[190, 166, 110, 32]} radius={16} style={{ flexDirection: 'row', gap: 6 }}>
-        <UserPlus size={13} color={color.accent} />
-        <Words bold>{t`Invite sent`}</Words>
-      </Card>
+      <Note x={300} y={166} icon={UserPlus}>{t`Invite sent`}</Note>
     </>
   );
 }

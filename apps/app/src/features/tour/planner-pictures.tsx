@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
-import { arrowPath, Bar, Box, Caption, Card, Pill, Stroke, Words, type At } from '@/components/drawing/shapes';
+import { arrowPath, Bar, Box, Caption, Card, Note, Pill, Stroke, type At } from '@/components/drawing/shapes';
 import { column, Week } from '@/components/drawing/Week';
 import { ChevronForward } from '@/ui/arrows';
 import { useTheme } from '@/ui/theme';
@@ -49,10 +49,7 @@ export function CalendarPicture() {
       <Box at={[16, 105, 288, 1]} fill={color.line} />
       <Bar at={[26, 118, 116, 22]} hue={project.blue} done={0.6} title={t`Build`} />
       <Bar at={[114, 150, 124, 22]} hue={project.green} title={t`Photo shoot`} />
-      <Card at={[222, 180, 92, 30]} radius={15} style={{ flexDirection: 'row', gap: 5 }}>
-        <Lock size={12} color={color.accent} />
-        <Words bold>{t`Only you`}</Words>
-      </Card>
+      <Note x={314} y={180} icon={Lock}>{t`Only you`}</Note>
     </Week>
   );
 }
