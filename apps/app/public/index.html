@@ -52,6 +52,11 @@
       * {
         scrollbar-width: thin;
       }
+      /* Otherwise a line may end in the middle of a word. */
+      html:lang(ja) {
+        line-break: strict;
+        word-break: auto-phrase;
+      }
       dialog::backdrop {
         background: none;
       }
@@ -59,6 +64,14 @@
       :where(:focus-visible) {
         outline: 2px solid var(--accent);
         outline-offset: -2px;
+      }
+      /* The timeline's columns would cover parts of its ring, so its selected row shows the focus. */
+      [aria-activedescendant]:focus-visible {
+        outline: 0;
+      }
+      [aria-activedescendant]:focus-visible [aria-current] {
+        outline: 3px solid color-mix(in srgb, var(--accent) 35%, transparent);
+        outline-offset: 3px;
       }
     </style>
   </head>
