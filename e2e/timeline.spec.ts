@@ -27,13 +27,19 @@ test('a project collapses to one bar that spans its tasks, and stays collapsed',
   await expect(page.getByTestId(`bar-${id}`)).toHaveCSS('width', `${24 * planner.dayWidth}px`);
 });
 
-test('the narrowest phone cuts neither the month nor a badge at its edge @desktop', async ({ page }) => {
+test('the narrowest phone cuts neither the month nor a badge, and keeps its place when turned @desktop', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openPlanner(page, oneProject({ title: 'Handover', start: '2027-09-06' }), '2027-09-02T16:00:00Z');
   for (const text of ['Sep 2027', 'Handover', '4 days left']) {
     await expect(page.getByText(text)).toBeInViewport({ ratio: 1 });
     expect(await page.getByText(text).evaluate((each) => each.scrollWidth - each.clientWidth)).toBe(0);
   }
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await expect(page.getByText('4 days left')).toBeInViewport();
 });
 
 test('a tapped date, a day of the month calendar and Today each move the chart', async ({ page }) => {

@@ -71,12 +71,15 @@ export function captionsOf(canvas: Canvas, row: TaskRow, dates: Dates, screen: S
   // On a phone, or with a note, a badge changes sides to stay on screen. It never runs under the row's own marks.
   const end = bar.right + BAR_MARGIN + (captions.title === 'after' ? titleWidth : 0) + badge;
   if (end <= free.right) return captions;
-  const before = Math.min(BEFORE_WIDTH, badge + (captions.title === 'before' ? titleWidth + TITLE_INSET : 0));
-  if (bar.left - BAR_MARGIN - before >= free.left) return { ...captions, badge: 'before' };
+  const title = captions.title === 'before' ? titleWidth + TITLE_INSET : 0;
+  const leavesTitleRoom = badge + Math.min(title, BEFORE_WIDTH / 2) <= BEFORE_WIDTH;
+  if (leavesTitleRoom && bar.left - BAR_MARGIN - Math.min(BEFORE_WIDTH, badge + title) >= free.left)
+    return { ...captions, badge: 'before' };
   const isEmptyBar = captions.title === 'after' && node.children.length === 0 && !isMilestone(node);
   if (isEmptyBar && Math.min(bar.right, free.right) - Math.max(bar.left, free.left) >= badge + TITLE_INSET)
     return { ...captions, badge: 'inside' };
-  return trailing > 0 ? { ...captions, badge: 'none' } : captions;
+  // A sliver of it would say nothing.
+  return trailing > 0 || end - free.right > badge / 4 ? { ...captions, badge: 'none' } : captions;
 }
 
 /** What of the row's captions stays at the screen's edges, if any does. */
