@@ -2,16 +2,6 @@ import { defineConfig } from '@playwright/test';
 import { SERVER_PORT } from './e2e/support/server-files.js';
 import { CHROMIUM_FLAGS, findChromium } from './scripts/lib/chromium.js';
 
-const DISABLED_FEATURES = [
-  // Chromium would load the address bar's two popups for every test, which costs about a second of CPU time.
-  'WebUIOmniboxPopup WebUIOmniboxAimPopup',
-  // The rest is Playwright's own list, which this flag replaces.
-  'AimEnabled AvoidCorsURLLoaderRestartOnRedirect AvoidUnnecessaryBeforeUnloadCheckSync DestroyProfileOnBrowserClose',
-  'HttpsFirstBalancedModeAutoEnable HttpsUpgrades LensOverlay MediaRouter NetworkTimeServiceQuerying OptimizationHints',
-  'PaintHolding PreconnectToSearch SuppressFullscreenFromUnfocusedView TcpPortRandomizationWin',
-  'ThirdPartyStoragePartitioning msEdgeUpdateLaunchServicesPreferredVersion msForceBrowserSignIn',
-].flatMap((line) => line.split(' '));
-
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -31,7 +21,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: [...CHROMIUM_FLAGS, `--disable-features=${DISABLED_FEATURES.join()}`],
+      args: CHROMIUM_FLAGS,
     },
   },
   projects: [

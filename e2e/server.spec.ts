@@ -3,7 +3,7 @@ import { expect, test } from './support/test';
 test('the first visit draws the app from compressed files on this server @desktop', async ({ page, baseURL }) => {
   const origins = new Set();
   page.on('request', (request) => origins.add(new URL(request.url()).origin));
-  const entry = page.waitForResponse(/\/entry-\w+\.js$/);
+  const entry = page.waitForResponse(/\/entry-0-\w+\.js$/);
   await page.goto('/');
 
   await expect(page).toHaveTitle(/Team Gantt/);

@@ -5,6 +5,16 @@ import { canInstallFromDebian, installFromDebian } from './debian.js';
 import { onPath } from './files.js';
 import { Failure, runTool } from './run.js';
 
+const DISABLED_FEATURES = [
+  // Chromium would load the address bar's two popups for every context, which costs about a second of CPU time.
+  'WebUIOmniboxPopup WebUIOmniboxAimPopup',
+  // The rest is Playwright's own list, which this flag replaces.
+  'AimEnabled AvoidCorsURLLoaderRestartOnRedirect AvoidUnnecessaryBeforeUnloadCheckSync DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable HttpsUpgrades LensOverlay MediaRouter NetworkTimeServiceQuerying OptimizationHints',
+  'PaintHolding PreconnectToSearch SuppressFullscreenFromUnfocusedView TcpPortRandomizationWin',
+  'ThirdPartyStoragePartitioning msEdgeUpdateLaunchServicesPreferredVersion msForceBrowserSignIn',
+].flatMap((line) => line.split(' '));
+
 /** These keep the browser from calling out on its own. */
 export const CHROMIUM_FLAGS = [
   '--disable-gpu',
@@ -13,6 +23,7 @@ export const CHROMIUM_FLAGS = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',
+  `--disable-features=${DISABLED_FEATURES.join()}`,
 ];
 
 function usualPlaces() {

@@ -3,12 +3,12 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const COMMON = /<script src="([^"]*\/__common-[^"]+)" defer><\/script>/;
-const ENTRY = /<script src="([^"]*\/entry-\w+)\.js" defer><\/script>/;
+const ENTRY = /<script src="([^"]*\/entry-\w+\.js)" defer><\/script>/;
 /** Metro begins a line for each module. */
 const BEFORE_MODULE = /(?<=\n)(?=__d\(function)/;
 
 /** A browser compiles each script on a thread of its own. */
-const PARTS = 4;
+const PARTS = 8;
 
 /**
  * Has Chromium compile the whole script as it arrives. Otherwise it compiles each function on the main thread when
@@ -26,9 +26,9 @@ function partsOf(code) {
   return parts;
 }
 
-/** Returns the tags that load the parts. @param {string} folder @param {string} path without its `.js` */
+/** Returns the tags that load the parts. @param {string} folder @param {string} path */
 function splitScript(folder, path) {
-  const file = join(folder, `${path}.js`);
+  const file = join(folder, path);
   const parts = partsOf(readFileSync(file, 'utf8'));
   rmSync(file);
   const tags = parts.map((part, index) => {
@@ -37,8 +37,9 @@ function splitScript(folder, path) {
       .slice(0, index)
       .join('')
       .replace(/[^\n]+/g, '');
-    writeFileSync(join(folder, `${path}_${index}.js`), `${COMPILE_EAGERLY}\n${padding}${part}`);
-    return `<script src="${path}_${index}.js" defer></script>`;
+    const partPath = path.replace('/entry-', `/entry-${index}-`);
+    writeFileSync(join(folder, partPath), `${COMPILE_EAGERLY}\n${padding}${part}`);
+    return `<script src="${partPath}" defer></script>`;
   });
   return tags.join('');
 }

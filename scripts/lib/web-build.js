@@ -22,6 +22,17 @@ function firstScreenKilobytes() {
 }
 
 /**
+ * Without live bindings, an import is a plain variable and no getter. So no module of ours may reassign an export.
+ * @param {string[]} args
+ * @param {import('./run.js').RunOptions} [options]
+ */
+export const exportWeb = (args, options) =>
+  runExpo(['export', '--platform', 'web', ...ALL_CORES, ...args], {
+    ...options,
+    env: { EXPO_UNSTABLE_LIVE_BINDINGS: 'false' },
+  });
+
+/**
  * Makes the production web build, unless it was already made from these sources.
  * @param {import('./run.js').RunOptions} [options]
  */
@@ -34,7 +45,7 @@ export async function buildWeb(options) {
   // Built aside and then moved, so that a failed or interrupted build leaves the last good one in place.
   const draft = join(CACHE, `web-${process.pid}`);
   try {
-    await runExpo(['export', '--platform', 'web', ...ALL_CORES, '--output-dir', draft], options);
+    await exportWeb(['--output-dir', draft], options);
     rmSync(join(draft, 'metadata.json'));
     arrangeFirstScripts(draft);
     const { writeServiceWorker } = await import('./service-worker.js');

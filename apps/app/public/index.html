@@ -15,6 +15,7 @@
     <link rel="icon" href="/icons/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
     <script src="/theme.js"></script>
+    <script src="/warm-up.js" defer></script>
     <style>
       /* The theme's tokens of the same names, which must show before any script has run. */
       :root {
