@@ -1,6 +1,4 @@
 import { plural, t } from '@lingui/core/macro';
-import type { Steps } from '@team-gantt/core/model/steps';
-import type { ImportArgs } from '@team-gantt/core/mutations/import-in-steps';
 import type { Refusal } from '@team-gantt/core/mutations/refusal';
 import { projectOf, type ArgsOf, type MutationName } from '@team-gantt/core/mutations/run';
 import { followsOwnersPlan, isOwner } from '@team-gantt/core/rules/access';
@@ -93,9 +91,9 @@ export async function mutateProjects(edits: readonly ArgsOf<'editTasks'>[], noti
   return outcomes.find((outcome) => outcome.refusal)?.refusal ?? null;
 }
 
-/** As `mutate`, for an import into a loaded project or a new one, in steps. It opens no Paywall. */
-export function* mutateImport(args: ImportArgs, notice: string): Steps<Refusal | null> {
-  const outcome = yield* replica.import(args);
+/** As `mutate`, for what `replica.prepareImport` has returned. It opens no Paywall. */
+export function mutatePrepared(make: () => Made | { refusal: Refusal }, notice: string): Refusal | null {
+  const outcome = make();
   if (!outcome.refusal) record([outcome], notice);
   return outcome.refusal;
 }

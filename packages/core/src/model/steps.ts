@@ -33,3 +33,12 @@ export function* mapInSteps<T, R>(items: readonly T[], map: (item: T, index: num
   yield* eachInSteps(items, (item, index) => results.push(map(item, index)));
   return results;
 }
+
+/** Lets work that one caller has begun be taken up by another. Each gets the result, also once it is done. */
+export function shared<T>(steps: Steps<T>): () => Steps<T> {
+  let last: IteratorResult<number, T> | undefined;
+  return function* () {
+    while (!last?.done) if (!(last = steps.next()).done) yield last.value;
+    return last.value;
+  };
+}

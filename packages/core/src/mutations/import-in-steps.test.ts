@@ -26,7 +26,7 @@ it('leaves what the edit made at once leaves, stores it, and undoes as one step'
   const args = { projectId: nextId(), newProject, ...rows };
   const device = memoryDevice();
   const [atOnce, inSteps] = [await openReplica(), await openReplica(device.open())];
-  const made = finish(inSteps.import(args));
+  const made = finish(inSteps.prepareImport(args))();
   expect(JSON.stringify(made.changes)).toBe(JSON.stringify(atOnce.mutate('importPlan', args).changes));
   expect(chartOf(inSteps, args.projectId)).toEqual(chartOf(atOnce, args.projectId));
 
@@ -40,19 +40,18 @@ it('leaves what the edit made at once leaves, stores it, and undoes as one step'
   expect(inSteps.state.projects()).toEqual([]);
 });
 
-it('shows nothing before its last step, and heeds what has happened until then', async () => {
+it('shows nothing until it is made, and heeds what has happened until then', async () => {
   const replica = await openReplica();
   const { House: projectId } = addProject(replica, { name: 'House', tasks: [{ title: 'Walls' }] });
-  const steps = replica.import({ projectId, ...rows });
-  for (let count = 0; count < 3; count++) expect(steps.next().done).toBe(false);
+  const make = finish(replica.prepareImport({ projectId, ...rows }));
   expect(replica.state.taskCount(projectId)).toBe(1);
   replica.mutate('deleteProject', { id: projectId });
-  expect(finish(steps).refusal).toEqual({ code: 'missing' });
+  expect(make().refusal).toEqual({ code: 'missing' });
 });
 
 it('is refused as the edit is', async () => {
   const replica = await openReplica(undefined, { tier: 'starter' });
-  const refusalOf = (tasks) => finish(replica.import({ projectId: nextId(), newProject, tasks })).refusal;
+  const refusalOf = (tasks) => finish(replica.prepareImport({ projectId: nextId(), newProject, tasks }))().refusal;
   expect(refusalOf(rows.tasks)).toEqual({ code: 'plan', feature: 'parents' });
   expect(refusalOf([{ ...rows.tasks[99], assigneeId: nextId() }])).toEqual({ code: 'not_assignable' });
   expect(refusalOf(Array.from({ length: 100_001 }))).toEqual({ code: 'limit', limit: 'tasksPerProject' });

@@ -125,16 +125,18 @@ export class Replica {
     return outcome.refusal ? outcome : this.make({ name, args, stamp }, outcome);
   }
 
-  /** As `mutate` for a checked plan, in steps. Nothing shows before the last, so it can be dropped at any other. */
-  *import(args: ImportArgs): Steps<Made | { refusal: Refusal }> {
+  /** Works out a checked plan's import in steps, changing nothing. The returned function then does as `mutate`. */
+  *prepareImport(args: ImportArgs): Steps<() => Made | { refusal: Refusal }> {
     const { state, writes, userId } = this;
     const stamp = this.options.now();
     const outcome = yield* between(0, 0.3, importInSteps(state, args, { ...this.options, userId, stamp }));
-    if (outcome.refusal) return outcome;
+    if (outcome.refusal) return () => outcome;
     const tree = args.newProject && (yield* between(0.3, 1, treeInSteps(outcome.changes)));
-    // What it was checked against has changed meanwhile.
-    if (state !== this.state || (!tree && writes !== this.writes)) return this.mutate('importPlan', args);
-    return this.make({ name: 'importPlan', args, stamp }, outcome, tree);
+    return () => {
+      // What it was checked against has changed meanwhile.
+      if (state !== this.state || (!tree && writes !== this.writes)) return this.mutate('importPlan', args);
+      return this.make({ name: 'importPlan', args, stamp }, outcome, tree);
+    };
   }
 
   /** Saves what is unsaved. Resolves to false if the store failed; `failure` then says why. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Project } from '@team-gantt/core/model/records';
 import { useEffect, useRef, useState } from 'react';
 import { Job, type Progress } from '@/components/job/job';
@@ -7,8 +8,10 @@ import { useProjectPlan } from '@/data/project-plan';
 import { describeRefusal } from '@/data/refusals';
 import { replica, useUserId } from '@/data/replica';
 import { lockedFeatures, nameProblem, type Destination } from './destination';
+import { prepareImport } from './prepare-import';
 import type { Review } from './review';
-import { runImport } from './run-import';
+import { runSteps } from './run-steps';
+import { useHeadStart } from './use-head-start';
 
 /** The Import button's work. Closing the sheet calls off an import that has not been made yet. */
 export function useImport(review: Review | undefined, destination: Destination, project: Project | undefined) {
@@ -21,11 +24,12 @@ export function useImport(review: Review | undefined, destination: Destination, 
 
   const owner = { id: project?.ownerId ?? userId, tier };
   const locked = review ? lockedFeatures(review, destination, replica.state, owner) : [];
+  const problem = nameProblem(destination);
+  const headStart = useHeadStart(problem || locked.length > 0 ? undefined : review, destination);
 
   async function run(): Promise<void> {
     if (!review || running.current) return;
     const fail = (message: string) => setFailure({ review, destination, message });
-    const problem = nameProblem(destination);
     if (problem) return fail(describeRefusal({ code: 'invalid', field: 'name', problem }));
     if (locked[0] && !own) return fail(describeRefusal({ code: 'plan', feature: locked[0] }));
 
@@ -33,7 +37,12 @@ export function useImport(review: Review | undefined, destination: Destination, 
     try {
       // Asked for here, so that a large plan is not worked through once only to be refused.
       if (locked[0] && !(await requirePlan(locked[0]))) return;
-      const refusal = await runImport(review, destination, new Job(signal, setProgress));
+      const [job, label] = [new Job(signal, setProgress), t`Importing…`];
+      job.report(label, 0);
+      const { projectId } = destination;
+      if (projectId && !(await replica.load([projectId]))) return fail(describeRefusal({ code: 'missing' }));
+      const make = await runSteps(job, label, headStart?.() ?? prepareImport(review, destination));
+      const refusal = make();
       if (refusal) fail(describeRefusal(refusal));
       else closePanel();
     } catch (error) {

@@ -5,7 +5,7 @@ import { checkPlan, checkRoom } from '../plan/check-plan';
 import { wholeLag } from '../plan/lags';
 import { EXTRAS, type Extra, type Person, type Plan, type PlanTask } from '../plan/plan';
 import { refuse } from '../plan/refusal';
-import { datesFrom, dayReader, readPercent, readTitle } from '../plan/values';
+import { datesFrom, dayReader, idKey, readPercent, readTitle, type IdKey } from '../plan/values';
 import type { WarningLog } from '../plan/warnings';
 import { detached, type TextPiece } from '../text';
 import { readXml, type Attribute, type XmlListener } from '../xml/read-xml';
@@ -26,7 +26,7 @@ class GanFile implements XmlListener {
   readonly calendar = new GanCalendar();
   readonly tasks: PlanTask[] = [];
   readonly times: { start: Day | undefined; duration: string }[] = [];
-  readonly byId = new Map<string, number>();
+  readonly byId = new Map<IdKey, number>();
   readonly links: { from: number; toId: string; type: LinkType; lag: number }[] = [];
   readonly people = new Map<string, Person>();
   readonly allocations: { taskId: string; personId: string; inCharge: boolean }[] = [];
@@ -64,7 +64,7 @@ class GanFile implements XmlListener {
     checkRoom(tasks.length);
     const row = tasks.length + 1;
     const parent = this.openTasks.at(-1) ?? null;
-    this.byId.set(attribute('id'), tasks.length);
+    this.byId.set(idKey(attribute('id')), tasks.length);
     this.openTasks.push(tasks.length);
     this.times.push({ start: this.readDay({ row, text: attribute('start') }), duration: attribute('duration') });
     tasks.push({
@@ -118,7 +118,7 @@ export function* readGan(pieces: Iterable<TextPiece>, warnings: WarningLog): Ste
   const setting = { workDays, predecessorLength: () => 0, warnings };
   const linking = eachInSteps(file.links, ({ from, toId, type, lag }) => {
     const { row, title: text } = tasks[from]!;
-    const to = tasks[byId.get(toId) ?? -1];
+    const to = tasks[byId.get(idKey(toId)) ?? -1];
     if (to) to.links.push({ from, type, lag: wholeLag({ amount: lag, unit: 'working' }, { row, text }, setting) });
     else warnings.add('unknown_link', row, text);
   });
@@ -126,7 +126,7 @@ export function* readGan(pieces: Iterable<TextPiece>, warnings: WarningLog): Ste
 
   const assigning = eachInSteps(file.allocations, ({ taskId, personId, inCharge }) => {
     const person = file.people.get(personId);
-    if (person) tasks[byId.get(taskId) ?? -1]?.people[inCharge ? 'unshift' : 'push'](person);
+    if (person) tasks[byId.get(idKey(taskId)) ?? -1]?.people[inCharge ? 'unshift' : 'push'](person);
   });
   yield* between(0.93, 0.95, assigning);
   const name = file.name.startsWith('Untitled') ? '' : file.name.trim();

@@ -7,7 +7,7 @@ import { wholeLag, type WrittenLag } from '../plan/lags';
 import { parentsByDepth } from '../plan/nesting';
 import { EXTRAS, type Extra, type Person, type Plan } from '../plan/plan';
 import { refuse } from '../plan/refusal';
-import { datesFrom, dayReader } from '../plan/values';
+import { datesFrom, dayReader, idKey, type IdKey } from '../plan/values';
 import type { WarningLog } from '../plan/warnings';
 import type { TextPiece } from '../text';
 import { readXml } from '../xml/read-xml';
@@ -88,9 +88,9 @@ export function* readProjectXml(pieces: Iterable<TextPiece>, warnings: WarningLo
 
   const tasks = written.map(({ task }) => task);
   const parents = parentsByDepth(written.map(({ level }) => level));
-  const byUid = new Map<string, number>();
+  const byUid = new Map<IdKey, number>();
   const placing = eachInSteps(written, (each, index) => {
-    byUid.set(each.uid, index);
+    byUid.set(idKey(each.uid), index);
     each.task.parent = parents[index]!;
     each.task.dates = datesOf(each, time, warnings);
   });
@@ -98,7 +98,7 @@ export function* readProjectXml(pieces: Iterable<TextPiece>, warnings: WarningLo
 
   const linking = eachInSteps(written, ({ task, links }) => {
     for (const link of links) {
-      const from = byUid.get(link.predecessorUid);
+      const from = byUid.get(idKey(link.predecessorUid));
       if (from === undefined) {
         warnings.add('unknown_link', task.row, task.title);
         continue;
@@ -113,7 +113,7 @@ export function* readProjectXml(pieces: Iterable<TextPiece>, warnings: WarningLo
 
   const assigning = eachInSteps(items.assignments, ([taskUid, resourceUid]) => {
     const person = items.people.get(resourceUid);
-    if (person) tasks[byUid.get(taskUid) ?? -1]?.people.push(person);
+    if (person) tasks[byUid.get(idKey(taskUid)) ?? -1]?.people.push(person);
   });
   yield* between(0.94, 0.95, assigning);
   const details = { name: project.text('Title'), workDays, extras: EXTRAS.filter((extra) => extras.has(extra)) };

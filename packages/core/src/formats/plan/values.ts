@@ -5,6 +5,11 @@ import type { WorkingCalendar } from '../../rules/working-days';
 import { badYear, refuse } from './refusal';
 import type { Spot, WarningLog } from './warnings';
 
+export type IdKey = string | number;
+
+/** A file's id as a key. Most are counts, and a large map finds a number many times faster than a new string. */
+export const idKey = (id: string): IdKey => (/^[1-9]\d{0,8}$/.test(id) ? Number(id) : id);
+
 /** 99.6% is not done. */
 export const wholePercent = (percent: number): number => (percent < 100 ? Math.min(99, Math.round(percent)) : 100);
 

@@ -1,12 +1,13 @@
 import { between, eachInSteps, type Steps } from '../../model/steps';
 import { firstIndexWhere } from '../../rules/order';
+import { idKey, type IdKey } from '../plan/values';
 import { fold, titleText } from './cell-text';
 import type { Sheet } from './sheet';
 
 /** Finds the task that a cell of task `from` refers to. */
 export type FindTask = (reference: string, from: number) => number | undefined;
 
-type Index = Map<string, number[]>;
+type Index = Map<IdKey, number[]>;
 
 /** A spreadsheet may turn the id 6 into 6.0, and people write #6. */
 const keyOf = (text: string) => (/^\d+$/.test(text) ? text : fold(text).replace(/^#?(\d+)(\.0+|,00+)?$/, '$1'));
@@ -18,7 +19,7 @@ function* indexOf(cells: string[]): Steps<Index> {
   const index: Index = new Map();
   yield* eachInSteps(cells, (cell, task) => {
     if (cell === '') return;
-    const key = keyOf(cell);
+    const key = idKey(keyOf(cell));
     const tasks = index.get(key);
     if (tasks) tasks.push(task);
     else index.set(key, [task]);
@@ -64,7 +65,7 @@ export function* taskFinder(sheet: Sheet): Steps<FindTask> {
   return (reference, from) => {
     const key = keyOf(titleText(reference));
     for (const [source, cells] of sources.entries()) {
-      const tasks = indexes[source]!.get(key);
+      const tasks = indexes[source]!.get(idKey(key));
       if (!tasks) continue;
       if (tasks.length === 1) return tasks[0];
       const task = nearest(tasks, from);

@@ -48,12 +48,12 @@ export class Worksheet implements XmlListener {
     private readonly warnings: WarningLog,
   ) {}
 
-  open(name: string, attribute: Attribute): void {
+  open(name: string, attribute: Attribute, _depth: number, written: () => Record<string, string>): void {
     if (name === 'c') {
-      const reference = attribute('r');
+      const { r: reference, t: type = '', s: style = 0 } = written();
       this.column = reference ? columnOf(reference) : this.column + 1;
-      this.type = attribute('t');
-      this.style = this.context.styles[Number(attribute('s'))];
+      this.type = type;
+      this.style = this.context.styles[Number(style)];
       this.value = this.formula = null;
     } else if (name === 'row') {
       const row = Number(attribute('r')) || this.row.row + 1;
@@ -85,7 +85,8 @@ export class Worksheet implements XmlListener {
     if (this.weight > LIMITS.importBytes)
       refuse({ code: 'unpacks_too_large', megabytes: LIMITS.importBytes / 2 ** 20 });
     while (cells.length < column) cells.push('');
-    cells[column] = '  '.repeat(this.style?.indent ?? 0) + text;
+    const indent = this.style?.indent;
+    cells[column] = indent ? '  '.repeat(indent) + text : text;
   }
 
   private textOf(value: string): string {
@@ -105,7 +106,6 @@ export class Worksheet implements XmlListener {
     const day = dayZero(this.context.from1904) + Math.floor(serial + HALF_A_SECOND);
     // A duration often takes the format of the dates that it is worked out from.
     if (day < FIRST_DAY || day > LAST_DAY) return shown(serial);
-    if (!this.isoDates.has(day)) this.isoDates.set(day, toIso(day));
-    return this.isoDates.get(day)!;
+    return this.isoDates.get(day) ?? this.isoDates.set(day, toIso(day)).get(day)!;
   }
 }

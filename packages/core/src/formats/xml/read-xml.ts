@@ -10,7 +10,8 @@ export type Attribute = (name: string) => string;
 
 /** Names come without their prefixes. The root's `depth` is 0. */
 export interface XmlListener {
-  open?(name: string, attribute: Attribute, depth: number): void;
+  /** `written` gives all attributes with their escapes left in, which is quicker where they hold only numbers and codes. */
+  open?(name: string, attribute: Attribute, depth: number, written: () => Record<string, string>): void;
   /** `text` is what the element holds, or the last of it if it has children. */
   close?(name: string, text: string, depth: number): void;
 }
@@ -57,7 +58,7 @@ export function* readXml(pieces: Iterable<TextPiece>, listener: XmlListener, eno
     text = '';
     sinceTag = 0;
     const local = name.slice(name.indexOf(':') + 1);
-    listener.open?.(local, attribute, openNames.length);
+    listener.open?.(local, attribute, openNames.length, getAttributes);
     openNames.push(local);
   });
   parser.on('closeTag', () => {
