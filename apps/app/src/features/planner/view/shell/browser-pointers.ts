@@ -125,6 +125,7 @@ export function listenToPointers(chart: Chart, element: HTMLElement, grip: HTMLE
 
   let spread = 0;
   function onTouchMove(event: TouchEvent) {
+    event.stopPropagation();
     const [first, second] = [event.touches[0], event.touches[1]];
     if (event.cancelable && (pointer.isHolding || second)) event.preventDefault();
     if (!first || !second) return;
