@@ -131,7 +131,7 @@ export async function myPage(walker: Walker) {
 
   let backup;
   await visit('back up', button('Back up'), async () => {
-    for (const field of ['Passphrase', 'Repeat the passphrase']) await find('textbox', field).fill('correct horse');
+    for (const field of await page.getByRole('dialog').getByRole('textbox').all()) await field.fill('correct horse');
     const [file] = await Promise.all([page.waitForEvent('download'), press(button('Make backup'))]);
     backup = readFileSync(await file.path());
     await page.getByRole('dialog').waitFor({ state: 'detached' });

@@ -41,7 +41,7 @@ function messageOf(refusal: Refusal): string {
       return `${refusal.field} ${PROBLEMS[refusal.problem]}${most ? `: it may have ${most} characters` : ''}.`;
     }
     case 'plan':
-      return `${FEATURES[refusal.feature]} needs ${followsOwnersPlan(refusal.feature) ? "the project's owner" : 'you'} to have "${FEATURE_TIERS[refusal.feature]}".`;
+      return `${FEATURES[refusal.feature]} needs the "${FEATURE_TIERS[refusal.feature]}" plan${followsOwnersPlan(refusal.feature) ? " on the owner's account" : ''}.`;
     case 'limit':
       return refusal.limit === 'parentDepth'
         ? `Tasks may nest ${LIMITS.parentDepth} deep at most.`

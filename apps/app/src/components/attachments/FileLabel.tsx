@@ -2,6 +2,7 @@ import type { Attachment } from '@team-gantt/core/model/posts';
 import File from 'lucide-react-native/icons/file';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinFacts } from '@/i18n/facts';
 import { Text, type Tone } from '@/ui/Text';
 import { makeStyles, useTheme } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
@@ -28,7 +29,7 @@ export function FileLabel({ attachment: { name, bytes }, note, noteTone = 'muted
           {name}
         </Text>
         <Text variant="caption" tone={noteTone} numberOfLines={1}>
-          {note ?? [extensionOf(name), formatBytes(bytes)].filter(Boolean).join(' · ')}
+          {note ?? joinFacts([extensionOf(name), formatBytes(bytes)])}
         </Text>
       </View>
     </>

@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { joinFacts } from '@/i18n/facts';
 import { ChevronBack, ChevronForward } from '@/ui/arrows';
 import type { Icon } from '@/ui/icon';
 import { keyProps } from '@/ui/keys';
@@ -47,7 +48,7 @@ function Page({ projectId, pictures, picture, onTurn, onClose }: Omit<Props, 'fi
   }, []);
 
   const [position, count] = [pictures.indexOf(picture) + 1, pictures.length];
-  const facts = [count > 1 && t`${position} of ${count}`, formatBytes(picture.bytes)].filter(Boolean).join(' · ');
+  const facts = joinFacts([count > 1 && t`${position} of ${count}`, formatBytes(picture.bytes)]);
   const clear = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,

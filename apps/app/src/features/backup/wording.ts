@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { BackupProblem } from '@team-gantt/core/formats/backup/failure';
 import { unmarked } from '@team-gantt/core/rules/direction';
+import { joinFacts } from '@/i18n/facts';
 import type { Finding } from './review';
 
 export function describeProblem(problem: BackupProblem): string {
@@ -37,5 +38,5 @@ export function describeFinding({ standing, counts, refusal }: Finding): string 
     deleted: t`Returns as it was when deleted, with its members`,
     others: t`Someone else’s. You would get a copy of your own`,
   };
-  return standing === 'live' || !what ? notes[standing] : `${notes[standing]} · ${what}`;
+  return standing === 'live' || !what ? notes[standing] : joinFacts([notes[standing], what]);
 }

@@ -7,6 +7,7 @@ import { JobFailure } from '@/components/job/job';
 import { chatTitle } from '@/data/chat-title';
 import { nameIn } from '@/data/people';
 import { formatDateTime } from '@/i18n/dates';
+import { joinFacts } from '@/i18n/facts';
 import { saveZip } from '@/platform/zip';
 import { ZIP_LIMITS } from '@/platform/zip.types';
 import type { Exporting } from './format';
@@ -26,8 +27,8 @@ function wordsFor(project: Project): TranscriptWords {
     about: t`From “${name}”, exported ${time}. Times are in ${zone}.`,
     byline({ authorId, createdAt, copiedFrom }) {
       const author = nameIn(project, authorId);
-      if (!copiedFrom) return `${author} · ${formatDateTime(createdAt)}`;
-      const original = `${copiedFrom.name || t`Deleted user`} · ${formatDateTime(copiedFrom.at)}`;
+      if (!copiedFrom) return joinFacts([author, formatDateTime(createdAt)]);
+      const original = joinFacts([copiedFrom.name || t`Deleted user`, formatDateTime(copiedFrom.at)]);
       return t`${original} (a copy, restored by ${author})`;
     },
     attached: (path) => t`Attached: ${path}`,

@@ -37,7 +37,7 @@ function useRoleOptions(): Option<Role | null>[] {
     dependsOn: t`Depends on`,
     milestone: t`Milestone`,
     assignee: t`Assignee`,
-    email: t`Assignee’s e-mail`,
+    email: t`Assignee’s email`,
     notes: t`Notes`,
   };
   return [{ value: null, label: t`Leave out` }, ...ROLES.map((role) => ({ value: role, label: names[role] }))];

@@ -7,6 +7,7 @@ import { lengthOf } from '@team-gantt/core/rules/rollup';
 import { View, type DimensionValue } from 'react-native';
 import { formatDay } from '@/i18n/dates';
 import { formatPercent } from '@/i18n/digits';
+import { joinFacts } from '@/i18n/facts';
 import { Text } from '@/ui/Text';
 import { makeStyles, useLayout } from '@/ui/theme';
 import type { PreviewRow } from './preview-rows';
@@ -75,7 +76,7 @@ function Row({ row, review, span }: { row: PreviewRow; review: Review; span: Dat
           {task.title}
         </Text>
         <Text variant="caption" tone={placed ? 'due' : 'muted'} numberOfLines={2}>
-          {details.filter(Boolean).join(' · ')}
+          {joinFacts(details)}
         </Text>
       </View>
       <Bar row={row} span={span} />
@@ -102,7 +103,7 @@ export function TaskPreview({ review }: { review: Review }) {
     milestones > 0 && plural(milestones, { one: '# milestone', other: '# milestones' }),
   ];
   return (
-    <Section title={t`Preview`} note={counts.filter(Boolean).join(' · ')}>
+    <Section title={t`Preview`} note={joinFacts(counts)}>
       <View role="list">
         {rows.map((row) => (
           <Row key={row.index} {...{ row, review, span }} />

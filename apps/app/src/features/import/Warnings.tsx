@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '@/i18n/facts';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import type { Review } from './review';
@@ -36,7 +37,7 @@ export function Warnings({ review: { plan, warnings }, lostWeek }: WarningsProps
               {summary}
             </Text>
             <Text variant="caption" tone="muted">
-              {places.join(' · ')}
+              {joinFacts(places)}
             </Text>
           </View>
         </View>

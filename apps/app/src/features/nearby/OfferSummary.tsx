@@ -3,6 +3,7 @@ import { titleOf, type Offer } from '@team-gantt/core/nearby/offer';
 import { View } from 'react-native';
 import { originOf } from '@/data/app-links';
 import { formatPercent } from '@/i18n/digits';
+import { joinFacts } from '@/i18n/facts';
 import { spanLabel } from '@/i18n/span';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
@@ -20,7 +21,7 @@ export function OfferSummary({ offer, descriptionLines }: { offer: Offer; descri
     }
     const { progress } = offer.task;
     const dates = spanLabel(offer.task);
-    return progress > 0 ? `${dates} · ${formatPercent(progress)}` : dates;
+    return joinFacts([dates, progress > 0 && formatPercent(progress)]);
   }
 
   return (

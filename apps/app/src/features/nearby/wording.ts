@@ -3,12 +3,13 @@ import type { Ending } from '@team-gantt/core/nearby/connection';
 import type { EnvelopeProblem } from '@team-gantt/core/nearby/envelope';
 import { OFFER_MINUTES } from '@team-gantt/core/nearby/offer';
 import { tagOf, type Peer } from '@team-gantt/core/nearby/peers';
+import { joinFacts } from '@/i18n/facts';
 
 export const describeExpiry = (): string =>
   plural(OFFER_MINUTES, { one: 'An offer lasts # minute.', other: 'An offer lasts # minutes.' });
 
 export const nameOfDevice = ({ id, name }: Pick<Peer, 'id' | 'name'>): string =>
-  `${name ?? t`A nearby device`} · ${tagOf(id)}`;
+  joinFacts([name ?? t`A nearby device`, tagOf(id)]);
 
 /** How an offer ended, as its sender is told. */
 export function describeEnding(ending: Ending): { title: string; message?: string } {

@@ -3,6 +3,7 @@ import type { ArgsOf } from '@team-gantt/core/mutations/run';
 import type { NotSent, Operation } from '@team-gantt/core/sync/commit';
 import { describeRefusal } from '@/data/refusals';
 import { formatPercent } from '@/i18n/digits';
+import { joinFacts } from '@/i18n/facts';
 import { spanLabel } from '@/i18n/span';
 
 export const describeReason = ({ refusal }: NotSent): string =>
@@ -32,14 +33,12 @@ export function contentOf(operation: Operation): string {
   const written =
     operation.name === 'revert' ? [] : [...add, ...tasks, ...received, ...update.map((edit) => edit.fields)];
   const lines = written.map(({ title, startDate, endDate, progress, description }) =>
-    [
+    joinFacts([
       title,
       startDate !== undefined && endDate !== undefined && spanLabel({ startDate, endDate }),
       progress !== undefined && formatPercent(progress),
       description,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
   );
   const { body } = operation.args as { body?: string };
   return [body, ...lines].filter(Boolean).join('\n');

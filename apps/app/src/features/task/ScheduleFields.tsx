@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/DateField';
 import { formatDay } from '@/i18n/dates';
 import { localDigits, plainDigits } from '@/i18n/digits';
+import { joinFacts } from '@/i18n/facts';
 import { ALIGN } from '@/ui/direction';
 import { Input } from '@/ui/Input';
 import { Labelled } from '@/ui/Labelled';
@@ -59,7 +60,7 @@ export function ScheduleFields({ form, derived, readOnly, onSubmit, children }: 
             {...typed('endDate')}
             label={t({ message: 'End', comment: 'The last day of a task' })}
             pickLabel={t`Choose the last day`}
-            hint={days ? `${weekday(end)} · ${plural(days, { one: '# day', other: '# days' })}` : weekday(end)}
+            hint={days ? joinFacts([weekday(end), plural(days, { one: '# day', other: '# days' })]) : weekday(end)}
             error={form.errorOf('endDate')}
             range={range}
             onPick={(day) => {

@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { LinkFields, LinkType } from '@team-gantt/core/model/schemas';
 import { typeOf } from '@team-gantt/core/rules/link-rules';
+import { joinFacts } from '@/i18n/facts';
 
 export const linkTypeWords = (): Record<LinkType, { name: string; meaning: string }> => ({
   FS: { name: t`Finish to start`, meaning: t`This task starts after that one ends.` },
@@ -16,5 +17,5 @@ export function describeLink(link: LinkFields): string {
   if (typeOf(link) !== 'FS') parts.push(linkTypeWords()[typeOf(link)].name);
   if (lag > 0) parts.push(plural(lag, { one: '+# day', other: '+# days' }));
   if (lag < 0) parts.push(plural(-lag, { one: '−# day', other: '−# days' }));
-  return parts.join(' · ');
+  return joinFacts(parts);
 }

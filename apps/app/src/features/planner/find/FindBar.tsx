@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '@/i18n/facts';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
@@ -22,7 +23,7 @@ function Summary({ chart }: { chart: Chart }) {
   const found = useAllRead() ? plural(count, { one: '# task', other: '# tasks' }) : t`Searching…`;
   return (
     <Text role="status" aria-live="polite" variant="label" tone="muted" numberOfLines={2} style={styles.summary}>
-      {[found, ...describeCriteria(criteria)].join(' · ')}
+      {joinFacts([found, ...describeCriteria(criteria)])}
     </Text>
   );
 }

@@ -6,6 +6,7 @@ import { lengthOf, type Summary } from '@team-gantt/core/rules/rollup';
 import { statusOf } from '@team-gantt/core/rules/status';
 import { formatDay, formatLocale } from '@/i18n/dates';
 import { dueLabel } from '@/i18n/due';
+import { joinFacts } from '@/i18n/facts';
 
 /** Rows share few enough badges, and laying out a row asks for its own on every frame. */
 const badges = new Map<string, string>();
@@ -17,7 +18,7 @@ export function badgeText(summary: Summary, today: Day, note: string): string {
   let text = badges.get(key);
   if (text === undefined)
     badges.set(key, (text = status === 'done' ? t({ message: 'Done', context: 'state of a task' }) : dueLabel(days)));
-  return note ? `${note} · ${text}` : text;
+  return note ? joinFacts([note, text]) : text;
 }
 
 interface BarFacts {

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { chatTitle } from '@/data/chat-title';
 import { useReplica } from '@/data/replica';
 import { useSync } from '@/data/sync';
+import { joinFacts } from '@/i18n/facts';
 import { ArrowBack } from '@/ui/arrows';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
@@ -47,7 +48,7 @@ export function ThreadHeader({ conversation, onBack, onLeft }: ThreadHeaderProps
           {title}
         </Text>
         <Text variant="caption" tone={online ? 'muted' : 'due'} numberOfLines={1}>
-          {online ? details.filter(Boolean).join(' · ') : offline}
+          {online ? joinFacts(details) : offline}
         </Text>
       </View>
       {!closed && (

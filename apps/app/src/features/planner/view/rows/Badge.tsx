@@ -1,6 +1,7 @@
 import type { Summary } from '@team-gantt/core/rules/rollup';
 import { statusOf } from '@team-gantt/core/rules/status';
 import { initialsOf } from '@/components/initials';
+import { joinFacts } from '@/i18n/facts';
 import type { Canvas } from '../canvas';
 import { Label } from '../primitives/Primitives';
 import { badgeText } from '../wording';
@@ -17,7 +18,7 @@ export function Badge({ canvas: { look, today }, summary, note, assignee }: Badg
   const text = (status === 'done' ? '✓ ' : '') + badgeText(summary, today, note);
   return (
     <Label fits style={look.styles.badge} tone={look.styles[note && status === 'upcoming' ? 'noted' : status]}>
-      {assignee ? `${initialsOf(assignee)} · ${text}` : text}
+      {assignee ? joinFacts([initialsOf(assignee), text]) : text}
     </Label>
   );
 }

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { TaskNode } from '@team-gantt/core/state/nodes';
 import { calendarOf, criticalPathOf } from '@/data/schedule';
+import { joinFacts } from '@/i18n/facts';
 import type { Schedule } from '../../scene/arrows';
 import type { TaskRow } from '../../scene/scene';
 import type { Section } from '../../scene/section';
@@ -18,7 +19,7 @@ export const isCritical = (canvas: Canvas, section: Section, node: TaskNode): bo
 export function noteOf(canvas: Canvas, section: Section, node: TaskNode): string {
   const critical = isCritical(canvas, section, node) ? t`Critical` : '';
   if (!section.overlaps(node)) return critical;
-  return critical ? `${critical} · ${t`Overlaps`}` : t`Overlaps`;
+  return joinFacts([critical, t`Overlaps`]);
 }
 
 export function assigneeOf({ section, node }: TaskRow): string | undefined {
