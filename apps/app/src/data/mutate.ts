@@ -76,18 +76,28 @@ export const mutate = <Name extends MutationName>(
   notice?: string,
 ): Promise<Refusal | null> => run(name, args, (edit) => record([edit], notice));
 
-/** As `mutate`, for one edit to each of several loaded projects: all are made or none, and they undo as one step. */
-export async function mutateProjects(edits: readonly ArgsOf<'editTasks'>[], notice: string): Promise<Refusal | null> {
-  if (edits.length < 2) return edits[0] ? mutate('editTasks', edits[0], notice) : null;
+/**
+ * As `mutate`, for one edit to each of several loaded projects: all are made or none, and they undo as one step.
+ * `onMade` comes before the toast is drawn, so it can add to it.
+ */
+export async function mutateProjects(
+  edits: readonly ArgsOf<'editTasks'>[],
+  notice: string,
+  onMade?: () => void,
+): Promise<Refusal | null> {
+  const done = (made: Made[]) => {
+    record(made, notice);
+    onMade?.();
+  };
+  if (edits.length < 2) return edits[0] ? run('editTasks', edits[0], (edit) => done([edit])) : null;
   for (const args of edits) {
     const { refusal } = replica.check('editTasks', args);
     if (refusal?.code === 'plan' && (await unlock(refusal.feature, args.projectId)))
-      return mutateProjects(edits, notice);
+      return mutateProjects(edits, notice, onMade);
     if (refusal) return refusal;
   }
   const outcomes = edits.map((args) => replica.mutate('editTasks', args));
-  const made = outcomes.flatMap((outcome) => (outcome.refusal ? [] : outcome));
-  record(made, notice);
+  done(outcomes.flatMap((outcome) => (outcome.refusal ? [] : outcome)));
   return outcomes.find((outcome) => outcome.refusal)?.refusal ?? null;
 }
 

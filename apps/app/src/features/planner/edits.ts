@@ -19,9 +19,14 @@ import { countOf, type Batch } from './select/picking';
 type TaskEdits = Omit<ArgsOf<'editTasks'>, 'projectId'>;
 
 /** One step to undo, however many projects it touches. Resolves to whether it was made. */
-async function edit(targets: readonly Batch[], editsOf: (batch: Batch) => TaskEdits, notice: string): Promise<boolean> {
+async function edit(
+  targets: readonly Batch[],
+  editsOf: (batch: Batch) => TaskEdits,
+  notice: string,
+  onMade?: () => void,
+): Promise<boolean> {
   const edits = targets.map((batch) => ({ projectId: batch.section.id, ...editsOf(batch) }));
-  const refusal = await mutateProjects(edits, notice);
+  const refusal = await mutateProjects(edits, notice, onMade);
   reportRefusal(refusal);
   return !refusal;
 }
@@ -31,7 +36,7 @@ const idsOf = (nodes: readonly TaskNode[]) => nodes.map(({ task }) => task.id);
 /** As `edit`, for what can leave the tasks that follow too early. */
 async function editSchedule(targets: readonly Batch[], editsOf: (batch: Batch) => TaskEdits, notice: string) {
   const moves = targets.map(({ section, nodes }) => ({ projectId: section.id, taskIds: idsOf(nodes) }));
-  if (await edit(targets, editsOf, notice)) offerShifts(moves);
+  await edit(targets, editsOf, notice, () => offerShifts(moves));
 }
 
 /** The title of a lone target. */
