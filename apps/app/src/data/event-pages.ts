@@ -1,10 +1,8 @@
-import { partsOf, startOfMonth, type Day, type DayRange } from '@team-gantt/core/model/day';
+import { startOfMonth, startOfQuarter, type Day, type DayRange } from '@team-gantt/core/model/day';
 import { compareEvents, touches, type CalendarEvent } from '@team-gantt/core/model/events';
 
 /** Six years: twice the widest view. */
 const KEPT_PAGES = 24;
-
-const startOfQuarter = (day: Day): Day => startOfMonth(day, -((partsOf(day).month - 1) % 3));
 
 /** Reads events a quarter at a time, and keeps the quarters used last. */
 export class EventPages {

@@ -70,4 +70,7 @@ export function startOfMonth(day: Day, monthsLater = 0): Day {
   return dayOf(year, month + monthsLater, 1);
 }
 
+export const startOfQuarter = (day: Day, quartersLater = 0): Day =>
+  startOfMonth(day, 3 * quartersLater - ((partsOf(day).month - 1) % 3));
+
 export const clampDay = (day: Day): Day => Math.min(LAST_DAY, Math.max(FIRST_DAY, day));

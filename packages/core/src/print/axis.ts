@@ -1,5 +1,5 @@
 /** The date header, and the days off and rules behind the rows. */
-import { dayOf, partsOf, startOfMonth, startOfWeek, type Day } from '../model/day';
+import { dayOf, partsOf, startOfMonth, startOfQuarter, startOfWeek, type Day } from '../model/day';
 import type { PrintContent } from './content';
 import { TIER_HEIGHT, xOf, type Page } from './layout';
 import { label, markup, rect, type Markup } from './markup';
@@ -29,7 +29,6 @@ function tiersFor(dayWidth: number, { words, weekStart }: PrintContent): [upper:
   if (dayWidth >= 2)
     return [months, { startOf: (day, later) => startOfWeek(day, weekStart) + 7 * later, name: dayNumber }];
   if (dayWidth >= 0.75) return [years(1), { startOf: startOfMonth, name: monthName }];
-  const startOfQuarter = (day: Day, later: number) => startOfMonth(day, 3 * later - ((partsOf(day).month - 1) % 3));
   if (dayWidth >= 0.25) return [years(1), { startOf: startOfQuarter, name: monthName }];
   return [null, years([1, 2, 5, 10, 25].find((step) => step * 365 * dayWidth >= 28) ?? 50)];
 }

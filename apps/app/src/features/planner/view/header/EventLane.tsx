@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import type { Day, DayRange } from '@team-gantt/core/model/day';
+import { startOfQuarter, type Day, type DayRange } from '@team-gantt/core/model/day';
 import { memo, useMemo } from 'react';
 import { useEvents } from '@/data/calendar';
 import { formatDay } from '@/i18n/dates';
@@ -8,7 +8,6 @@ import { LANE_LINES, packLane, type LaneChip, type LaneItem } from '../../scene/
 import { STRIP_HEIGHT } from '../../viewport/metrics';
 import { xOfDay, type Canvas } from '../canvas';
 import { Box, Label } from '../primitives/Primitives';
-import { startOfQuarter } from './periods';
 
 const lineTop = (line: number) => STRIP_HEIGHT + 3 + line * 22;
 

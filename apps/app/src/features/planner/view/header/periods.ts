@@ -1,4 +1,4 @@
-import { partsOf, startOfMonth, startOfWeek, type Day, type DayRange, type Weekday } from '@team-gantt/core/model/day';
+import { startOfMonth, startOfWeek, type Day, type DayRange, type Weekday } from '@team-gantt/core/model/day';
 import type { DrawnDays } from '../../viewport/drawn';
 import { range } from '../canvas';
 
@@ -28,6 +28,3 @@ export function monthsIn({ firstDay, lastDay }: DayRange): Period[] {
   }
   return months;
 }
-
-export const startOfQuarter = (day: Day, quartersLater = 0): Day =>
-  startOfMonth(day, 3 * quartersLater - ((partsOf(day).month - 1) % 3));
