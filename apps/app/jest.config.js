@@ -2,6 +2,9 @@
 const ES_MODULES =
   '@lingui|@messageformat|@formatjs|lucide-react-native|uuid|fractional-indexing|ical.js|saxen|@exodus|@noble|@scure|p-limit|yocto-queue';
 
+/** Paths, since a pattern would not reach Jest's workers. */
+const PACKAGES = [`${__dirname}/node_modules`, `${__dirname}/../../node_modules`];
+
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [packagesToSkip, ...otherSkipped] = preset.transformIgnorePatterns;
@@ -13,7 +16,7 @@ function project(platform) {
       configFile: require.resolve('./babel.config.js'),
       plugins: ['@babel/plugin-transform-dynamic-import'],
       // As in Metro, a package's module runs when it is first used. Most are then never compiled, nor run at each launch.
-      overrides: [{ include: /node_modules/, presets: [['babel-preset-expo', { lazyImports: () => true }]] }],
+      overrides: [{ include: PACKAGES, presets: [['babel-preset-expo', { lazyImports: () => true }]] }],
     },
   ];
   return {
