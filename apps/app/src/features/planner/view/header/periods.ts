@@ -1,4 +1,4 @@
-import { startOfMonth, startOfWeek, type Day, type DayRange, type Weekday } from '@team-gantt/core/model/day';
+import { startOfMonth, startOfWeek, type DayRange, type Weekday } from '@team-gantt/core/model/day';
 import type { DrawnDays } from '../../viewport/drawn';
 import { range } from '../canvas';
 
