@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { DEFAULTS } from '../model/defaults';
+import { withoutDefaults } from '../model/defaults';
 import { isLive, type Link } from '../model/records';
 import { id, linkFields } from '../model/schemas';
 import { deleted, liveTask, patched, winning, type Scope } from './mutation';
@@ -26,10 +26,16 @@ export function putLinks({ draft }: Scope, projectId: string, links: readonly Li
 
 export function linkRow({ stamp }: Scope, projectId: string, fields: NewLink): Link {
   const { fromTaskId, toTaskId, type, lag } = fields;
-  const link: Link = { id: fields.id, projectId, fromTaskId, toTaskId, updatedAt: stamp, deletedAt: null };
-  if (type && type !== DEFAULTS.type) link.type = type;
-  if (lag) link.lag = lag;
-  return link;
+  return withoutDefaults({
+    id: fields.id,
+    projectId,
+    fromTaskId,
+    toTaskId,
+    type,
+    lag,
+    updatedAt: stamp,
+    deletedAt: null,
+  });
 }
 
 export function addLinks(scope: Scope, projectId: string, links: readonly NewLink[]): void {

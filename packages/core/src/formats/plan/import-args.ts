@@ -1,5 +1,5 @@
 import type { Day } from '../../model/day';
-import { DEFAULTS } from '../../model/defaults';
+import { withoutDefaults } from '../../model/defaults';
 import type { Dates } from '../../model/records';
 import { between, eachInSteps, mapInSteps, type Steps } from '../../model/steps';
 import type { NewLink } from '../../mutations/links';
@@ -51,10 +51,7 @@ export function* importRows(plan: Plan, landing: Landing): Steps<{ tasks: NewTas
     if (landing.assigneeIds?.[index]) task.assigneeId = landing.assigneeIds[index];
     tasks.push(task);
     for (const { from, type, lag } of toHere) {
-      const link: NewLink = { id: landing.newId(), fromTaskId: ids[from]!, toTaskId: id };
-      if (type !== DEFAULTS.type) link.type = type;
-      if (lag) link.lag = lag;
-      links.push(link);
+      links.push(withoutDefaults({ id: landing.newId(), fromTaskId: ids[from]!, toTaskId: id, type, lag }));
     }
   });
   yield* between(0.3, 1, rows);
