@@ -8,7 +8,7 @@ const MAX_UNPACKED_MB = 300;
 /** Real sheets pack to a tenth or a thirtieth. Small parts do no harm at any ratio. */
 const BOMB = { ratio: 200, bytes: 10 * MEGABYTE };
 /** Deflate expands at most a thousandfold, so this bounds what one step unpacks. */
-const PACKED_PIECE = 32 * 1024;
+const PACKED_PIECE = 8 * 1024;
 
 export const isZip = (bytes: Uint8Array): boolean => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2]! < 8;
 
