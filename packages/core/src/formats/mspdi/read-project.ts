@@ -60,6 +60,8 @@ function* readItems(pieces: Iterable<TextPiece>, warnings: WarningLog) {
   const assignments: [taskUid: string, resourceUid: string][] = [];
   const extras = new Set<Extra>();
   const readDay = dayReader();
+  // Read once, since the root may have any number of fields to search.
+  let projectCalendar: string | undefined;
 
   function onItem(item: XmlRecord): void {
     if (item.name === 'Calendar') calendars.push(item);
@@ -69,7 +71,7 @@ function* readItems(pieces: Iterable<TextPiece>, warnings: WarningLog) {
     } else if (item.name === 'Task' && !isNoTask(item)) {
       checkRoom(tasks.length);
       tasks.push(readTask(item, tasks.length + 1, readDay, warnings));
-      noteExtras(item, project.text('CalendarUID'), extras);
+      noteExtras(item, (projectCalendar ??= project.text('CalendarUID')), extras);
     }
   }
   yield* readXml(pieces, recordListener(project, onItem));
