@@ -40,7 +40,17 @@ test.describe('in Arabic', () => {
     const planner = await open(page, ROOF, WALLS);
     const { x, y, width, height } = await planner.bar('Roof').boundingBox();
     expect((await centreOf(planner.bar('Walls!'))).x).toBeLessThan(x);
-    await expect(page.getByText('Walls!').first()).toHaveCSS('direction', 'ltr');
+    const titles = await page.getByText('Walls!').evaluateAll((elements) =>
+      elements.map(({ lastChild: text }) =>
+        ['W', '!'].map((char) => {
+          const range = document.createRange();
+          range.setStart(text, text.data.indexOf(char));
+          range.setEnd(text, text.data.indexOf(char) + 1);
+          return range.getBoundingClientRect().x;
+        }),
+      ),
+    );
+    expect(titles.map(([letter, mark]) => letter < mark)).toEqual([true, true]);
 
     await (await planner.hand()).drag({ x: x + width - 2, y: y + height / 2 }, planner.dayWidth);
     await planner.expectDays('Roof', '٢', '٥');

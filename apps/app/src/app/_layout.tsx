@@ -1,6 +1,5 @@
 import '@/platform/lazy-code';
 import { I18nProvider } from '@lingui/react';
-import { Stack } from 'expo-router';
 import { useLanguage } from '@/data/appearance';
 import '@/data/attachments/upkeep';
 import '@/data/sync';
@@ -9,6 +8,7 @@ import { SessionBanner } from '@/features/account/SessionBanner';
 import { SignInHost } from '@/features/account/SignInHost';
 import { NotificationsHost } from '@/features/notifications/hosts';
 import { PaywallHost } from '@/features/paywall/PaywallHost';
+import { Pages } from '@/features/shell/Pages';
 import { NoticeHost, NoticeOverLayer } from '@/features/status/NoticeHost';
 import { StorageBanner } from '@/features/status/StorageBanner';
 import { TourHost } from '@/features/tour/TourHost';
@@ -18,14 +18,12 @@ import { i18n } from '@/i18n/setup';
 import { AppRoot } from '@/platform/AppRoot';
 import { DirectionRoot } from '@/ui/DirectionRoot';
 import { LayerHost } from '@/ui/layers/Layer';
-import { useTheme } from '@/ui/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/features/status/CrashScreen';
 
 export default function RootLayout() {
   // Screens keep words in memos, so another language draws them anew.
   const language = useLanguage();
-  const { color } = useTheme();
   return (
     <I18nProvider i18n={i18n}>
       <AppRoot>
@@ -34,10 +32,7 @@ export default function RootLayout() {
             <StorageBanner />
             <UpdateBanner />
             <SessionBanner />
-            <Stack
-              key={language}
-              screenOptions={{ headerShown: false, contentStyle: { backgroundColor: color.surface } }}
-            />
+            <Pages key={language} />
             <NoticeHost />
             <NotificationsHost />
             <WidgetsHost />

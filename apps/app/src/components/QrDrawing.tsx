@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
+import { Path, Rect, Svg } from '@/ui/svg';
 
 export interface QrProps {
   text: string;

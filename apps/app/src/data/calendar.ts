@@ -94,6 +94,8 @@ export async function requestCalendarAccess(): Promise<void> {
 
 const NO_EVENTS: readonly CalendarEvent[] = [];
 
+const NOTHING_LOADED = { events: NO_EVENTS, firstDay: NaN, lastDay: NaN };
+
 const sameEvents = (a: readonly CalendarEvent[], b: readonly CalendarEvent[]) =>
   a.length === b.length && a.every((event, index) => shallow(event, b[index]));
 
@@ -103,12 +105,18 @@ export function useLoadingEvents({ firstDay, lastDay }: DayRange): {
   loading: boolean;
 } {
   const pages = useCalendars((state) => state.pages);
-  const [loaded, setLoaded] = useState({ events: NO_EVENTS, firstDay: NaN, lastDay: NaN });
+  const [loaded, setLoaded] = useState(() => {
+    const events = pages?.known({ firstDay, lastDay });
+    return events ? { events, firstDay, lastDay } : NOTHING_LOADED;
+  });
   useEffect(() => {
     let wanted = true;
     const show = (events: readonly CalendarEvent[] | null) => {
       if (!events || !wanted) return;
-      setLoaded((old) => ({ events: sameEvents(old.events, events) ? old.events : events, firstDay, lastDay }));
+      setLoaded((old) => {
+        const next = { events: sameEvents(old.events, events) ? old.events : events, firstDay, lastDay };
+        return shallow(old, next) ? old : next;
+      });
     };
     if (!pages) setLoaded((old) => (old.events === NO_EVENTS ? old : { ...old, events: NO_EVENTS }));
     pages

@@ -4,23 +4,48 @@ import { compareEvents, touches, type CalendarEvent } from '@team-gantt/core/mod
 /** Six years: twice the widest view. */
 const KEPT_PAGES = 24;
 
+interface Page {
+  loading: Promise<CalendarEvent[]>;
+  events?: CalendarEvent[];
+}
+
+function quartersOf({ firstDay, lastDay }: DayRange): Day[] {
+  const quarters = [];
+  for (let day = startOfQuarter(firstDay); day <= lastDay; day = startOfMonth(day, 3)) quarters.push(day);
+  return quarters;
+}
+
+/** An event that runs over a quarter's end is on both pages. */
+function within(range: DayRange, pages: CalendarEvent[][]): CalendarEvent[] {
+  const events = pages.flat().filter((event) => touches(event, range));
+  return pages.length === 1
+    ? events
+    : [...new Map(events.map((event) => [event.key, event])).values()].sort(compareEvents);
+}
+
 /** Reads events a quarter at a time, and keeps the quarters used last. */
 export class EventPages {
-  private readonly pages = new Map<Day, Promise<CalendarEvent[]>>();
+  private readonly pages = new Map<Day, Page>();
 
   constructor(private readonly read: (quarter: DayRange) => Promise<CalendarEvent[]>) {}
 
   /** The range's events, sorted. Null if they are no longer wanted, as when the view has scrolled on. */
   async events(range: DayRange, isWanted: () => boolean): Promise<CalendarEvent[] | null> {
-    const byKey = new Map<string, CalendarEvent>();
-    for (let day = startOfQuarter(range.firstDay); day <= range.lastDay; day = startOfMonth(day, 3)) {
-      for (const event of await this.page(day)) if (touches(event, range)) byKey.set(event.key, event);
+    const pages = [];
+    for (const day of quartersOf(range)) {
+      pages.push(await this.page(day).loading);
       if (!isWanted()) return null;
     }
-    return [...byKey.values()].sort(compareEvents);
+    return within(range, pages);
   }
 
-  private page(firstDay: Day): Promise<CalendarEvent[]> {
+  /** The same at once, if the whole range is in memory. */
+  known(range: DayRange): CalendarEvent[] | null {
+    const pages = quartersOf(range).map((day) => this.pages.get(day)?.events);
+    return pages.every((page) => page !== undefined) ? within(range, pages) : null;
+  }
+
+  private page(firstDay: Day): Page {
     const page = this.pages.get(firstDay) ?? this.load(firstDay);
     this.pages.delete(firstDay);
     this.pages.set(firstDay, page);
@@ -30,7 +55,12 @@ export class EventPages {
   }
 
   /** Sorted pages make the sort of a whole range nearly free. */
-  private async load(firstDay: Day): Promise<CalendarEvent[]> {
-    return (await this.read({ firstDay, lastDay: startOfMonth(firstDay, 3) - 1 })).sort(compareEvents);
+  private load(firstDay: Day): Page {
+    const page: Page = {
+      loading: this.read({ firstDay, lastDay: startOfMonth(firstDay, 3) - 1 }).then(
+        (events) => (page.events = events.sort(compareEvents)),
+      ),
+    };
+    return page;
   }
 }

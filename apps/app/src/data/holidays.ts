@@ -41,9 +41,18 @@ i18n.on('change', () =>
   }),
 );
 
+const fetching = new Map<string, Promise<HolidayFile>>();
+
+/** Those who ask at the same time share one fetch. */
+function fileOf(country: string): Promise<HolidayFile> {
+  const file = fetching.get(country) ?? holidayFiles.country(country).finally(() => fetching.delete(country));
+  fetching.set(country, file);
+  return file;
+}
+
 export async function loadRegion(region: string): Promise<void> {
   if (useLoaded.getState().days.has(region) || !HOLIDAY_COUNTRIES.includes(countryOf(region))) return;
-  const file = await holidayFiles.country(countryOf(region));
+  const file = await fileOf(countryOf(region));
   files.set(region, file);
   const names = namesOf(file, region);
   useLoaded.setState((state) => (state.days.has(region) ? state : { days: new Map(state.days).set(region, names) }));

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { Appear } from './layers/Appear';
 import { CONTROL } from './metrics';
 import { Text } from './Text';
 import { makeStyles } from './theme';
@@ -13,11 +12,11 @@ interface ToastProps {
   actions?: readonly { label: string; onPress: () => void }[];
 }
 
-/** Only the look: its host places it, times it and holds the live region. */
+/** Only the look: its host places it, times it and holds the live region. It does not animate, as it follows every edit. */
 export function Toast({ message, turn, actions = [] }: ToastProps) {
   const styles = useStyles();
   return (
-    <Appear motion="pop" style={[styles.toast, actions.length > 1 && styles.wrapping]}>
+    <View style={[styles.toast, actions.length > 1 && styles.wrapping]}>
       <Text key={turn} tone="onInverse" variant="control" style={styles.message}>
         {message}
       </Text>
@@ -30,7 +29,7 @@ export function Toast({ message, turn, actions = [] }: ToastProps) {
           </Touchable>
         ))}
       </View>
-    </Appear>
+    </View>
   );
 }
 

@@ -9,6 +9,8 @@ export const directionOfLanguage = (language: string): Direction =>
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
 const STRONG = /[\p{L}\u200f]/u;
 
+export const hasRightToLeft = (text: string): boolean => RIGHT_TO_LEFT.test(text);
+
 /** By its first letter, as browsers and phones judge it. Text without letters has none of its own. */
 export function directionOfText(text: string): Direction | undefined {
   const first = STRONG.exec(text)?.[0];
@@ -20,7 +22,7 @@ export const isolated = (text: string): string => (directionOfText(text) === 'lt
 
 /** A right-to-left sentence that begins with a Latin word would otherwise be laid out from the left. */
 export const fromTheRight = (sentence: string): string =>
-  directionOfText(sentence) === 'ltr' && RIGHT_TO_LEFT.test(sentence) ? `\u200f${sentence}` : sentence;
+  directionOfText(sentence) === 'ltr' && hasRightToLeft(sentence) ? `\u200f${sentence}` : sentence;
 
 /** Without the invisible marks that steer direction, for text that is read as data or stored as a name. */
 export const unmarked = (text: string): string => text.replace(/[\u061c\u200e\u200f\u2066-\u2069]/g, '');

@@ -1,7 +1,7 @@
 import { MembersHost } from '@/features/members/MembersHost';
 import { ShareHost } from '@/features/nearby/entries';
 import { PlannerHeadStart } from '@/features/planner/Planner';
-import { Shell } from '@/features/shell/Shell';
+import { Tabs } from '@/features/shell/Tabs';
 // The router would load these only when they are opened, too late to fetch their parts before a connection goes.
 import './index';
 import './invites';
@@ -10,7 +10,7 @@ import './my-page';
 export default function TabsLayout() {
   return (
     <>
-      <Shell />
+      <Tabs />
       <PlannerHeadStart />
       <MembersHost />
       <ShareHost />

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { Circle, Svg } from '@/ui/svg';
 
 const SIZE = 24;
 const RADIUS = 10;
@@ -19,7 +19,7 @@ export function ProgressRing({ share, color, label }: { share: number; color: st
     >
       <Svg width={SIZE} height={SIZE}>
         <Circle {...ring} opacity={0.25} />
-        <Circle {...ring} strokeLinecap="round" strokeDasharray={[share * LENGTH, LENGTH]} />
+        <Circle {...ring} strokeLinecap="round" strokeDasharray={`${share * LENGTH} ${LENGTH}`} />
       </Svg>
     </View>
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import type { Icon } from '@/ui/icon';
 import { Mirror } from '@/ui/Mirror';
+import { Path, Svg } from '@/ui/svg';
 import { Text, type Tone } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { SHADOW } from '@/ui/tokens';

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { startOfMonth } from '@team-gantt/core/model/day';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { formatDay } from '@/i18n/dates';
 import { CONTROL, TYPE } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
@@ -20,19 +20,20 @@ const AROUND_TEXT = 36;
 const PHONE_ROOM = 180;
 
 /** Names the month in view as fully as the toolbar has room for, and opens the month calendar. */
-export function MonthButton({ chart, ref }: { chart: Chart; ref: Ref<View> }) {
+export function MonthButton({ chart, ref, width }: { chart: Chart; ref: Ref<View>; width?: number }) {
   const { t } = useLingui();
   const { color } = useTheme();
-  const [room, setRoom] = useState(useLayout() === 'phone' ? PHONE_ROOM : Infinity);
+  const [measured, setMeasured] = useState(useLayout() === 'phone' ? PHONE_ROOM : Infinity);
+  // A tab that is hidden has no width.
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.width > 0 && setMeasured(layout.width);
   const fontSize = TYPE.title.fontSize * Math.min(useWindowDimensions().fontScale, MOST_TEXT_SCALE);
   useChart(chart, (state) => state.markedDay);
   const day = useViewport(chart, () => startOfMonth(chart.focusDay));
   const month = formatDay(day, 'monthYear');
-  const fits = (text: string) => estimateWidth(text, fontSize) + AROUND_TEXT <= room;
+  const fits = (text: string) => estimateWidth(text, fontSize) + AROUND_TEXT <= (width ?? measured);
   const shortened = () => [formatDay(day, 'shortMonthYear')].find(fits) ?? formatDay(day, 'month');
   return (
-    // A tab that is hidden has no width.
-    <View style={styles.room} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout.width)}>
+    <View style={styles.room} onLayout={width === undefined ? measure : undefined}>
       <Touchable
         ref={ref}
         aria-label={t`${month}, month calendar`}

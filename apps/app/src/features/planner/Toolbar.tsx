@@ -123,7 +123,7 @@ export function Toolbar({ chart, monthRef, filterRef, empty, status }: ToolbarPr
             {t`Planner`}
           </Text>
         ) : (
-          <MonthButton chart={chart} ref={monthRef} />
+          <MonthButton key={layout} chart={chart} ref={monthRef} width={roomy ? nameWidth - 8 : undefined} />
         )}
       </View>
       {!empty && (narrow ? <IconButton {...today} icon={Calendar1} /> : <Button {...today} style={styles.spaced} />)}

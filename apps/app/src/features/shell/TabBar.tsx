@@ -1,56 +1,107 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useChat } from '@/data/chat';
+import { useSync } from '@/data/sync';
 import { localDigits } from '@/i18n/digits';
 import { sidesOf } from '@/ui/direction';
+import type { Icon } from '@/ui/icon';
 import { webProps } from '@/ui/keys';
+import { mirrored } from '@/ui/Mirror';
 import { Text } from '@/ui/Text';
 import { makeStyles, useLayout, useTheme } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
-/** Tabs along the bottom on phones, and a rail down the side on wider screens. */
-export const TabBar = memo(function TabBar({ state, descriptors, navigation }: Omit<BottomTabBarProps, 'insets'>) {
-  const insets = useSafeAreaInsets();
+const Gantt = mirrored(ChartNoAxesGantt);
+
+interface TabProps {
+  /** Its route. */
+  name: string;
+  title: string;
+  icon: Icon;
+  badge?: number;
+  /** Says what the badge counts. */
+  badgeLabel?: string;
+}
+
+interface TabBarProps {
+  current: string | undefined;
+  onSelect: (name: string) => void;
+}
+
+const Tab = memo(function Tab(props: TabProps & Pick<TabBarProps, 'onSelect'> & { focused: boolean }) {
+  const { name, title, icon: Glyph, badge = 0, focused } = props;
   const styles = useStyles();
   const { color } = useTheme();
   const rail = useLayout() !== 'phone';
-  const frame = rail
-    ? [styles.rail, { paddingTop: insets.top + 10, paddingStart: sidesOf(insets).start + 4 }]
-    : [styles.bottom, { paddingBottom: insets.bottom }];
+  const tone = focused ? 'accent' : 'muted';
+  return (
+    <Touchable
+      aria-label={badge > 0 ? props.badgeLabel : title}
+      accessibilityState={{ selected: focused }}
+      {...webProps({ 'aria-current': focused ? 'page' : undefined })}
+      filled={focused}
+      onPress={() => props.onSelect(name)}
+      style={[styles.tab, rail ? styles.railTab : styles.bottomTab, rail && focused && styles.current]}
+    >
+      <View>
+        <Glyph color={color[tone]} size={rail ? 20 : 22} />
+        {badge > 0 && (
+          <View style={styles.badge}>
+            <Text variant="tiny" tone="onAccent" allowFontScaling={false}>
+              {localDigits(badge)}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text variant="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+});
+
+/** Tabs along the bottom on phones, and a rail down the side on wider screens. */
+export const TabBar = memo(function TabBar({ current, onSelect }: TabBarProps) {
+  const { t } = useLingui();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const invites = useSync((sync) => sync.pendingInvites);
+  const chats = useChat(({ list }) => list.filter(({ unread, muted }) => unread > 0 && !muted).length) ?? 0;
+  const tabs: TabProps[] = [
+    { name: 'index', title: t`Planner`, icon: Gantt },
+    {
+      name: 'chats',
+      title: t`Chats`,
+      icon: MessageCircle,
+      badge: chats,
+      badgeLabel: chats > 0 ? plural(chats, { one: 'Chats, # unread', other: 'Chats, # unread' }) : undefined,
+    },
+    {
+      name: 'invites',
+      title: t`Invites`,
+      icon: Inbox,
+      badge: invites,
+      badgeLabel: invites > 0 ? plural(invites, { one: 'Invites, # waiting', other: 'Invites, # waiting' }) : undefined,
+    },
+    { name: 'my-page', title: t`My Page`, icon: CircleUser },
+  ];
+  const frame =
+    useLayout() === 'phone'
+      ? [styles.bottom, { paddingBottom: insets.bottom }]
+      : [styles.rail, { paddingTop: insets.top + 10, paddingStart: sidesOf(insets).start + 4 }];
   return (
     <View role="navigation" style={frame}>
-      {state.routes.map((route, index) => {
-        const { title, tabBarIcon, tabBarBadge, tabBarAccessibilityLabel } = descriptors[route.key]?.options ?? {};
-        const focused = index === state.index;
-        const tone = focused ? 'accent' : 'muted';
-        return (
-          <Touchable
-            key={route.key}
-            aria-label={tabBarAccessibilityLabel ?? title}
-            accessibilityState={{ selected: focused }}
-            {...webProps({ 'aria-current': focused ? 'page' : undefined })}
-            filled={focused}
-            onPress={() => navigation.navigate(route.name)}
-            style={[styles.tab, rail ? styles.railTab : styles.bottomTab, rail && focused && styles.current]}
-          >
-            <View>
-              {tabBarIcon?.({ focused, color: color[tone], size: rail ? 20 : 22 })}
-              {tabBarBadge !== undefined && (
-                <View style={styles.badge}>
-                  <Text variant="tiny" tone="onAccent" allowFontScaling={false}>
-                    {localDigits(tabBarBadge)}
-                  </Text>
-                </View>
-              )}
-            </View>
-            <Text variant="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {title}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {tabs.map((tab) => (
+        <Tab key={tab.name} {...tab} focused={tab.name === current} onSelect={onSelect} />
+      ))}
     </View>
   );
 });

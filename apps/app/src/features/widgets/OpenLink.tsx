@@ -1,5 +1,5 @@
 import { destination } from '@team-gantt/core/api/notifications';
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { goTo } from '@/data/destinations';
 
@@ -14,5 +14,5 @@ export function OpenLink() {
       if (place) setTimeout(() => void goTo(place));
     };
   }, [place]);
-  return <Stack.Screen options={{ animation: 'none' }} />;
+  return null;
 }

@@ -16,9 +16,14 @@ export const xOfDay = ({ dayWidth, originX }: Frame, day: number): number => Mat
 
 export const yOfRow = ({ metrics, originY }: Frame, row: number): number => row * metrics.rowHeight - originY;
 
-export const range = (from: number, to: number): number[] =>
-  Array.from({ length: Math.max(0, to - from) }, (_, i) => from + i);
+export function range(from: number, to: number): number[] {
+  const numbers = [];
+  for (let number = from; number < to; number++) numbers.push(number);
+  return numbers;
+}
 
 /** The indexes in the order of their slots, `index % pool`, so that a recycled view never moves in the tree. */
-export const recycled = (from: number, to: number, pool: number): number[] =>
-  range(from, to).sort((a, b) => (a % pool) - (b % pool));
+export function recycled(from: number, to: number, pool: number): number[] {
+  const wrap = Math.min(to, Math.ceil(from / pool) * pool);
+  return range(wrap, to).concat(range(from, wrap));
+}

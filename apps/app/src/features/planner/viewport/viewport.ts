@@ -37,6 +37,8 @@ export interface ViewportState {
   endTile: number;
   /** What the screen shows, for captions that keep clear of its edges. Null while those are not kept up. */
   screen: Stretch | null;
+  /** The same as of the last rest. Rows off the screen make do with it. */
+  restingScreen: Stretch | null;
   /** The first day that the screen mostly shows. */
   firstShownDay: Day;
   /** Whether the user is scrolling. */
@@ -207,7 +209,10 @@ export class Viewport {
     const keep = <T extends object | null>(old: T | undefined, next: T) => (sameFields(old, next) ? (old as T) : next);
     // Beside a name column the titles can be read anyway, so the captions wait until sliding stops.
     const left = this.sliding ? Math.round(x.position / 8) * 8 : x.position;
-    const screen = this.sliding && metrics.nameWidth > 0 ? null : { left, right: left + x.screen };
+    const screen = keep(
+      previous?.screen,
+      this.sliding && metrics.nameWidth > 0 ? null : { left, right: left + x.screen },
+    );
     const frame = {
       metrics,
       dayWidth,
@@ -222,7 +227,8 @@ export class Viewport {
       contentHeight: y.size,
       days: keep(previous?.days, daysToDraw(x, dayWidth, this.margins.days)),
       ...tilesToDraw(y, metrics.rowHeight, this.margins.rows),
-      screen: keep(previous?.screen, screen),
+      screen,
+      restingScreen: this.sliding && previous ? previous.restingScreen : screen,
       firstShownDay: Math.round(x.position / dayWidth),
       moving: this.isMoving,
       jumps: (previous?.jumps ?? 0) + Number(jumped),

@@ -1,9 +1,14 @@
-import { Link, type Href } from 'expo-router';
 import { useMemo } from 'react';
+import { Linking, Platform, Text as NativeText } from 'react-native';
 import { IS_TOUCH } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { textParts } from './text-parts';
+
+const opening = (href: string): object =>
+  Platform.OS === 'web'
+    ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
+    : { onPress: () => void Linking.openURL(href).catch(() => undefined) };
 
 /** A post's words, with their addresses as links. On touch screens a long press opens the menu, which has Copy. */
 export function PostText({ text }: { text: string }) {
@@ -13,9 +18,9 @@ export function PostText({ text }: { text: string }) {
     <Text selectable={!IS_TOUCH} style={styles.text}>
       {parts.map((part, index) =>
         part.href ? (
-          <Link key={index} href={part.href as Href} target="_blank" rel="noopener noreferrer" style={styles.link}>
+          <NativeText key={index} role="link" {...opening(part.href)} style={styles.link}>
             {part.text}
-          </Link>
+          </NativeText>
         ) : (
           part.text
         ),

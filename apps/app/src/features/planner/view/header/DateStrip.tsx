@@ -31,8 +31,7 @@ const Week = memo(function Week({
     const number = partsOf(day).day;
     const holiday = holidays.get(day);
     const date = formatDay(day, 'full');
-    const tone =
-      day === today ? styles.today : day === marked ? styles.marked : holiday !== undefined && styles.festive;
+    const circle = day === today ? styles.today : day === marked && styles.marked;
     return (
       <Box
         key={i}
@@ -41,13 +40,18 @@ const Week = memo(function Week({
         style={styles.dateCell}
         x={xOfDay(frame, day)}
         width={frame.dayWidth}
+        text={circle ? undefined : localDigits(number)}
+        font={styles.dayNumber}
+        ink={holiday !== undefined && styles.festive}
       >
-        <Label fits style={styles.overline} tone={number === 1 && styles.current}>
+        <Label fits style={styles.weekday} tone={number === 1 && styles.current}>
           {number === 1 ? formatDay(day, 'month') : initialOf(day)}
         </Label>
-        <Label fits style={styles.dayNumber} tone={tone}>
-          {localDigits(number)}
-        </Label>
+        {circle && (
+          <Label fits style={styles.circledDay} tone={circle}>
+            {localDigits(number)}
+          </Label>
+        )}
       </Box>
     );
   });

@@ -52,9 +52,9 @@ const More = memo(function More({ canvas, day, count }: { canvas: Canvas; day: D
       x={xOfDay(frame, day) + 1}
       y={lineTop(LANE_LINES - 1)}
       width={Math.max(1, frame.dayWidth - 2)}
-    >
-      {fits && <Label style={look.styles.more} width={frame.dayWidth - 2}>{`+${count}`}</Label>}
-    </Box>
+      text={fits ? `+${count}` : undefined}
+      font={look.styles.more}
+    />
   );
 });
 

@@ -9,14 +9,31 @@ import type { BoxProps, LabelProps, LinesProps, Placement } from './contract';
 const AT_START = { textAlign: ALIGN.start };
 const ACTIONS = [{ name: 'activate' }];
 
-function placed({ x, y, width, height }: Placement) {
+function placed({ x, y, width, height, indent }: Placement) {
   // An undefined value would cancel the style sheet's own.
   return Object.fromEntries(
-    Object.entries({ start: x, top: y, width, height }).filter(([, value]) => value !== undefined),
+    Object.entries({ start: x, top: y, width, height, paddingStart: indent }).filter(
+      ([, value]) => value !== undefined,
+    ),
   );
 }
 
-function viewProps({ testID, label, actions = ACTIONS, onActivate, expanded, current, children }: BoxProps) {
+function contentOf({ children, text, font = AT_START, ink }: BoxProps) {
+  return (
+    <>
+      {children}
+      {text !== undefined && (
+        <Text numberOfLines={1} allowFontScaling={false} style={[AT_START, font, ink]}>
+          {text}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function viewProps(props: BoxProps) {
+  const { testID, label, actions = ACTIONS, onActivate, expanded, current } = props;
+  const children = contentOf(props);
   if (label === undefined) return { testID, children };
   return {
     testID,

@@ -1,9 +1,10 @@
 /** Bare elements: react-native-web's View and Text do work on every render that hundreds of rows cannot afford. */
-import { directionOfText } from '@team-gantt/core/rules/direction';
-import type { CSSProperties, MouseEvent } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { directionOfText, hasRightToLeft } from '@team-gantt/core/rules/direction';
+import type { CSSProperties, Key, MouseEvent, ReactElement } from 'react';
+import { jsx, jsxs } from 'react/jsx-runtime';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { ALIGN, isRtl, useDirection } from '@/ui/direction';
-import type { Placement } from './contract';
+import type { BoxProps, LabelProps, LinesProps, Placement } from './contract';
 import type * as Native from './Primitives';
 
 // On the web, StyleSheet is also the function that turns styles into class names.
@@ -19,7 +20,7 @@ const base = StyleSheet.create({
     overflow: 'hidden',
     textOverflow: 'ellipsis',
   } as TextStyle,
-  lines: { pointerEvents: 'none' },
+  lines: { pointerEvents: 'none', fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as ViewStyle,
   turned: { transform: [{ scaleX: -1 }] },
 });
 
@@ -44,49 +45,58 @@ const cutShortClasses = classesOver(base.cutShort);
 const linesClasses = classesOver(base.lines);
 
 /** Leaves out what is not given, since React would still call the browser to clear each of those. */
-function placed({ x, y, width, height }: Placement): CSSProperties | undefined {
-  if ((x ?? y ?? width ?? height) === undefined) return undefined;
+function placed({ x, y, width, height, indent }: Placement): CSSProperties | undefined {
+  if ((x ?? y ?? width ?? height ?? indent) === undefined) return undefined;
   const style: CSSProperties = {};
   // Not `insetInlineStart`, which would follow a label's own direction.
-  if (x !== undefined) style[isRtl() ? 'right' : 'left'] = x;
-  if (y !== undefined) style.top = y;
-  if (width !== undefined) style.width = width;
-  if (height !== undefined) style.height = height;
+  if (x !== undefined) style[isRtl() ? 'right' : 'left'] = `${x}px`;
+  if (y !== undefined) style.top = `${y}px`;
+  if (width !== undefined) style.width = `${width}px`;
+  if (height !== undefined) style.height = `${height}px`;
+  if (indent !== undefined) style[isRtl() ? 'paddingRight' : 'paddingLeft'] = `${indent}px`;
   return style;
 }
 
 /** Only for text that runs against the layout, since the attribute costs a browser time. */
 function dirOf(text: string) {
+  if (!isRtl() && !hasRightToLeft(text)) return undefined;
   const own = directionOfText(text);
   return own === useDirection.getState() ? undefined : own;
 }
 
-export const Box: typeof Native.Box = (props) => {
-  const { testID, label, onActivate, current } = props;
+type Attributes = Record<string, unknown>;
+
+function asButton(attributes: Attributes, { label, expanded, current, testID, onActivate }: BoxProps): void {
+  attributes.role = 'button';
+  attributes['aria-label'] = label;
+  if (expanded !== undefined) attributes['aria-expanded'] = expanded;
+  if (current) Object.assign(attributes, { id: testID, 'aria-current': true });
   // A click without a count comes from a screen reader.
-  const onClick = onActivate && ((event: MouseEvent) => event.detail === 0 && onActivate());
-  return (
-    <div
-      className={boxClasses(props.style, props.tone)}
-      style={placed(props)}
-      data-testid={testID}
-      id={current ? testID : undefined}
-      role={label === undefined ? undefined : 'button'}
-      aria-label={label}
-      aria-expanded={props.expanded}
-      aria-current={current || undefined}
-      onClick={onClick}
-    >
-      {props.children}
-    </div>
-  );
-};
+  if (onActivate) attributes.onClick = (event: MouseEvent) => event.detail === 0 && onActivate();
+}
+
+/** Each takes its key as well, when `inline-jsx` calls it. */
+export function Box(props: BoxProps, key?: Key): ReactElement {
+  const { text, font, children } = props;
+  const className = boxClasses(props.style, props.tone);
+  const attributes: Attributes = { className, style: placed(props), children };
+  if (text !== undefined && font) {
+    // A direction of its own would turn the whole box round.
+    const shown = dirOf(text) ? `\u2068${text}\u2069` : text;
+    attributes.className = `${className} ${labelClasses(font, props.ink)}`;
+    attributes.children = children ? [children, shown] : shown;
+  }
+  if (props.testID) attributes['data-testid'] = props.testID;
+  if (props.label !== undefined) asButton(attributes, props);
+  return (Array.isArray(attributes.children) ? jsxs : jsx)('div', attributes, key);
+}
 
 /** @alias The same component, so that a bar keeps its element when a drag begins. */
 export const DraggedBox: typeof Native.DraggedBox = Box;
 
-export const Label: typeof Native.Label = (props) => (
+export const Label = (props: LabelProps, key?: Key): ReactElement => (
   <div
+    key={key}
     className={(props.fits ? labelClasses : cutShortClasses)(props.style, props.tone)}
     style={placed(props)}
     dir={dirOf(props.children)}
@@ -95,22 +105,18 @@ export const Label: typeof Native.Label = (props) => (
   </div>
 );
 
-export const Lines: typeof Native.Lines = (props) => (
+export const Lines = (props: LinesProps, key?: Key): ReactElement => (
   <svg
+    key={key}
     className={linesClasses(props.style, isRtl() && !props.upright && base.turned)}
     style={placed(props)}
     aria-hidden
   >
-    {props.strokes.map(({ path, color, width = props.strokeWidth }) => (
-      <path
-        key={color}
-        d={path}
-        stroke={color}
-        strokeWidth={width}
-        fill="none"
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    ))}
+    {props.strokes.map(
+      ({ path, color, width = props.strokeWidth }) =>
+        path && <path key={color} d={path} stroke={color} strokeWidth={width} />,
+    )}
   </svg>
 );
+
+export const PRIMITIVES: ReadonlySet<unknown> = new Set([Box, Label, Lines]);

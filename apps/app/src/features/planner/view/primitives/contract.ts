@@ -7,6 +7,8 @@ export interface Placement {
   y?: number;
   width?: number;
   height?: number;
+  /** Padding at the start. */
+  indent?: number;
 }
 
 export interface BoxProps extends Placement {
@@ -23,6 +25,11 @@ export interface BoxProps extends Placement {
   /** It is the timeline's selected row. */
   current?: boolean;
   children?: ReactNode;
+  /** A line that is known to fit, after the children. It saves a browser the element that a `Label` takes. */
+  text?: string;
+  /** The text's style and tone, which must hold nothing that could apply to a box. */
+  font?: TextStyle;
+  ink?: TextStyle | false;
 }
 
 /** One line of text. */

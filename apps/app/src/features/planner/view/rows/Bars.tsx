@@ -4,7 +4,7 @@ import type { Summary } from '@team-gantt/core/rules/rollup';
 import { statusOf } from '@team-gantt/core/rules/status';
 import { memo, useMemo } from 'react';
 import { actionsFor, actOnRow } from '../../input/row-actions';
-import { BAR_MARGIN, surelyFits, type Captions } from '../../scene/captions';
+import { BAR_MARGIN, surelyFits, TITLE_INSET, type Captions } from '../../scene/captions';
 import type { Canvas } from '../canvas';
 import { Box, DraggedBox, Label } from '../primitives/Primitives';
 import { badgeText, barLabel } from '../wording';
@@ -58,7 +58,10 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
     width,
     offset,
   };
-  const theBadge = <Badge canvas={canvas} summary={summary} note={note} assignee={props.assignee} />;
+  const badgeAt = (start?: number, top?: number) => (
+    <Badge {...{ canvas, summary, note }} assignee={props.assignee} x={start} y={top} />
+  );
+  const after = x + width + BAR_MARGIN;
 
   if (shape === 'parent' || shape === 'collapsedParent') {
     const line = summaryLine(frame, shape === 'collapsedParent');
@@ -73,11 +76,7 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
         >
           <Box style={styles.summaryProgress} tone={tone.solid} width={filled} />
         </Frame>
-        {frame.metrics.nameWidth > 0 && badge !== 'none' && (
-          <Box style={styles.beside} x={x + width + BAR_MARGIN} y={y} width={BESIDE_WIDTH}>
-            {theBadge}
-          </Box>
-        )}
+        {frame.metrics.nameWidth > 0 && badge !== 'none' && badgeAt(after, y)}
       </>
     );
   }
@@ -86,11 +85,13 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
   const top = y + (rowHeight - barHeight) / 2;
   if (!title) return <Frame {...bar} style={styles.bar} tone={tone.bar} y={top} />;
 
-  const caption = (
+  const caption = () => (
     <Label style={title === 'before' ? styles.captionOverArrow : styles.caption} tone={muted}>
       {task.title}
     </Label>
   );
+  const alone = title === 'inside' && badge !== 'inside';
+  const fits = alone && surelyFits(task.title, fontSize, width - 10);
   return (
     <>
       {milestone ? (
@@ -98,32 +99,48 @@ export const TaskBar = memo(function TaskBar(props: TaskBarProps) {
           <Box style={styles.diamond} tone={critical ? tone.criticalSolid : muted ? tone.progress : tone.solid} />
         </Frame>
       ) : (
-        <Frame {...bar} style={styles.bar} tone={critical ? tone.critical : muted ? tone.finished : tone.bar} y={top}>
-          <Box style={styles.progress} tone={tone.progress} width={muted ? 0 : filled} />
-          {badge === 'inside' ? (
+        <Frame
+          {...bar}
+          style={styles.bar}
+          tone={critical ? tone.critical : muted ? tone.finished : tone.bar}
+          y={top}
+          text={fits ? task.title : undefined}
+          font={styles.barFont}
+          ink={muted}
+          indent={fits ? TITLE_INSET - 1 : undefined}
+        >
+          {!muted && filled > 0 && (
+            <Box
+              style={fits ? styles.progressUnderText : styles.progress}
+              tone={tone.progress}
+              width={Math.min(filled, width - 2)}
+            />
+          )}
+          {badge === 'inside' && (
             <Box style={styles.barText} tone={title !== 'inside' && styles.atEnd}>
-              {title === 'inside' && caption}
-              {theBadge}
+              {title === 'inside' && caption()}
+              {badgeAt()}
             </Box>
-          ) : (
-            <Label
-              style={styles.barTitle}
-              tone={muted}
-              fits={title !== 'inside' || surelyFits(task.title, fontSize, width - 10)}
-            >
-              {title === 'inside' ? task.title : ''}
+          )}
+          {alone && !fits && (
+            <Label style={styles.barTitle} tone={muted}>
+              {task.title}
             </Label>
           )}
         </Frame>
       )}
-      <Box style={styles.beside} x={x + width + BAR_MARGIN} y={y} width={BESIDE_WIDTH}>
-        {title === 'after' && caption}
-        {badge === 'after' && theBadge}
-      </Box>
+      {title === 'after' ? (
+        <Box style={styles.beside} x={after} y={y} width={BESIDE_WIDTH}>
+          {caption()}
+          {badge === 'after' && badgeAt()}
+        </Box>
+      ) : (
+        badge === 'after' && badgeAt(after, y)
+      )}
       {(title === 'before' || badge === 'before') && (
         <Box style={styles.beside} tone={styles.atEnd} x={x - BAR_MARGIN - BEFORE_WIDTH} y={y} width={BEFORE_WIDTH}>
-          {title === 'before' && caption}
-          {badge === 'before' && theBadge}
+          {title === 'before' && caption()}
+          {badge === 'before' && badgeAt()}
         </Box>
       )}
     </>

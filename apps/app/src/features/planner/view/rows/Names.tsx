@@ -148,17 +148,17 @@ export const TaskName = memo(function TaskName({
   const muted = (context || summary.progress === 100) && styles.muted;
   const initials = frame.metrics.nameWidth > 0 && assignee !== undefined && initialsOf(assignee);
   const room = row.width - indent - TOGGLE_WIDTH - (initials ? 38 : 8) - trailing;
+  const testID = `row-${task.id}`;
+  const fits = frame.metrics.nameWidth > 0 && surelyFits(title, frame.metrics.fontSize + 1, room);
+  if (fits && !initials && collapsed === undefined)
+    return (
+      <Box {...row} {...{ testID, y }} text={title} font={styles.nameFont} ink={muted} indent={indent + TOGGLE_WIDTH} />
+    );
   return (
-    <Box {...row} testID={`row-${task.id}`} y={y}>
+    <Box {...row} testID={testID} y={y}>
       {collapsed === undefined ? (
         frame.metrics.nameWidth > 0 && (
-          <Label
-            fits={surelyFits(title, frame.metrics.fontSize + 1, room)}
-            width={room}
-            style={styles.name}
-            tone={muted}
-            x={indent + TOGGLE_WIDTH}
-          >
+          <Label fits={fits} width={room} style={styles.name} tone={muted} x={indent + TOGGLE_WIDTH}>
             {title}
           </Label>
         )

@@ -1,9 +1,12 @@
 import type { ComponentType } from 'react';
 import { useChart, useViewport } from '../../chart';
+import type { ChartState } from '../../chart-state';
 import type { Preview } from '../../scene/preview';
+import type { Reach } from '../../scene/reach';
 import { indexOf } from '../../scene/scene';
+import { tilesToDraw } from '../../viewport/drawn';
 import { TILE_ROWS } from '../../viewport/metrics';
-import { tilePool } from '../../viewport/viewport';
+import { tilePool, type ViewportState } from '../../viewport/viewport';
 import { recycled, type Canvas } from '../canvas';
 import type { TileProps } from './tile';
 
@@ -13,31 +16,51 @@ interface TilesProps extends Pick<TileProps, 'canvas' | 'holidays'> {
   minds?: (canvas: Canvas, preview: Preview) => boolean;
 }
 
+const reaches = (reach: Reach, firstRow: number) => reach[1] >= firstRow && reach[0] < firstRow + TILE_ROWS;
+
+// Made once, since a new selector costs its hook an effect on every frame.
+const firstTileOf = (state: ViewportState) => state.firstTile;
+const endTileOf = (state: ViewportState) => state.endTile;
+const daysOf = (state: ViewportState) => state.days;
+const screenOf = (state: ViewportState) => state.screen;
+const restingScreenOf = (state: ViewportState) => state.restingScreen;
+const revisionOf = (state: ChartState) => state.revision;
+const pickedOf = (state: ChartState) => state.picked?.ids;
+const selectedOf = (state: ChartState) => state.selected;
+
 /** The tiles in view. Scrolling hands the views of a tile that left to the one that came. */
-export function Tiles({ canvas, holidays, Tile, minds = () => true }: TilesProps) {
+export function Tiles({ canvas, holidays, Tile, minds }: TilesProps) {
   const { chart, frame } = canvas;
-  const firstTile = useViewport(chart, (state) => state.firstTile);
-  const endTile = useViewport(chart, (state) => state.endTile);
-  const days = useViewport(chart, (state) => state.days);
-  const screen = useViewport(chart, (state) => state.screen);
-  const revision = useChart(chart, (state) => state.revision);
-  const changed = useChart(chart, (state) => state.changed);
-  const preview = useChart(chart, (state) => (state.preview && minds(canvas, state.preview) ? state.preview : null));
-  const picked = useChart(chart, (state) => state.picked?.ids);
-  const selected = chart.scene.find(useChart(chart, (state) => state.selected));
+  const firstTile = useViewport(chart, firstTileOf);
+  const endTile = useViewport(chart, endTileOf);
+  const days = useViewport(chart, daysOf);
+  const screen = useViewport(chart, screenOf);
+  const restingScreen = useViewport(chart, restingScreenOf);
+  const revision = useChart(chart, revisionOf);
+  const preview = useChart(chart, (state) =>
+    state.preview && (!minds || minds(canvas, state.preview)) ? state.preview : null,
+  );
+  const picked = useChart(chart, pickedOf);
+  const selected = chart.scene.find(useChart(chart, selectedOf));
   const selectedRow = selected ? indexOf(selected) : -1;
+  const { changed } = chart.state;
   const pool = tilePool(frame);
+  const shown = tilesToDraw(chart.viewport.y, frame.metrics.rowHeight, false);
 
   return recycled(firstTile, Math.min(endTile, Math.ceil(chart.scene.rowCount / TILE_ROWS)), pool).map((tile) => {
     const firstRow = tile * TILE_ROWS;
-    const touches = (top: number, bottom: number) => bottom >= firstRow && top < firstRow + TILE_ROWS;
     return (
       <Tile
         key={tile % pool}
-        {...{ canvas, firstRow, holidays, days, screen, picked }}
-        revision={touches(...changed.reach) ? revision : changed.since}
-        preview={preview && touches(...preview.reach) ? preview : null}
-        selectedRow={touches(selectedRow, selectedRow) ? selectedRow : null}
+        canvas={canvas}
+        firstRow={firstRow}
+        holidays={holidays}
+        days={days}
+        picked={picked}
+        screen={tile >= shown.firstTile && tile < shown.endTile ? screen : restingScreen}
+        revision={reaches(changed.reach, firstRow) ? revision : changed.since}
+        preview={preview && reaches(preview.reach, firstRow) ? preview : null}
+        selectedRow={selectedRow >= firstRow && selectedRow < firstRow + TILE_ROWS ? selectedRow : null}
       />
     );
   });

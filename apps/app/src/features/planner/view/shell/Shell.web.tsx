@@ -47,8 +47,7 @@ export const Shell: typeof Native.Shell = ({ chart, metrics: { nameWidth }, labe
 
   useLayoutEffect(() => {
     const element = scroller.current as HTMLDivElement;
-    // Turning a phone swaps its tabs for the rail, which moves this element and so loses how far it was scrolled.
-    let hidden = chart.viewport.x.screen > 0;
+    let hidden = false;
     const measure = () => {
       // While another screen is on top, this one has no size, and some browsers forget how far it was scrolled.
       if (hidden) element.scrollTo(forward(chart.viewport.x.offset), chart.viewport.y.offset);

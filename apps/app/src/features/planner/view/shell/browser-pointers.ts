@@ -5,6 +5,18 @@ import { hitTest, type Point } from '../../input/hit-test';
 import { Pointer } from '../../input/pointer';
 import { openMenu } from '../../input/taps';
 
+const UNUSED_EVENTS = [
+  'mousedown',
+  'mousemove',
+  'mouseover',
+  'mouseout',
+  'pointerover',
+  'pointerout',
+  'gotpointercapture',
+  'lostpointercapture',
+  'scrollend',
+] as const;
+
 const isZoom = (event: Event) => event instanceof WheelEvent && (event.ctrlKey || event.metaKey);
 const isField = (target: EventTarget | null) => target instanceof HTMLInputElement;
 
@@ -48,9 +60,7 @@ export function listenToPointers(chart: Chart, element: HTMLElement, grip: HTMLE
     addEventListener(name, handle, { signal, capture: true, passive: true });
   };
 
-  intercept('mousedown');
-  intercept('mousemove');
-  intercept('scrollend');
+  for (const name of UNUSED_EVENTS) intercept(name);
   intercept('scroll', () => {
     viewport.scrolled(Math.abs(element.scrollLeft), element.scrollTop);
     pointer.refresh();
