@@ -86,8 +86,7 @@ export class FilteredListing implements Listing {
 
   follow(written: Written): void {
     this.finds.follow(written);
-    const linkIds = written.rows.links.map((link) => link.id);
-    for (const id of written.moved.keys()) this.byId.get(id)?.update([], linkIds);
+    for (const id of written.moved.keys()) this.byId.get(id)?.update({ ...written.rows, moved: [] });
   }
 
   setCollapsed({ id }: Section, node: TaskNode | undefined, collapsed: boolean): void {

@@ -5,7 +5,6 @@ import type { Rows } from '../scene/row-index';
 /** Some of a project's tasks as a plain list. */
 export class FlatRows implements Rows {
   readonly nodes: TaskNode[] = [];
-  readonly turnover = 0;
 
   /** `positions` is by node index. Lists of one project that have no task in common may share it. */
   constructor(

@@ -144,7 +144,9 @@ it.each([false, true])(
 
         for (const { links, rows: tasks, tree } of scene.sections.filter((section) => section.links)) {
           const drawn = new Set();
-          links.forEachTouching(0, tasks.count, (edge) => drawn.add(edge));
+          links.forEachTouching(0, tasks.count, { days: { firstDay: 0, lastDay: 0 }, preview: null }, ({ edge }) =>
+            drawn.add(edge),
+          );
           const onShow = [...tree.edges()].filter(({ from, to }) => shown.includes(from) && shown.includes(to));
           expect(onShow.every((edge) => drawn.has(edge))).toBe(true);
           expect([...drawn].every(({ from, to }) => tasks.has(from) && tasks.has(to))).toBe(true);

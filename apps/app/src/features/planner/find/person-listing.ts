@@ -65,9 +65,8 @@ export class PersonListing implements Listing {
     const reassigned = tasks.filter(({ id, projectId }) => this.isMisfiled(projectId, id));
     for (const { projectId } of reassigned) this.parts.delete(projectId);
     this.finds.follow(written);
-    const linkIds = links.map((link) => link.id);
     for (const id of written.moved.keys())
-      for (const part of this.parts.get(id)?.values() ?? []) part.update([], linkIds);
+      for (const part of this.parts.get(id)?.values() ?? []) part.update({ tasks, links, moved: [] });
   }
 
   setCollapsed({ id, person, heading }: Section, _node: TaskNode | undefined, collapsed: boolean): void {

@@ -1,9 +1,7 @@
-import type { CriticalPath } from '@team-gantt/core/rules/critical-path';
-import { isBroken, leavesStart, linkSlack, reachesEnd } from '@team-gantt/core/rules/link-rules';
-import type { WorkingCalendar } from '@team-gantt/core/rules/working-days';
-import type { Edge } from '@team-gantt/core/state/nodes';
+import { leavesStart, reachesEnd } from '@team-gantt/core/rules/link-rules';
 import { clamp } from './clamp';
-import { drawnDates, snapped, type Preview } from './preview';
+import { kindOf, KINDS, type Kind, type Schedule } from './link-kind';
+import { drawnDates, type Preview } from './preview';
 import { LEAD_IN, pathOf, route, type Point } from './route';
 import type { Scene } from './scene';
 import type { Section } from './section';
@@ -19,8 +17,8 @@ export interface ArrowWindow {
   right: number;
 }
 
-/** Of two arrows that look the same inside a window, the later kind is drawn. */
-const KINDS = ['kept', 'critical', 'violated'] as const;
+/** How far outside the window an arrow's end still counts as where it is. */
+const OVERHANG = 40;
 
 /** A drawing's box moves and grows by this much, so that a drag seldom has it laid out again. */
 const BOX_STEP = 128;
@@ -28,32 +26,24 @@ const BOX_STEP = 128;
 /** An SVG path for each kind, in a box that is as tall as the window and little wider than they need. */
 export type ArrowDrawing = { x: number; width: number } & Record<(typeof KINDS)[number], string>;
 
-/** What a project's links are judged by. `path` is there while the critical path is shown. */
-export interface Schedule {
-  calendar: WorkingCalendar;
-  path?: CriticalPath;
-}
-
-function kindOf({ link, from, to }: Edge, { calendar, path }: Schedule, preview: Preview | null): 0 | 1 | 2 {
-  const [before, after] = [snapped(drawnDates(from, preview)), snapped(drawnDates(to, preview))];
-  if (isBroken(link, before, after, calendar)) return 2;
-  return path?.isCritical(from) && path.isCritical(to) && linkSlack(link, before, after, calendar) === 0 ? 1 : 0;
-}
-
 export function drawArrows(
   scene: Scene,
   { firstRow, rowCount, rowHeight, dayWidth, left, right }: ArrowWindow,
   preview: Preview | null,
   scheduleOf: (section: Section) => Schedule,
 ): ArrowDrawing | null {
-  const arrows = new Map<string, { points: Point[]; kind: 0 | 1 | 2 }>();
+  const arrows = new Map<string, { points: Point[]; kind: Kind }>();
   let [minX, maxX] = [Infinity, -Infinity];
+  const days = {
+    firstDay: Math.floor((left - OVERHANG) / dayWidth) - 1,
+    lastDay: Math.ceil((right + OVERHANG) / dayWidth),
+  };
 
   for (const section of scene.sectionsIn(firstRow, firstRow + rowCount)) {
     if (section.collapsed) continue;
     const schedule = scheduleOf(section);
     const [top, bottom] = [section.positionAt(firstRow), section.positionAt(firstRow + rowCount)];
-    section.links?.forEachTouching(top - 1, bottom + 1, (edge, from, to) => {
+    section.links?.forEachTouching(top - 1, bottom + 1, { days, schedule, preview }, ({ edge, from, to }) => {
       const rowA = clamp(section.rowOf(from) - firstRow, -2, rowCount + 1);
       const rowB = clamp(section.rowOf(to) - firstRow, -2, rowCount + 1);
       if (Math.max(rowA, rowB) < 0 || Math.min(rowA, rowB) >= rowCount) return;
@@ -63,10 +53,10 @@ export function drawArrows(
       const second = stretchOfBar(dayWidth, to, drawnDates(to, preview));
       // The lane that leads to a bar runs along the edge of its row, so it shows in the next window too.
       const onlyPasses = out === into && (rowB < -1 || rowB > rowCount);
-      const x1 = clamp(out > 0 ? first.right : first.left, left - 40, right + 40);
+      const x1 = clamp(out > 0 ? first.right : first.left, left - OVERHANG, right + OVERHANG);
       const x2 = onlyPasses
         ? x1 + 20 * out
-        : clamp(into > 0 ? second.left - 1 : second.right + 2, left - 40, right + 40);
+        : clamp(into > 0 ? second.left - 1 : second.right + 2, left - OVERHANG, right + OVERHANG);
       const [least, most] = [Math.min(x1, x2) - LEAD_IN, Math.max(x1, x2) + LEAD_IN];
       if (most < left || least > right) return;
 
@@ -86,7 +76,7 @@ export function drawArrows(
   const drawing = { x: boxLeft, width, kept: '', critical: '', violated: '' };
   for (const { points, kind } of arrows.values()) {
     // Half a pixel puts a line on whole pixels.
-    drawing[KINDS[kind]] += pathOf(points.map(([x, y]) => [x - drawing.x - 0.5, y - 0.5]));
+    drawing[KINDS[kind]] += pathOf(points, -boxLeft - 0.5, -0.5);
   }
   return drawing;
 }

@@ -51,13 +51,12 @@ export class ProjectListing implements Listing {
   }
 
   follow({ rows, moved }: Written): void {
-    const linkIds = rows.links.map((link) => link.id);
-    for (const [projectId, nodes] of moved) this.byId.get(projectId)?.update(nodes, linkIds);
+    for (const [projectId, nodes] of moved) this.byId.get(projectId)?.update({ ...rows, moved: nodes });
     for (const { id } of rows.views) {
       if (this.state.project(id)) continue;
       for (const section of this.list) {
         const node = section.tree?.node(id);
-        if (node) section.update([node], []);
+        if (node) section.update({ moved: [node], tasks: [], links: [] });
       }
     }
   }

@@ -13,7 +13,7 @@ export interface Preview {
   reach: Reach;
 }
 
-const isDragged = (node: TaskNode | null, preview: Preview): boolean =>
+export const isDragged = (node: TaskNode | null, preview: Preview): boolean =>
   node !== null && (node === preview.node || preview.along?.has(node.task.id) || isDragged(node.parent, preview));
 
 /** Where the node's bar is drawn. */

@@ -1,5 +1,5 @@
 import { WorkingCalendar } from '@team-gantt/core/rules/working-days';
-import { openReplica } from '@team-gantt/core/testing/projects';
+import { addProject, day, openReplica } from '@team-gantt/core/testing/projects';
 import { editSteps, runStep } from '@team-gantt/core/testing/random-edits';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -38,4 +38,18 @@ it('leaves every row outside an edit’s reach looking as it did', async () => {
   });
   await fc.assert(property, { seed: 1, numRuns: 25 });
   expect(spared).toBeGreaterThan(0);
+});
+
+it('reaches the arrows that a collapsed parent holds for its other tasks', async () => {
+  const replica = await openReplica();
+  const others = Array.from({ length: 12 }, (_, i) => ({ title: `T${i}`, after: i === 11 ? ['A'] : [] }));
+  const tasks = [{ title: 'P' }, { title: 'A', parent: 'P' }, { title: 'B', parent: 'P' }, ...others];
+  const ids = addProject(replica, { name: 'Plan', tasks });
+  replica.mutate('arrange', { id: ids.P, fields: { collapsed: true } });
+  const scene = new Scene(replica.state);
+  const reaches = [];
+  replica.subscribe((event) => event.type === 'written' && reaches.push(reachOfWrite(scene, event)));
+  const fields = { startDate: day('2027-07-01'), endDate: day('2027-07-02') };
+  replica.mutate('editTasks', { projectId: ids.Plan, update: [{ id: ids.B, fields }] });
+  expect(reaches[0][1]).toBeGreaterThanOrEqual(scene.rowCount - 1);
 });

@@ -20,10 +20,12 @@ export const joined = (a: Reach, b: Reach): Reach => [Math.min(a[0], b[0]), Math
 function reachOf(section: Section, nodes: readonly TaskNode[]): Reach {
   let reach = NO_ROW;
   for (const node of nodes) {
-    for (const end of [node, ...node.edges.flatMap((edge) => [edge.from, edge.to])]) {
+    // The lane that leads to a bar runs along the edge of the next row.
+    const spill = node.edges.length > 0 || node.children.length > 0 ? 1 : 0;
+    for (const end of [node, ...node.edges.map((edge) => (edge.from === node ? edge.to : edge.from))]) {
       if (!section.rows?.has(end)) continue;
       const row = section.rowOf(end);
-      reach = joined(reach, [row - 1, row + 1]);
+      reach = joined(reach, [row - spill, row + spill]);
     }
   }
   return reach;
@@ -41,7 +43,9 @@ export function reachOfWrite(scene: Scene, { rows, moved }: Written): Reach {
   return tasks.reduce((reach, { projectId, id }) => {
     const { section, node } = scene.find({ projectId, taskId: id }) ?? {};
     if (!section || !node) return EVERY_ROW;
-    // Its parents' bars and its project's sum it up.
-    return joined(joined(reach, [section.top, section.top]), reachOf(section, lineageOf(node)));
+    // Its parents' bars and its project's sum it up. A collapsed parent's bar also holds its other tasks' arrows.
+    const lineage = lineageOf(node);
+    if (lineage.some((each) => section.isCollapsed(each))) return EVERY_ROW;
+    return joined(joined(reach, [section.top, section.top]), reachOf(section, lineage));
   }, NO_ROW);
 }

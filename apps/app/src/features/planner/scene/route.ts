@@ -43,19 +43,24 @@ export function route(
   ];
 }
 
-/** The point just short of `corner` on the way to `other`. */
-const beside = ([x, y]: Point, other: Point) =>
-  `${x + clamp((other[0] - x) / 2, -CORNER, CORNER)} ${y + clamp((other[1] - y) / 2, -CORNER, CORNER)}`;
+/** How far from a corner its curve begins, on the way to a point that far off. */
+const bend = (distance: number) => clamp(distance / 2, -CORNER, CORNER);
 
-/** A route as an SVG path, with round corners and a head. */
-export function pathOf(points: readonly Point[]): string {
+/** A route as an SVG path, with round corners and a head, moved by `dx` and `dy`. */
+export function pathOf(points: readonly Point[], dx: number, dy: number): string {
   let path = '';
-  points.forEach((point, i) => {
-    const [before, after] = [points[i - 1], points[i + 1]];
-    const at = `${point[0]} ${point[1]}`;
-    if (!before) path += `M${at}`;
-    else if (after) path += `L${beside(point, before)}Q${at} ${beside(point, after)}`;
-    else path += `L${at}${before[0] < point[0] ? 'm-4 -4l4 4l-4 4' : 'm4 -4l-4 4l4 4'}`;
-  });
+  for (let i = 0; i < points.length; i++) {
+    const point = points[i] as Point;
+    const before = points[i - 1];
+    const after = points[i + 1];
+    const x = point[0] + dx;
+    const y = point[1] + dy;
+    if (!before) path += `M${x} ${y}`;
+    else if (!after) path += `L${x} ${y}${before[0] < point[0] ? 'm-4 -4l4 4l-4 4' : 'm4 -4l-4 4l4 4'}`;
+    else {
+      path += `L${x + bend(before[0] - point[0])} ${y + bend(before[1] - point[1])}`;
+      path += `Q${x} ${y} ${x + bend(after[0] - point[0])} ${y + bend(after[1] - point[1])}`;
+    }
+  }
   return path;
 }

@@ -10,8 +10,6 @@ const MOST_DRIFT = 256;
 export interface Rows {
   readonly tree: ProjectTree;
   readonly count: number;
-  /** How many rows have come or gone in all. No other row has shifted further than this has grown. */
-  readonly turnover: number;
   /** Whether the task belongs here, on show or under a collapsed parent. A filter leaves some out. */
   has(node: TaskNode): boolean;
   /** The links that may join two of its tasks. */
@@ -29,7 +27,6 @@ export interface Rows {
 /** Rows that nest as the tasks do. */
 export class RowIndex implements Rows {
   count = 0;
-  turnover = 0;
   /** Node indexes by position. */
   private order = new Int32Array(0);
   /** Positions by node index. Each is put right when it is asked for, so that an edit need not visit the rows below. */
@@ -118,7 +115,6 @@ export class RowIndex implements Rows {
   }
 
   private shifted(by: number): void {
-    this.turnover += by;
     this.drift += by;
     if (this.drift <= MOST_DRIFT) return;
     this.number(0, this.count);

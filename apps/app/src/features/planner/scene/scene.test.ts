@@ -1,4 +1,5 @@
-import { fieldsAt } from '@team-gantt/core/rules/placement';
+import { typeOf } from '@team-gantt/core/rules/link-rules';
+import { fieldsAt, shifted } from '@team-gantt/core/rules/placement';
 import { WorkingCalendar } from '@team-gantt/core/rules/working-days';
 import { History } from '@team-gantt/core/sync/history';
 import { addProject, day, nextId, openReplica } from '@team-gantt/core/testing/projects';
@@ -7,8 +8,11 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { drawArrows } from './arrows';
 import { dropAt } from './drop';
+import { kindOf } from './link-kind';
+import { drawnDates } from './preview';
 import { route } from './route';
 import { Scene } from './scene';
+import { stretchOfBar } from './stretch';
 
 function follow(replica) {
   const scene = new Scene(replica.state);
@@ -19,21 +23,41 @@ function follow(replica) {
 const unfold = (state, nodes) =>
   nodes.flatMap((node) => [node, ...(state.isCollapsed(node.task.id) ? [] : unfold(state, node.children))]);
 
-function linksTouching(section, top, bottom) {
+const schedule = { calendar: new WorkingCalendar() };
+
+function linksTouching(section, top, bottom, preview = null) {
   const found = [];
-  section.links.forEachTouching(top, bottom, (edge, from, to) => found.push({ edge, from, to }));
+  const { startDate, endDate } = section.tree.summary ?? {};
+  const days = { firstDay: startDate, lastDay: endDate };
+  section.links.forEachTouching(top, bottom, { days, schedule, preview }, (arrow) => found.push(arrow));
   return found;
 }
 
-function expectLinksAt(state, section, top) {
+function expectLinksAt(state, section, top, preview = null) {
   const shown = unfold(state, section.tree.roots);
-  const positionOf = (node) => (shown.includes(node) ? shown.indexOf(node) : positionOf(node.parent));
-  const crossing = [...section.tree.edges()].filter(({ from, to }) => {
-    const ends = [positionOf(from), positionOf(to)];
-    return ends[0] !== ends[1] && Math.max(...ends) >= top && Math.min(...ends) < top + 6;
-  });
-  const found = linksTouching(section, top, top + 6).map(({ edge }) => edge.link.id);
-  expect(found.sort()).toEqual(crossing.map(({ link }) => link.id).sort());
+  const shownFor = (node) => (shown.includes(node) ? node : shownFor(node.parent));
+  const endsOf = ({ from, to }) => [from, to].map((node) => shown.indexOf(node)).sort((a, b) => a - b);
+  const crossing = [...section.tree.edges()]
+    .map((edge) => ({ edge, from: shownFor(edge.from), to: shownFor(edge.to) }))
+    .filter((arrow) => arrow.from !== arrow.to && endsOf(arrow)[1] >= top && endsOf(arrow)[0] < top + 6);
+
+  /** Of an arrow that only passes, all that shows is where its trunk runs and its colour. */
+  function looksOf(arrow) {
+    const { edge, from, to } = arrow;
+    const [upper, lower] = endsOf(arrow);
+    if (upper >= top || lower < top + 6) return `${edge.link.id} ${upper} ${lower}`;
+    const [first, second] = [from, to].map((node) => stretchOfBar(4, node, drawnDates(node, preview)));
+    const trunks = {
+      FS: first.right,
+      SF: first.left,
+      FF: Math.max(first.right, second.right),
+      SS: Math.min(first.left, second.left),
+    };
+    return `${typeOf(edge.link)} ${trunks[typeOf(edge.link)]} ${kindOf(edge, schedule, preview)}`;
+  }
+  const found = linksTouching(section, top, top + 6, preview);
+  expect(new Set(found.map(({ edge }) => edge)).size).toBe(found.length);
+  expect(new Set(found.map(looksOf))).toEqual(new Set(crossing.map(looksOf)));
 }
 
 it('shows the same rows and links after any edits as a walk over everything does', async () => {
@@ -73,12 +97,12 @@ async function setUp(tasks) {
       scene,
       { firstRow, rowCount: 4, rowHeight: 36, dayWidth: 34, left, right: left + 2000 },
       preview,
-      () => ({ calendar: new WorkingCalendar() }),
+      () => schedule,
     );
   return { replica, ids, scene, section: scene.sections[0], arrowsAt };
 }
 
-it('keeps its place in a long plan with long links, through edits that shift the rows', async () => {
+it('keeps its place in a long plan with long links, through edits and drags that shift rows and dates', async () => {
   const size = 400;
   const tasks = Array.from({ length: size }, (_, i) => ({
     title: `T${i}`,
@@ -88,7 +112,7 @@ it('keeps its place in a long plan with long links, through edits that shift the
   const { replica, ids, section } = await setUp(tasks);
   const { tree } = section;
   const below = fc.nat(size - 1);
-  for (const [kind, at, other] of fc.sample(fc.tuple(fc.nat(4), below, below), { seed: 2, numRuns: 500 })) {
+  for (const [kind, at, other] of fc.sample(fc.tuple(fc.nat(8), below, below), { seed: 2, numRuns: 1200 })) {
     const [node, target] = [at, other].map((index) => tree.node(ids[`T${index}`]));
     const edit = (edits) => replica.mutate('editTasks', { projectId: ids.Plan, ...edits });
     if (!node || !target) continue;
@@ -98,14 +122,37 @@ it('keeps its place in a long plan with long links, through edits that shift the
     else if (kind === 1) edit({ update: [{ id, fields: place }] });
     else if (kind === 2) edit({ add: [{ id: nextId(), title: 'New', startDate, endDate, ...place }] });
     else if (kind === 3) edit({ remove: [id] });
-    else edit({ addLinks: [{ id: nextId(), fromTaskId: id, toTaskId: target.task.id }] });
-    expectLinksAt(replica.state, section, 56 + (at % 3) * 64 + (other % 16));
+    else if (kind === 4) edit({ update: shifted(node, (other % 7) - 3) });
+    else if (kind === 5) edit({ update: [{ id, fields: { milestone: true, startDate, endDate: startDate } }] });
+    else
+      edit({
+        addLinks: [{ id: nextId(), fromTaskId: id, toTaskId: target.task.id, type: ['FS', 'SS', 'FF', 'SF'][at % 4] }],
+      });
+    const top = 56 + (at % 3) * 64 + (other % 16);
+    expectLinksAt(replica.state, section, top);
+
+    const dragged = section.rows.nodeAt(other % section.rows.count);
+    const along = at % 2 === 0 ? new Set([id]) : undefined;
+    if (at % 3 > 0) continue;
+    expectLinksAt(replica.state, section, top, { node: dragged, along, startShift: 9, endShift: 9 });
+    expectLinksAt(replica.state, section, top);
   }
   const shown = unfold(replica.state, tree.roots);
   expect(shown.map((node) => section.rows.positionOf(node))).toEqual([...shown.keys()]);
 });
 
 describe('arrows', () => {
+  it('that pass in their thousands are looked at once for each trunk', async () => {
+    const size = 2000;
+    const { section } = await setUp(
+      Array.from({ length: size }, (_, i) => ({
+        title: `T${i}`,
+        after: i < size / 2 + 10 ? [] : [`T${i - size / 2 - 10}`],
+      })),
+    );
+    expect(linksTouching(section, size / 2, size / 2 + 6)).toHaveLength(1);
+  });
+
   it('lead from a collapsed parent in place of its hidden tasks', async () => {
     const tasks = [
       { title: 'P' },

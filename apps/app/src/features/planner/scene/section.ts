@@ -3,7 +3,7 @@ import type { Place } from '@team-gantt/core/rules/placement';
 import type { TaskNode } from '@team-gantt/core/state/nodes';
 import type { PlanState } from '@team-gantt/core/state/plan-state';
 import type { ProjectTree } from '@team-gantt/core/state/project-tree';
-import { LinkIndex } from './link-index';
+import { LinkIndex, type Changes } from './link-index';
 import { shownAtOrAbove } from './rearrange';
 import { RowIndex, type Rows } from './row-index';
 
@@ -110,10 +110,10 @@ export class Section {
     return parent ? rows.positionOf(rows.shownFor(parent)) + 1 : 0;
   }
 
-  update(nodes: readonly TaskNode[], linkIds: readonly string[]): void {
-    if (nodes.length > REINDEX) this.reindex();
-    this.rowIndex?.update(nodes);
-    this.linkIndex?.update(nodes, linkIds);
+  update(changes: Changes): void {
+    if (changes.moved.length > REINDEX) this.reindex();
+    this.rowIndex?.update(changes.moved);
+    this.linkIndex?.update(changes);
   }
 
   reindex(): void {

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { TaskNode } from '@team-gantt/core/state/nodes';
 import { calendarOf, criticalPathOf } from '@/data/schedule';
 import { joinFacts } from '@/i18n/facts';
-import type { Schedule } from '../../scene/arrows';
+import type { Schedule } from '../../scene/link-kind';
 import type { TaskRow } from '../../scene/scene';
 import type { Section } from '../../scene/section';
 import type { Canvas } from '../canvas';
