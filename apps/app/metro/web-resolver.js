@@ -12,7 +12,10 @@ const UNUSED_ROUTER_PARTS = [
   'layouts/(Tabs|StackClient|experimental-stack/|stack-utils/)',
   'views/(ErrorBoundary|Sitemap|Toast|Unmatched|RootUnmatched)',
   'react-navigation/(bottom-tabs|elements|native-stack)/',
-  'react-navigation/native/(NavigationContainer|ServerContainer|createStaticNavigation)',
+  'react-navigation/core/(StaticNavigation|getStateFromPath|getPathFromState)',
+  'react-navigation/native/(NavigationContainer|ServerContainer|createStaticNavigation|Link\\.|useLinkBuilder|useLinkProps|useScrollToTop)',
+  'react-navigation/routers/DrawerRouter',
+  'ui/Slot',
 ];
 const UNUSED = new RegExp(`/expo-router/build/(${UNUSED_ROUTER_PARTS.join('|')})`);
 

@@ -1,15 +1,42 @@
-// A browser sets up its fonts, locale data and storage on first use. It does that here while the app's code is still
+// A browser sets up its storage, locale data and fonts on first use. It does that here while the app's code is still
 // being fetched and compiled, when this thread has nothing else to do.
-void indexedDB.databases?.().catch(() => undefined);
-new Intl.DateTimeFormat(undefined, { dateStyle: 'full' }).format();
-new Intl.NumberFormat().format(1);
-new Intl.Locale('en').maximize();
+{
+  const FIRST_STORES = /^team-gantt-(device|calendars|plans-)/;
 
-for (const weight of ['400', '500', '600']) {
-  const sample = document.createElement('span');
-  sample.textContent = 'Ag 1';
-  sample.style.fontWeight = weight;
-  document.documentElement.append(sample);
-  sample.getBoundingClientRect();
-  sample.remove();
+  /** platform/storage.web.ts takes these over. */
+  const earlyDatabases = (globalThis.earlyDatabases = new Map());
+
+  const openEarly = (name) => {
+    const request = indexedDB.open(name);
+    // Another tab has just erased it.
+    request.addEventListener('upgradeneeded', () => request.transaction.abort());
+    request.addEventListener('success', () => {
+      earlyDatabases.set(name, request.result);
+      // One that the app never took must not hold up a reset or an upgrade.
+      request.result.addEventListener('versionchange', () => {
+        request.result.close();
+        earlyDatabases.delete(name);
+      });
+    });
+  };
+
+  const showText = (fontWeight) => {
+    const sample = document.createElement('span');
+    sample.textContent = 'Ag 1';
+    sample.style.fontWeight = fontWeight;
+    document.documentElement.append(sample);
+    sample.getBoundingClientRect();
+    sample.remove();
+  };
+
+  const opening = indexedDB.databases?.().then(
+    (databases) => databases.forEach(({ name }) => FIRST_STORES.test(name) && openEarly(name)),
+    () => undefined,
+  );
+  new Intl.DateTimeFormat(undefined, { dateStyle: 'full' }).format();
+  new Intl.NumberFormat().format(1);
+  new Intl.PluralRules().select(1);
+  new Intl.Locale('en').maximize();
+  // Fonts take the longest, and the stores open meanwhile.
+  void opening?.then(() => ['400', '500', '600'].forEach(showText));
 }

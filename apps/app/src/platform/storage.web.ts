@@ -1,14 +1,20 @@
 import { prefixEnd, StorageError, type KeyValueStore } from '@team-gantt/core/sync/key-value';
-import { deleteDB, openDB, type IDBPDatabase } from 'idb';
+import { deleteDB, openDB, wrap, type IDBPDatabase } from 'idb';
 import type * as Native from './storage';
 
 const ENTRIES = 'entries';
+const VERSION = 1;
+
+/** Opened by `public/warm-up.js` while the app's code was on its way. */
+const { earlyDatabases } = globalThis as { earlyDatabases?: Map<string, IDBDatabase> };
 
 type Database = IDBPDatabase<{ entries: { key: string; value: string } }>;
 
 const rangeOf = (prefix: string) => IDBKeyRange.bound(prefix, prefixEnd(prefix));
 
 const PREFIX = 'team-gantt';
+
+const ignore = () => undefined;
 
 let sealed = false;
 const closers = new Set<() => void>();
@@ -45,22 +51,31 @@ export const openStore: typeof Native.openStore = (name): KeyValueStore => {
   let opening: Promise<Database> | null = null;
 
   const close = () => {
-    void opening?.then(
-      (database) => database.close(),
-      () => undefined,
-    );
+    void opening?.then((database) => database.close(), ignore);
     opening = null;
   };
   closers.add(close);
 
+  const blocking = (nextVersion: number | null) => (nextVersion === null ? followReset() : close());
+
+  function open(): Promise<Database> {
+    const early = earlyDatabases?.get(fullName);
+    earlyDatabases?.delete(fullName);
+    if (early?.version !== VERSION)
+      return openDB(fullName, VERSION, {
+        upgrade: (database) => void database.createObjectStore(ENTRIES),
+        blocking: (_, nextVersion) => blocking(nextVersion),
+        terminated: close,
+      });
+    early.addEventListener('versionchange', (event) => blocking(event.newVersion));
+    early.addEventListener('close', close);
+    return Promise.resolve(wrap(early) as Database);
+  }
+
   async function withDatabase<T>(job: (database: Database) => Promise<T>): Promise<T> {
     if (sealed) return new Promise(() => undefined);
     try {
-      opening ??= openDB(fullName, 1, {
-        upgrade: (database) => void database.createObjectStore(ENTRIES),
-        blocking: (_, nextVersion) => (nextVersion === null ? followReset() : close()),
-        terminated: close,
-      });
+      opening ??= open();
       return await job(await opening);
     } catch (error) {
       // The next call starts over with a new connection, in case this one is broken.
@@ -80,7 +95,9 @@ export const openStore: typeof Native.openStore = (name): KeyValueStore => {
         const ranges = prefixes
           .map(rangeOf)
           .map((range) => Promise.all([store.getAllKeys(range), store.getAll(range)]));
-        const [found] = await Promise.all([Promise.all(ranges), done]);
+        // A failure also rejects the requests, and waiting for the end would take another turn of the event loop.
+        done.catch(ignore);
+        const found = await Promise.all(ranges);
         return new Map(found.flatMap(([keys, values]) => keys.map((key, i) => [key, values[i] as string] as const)));
       }),
 
@@ -93,7 +110,6 @@ export const openStore: typeof Native.openStore = (name): KeyValueStore => {
         const put = async () => {
           if (expected && (await store.get(expected.key)) !== expected.value) return false;
           // A failed request aborts the transaction, and `done` then gives the reason.
-          const ignore = () => undefined;
           try {
             for (const [key, value] of entries)
               (value === null ? store.delete(key) : store.put(value, key)).catch(ignore);

@@ -1,6 +1,6 @@
 /** Reads what the Planner will show first while the app is still starting, so that it is drawn once, and whole. */
 import { calendarStatusLoaded, useCalendars } from '@/data/calendar';
-import { loadRegion } from '@/data/holidays';
+import { defaultHolidayRegion, loadRegion } from '@/data/holidays';
 import { prefsLoaded } from '@/data/prefs';
 import { followSession, replica } from '@/data/replica';
 import { today } from '@/data/today';
@@ -18,13 +18,16 @@ const PATIENCE_MS = 100;
 
 const DAY_STYLES = ['weekdayInitial', 'month', 'monthYear', 'short', 'medium', 'full'] as const;
 
+/** Nothing waits for them, and a failure is left to the timeline. */
+const fetchHolidays = (region: string | null) => void (region && loadRegion(region).catch(() => undefined));
+
 async function readFirstRows(): Promise<void> {
+  // Most projects have the device's region, which is known before they are.
+  fetchHolidays(defaultHolidayRegion());
   await Promise.all([followSession(), lastPositionLoaded]);
   const top = Math.floor(lastPosition().row ?? 0);
   const sections = new Scene(replica.state).sectionsIn(top, top + FIRST_ROWS);
-  // Not waited for, and a failure is left to the timeline.
-  for (const { project } of sections)
-    if (project.holidayRegion) loadRegion(project.holidayRegion).catch(() => undefined);
+  for (const { project } of sections) fetchHolidays(project.holidayRegion);
   const unread = sections.filter((section) => !section.tree);
   if (unread.length === 0) return;
   const patience = new Promise((resolve) => setTimeout(resolve, PATIENCE_MS));

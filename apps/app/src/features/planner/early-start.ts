@@ -1,0 +1,2 @@
+// A phone may start the script for a widget alone, which must not open the plans. Its routes start the reading.
+export {};

@@ -1,0 +1,2 @@
+// The stores are then read while the router's modules run.
+import './head-start';
