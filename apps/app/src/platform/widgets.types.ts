@@ -26,6 +26,8 @@ export interface WidgetDay {
 
 export interface Widgets {
   isAvailable: boolean;
+  /** How many days it can show without the app. */
+  daysAhead: number;
   /** Takes consecutive days, from today. */
   show(days: WidgetDay[]): Promise<void>;
 }

@@ -66,7 +66,9 @@ export class Chart {
     this.openOnce();
     const stops = [
       replica.subscribe((event) => this.follow(event)),
-      this.viewport.store.subscribe(() => this.loadInView()),
+      this.viewport.store.subscribe(
+        (now, before) => (now.firstTile !== before.firstTile || now.endTile !== before.endTile) && this.loadInView(),
+      ),
     ];
     return () => {
       for (const stop of stops) stop();

@@ -7,7 +7,7 @@ import { widgetDays } from './widget-days';
 let shown = '';
 
 async function show(digest: DueDigest): Promise<void> {
-  const days = widgetDays(digest);
+  const days = widgetDays(digest, widgets.daysAhead);
   // Most edits change nothing here. The zone counts, since it moves the midnights.
   const wanted = JSON.stringify([days, new Date().getTimezoneOffset()]);
   if (wanted !== shown) await widgets.show(days);

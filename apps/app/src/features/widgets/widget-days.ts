@@ -7,8 +7,6 @@ import { replica } from '@/data/replica';
 import { dueLabel, dueTodayLabel } from '@/i18n/due';
 import type { WidgetDay } from '@/platform/widgets.types';
 
-/** iOS draws every entry of a timeline ahead, within little memory. */
-const DAYS_AHEAD = 30;
 const HOME = 'teamgantt://';
 
 function widgetDay({ next, days }: DueDigest, day: Day): WidgetDay {
@@ -38,15 +36,15 @@ function widgetDay({ next, days }: DueDigest, day: Day): WidgetDay {
 }
 
 /** What the widgets show on each day from today. The last one stays, so it admits that it is out of date. */
-export function widgetDays(digest: DueDigest): WidgetDay[] {
+export function widgetDays(digest: DueDigest, daysAhead: number): WidgetDay[] {
   const empty = t`Open Team Gantt to update.`;
   const outdated: WidgetDay = {
-    day: digest.today + DAYS_AHEAD,
+    day: digest.today + daysAhead,
     heading: t`Up next`,
     tasks: [],
     empty,
     url: HOME,
     today: { count: 0, figure: '–', caption: t`Today`, sentence: empty, firstTitle: '', url: HOME },
   };
-  return [...Array.from({ length: DAYS_AHEAD }, (_, ahead) => widgetDay(digest, digest.today + ahead)), outdated];
+  return [...Array.from({ length: daysAhead }, (_, ahead) => widgetDay(digest, digest.today + ahead)), outdated];
 }

@@ -49,8 +49,10 @@ const Arrows = memo(function Arrows({
   );
 });
 
-const sameBars = looksTheSame((canvas, row, preview, screen) =>
-  captionsOf(canvas, row, drawnDates(row.node, preview), screen, noteOf(canvas, row.section, row.node)),
+const sameBars = looksTheSame(
+  (canvas, row, preview, screen) =>
+    captionsOf(canvas, row, drawnDates(row.node, preview), screen, noteOf(canvas, row.section, row.node)),
+  ['screen'],
 );
 
 /** The part of a few rows that scrolls with the days. */

@@ -27,6 +27,8 @@ export function isAtEdge({ chart, frame }: Canvas, preview: Preview): boolean {
   );
 }
 
+const sameNames = looksTheSame(edgeCaptionsOf, ['screen', 'preview']);
+
 /** The part of a few rows that stays put while the days scroll: names, and captions at the screen's edges. */
 export const PinnedTile = memo(function PinnedTile({
   canvas,
@@ -138,4 +140,4 @@ export const PinnedTile = memo(function PinnedTile({
       {rows.map(marksOf)}
     </Box>
   );
-}, looksTheSame(edgeCaptionsOf));
+}, sameNames);

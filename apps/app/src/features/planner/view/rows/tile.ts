@@ -26,20 +26,28 @@ export interface TileProps {
 
 type CaptionsOf = (canvas: Canvas, row: TaskRow, preview: Preview | null, screen: Stretch | null) => object | null;
 
-/** For `memo`. The screen slides on every frame, and seldom moves a caption of any one tile. */
-export const looksTheSame =
-  (captionsOf: CaptionsOf) =>
-  (before: TileProps, now: TileProps): boolean => {
-    const { canvas, firstRow, preview, screen } = now;
-    if (!sameFields(before, now, 'screen')) return false;
-    return (
-      before.screen === screen ||
-      SLOTS.every((slot) => {
+/**
+ * For `memo`. The screen slides on every frame, and seldom moves a caption of any one tile. `moving` names the props
+ * that a tile needs for its captions alone.
+ */
+export function looksTheSame(captionsOf: CaptionsOf, moving: readonly ('screen' | 'preview')[]) {
+  const known = new WeakMap<TileProps, (object | null)[]>();
+  function captionsIn(tile: TileProps) {
+    const { canvas, firstRow, preview, screen } = tile;
+    const captions =
+      known.get(tile) ??
+      SLOTS.map((slot) => {
         const row = canvas.chart.scene.rowAt(firstRow + slot);
-        return (
-          !row?.node ||
-          sameFields(captionsOf(canvas, row, preview, before.screen), captionsOf(canvas, row, preview, screen))
-        );
-      })
-    );
+        return row?.node ? captionsOf(canvas, row, preview, screen) : null;
+      });
+    known.set(tile, captions);
+    return captions;
+  }
+
+  return (before: TileProps, now: TileProps): boolean => {
+    if (!sameFields(before, now, moving)) return false;
+    if (before.screen === now.screen && before.preview === now.preview) return true;
+    const drawn = captionsIn(before);
+    return captionsIn(now).every((captions, slot) => sameFields(drawn[slot], captions));
   };
+}
