@@ -14,19 +14,23 @@ export function prepareValues(i18n: I18n): void {
   /** Lingui chooses a plural's form by the number, and writes that one itself. */
   const isCount = (id: string, name: string) => JSON.stringify(i18n.messages[id] ?? '').includes(`["${name}","plural"`);
 
+  function shown(id: string, given: Values, rtl: boolean): Values {
+    const values: NonNullable<Values> = {};
+    for (const name in given) {
+      const value = given[name];
+      if (typeof value === 'string') values[name] = literal(rtl ? isolated(value) : value);
+      else
+        values[name] = typeof value === 'number' && hasOwnDigits() && !isCount(id, name) ? localDigits(value) : value;
+    }
+    return values;
+  }
+
   i18n.t = i18n._ = (message: MessageDescriptor | string, values?: Values, options?: object) => {
     const rtl = directionOfLanguage(i18n.locale) === 'rtl';
-    const id = typeof message === 'string' ? message : message.id;
-    const show = (name: string, value: unknown) => {
-      if (typeof value === 'string') return literal(rtl ? isolated(value) : value);
-      return typeof value === 'number' && hasOwnDigits() && !isCount(id, name) ? localDigits(value) : value;
-    };
-    const shown = (given: Values) =>
-      given && Object.fromEntries(Object.entries(given).map(([name, value]) => [name, show(name, value)]));
     const text =
       typeof message === 'string'
-        ? translate(message, shown(values), options)
-        : translate({ ...message, values: shown(message.values) });
+        ? translate(message, shown(message, values, rtl), options)
+        : translate({ ...message, values: shown(message.id, message.values, rtl) });
     return rtl ? fromTheRight(text) : text;
   };
 }
