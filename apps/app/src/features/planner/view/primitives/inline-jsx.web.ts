@@ -1,5 +1,5 @@
 /**
- * The JSX runtime of the timeline's drawing in the web build; see `metro/web-resolver.js`. It calls a primitive on the
+ * The JSX runtime of the timeline's drawing in the production web build; see `metro/web-resolver.js`. It calls a primitive on the
  * spot, so that React keeps one node for it and not two.
  */
 import type { ElementType, Key, ReactNode } from 'react';
