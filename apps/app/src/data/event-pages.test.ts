@@ -24,7 +24,10 @@ test('a range has each event that touches it once, in order of first day', async
     fc.asyncProperty(fc.array(span), span, async (spans, range) => {
       const all = spans.map((days, index) => ({ ...days, key: String(index), allDay: true, start: 0, end: 0 }));
       const within = (days) => all.filter((event) => touches(event, days));
-      const found = await new EventPages(async (quarter) => within(quarter)).events(range, always);
+      const pages = new EventPages(async (quarter) => within(quarter));
+      expect(pages.known(range)).toBeNull();
+      const found = await pages.events(range, always);
+      expect(pages.known(range)).toEqual(found);
       expect(found.map(({ key }) => key).sort()).toEqual(
         within(range)
           .map(({ key }) => key)

@@ -46,3 +46,13 @@ it('keeps each week in its view when the margins come', () => {
   expect(weeks()).toEqual(expect.arrayContaining(first));
   expect(new Set(weeks().map(({ slot }) => slot)).size).toBe(weeks().length);
 });
+
+it('keeps the resting screen through a slide, and brings it up to date at rest', () => {
+  const viewport = openViewport();
+  const { screen } = viewport.store.getState();
+  viewport.scrolled(viewport.x.offset + 50, viewport.y.offset);
+  expect(viewport.store.getState().restingScreen).toBe(screen);
+  vi.runAllTimers();
+  expect(viewport.store.getState().restingScreen).toEqual({ left: screen.left + 50, right: screen.right + 50 });
+  expect(viewport.store.getState().restingScreen).toBe(viewport.store.getState().screen);
+});
