@@ -29,10 +29,11 @@
     sample.remove();
   };
 
-  const opening = indexedDB.databases?.().then(
-    (databases) => databases.forEach(({ name }) => FIRST_STORES.test(name) && openEarly(name)),
-    () => undefined,
-  );
+  // The app meets any failure again when it opens the store itself, and reports it then.
+  const opening = indexedDB
+    .databases?.()
+    .then((databases) => databases.forEach(({ name }) => FIRST_STORES.test(name) && openEarly(name)))
+    .catch(() => undefined);
   new Intl.DateTimeFormat(undefined, { dateStyle: 'full' }).format();
   new Intl.NumberFormat().format(1);
   new Intl.PluralRules().select(1);
