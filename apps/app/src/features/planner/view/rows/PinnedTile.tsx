@@ -27,7 +27,7 @@ export function isAtEdge({ chart, frame }: Canvas, preview: Preview): boolean {
   );
 }
 
-const sameNames = looksTheSame(edgeCaptionsOf, ['screen', 'preview']);
+const sameNames = looksTheSame(edgeCaptionsOf, ['screen', 'preview', 'days']);
 
 /** The part of a few rows that stays put while the days scroll: names, and captions at the screen's edges. */
 export const PinnedTile = memo(function PinnedTile({

@@ -28,9 +28,9 @@ type CaptionsOf = (canvas: Canvas, row: TaskRow, preview: Preview | null, screen
 
 /**
  * For `memo`. The screen slides on every frame, and seldom moves a caption of any one tile. `moving` names the props
- * that a tile needs for its captions alone.
+ * that a tile needs for its captions alone, if at all.
  */
-export function looksTheSame(captionsOf: CaptionsOf, moving: readonly ('screen' | 'preview')[]) {
+export function looksTheSame(captionsOf: CaptionsOf, moving: readonly ('screen' | 'preview' | 'days')[]) {
   const known = new WeakMap<TileProps, (object | null)[]>();
   function captionsIn(tile: TileProps) {
     const { canvas, firstRow, preview, screen } = tile;

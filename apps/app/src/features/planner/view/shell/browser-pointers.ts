@@ -15,6 +15,7 @@ const UNUSED_EVENTS = [
   'gotpointercapture',
   'lostpointercapture',
   'scrollend',
+  'touchmove',
 ] as const;
 
 const isZoom = (event: Event) => event instanceof WheelEvent && (event.ctrlKey || event.metaKey);
@@ -46,6 +47,10 @@ export function listenToPointers(chart: Chart, element: HTMLElement, grip: HTMLE
   let openedMenu = false;
   let cursor = '';
 
+  /** A drag or a pinch, which must reach the listener that keeps it from scrolling. */
+  const isOwnTouch = (event: Event) =>
+    event.type === 'touchmove' && (pointer.isHolding || (event as TouchEvent).touches.length > 1);
+
   // React and react-native-web would walk the whole tree of screens for each of these events, and use none of them.
   const intercept = <Name extends keyof WindowEventMap>(
     name: Name,
@@ -53,7 +58,7 @@ export function listenToPointers(chart: Chart, element: HTMLElement, grip: HTMLE
   ) => {
     const handle = (event: WindowEventMap[Name]) => {
       if (!(event.target instanceof Node) || !element.contains(event.target) || isField(event.target)) return;
-      if (isZoom(event)) return;
+      if (isZoom(event) || isOwnTouch(event)) return;
       event.stopPropagation();
       listener?.(event);
     };
