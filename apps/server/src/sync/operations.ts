@@ -132,7 +132,7 @@ export async function runOperations(
       if (!ran) break;
       result = { id, refusal: ran.refusal, stamp };
       known.set(id, result);
-      if (isId(id)) log.add({ ...result, inverse: ran.inverse });
+      if (isId(id)) log.add({ inverse: ran.inverse, ...result });
     }
     results.push(result);
     floor = Math.max(floor, result.stamp);

@@ -62,7 +62,6 @@ export function beginEdit(state: PlanReader, context: Context) {
   const locked = new Set<Feature>();
   let skipped = 0;
   const scope: Scope = {
-    ...context,
     draft: new Draft(state),
     need(project, feature) {
       if (!locked.has(feature) && !allows(context.tierOf(project), feature)) locked.add(feature);
@@ -73,6 +72,8 @@ export function beginEdit(state: PlanReader, context: Context) {
     skip() {
       skipped++;
     },
+    // Last, since V8 is slow to add fields to a copy.
+    ...context,
   };
   function outcomeOf(changes: readonly Change[]): Outcome {
     // The plan comes last and names its dearest feature, so that one unlock is sure to let the edit through.
