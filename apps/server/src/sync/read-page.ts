@@ -1,13 +1,20 @@
-import { DEFAULTS, withoutDefaults } from '@team-gantt/core/model/defaults';
+import { DEFAULTS } from '@team-gantt/core/model/defaults';
 import type { Comment, Link, Project, Task } from '@team-gantt/core/model/records';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { entitlementJson } from './entitlement-json';
+import {
+  packedLink,
+  packedTask,
+  unpackLink,
+  unpackTask,
+  type Key,
+  type PackedLink,
+  type PackedTask,
+} from './packed-rows';
 import type { Stamped } from './stamps';
 
-/** The last row read from a table, in the order of `(seq, id)`. */
-type Key = [seq: number, id: string];
-
+/** The last row read from each table. */
 export interface Position {
   tasks: Key;
   links: Key;
@@ -61,12 +68,11 @@ export const projectJson = sql<Stamped<Project>>`jsonb_strip_nulls(jsonb_build_o
   )
 )`;
 
-type Read<Row> = Row & { seq: number; bytes?: number };
-
 interface ReadPage extends Pick<Page, 'epoch' | 'seq' | 'project'> {
-  tasks: Read<Stamped<Task>>[];
-  links: Read<Stamped<Link>>[];
-  comments: Read<Comment>[];
+  tasks: PackedTask[];
+  taskBytes: number | null;
+  links: PackedLink[];
+  comments: (Comment & { seq: number; bytes: number })[];
 }
 
 /**
@@ -78,19 +84,9 @@ export async function readPage(db: Db, id: string, from: Position, size = FULL_P
   // of the project for each page. With the limit hidden, it walks the index.
   const limit = sql`(select ${size.rows}::int)`;
   const { rows } = await sql<ReadPage>`
-    select p.epoch, p.seq, ${projectJson} as project,
-      (select coalesce(json_agg(t), '[]') from (
-        select id, project_id as "projectId", title, description, parent_id as "parentId",
-          assignee_id as "assigneeId", start_day as "startDate", end_day as "endDate", progress, milestone,
-          sort_index as "sortIndex", updated_at as "updatedAt", deleted_at as "deletedAt", stamps, seq,
-          sum(octet_length(description)) over (order by seq, id rows unbounded preceding) as bytes
-        from tasks where project_id = ${id} and (seq, id) > (${from.tasks[0]}, ${from.tasks[1]})
-        order by seq, id limit ${limit}
-      ) t where bytes - octet_length(description) < ${size.bytes}) as tasks,
-      (select coalesce(json_agg(l), '[]') from (
-        select id, project_id as "projectId", from_task_id as "fromTaskId", to_task_id as "toTaskId", type, lag,
-          updated_at as "updatedAt", deleted_at as "deletedAt", stamps, seq
-        from links where project_id = ${id} and (seq, id) > (${from.links[0]}, ${from.links[1]})
+    select p.epoch, p.seq, ${projectJson} as project, page.*,
+      (select coalesce(json_agg(${packedLink}), '[]') from (
+        select * from links where project_id = ${id} and (seq, id) > (${from.links[0]}, ${from.links[1]})
         order by seq, id limit ${limit}
       ) l) as links,
       (select coalesce(json_agg(c), '[]') from (
@@ -101,24 +97,33 @@ export async function readPage(db: Db, id: string, from: Position, size = FULL_P
         from comments where project_id = ${id} and (seq, id) > (${from.comments[0]}, ${from.comments[1]})
         order by seq, id limit ${limit}
       ) c where bytes - octet_length(body) < ${size.bytes}) as comments
-    from projects p where p.id = ${id}`.execute(db);
+    from projects p, (
+      select coalesce(json_agg(${packedTask}), '[]') as tasks, max(bytes)::int as "taskBytes" from (
+        select *, sum(octet_length(description)) over (order by seq, id rows unbounded preceding) as bytes
+        from tasks where project_id = ${id} and (seq, id) > (${from.tasks[0]}, ${from.tasks[1]})
+        order by seq, id limit ${limit}
+      ) t where bytes - octet_length(description) < ${size.bytes}
+    ) page
+    where p.id = ${id}`.execute(db);
   if (!rows[0]) return undefined;
 
-  const { tasks, links, comments, ...head } = rows[0];
-  const isFull = (read: Read<object>[]) => read.length === size.rows || (read.at(-1)?.bytes ?? 0) >= size.bytes;
-  const keyOf = (last: Read<{ id: string }> | undefined): Key | undefined => last && [last.seq, last.id];
+  const { tasks, taskBytes, links, comments, ...head } = rows[0];
+  const [task, link, comment] = [tasks.at(-1), links.at(-1), comments.at(-1)];
+  const isFull =
+    [tasks, links, comments].some(({ length }) => length === size.rows) ||
+    Math.max(taskBytes ?? 0, comment?.bytes ?? 0) >= size.bytes;
   return {
     ...head,
-    tasks: tasks.map(({ seq: _seq, bytes: _bytes, milestone, ...task }) => (milestone ? { ...task, milestone } : task)),
-    links: links.map(({ seq: _seq, ...link }) => withoutDefaults(link)),
-    comments: comments.map(({ seq: _seq, bytes: _bytes, copiedFrom, ...comment }) =>
-      copiedFrom ? { ...comment, copiedFrom } : comment,
+    tasks: tasks.map((packed) => unpackTask(head.project.id, packed)),
+    links: links.map((packed) => unpackLink(head.project.id, packed)),
+    comments: comments.map(({ seq: _seq, bytes: _bytes, copiedFrom, ...rest }) =>
+      copiedFrom ? { ...rest, copiedFrom } : rest,
     ),
-    next: [tasks, links, comments].some(isFull)
+    next: isFull
       ? {
-          tasks: keyOf(tasks.at(-1)) ?? from.tasks,
-          links: keyOf(links.at(-1)) ?? from.links,
-          comments: keyOf(comments.at(-1)) ?? from.comments,
+          tasks: task ? [task[0], task[1]] : from.tasks,
+          links: link ? [link[0], link[1]] : from.links,
+          comments: comment ? [comment.seq, comment.id] : from.comments,
         }
       : null,
   };
