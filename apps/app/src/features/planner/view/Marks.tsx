@@ -51,9 +51,9 @@ function Dots({ canvas, row }: { canvas: Canvas; row: Row | null | undefined }) 
   const { styles } = canvas.look;
   const box = boxOf(canvas, row);
   if (!box) return null;
-  const { rowHeight } = canvas.frame.metrics;
-  // Midway between the selection's ring and a caption.
-  const gap = 2;
+  const { rowHeight, touch } = canvas.frame.metrics;
+  // Any nearer, and a finger on the dot would resize the bar.
+  const gap = touch ? 4 : 3;
   return [box.x - gap - 16, box.x + box.width + gap].map((x, side) => (
     <Box
       key={side}
