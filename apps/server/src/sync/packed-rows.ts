@@ -1,4 +1,4 @@
-/** Tasks and links leave the database as arrays, which makes a first pull a fifth quicker than objects do. */
+/** Tasks and links leave the database as arrays, which are quicker to write and to parse than objects. */
 import { withoutDefaults } from '@team-gantt/core/model/defaults';
 import type { Link, Task } from '@team-gantt/core/model/records';
 import type { LinkType } from '@team-gantt/core/model/schemas';
@@ -11,7 +11,17 @@ export type Key = [seq: number, id: string];
 type Packed<Fields extends unknown[]> = [...Key, updatedAt: number, deletedAt: number | null, Stamps, Fields];
 
 export type PackedTask = Packed<
-  [string, string, string | null, string | null, number, number, number, string, boolean]
+  [
+    title: string,
+    description: string,
+    parentId: string | null,
+    assigneeId: string | null,
+    startDate: number,
+    endDate: number,
+    progress: number,
+    sortIndex: string,
+    milestone: boolean,
+  ]
 >;
 
 export const packedTask = sql`json_build_array(seq, id, updated_at, deleted_at, stamps,
@@ -37,7 +47,7 @@ export function unpackTask(projectId: string, [, id, updatedAt, deletedAt, stamp
   return milestone ? { ...task, milestone } : task;
 }
 
-export type PackedLink = Packed<[string, string, LinkType, number]>;
+export type PackedLink = Packed<[fromTaskId: string, toTaskId: string, type: LinkType, lag: number]>;
 
 export const packedLink = sql`json_build_array(seq, id, updated_at, deleted_at, stamps,
   json_build_array(from_task_id, to_task_id, type, lag))`;
