@@ -43,6 +43,7 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, textScale,
   const centred = { ...line, justifyContent: 'center' } as const;
   const text = { color: color.text, fontSize: fontSize + 1, lineHeight: 20 * textScale, flexShrink: 1 };
   const caption = { ...text, fontSize, fontWeight: '500' } as const;
+  const overArrow = { borderRadius: 4, backgroundColor: color.surface };
   const badge = {
     fontSize: fontSize - 2,
     lineHeight: 18 * textScale,
@@ -97,7 +98,8 @@ function sheetFor({ color }: Theme, { rowHeight, barHeight, fontSize, textScale,
     beside: { ...absolute, ...line, height: rowHeight, gap: 8, pointerEvents: 'none' },
     atEnd: { justifyContent: 'flex-end' },
     caption,
-    captionOverArrow: { ...caption, paddingHorizontal: 2, borderRadius: 4, backgroundColor: color.surface },
+    overArrow,
+    captionOverArrow: { ...caption, ...overArrow, paddingHorizontal: 2 },
     muted: { color: color.muted },
     badge,
     loneBadge: { ...badge, ...absolute, marginTop: (rowHeight - badge.lineHeight) / 2, pointerEvents: 'none' },

@@ -17,6 +17,8 @@ interface EdgeCaptionsProps extends Captions {
   summary: Summary;
   note: string;
   assignee: string | undefined;
+  /** An arrow may run along its row. */
+  linked: boolean;
   y: number;
   /** Where the screen's room for captions ends. */
   end: number;
@@ -31,6 +33,7 @@ export const EdgeCaptions = memo(function EdgeCaptions({
   summary,
   note,
   assignee,
+  linked,
   y,
   end,
   room,
@@ -65,7 +68,7 @@ export const EdgeCaptions = memo(function EdgeCaptions({
       >
         {earlier && chevron}
         {!(late && nameWidth > 0) && (
-          <Label style={styles.pointerText} fits={nameWidth > 0}>
+          <Label style={styles.pointerText} tone={linked && styles.overArrow} fits={nameWidth > 0}>
             {nameWidth > 0 ? formatDay(earlier ? summary.endDate : summary.startDate, 'medium') : name}
           </Label>
         )}

@@ -122,6 +122,7 @@ export const PinnedTile = memo(function PinnedTile({
         task={node.task}
         summary={node.summary}
         assignee={assigneeOnBadge(canvas, row)}
+        linked={node.edges.length > 0}
         y={slot * metrics.rowHeight}
       />
     );
